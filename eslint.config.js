@@ -1,0 +1,58 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'apps/e2e/**'];
+
+/** Keeps data flowing one way by naming what a layer may not import. */
+function forbidImports(files, group, message) {
+  return {
+    files,
+    ignores: tests,
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'data/', 'data-demo/', '**/test-results/']),
+  expo,
+  {
+    settings: {
+      'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } },
+      // Only our own modules can take part in a cycle, and parsing libraries is slow.
+      'import/ignore': ['node_modules'],
+    },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }], eqeqeq: 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...tests, '**/*.config.ts'],
+    extends: [tseslint.configs.strict],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    // Playwright's fixtures call a function named `use`, which is not React's.
+    ignores: ['apps/mobile/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  forbidImports(['packages/core/src/**'], ['node:*', '@dos/*'], 'Core is pure: no I/O, no apps.'),
+  forbidImports(
+    ['apps/api/src/routes/**'],
+    ['drizzle-orm', '**/db/schema/*'],
+    'Routes reach the database through services.',
+  ),
+  forbidImports(
+    ['apps/mobile/{screens,components}/**'],
+    ['@/lib/api/client'],
+    'Screens and components reach the server through hooks.',
+  ),
+);
