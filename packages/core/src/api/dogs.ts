@@ -1,0 +1,140 @@
+import { z } from 'zod';
+import { findBreed } from '../breeds/catalogue';
+import { calendarDate } from '../calendar';
+import { TEMPERAMENTS, contradicts } from '../dogs/temperament';
+import { SEXES, SIZES } from '../dogs/traits';
+import { limits } from '../limits';
+import { requiredText, text } from '../text';
+import { id, idParams, page, person, uploadedPhotoUrls } from './common';
+import { endpoint } from './endpoint';
+import { friendshipLink } from './friendships';
+
+export const breedId = z
+  .string('Choose a breed.')
+  .refine((value) => findBreed(value) !== undefined, 'Choose a breed from the list, or "Other".');
+
+/** The point of the cover photo that crops keep in view, as fractions from the top left. */
+const coverFocus = z.object({ x: z.number().min(0).max(1), y: z.number().min(0).max(1) });
+export type CoverFocus = z.output<typeof coverFocus>;
+
+const dogProfile = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  owner: person,
+  name: z.string(),
+  breed: z.string(),
+  /** The owner's own words when `breed` is `other`. */
+  breedOther: z.string(),
+  isMix: z.boolean(),
+  birthDate: z.string(),
+  isBirthDateEstimated: z.boolean(),
+  sex: z.enum(SEXES),
+  size: z.enum(SIZES),
+  temperament: z.array(z.enum(TEMPERAMENTS)),
+  notes: z.string(),
+  /** The first is the cover. */
+  photoUrls: z.array(z.string()),
+  coverFocus: z.object({ x: z.number(), y: z.number() }),
+});
+export type DogProfile = z.output<typeof dogProfile>;
+
+/** A dog as its owner and co-carers see it. */
+const caredDog = dogProfile.extend({
+  role: z.enum(['owner', 'cocarer']),
+  isHidden: z.boolean(),
+  isShared: z.boolean(),
+  createdAt: z.string(),
+});
+export type CaredDog = z.output<typeof caredDog>;
+
+/** A dog as everyone else sees it. Place fields are null while either side has no area. */
+export const neighbourDog = dogProfile.extend({
+  distanceKm: z.int().nullable(),
+  approxLat: z.number().nullable(),
+  approxLng: z.number().nullable(),
+  isFavourite: z.boolean(),
+  friendship: friendshipLink.nullable(),
+});
+export type NeighbourDog = z.output<typeof neighbourDog>;
+
+export type Dog = CaredDog | NeighbourDog;
+
+export function isCaredFor(dog: Dog): dog is CaredDog {
+  return 'role' in dog;
+}
+
+export const dogFields = z.object({
+  name: requiredText(limits.name, "Enter your dog's name."),
+  breed: breedId,
+  breedOther: text(limits.name),
+  isMix: z.boolean(),
+  birthDate: calendarDate,
+  isBirthDateEstimated: z.boolean(),
+  sex: z.enum(SEXES, 'Choose male or female.'),
+  size: z.enum(SIZES, 'Choose a size.'),
+  temperament: z
+    .array(z.enum(TEMPERAMENTS))
+    .overwrite((tags) => [...new Set(tags)])
+    .refine(
+      (tags) => !tags.some((a) => tags.some((b) => contradicts(a, b))),
+      'Two of these tags contradict each other.',
+    ),
+  notes: text(limits.notes),
+  photoUrls: uploadedPhotoUrls,
+  coverFocus,
+  isHidden: z.boolean(),
+});
+
+const newDog = dogFields
+  .partial()
+  .required({ name: true, breed: true, birthDate: true, sex: true, size: true })
+  .extend({ id: id.optional() });
+export type NewDog = z.output<typeof newDog>;
+
+const dogChanges = dogFields.partial().extend({
+  /** The photos that the editor started from. With it, another carer's photo changes are merged. */
+  basePhotoUrls: uploadedPhotoUrls.optional(),
+});
+export type DogChanges = z.output<typeof dogChanges>;
+
+export const dogsApi = {
+  mine: endpoint({
+    method: 'GET',
+    path: '/me/dogs',
+    summary: 'List the dogs that you own or help to care for',
+    access: 'session',
+    response: page(caredDog),
+  }),
+  create: endpoint({
+    method: 'POST',
+    path: '/dogs',
+    summary: 'Add a dog',
+    access: 'session',
+    body: newDog,
+    response: caredDog,
+  }),
+  read: endpoint({
+    method: 'GET',
+    path: '/dogs/:id',
+    summary: 'Read a dog',
+    access: 'session',
+    params: idParams,
+    response: z.union([caredDog, neighbourDog]),
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/dogs/:id',
+    summary: 'Change the given fields of a dog',
+    access: 'session',
+    params: idParams,
+    body: dogChanges,
+    response: caredDog,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/dogs/:id',
+    summary: 'Delete a dog and its health record',
+    access: 'session',
+    params: idParams,
+  }),
+};

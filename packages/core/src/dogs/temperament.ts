@@ -1,0 +1,45 @@
+export const TEMPERAMENT_GROUPS = {
+  energy: ['calm', 'easygoing', 'energetic'],
+  play: ['playful', 'chase', 'wrestle', 'fetch', 'swim', 'sniff', 'gentle-play', 'rather-watch'],
+  dogs: [
+    'friendly',
+    'selective',
+    'prefers-calm-dogs',
+    'prefers-small-dogs',
+    'good-with-puppies',
+    'prefers-own-company',
+  ],
+  people: ['loves-people', 'shy', 'good-with-children', 'prefers-adults'],
+  approach: ['say-hello', 'ask-first', 'needs-space', 'on-lead-only', 'off-lead', 'in-training'],
+} as const;
+
+export type TemperamentGroup = keyof typeof TEMPERAMENT_GROUPS;
+export type Temperament = (typeof TEMPERAMENT_GROUPS)[TemperamentGroup][number];
+
+export const TEMPERAMENTS: readonly Temperament[] = Object.values(TEMPERAMENT_GROUPS).flat();
+
+/** A dog has at most one tag from each set. */
+const EXCLUSIVE_SETS: readonly (readonly Temperament[])[] = [
+  ['calm', 'easygoing', 'energetic'],
+  ['playful', 'rather-watch'],
+  ['chase', 'rather-watch'],
+  ['wrestle', 'gentle-play', 'rather-watch'],
+  ['friendly', 'selective', 'prefers-own-company'],
+  ['good-with-puppies', 'prefers-own-company'],
+  ['loves-people', 'shy'],
+  ['good-with-children', 'prefers-adults'],
+  ['say-hello', 'ask-first'],
+  ['say-hello', 'needs-space'],
+  ['on-lead-only', 'off-lead'],
+];
+
+export function contradicts(a: Temperament, b: Temperament): boolean {
+  return a !== b && EXCLUSIVE_SETS.some((set) => set.includes(a) && set.includes(b));
+}
+
+/** Turns a tag on or off. Turning one on drops those that it contradicts. */
+export function toggleTemperament(tags: readonly Temperament[], tag: Temperament): Temperament[] {
+  return tags.includes(tag)
+    ? tags.filter((other) => other !== tag)
+    : [...tags.filter((other) => !contradicts(other, tag)), tag];
+}

@@ -1,0 +1,46 @@
+/** Every size, count and duration that both the app and the server enforce. */
+export const limits = {
+  // Text, in Unicode code points
+  name: 40,
+  title: 100,
+  address: 200,
+  hours: 300,
+  notes: 1000,
+  description: 1000,
+  message: 2000,
+  review: 1000,
+  announcement: 500,
+  reportReason: 500,
+
+  // Counts
+  photos: 10,
+  dogsPerAccount: 20,
+  coCarers: 5,
+  pendingFriendRequests: 20,
+  defaultPageSize: 20,
+  pageSize: 50,
+
+  // Payloads
+  jsonBytes: 64 * 1024,
+  photoBytes: 15 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  photoLongSide: 1600,
+
+  // Sign-in
+  codeDigits: 6,
+  codeAttempts: 5,
+  codeLifetimeMinutes: 10,
+  resendSeconds: 60,
+  lockMinutes: 15,
+
+  // Days
+  inviteDays: 7,
+  declinedRequestDays: 7,
+  subscriptionGraceDays: 7,
+
+  // Walks and announcements
+  walkMinMinutes: 15,
+  walkMaxMinutes: 240,
+  openWalkKm: 5,
+  announcementKm: 10,
+} as const;

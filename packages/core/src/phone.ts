@@ -1,0 +1,21 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+export type PhoneReading = { e164: string } | { problem: string };
+
+/** Reads a number as people type or paste it. */
+export function readPhone(typed: string): PhoneReading {
+  const international = typed
+    .normalize('NFKC')
+    // Contact apps wrap copied numbers in invisible direction marks.
+    .replace(/[\s\p{Cf}\p{Pd}()./]/gu, '')
+    .replace(/^00/, '+');
+  if (!international.startsWith('+')) {
+    return { problem: 'Start with your country code, such as +44 or +1.' };
+  }
+  const number = parsePhoneNumberFromString(international, { extract: false });
+  // Possible, not valid: new ranges open faster than the library's tables are updated.
+  if (!number?.isPossible() || number.ext) {
+    return { problem: 'That does not look like a phone number. Check the digits.' };
+  }
+  return { e164: number.number };
+}

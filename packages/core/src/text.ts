@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+/** With the `u` flag this range matches only unpaired surrogates. PostgreSQL stores neither kind. */
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+
+/** Counts code points, as PostgreSQL's `char_length` does. */
+export function textLength(value: string): number {
+  return [...value].length;
+}
+
+/** Trimmed text that may be empty. Over-long text is refused, never cut. */
+export function text(maxLength: number): z.ZodString {
+  return z
+    .string('Enter some text.')
+    .trim()
+    .refine((value) => !UNSTORABLE.test(value), 'Remove the characters that cannot be saved.')
+    .refine((value) => textLength(value) <= maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+export function requiredText(maxLength: number, emptyMessage: string): z.ZodString {
+  return text(maxLength).min(1, emptyMessage);
+}
+
+/** Lower-case words without accents or punctuation, for matching what people type. */
+export function searchWords(value: string): string[] {
+  return value
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/ß/g, 'ss')
+    .split(/[^\p{L}\p{M}\p{N}]+/u)
+    .filter(Boolean);
+}
