@@ -1,18 +1,45 @@
 import type { Size } from '../dogs/traits';
+import { COMPANIONS } from './groups/companions';
+import { CROSSES } from './groups/crosses';
+import { GUNDOGS } from './groups/gundogs';
+import { HERDING } from './groups/herding';
+import { HOUNDS } from './groups/hounds';
+import { SPITZ } from './groups/spitz';
+import { TERRIERS } from './groups/terriers';
+import { WORKING } from './groups/working';
+import type { BreedRow } from './row';
 
 export interface Breed {
   id: string;
   name: string;
+  /** Typical of an adult. */
   size: Size | null;
+  nicknames: readonly string[];
 }
 
-export const BREEDS: readonly Breed[] = [
-  { id: 'beagle', name: 'Beagle', size: 'M' },
-  { id: 'border-collie', name: 'Border Collie', size: 'M' },
-  { id: 'labrador-retriever', name: 'Labrador Retriever', size: 'L' },
-  { id: 'mixed', name: 'Mixed breed', size: null },
-  { id: 'other', name: 'Other', size: null },
+export const MIXED_BREED = 'mixed';
+export const OTHER_BREED = 'other';
+
+const CATCH_ALLS: readonly BreedRow[] = [
+  [MIXED_BREED, 'Mixed breed', null, 'mix', 'mutt', 'mongrel', 'crossbreed', 'cross', 'unknown'],
+  [OTHER_BREED, 'Other', null, 'not listed'],
 ];
+
+/**
+ * The breeds of the FCI and the AKC, popular crosses and two catch-alls. Nicknames and typical
+ * sizes are model-labelled.
+ */
+export const BREEDS: readonly Breed[] = [
+  ...HERDING,
+  ...WORKING,
+  ...TERRIERS,
+  ...SPITZ,
+  ...HOUNDS,
+  ...GUNDOGS,
+  ...COMPANIONS,
+  ...CROSSES,
+  ...CATCH_ALLS,
+].map(([id, name, size, ...nicknames]) => ({ id, name, size, nicknames }));
 
 const breedsById = new Map(BREEDS.map((breed) => [breed.id, breed]));
 

@@ -43,3 +43,30 @@ export function toggleTemperament(tags: readonly Temperament[], tag: Temperament
     ? tags.filter((other) => other !== tag)
     : [...tags.filter((other) => !contradicts(other, tag)), tag];
 }
+
+/** What someone about to meet the dog needs first: how to approach it, then the rest. */
+const GROUPS_BY_IMPORTANCE: readonly TemperamentGroup[] = [
+  'approach',
+  'dogs',
+  'energy',
+  'play',
+  'people',
+];
+
+export function tagsInGroup(tags: readonly Temperament[], group: TemperamentGroup): Temperament[] {
+  return TEMPERAMENT_GROUPS[group].filter((tag) => tags.includes(tag));
+}
+
+/** Tags that ask something of others, which a crowded card must never leave out. */
+export const CARE_TAGS: readonly Temperament[] = [
+  'needs-space',
+  'ask-first',
+  'on-lead-only',
+  'in-training',
+];
+
+export function mostImportantFirst(tags: readonly Temperament[]): Temperament[] {
+  const care = CARE_TAGS.filter((tag) => tags.includes(tag));
+  const grouped = GROUPS_BY_IMPORTANCE.flatMap((group) => tagsInGroup(tags, group));
+  return [...new Set([...care, ...grouped])];
+}
