@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { MAX_LATITUDE } from '../location/grid';
+import { GRID_COLUMNS, GRID_ROWS, MAX_LATITUDE } from '../location/grid';
 import { parsePhotoUrl } from '../photos';
 import { requiredText } from '../text';
 
@@ -12,6 +12,12 @@ export const latitude = z
   .min(-MAX_LATITUDE, `Places beyond ${MAX_LATITUDE}° south are not supported.`)
   .max(MAX_LATITUDE, `Places beyond ${MAX_LATITUDE}° north are not supported.`);
 export const longitude = z.number('Choose a place.').min(-360).max(360);
+
+export const cell = z.coerce
+  .number<number>()
+  .int()
+  .min(0)
+  .lt(GRID_ROWS * GRID_COLUMNS);
 
 /** As typed. The server reads it with `readPhone`, which keeps number tables out of the app. */
 export const typedPhone = requiredText(40, 'Enter a phone number.');

@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { calendarDate } from '../calendar';
 import { TEMPERAMENTS } from '../dogs/temperament';
 import { AGE_BANDS, SEXES, SIZES } from '../dogs/traits';
-import { GRID_COLUMNS, GRID_ROWS } from '../location/grid';
-import { id, page, pageQuery, queryList } from './common';
+import { cell, id, page, pageQuery, queryList } from './common';
 import { breedId, neighbourDog } from './dogs';
 import { endpoint } from './endpoint';
 
@@ -27,12 +26,6 @@ const dogFilters = z.object({
   today: calendarDate.optional(),
 });
 export type DogFilters = z.output<typeof dogFilters>;
-
-const cell = z.coerce
-  .number<number>()
-  .int()
-  .min(0)
-  .lt(GRID_ROWS * GRID_COLUMNS);
 
 const occupiedCell = z.object({
   cell: z.int(),
