@@ -40,6 +40,11 @@ export default defineConfig(
     },
   },
   {
+    // Drizzle infers each row's type from its column builders.
+    files: ['apps/api/src/db/schema/**'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+  },
+  {
     // Playwright's fixtures call a function named `use`, which is not React's.
     ignores: ['apps/mobile/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },

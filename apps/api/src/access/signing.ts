@@ -1,0 +1,35 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import type { Context } from '../context';
+
+/** A link stays the same within a window, so that caches work, and lasts one window more. */
+const LINK_WINDOW_SECONDS = 30 * 60;
+
+export interface LinkProof {
+  expires?: string | undefined;
+  signature?: string | undefined;
+}
+
+/** A hash that cannot be made, or guessed from, without the server's secret. */
+export function keyedHash({ secret }: Context, ...parts: string[]): string {
+  return createHmac('sha256', secret).update(JSON.stringify(parts)).digest('base64url');
+}
+
+export function isSameHash(a: string, b: string): boolean {
+  const [left, right] = [Buffer.from(a), Buffer.from(b)];
+  return left.length === right.length && timingSafeEqual(left, right);
+}
+
+/** The query string that opens `subject`, such as `photo:<id>`, for 30 to 60 minutes. */
+export function signLink(context: Context, subject: string): string {
+  const window = Math.floor(context.clock.now().getTime() / 1000 / LINK_WINDOW_SECONDS);
+  const expires = String((window + 2) * LINK_WINDOW_SECONDS);
+  return `expires=${expires}&signature=${keyedHash(context, 'link', subject, expires)}`;
+}
+
+export function isLinkValid(context: Context, subject: string, proof: LinkProof): boolean {
+  const { expires = '', signature = '' } = proof;
+  return (
+    Number(expires) * 1000 > context.clock.now().getTime() &&
+    isSameHash(signature, keyedHash(context, 'link', subject, expires))
+  );
+}

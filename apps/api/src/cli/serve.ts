@@ -1,0 +1,22 @@
+import { startServer, type RunningServer, type ServerOverrides } from '../server';
+import type { Settings } from '../settings';
+
+/** Starts the server, prints its address, and stops it cleanly on Ctrl+C or SIGTERM. */
+export async function serve(
+  settings: Settings,
+  overrides?: ServerOverrides,
+): Promise<RunningServer> {
+  const server = await startServer(settings, overrides);
+
+  // npm forwards the terminal's signal, so one Ctrl+C can arrive twice.
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      stopping ??= server.close().then(() => process.exit(0));
+    });
+  }
+
+  console.log(`Dog Owner Social is running at ${server.url}/app/`);
+  if (!settings.smsGatewayUrl) console.log('No SMS gateway is set, so texts are printed here.');
+  return server;
+}

@@ -1,0 +1,57 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+interface ResultWithRows extends PgQueryResultHKT {
+  type: Record<'rows', this['row'][]>;
+}
+
+/**
+ * Either driver, or an open transaction on one. Inside a transaction, always pass its handle down:
+ * the embedded database has one connection, so a query on `context.db` would wait for ever.
+ */
+export type Database = PgDatabase<ResultWithRows>;
+
+export interface ChannelListener {
+  onPayload: (payload: string) => void;
+  /** Payloads may have been missed while the connection was down. */
+  onReconnect: () => void;
+}
+
+/** A migrated database. */
+export interface Driver {
+  db: Database;
+  /** Runs SQL without parameters, which may hold several statements. */
+  runScript: (script: string) => Promise<{ rows: unknown[] }>;
+  listen: (channel: string, listener: ChannelListener) => Promise<void>;
+  close: () => Promise<void>;
+}
+
+export const drizzleOptions = { casing: 'snake_case' } as const;
+
+/** Runs SQL text that a library wrote, with `$1` parameters. */
+export function runSql(
+  db: Database,
+  text: string,
+  values: unknown[],
+): Promise<{ rows: unknown[] }> {
+  return db._.session
+    .prepareQuery({ sql: text, params: values }, undefined, undefined, false)
+    .execute() as Promise<{ rows: unknown[] }>;
+}
+
+/** Builds a statement once for each database, for the queries that every request makes. */
+export function prepared<Statement extends object>(
+  build: (db: Database) => Statement,
+): (db: Database) => Statement {
+  const statements = new WeakMap<Database, Statement>();
+  return (db) => {
+    const statement = statements.get(db) ?? build(db);
+    statements.set(db, statement);
+    return statement;
+  };
+}
+
+/** The row of a query that always gives one, such as an insert's `returning`. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The query returned no row.');
+  return row;
+}

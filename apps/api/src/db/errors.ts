@@ -1,0 +1,17 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+/** SQLSTATEs for a lost connection, too many connections and a server that is stopping. */
+const OUTAGE_CODE =
+  /^(08...|53300|57P0.|ECONN.+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)$/;
+/** node-postgres gives these no code. */
+const OUTAGE_MESSAGE = /^Connection terminated|not queryable$|when trying to connect$/;
+
+/** The driver's own error. Drizzle's wrapper quotes the query's parameters, so is never logged. */
+export function unwrapQueryError(error: Error): NodeJS.ErrnoException {
+  return error instanceof DrizzleQueryError ? (error.cause ?? new Error('A query failed.')) : error;
+}
+
+export function isDatabaseDown(error: Error): boolean {
+  const { code = '', message, syscall } = unwrapQueryError(error);
+  return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message) || syscall === 'connect';
+}

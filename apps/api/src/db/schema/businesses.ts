@@ -1,0 +1,83 @@
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, primaryId, textList } from './columns';
+import { userRef } from './users';
+
+export const businesses = pgTable(
+  'businesses',
+  {
+    id: primaryId(),
+    ownerId: userRef().notNull(),
+    name: text().notNull(),
+    category: text({ enum: ['groomer', 'vet', 'boarding', 'trainer', 'walker'] }).notNull(),
+    address: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    cell: integer().notNull(),
+    phone: text().notNull(),
+    hours: text().notNull(),
+    description: text().notNull(),
+    photoUrls: textList(),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    subscriptionStatus: text({ enum: ['none', 'active', 'past_due', 'cancelled'] })
+      .notNull()
+      .default('none'),
+    subscriptionRef: text(),
+    pastDueSince: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.ownerId), index().on(table.cell)],
+);
+
+export const businessRef = () => uuid().references(() => businesses.id, { onDelete: 'cascade' });
+
+export const reviews = pgTable(
+  'reviews',
+  {
+    id: primaryId(),
+    businessId: businessRef().notNull(),
+    authorId: userRef().notNull(),
+    stars: integer().notNull(),
+    text: text().notNull(),
+    reply: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.authorId, table.businessId),
+    index().on(table.businessId, table.createdAt, table.id),
+  ],
+);
+
+export const announcements = pgTable(
+  'announcements',
+  {
+    id: primaryId(),
+    businessId: businessRef().notNull(),
+    text: text().notNull(),
+    radiusKm: integer().notNull(),
+    sentAt: instant().notNull(),
+  },
+  (table) => [index().on(table.businessId, table.sentAt)],
+);
+
+export const businessStats = pgTable(
+  'business_stats',
+  {
+    businessId: businessRef().notNull(),
+    day: date().notNull(),
+    views: integer().notNull().default(0),
+    callTaps: integer().notNull().default(0),
+    announcementReach: integer().notNull().default(0),
+  },
+  (table) => [primaryKey({ name: 'business_stats_pkey', columns: [table.businessId, table.day] })],
+);

@@ -1,0 +1,50 @@
+import type { Temperament } from '@dos/core/dogs/temperament';
+import { SEXES, SIZES } from '@dos/core/dogs/traits';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, primaryId, textList } from './columns';
+import { userRef } from './users';
+
+export const dogs = pgTable(
+  'dogs',
+  {
+    id: primaryId(),
+    ownerId: userRef().notNull(),
+    name: text().notNull(),
+    breed: text().notNull(),
+    breedOther: text().notNull().default(''),
+    isMix: boolean().notNull().default(false),
+    birthDate: date().notNull(),
+    isBirthDateEstimated: boolean().notNull().default(false),
+    sex: text({ enum: SEXES }).notNull(),
+    size: text({ enum: SIZES }).notNull(),
+    temperament: textList<Temperament>(),
+    notes: text().notNull().default(''),
+    photoUrls: textList(),
+    coverFocusX: doublePrecision().notNull().default(0.5),
+    coverFocusY: doublePrecision().notNull().default(0.5),
+    isHidden: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.ownerId)],
+);
+
+export const dogRef = () => uuid().references(() => dogs.id, { onDelete: 'cascade' });
+
+export const favourites = pgTable(
+  'favourites',
+  { userId: userRef().notNull(), dogId: dogRef().notNull(), createdAt: instant().notNull() },
+  (table) => [
+    primaryKey({ name: 'favourites_pkey', columns: [table.userId, table.dogId] }),
+    index().on(table.userId, table.createdAt, table.dogId),
+    index().on(table.dogId),
+  ],
+);

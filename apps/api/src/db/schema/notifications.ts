@@ -1,0 +1,39 @@
+import { NOTIFICATION_SUBJECTS, NOTIFICATION_TOPICS } from '@dos/core/api/notifications';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from './columns';
+import { sessions } from './sign-in';
+import { userRef } from './users';
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: primaryId(),
+    /** Shared by every recipient's row for one event. */
+    eventId: uuid().notNull(),
+    userId: userRef().notNull(),
+    /** Who caused it. Their name or words may be in the text, so it goes with their account. */
+    actorId: userRef(),
+    topic: text({ enum: NOTIFICATION_TOPICS }).notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    subjectType: text({ enum: NOTIFICATION_SUBJECTS }).notNull(),
+    subjectId: uuid().notNull(),
+    createdAt: instant().notNull(),
+    readAt: instant(),
+  },
+  (table) => [
+    uniqueIndex().on(table.eventId, table.userId),
+    index().on(table.userId, table.createdAt, table.id),
+    index().on(table.actorId),
+  ],
+);
+
+/** A push registration. It ends with the session that made it. */
+export const devices = pgTable('devices', {
+  sessionId: uuid()
+    .primaryKey()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  platform: text({ enum: ['ios', 'android', 'web'] }).notNull(),
+  token: text().notNull(),
+  registeredAt: instant().notNull(),
+});

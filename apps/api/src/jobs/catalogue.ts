@@ -1,0 +1,14 @@
+import type { Database } from '../db/database';
+
+/** Every job, with the data that it is given. `handlers.ts` says what each does. */
+export interface JobData {
+  'sweep-media': object;
+  'forget-sign-ins': object;
+}
+
+export type JobName = keyof JobData;
+
+export interface Jobs {
+  /** The job exists only if the transaction commits. */
+  enqueue: <Name extends JobName>(tx: Database, name: Name, data: JobData[Name]) => Promise<void>;
+}

@@ -1,0 +1,18 @@
+import type { Context } from '../context';
+import { forgetOldSignIns } from '../services/sign-in';
+import type { JobData, JobName } from './catalogue';
+import { sweepMedia } from './sweep-media';
+
+interface JobHandler<Data> {
+  /** Retried until it succeeds, so it must be safe to run twice. */
+  run: (context: Context, data: Data) => Promise<void>;
+  /** Also runs it on this schedule, on one server. */
+  cron?: string;
+  /** After this long, a run counts as cut off and is retried. */
+  expireInSeconds?: number;
+}
+
+export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
+  'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
+  'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
+};

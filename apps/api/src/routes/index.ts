@@ -1,0 +1,20 @@
+import type { Routes } from '../http/handle';
+import { authRoutes } from './auth';
+import { dogRoutes } from './dogs';
+import { favouriteRoutes } from './favourites';
+import { meRoutes } from './me';
+import { mediaRoutes } from './media';
+import { nearbyRoutes } from './nearby';
+import { systemRoutes } from './system';
+import { webAppRoutes } from './web-app';
+
+export const allRoutes: Routes[] = [
+  authRoutes,
+  dogRoutes,
+  favouriteRoutes,
+  meRoutes,
+  mediaRoutes,
+  nearbyRoutes,
+  systemRoutes,
+  webAppRoutes,
+];

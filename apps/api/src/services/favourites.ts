@@ -1,0 +1,58 @@
+import type { Page, PageQuery } from '@dos/core/api/common';
+import type { NeighbourDog } from '@dos/core/api/dogs';
+import { and, desc, eq } from 'drizzle-orm';
+import { isShownTo } from '../access/dogs';
+import { found } from '../access/found';
+import type { Viewer } from '../access/viewer';
+import type { Context } from '../context';
+import { mapPage, pastTimeCursor, toPage } from '../db/paging';
+import { dogs, favourites } from '../db/schema/dogs';
+import { users } from '../db/schema/users';
+import { neighbourColumns, toNeighbourDog } from './dog-profiles';
+
+export async function listFavourites(
+  { db }: Context,
+  viewer: Viewer,
+  { cursor, limit }: PageQuery,
+): Promise<Page<NeighbourDog>> {
+  const rows = await db
+    .select({ ...neighbourColumns(viewer.id), addedAt: favourites.createdAt })
+    .from(favourites)
+    .innerJoin(dogs, eq(dogs.id, favourites.dogId))
+    .innerJoin(users, eq(users.id, dogs.ownerId))
+    .where(
+      and(
+        eq(favourites.userId, viewer.id),
+        isShownTo(viewer.id),
+        pastTimeCursor(cursor, [favourites.createdAt, favourites.dogId], 'desc'),
+      ),
+    )
+    .orderBy(desc(favourites.createdAt), desc(favourites.dogId))
+    .limit(limit + 1);
+  const page = toPage(rows, limit, (row) => [row.addedAt, row.id]);
+  return mapPage(page, (row) => toNeighbourDog(viewer, row));
+}
+
+export function addFavourite({ db, clock }: Context, viewer: Viewer, dogId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const shown = await tx
+      .select({ id: dogs.id })
+      .from(dogs)
+      .where(and(eq(dogs.id, dogId), isShownTo(viewer.id)))
+      .for('key share');
+    await tx
+      .insert(favourites)
+      .values({ userId: viewer.id, dogId: found(shown, 'dog').id, createdAt: clock.now() })
+      .onConflictDoNothing();
+  });
+}
+
+export async function removeFavourite(
+  { db }: Context,
+  viewer: Viewer,
+  dogId: string,
+): Promise<void> {
+  await db
+    .delete(favourites)
+    .where(and(eq(favourites.userId, viewer.id), eq(favourites.dogId, dogId)));
+}

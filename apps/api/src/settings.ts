@@ -1,0 +1,76 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './operator-error';
+import { WEB_BUILD_DIR } from './paths';
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
+const PORT_RANGE = 'must be a whole number from 0 to 65535';
+
+const proxyAddresses = z
+  .string()
+  .transform((list) => list.split(',').map((address) => address.trim()))
+  .pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        'must list IP addresses or CIDR ranges, separated by commas',
+      ),
+    ),
+  );
+
+const environment = z
+  .object({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce
+      .number(PORT_RANGE)
+      .int(PORT_RANGE)
+      .min(0, PORT_RANGE)
+      .max(65_535, PORT_RANGE)
+      .default(3000),
+    DATA_DIR: z.string().default('data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address')
+      .optional(),
+    PUBLIC_URL: webAddress.optional(),
+    SMS_GATEWAY_URL: webAddress.optional(),
+    SMS_GATEWAY_TOKEN: z.string().optional(),
+    GEOCODER_URL: webAddress.optional(),
+    RATE_LIMITS: z.enum(['on', 'off'], 'must be "on" or "off"').default('on'),
+    TRUST_PROXY: proxyAddresses.default([]),
+    LOG_LEVEL: z
+      .enum(
+        ['debug', 'info', 'warn', 'error', 'silent'],
+        'must be debug, info, warn, error or silent',
+      )
+      .default('info'),
+  })
+  .refine((env) => env.SMS_GATEWAY_URL || !env.SMS_GATEWAY_TOKEN, {
+    path: ['SMS_GATEWAY_URL'],
+    error: 'must be set when SMS_GATEWAY_TOKEN is',
+  })
+  .transform((env) => ({
+    host: env.HOST,
+    port: env.PORT,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
+    smsGatewayUrl: env.SMS_GATEWAY_URL,
+    smsGatewayToken: env.SMS_GATEWAY_TOKEN,
+    geocoderUrl: env.GEOCODER_URL,
+    hasRateLimits: env.RATE_LIMITS === 'on',
+    trustedProxies: env.TRUST_PROXY,
+    logLevel: env.LOG_LEVEL,
+    webBuildDir: WEB_BUILD_DIR,
+  }));
+
+export type Settings = z.output<typeof environment>;
+
+/** An empty variable counts as unset. */
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = environment.safeParse(Object.fromEntries(given));
+  if (!error) return data;
+  const problems = error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
+  throw new OperatorError([...new Set(problems)].join('\n'));
+}
