@@ -1,5 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock';
+import type { Gazetteer } from './adapters/gazetteer/gazetteer';
+import type { Geocoder } from './adapters/geocoder/geocoder';
 import type { MediaStore } from './adapters/media-store';
 import type { Sms } from './adapters/sms';
 import type { Database } from './db/database';
@@ -15,6 +17,8 @@ export interface Context {
   log: Logger;
   sms: Sms;
   mediaStore: MediaStore;
+  gazetteer: Gazetteer;
+  geocoder: Geocoder;
   jobs: Jobs;
   signals: Signals;
   /** Keys the hashes of codes and numbers, and signs links. */

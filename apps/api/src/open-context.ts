@@ -1,6 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { systemClock } from './adapters/clock';
+import { gazetteer } from './adapters/gazetteer/gazetteer';
+import { nominatimGeocoder } from './adapters/geocoder/nominatim-geocoder';
+import { townGeocoder } from './adapters/geocoder/town-geocoder';
 import { createMediaStore } from './adapters/media-store';
 import { createSms } from './adapters/sms';
 import type { Context } from './context';
@@ -38,6 +41,8 @@ export async function openContext(
       log,
       sms: overrides.sms ?? createSms(settings),
       mediaStore: overrides.mediaStore ?? createMediaStore(join(settings.dataDir, 'media')),
+      gazetteer,
+      geocoder: settings.geocoderUrl ? nominatimGeocoder(settings.geocoderUrl, log) : townGeocoder,
       jobs: jobQueue,
       signals,
       secret,

@@ -5,6 +5,7 @@ import { favouriteRoutes } from './favourites';
 import { meRoutes } from './me';
 import { mediaRoutes } from './media';
 import { nearbyRoutes } from './nearby';
+import { placeRoutes } from './places';
 import { systemRoutes } from './system';
 import { webAppRoutes } from './web-app';
 
@@ -15,6 +16,7 @@ export const allRoutes: Routes[] = [
   meRoutes,
   mediaRoutes,
   nearbyRoutes,
+  placeRoutes,
   systemRoutes,
   webAppRoutes,
 ];

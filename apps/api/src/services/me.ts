@@ -50,20 +50,27 @@ export async function readAccount(db: Database, userId: string): Promise<Account
 }
 
 /** The phone has already blurred the position. Doing it again keeps a faulty client's out too. */
-async function areaAround(db: Database, userId: string, position: Position): Promise<Area> {
+async function areaAround(
+  { db, gazetteer }: Context,
+  userId: string,
+  position: Position,
+): Promise<Area> {
   const { locationOffset } = await readAccount(db, userId);
   const { lat, lng } = approximate(position, locationOffset);
-  return { approxLat: lat, approxLng: lng, cell: cellOf(position), areaName: null };
+  const town = await gazetteer.nearest(position);
+  return { approxLat: lat, approxLng: lng, cell: cellOf(position), areaName: town.name };
 }
 
 export async function updateAccount(
-  { db }: Context,
+  context: Context,
   viewer: Viewer,
   { displayName, avatarUrl, approxLat: lat, approxLng: lng, mutedTopics }: AccountChanges,
 ): Promise<Account> {
   const area =
-    lat !== undefined && lng !== undefined ? await areaAround(db, viewer.id, { lat, lng }) : null;
-  return db.transaction(async (tx) => {
+    lat !== undefined && lng !== undefined
+      ? await areaAround(context, viewer.id, { lat, lng })
+      : null;
+  return context.db.transaction(async (tx) => {
     if (displayName || mutedTopics || area) {
       await tx
         .update(users)

@@ -9,9 +9,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { gazetteer } from './gazetteer';
 import { loadTables } from './load-tables';
 
-const BUILD_TIMEOUT = { timeout: 120_000 };
-
-describe('search', BUILD_TIMEOUT, () => {
+describe('search', () => {
   it.each([
     ['Munich', 'Munich, Bavaria, Germany'],
     ['München', 'Munich, Bavaria, Germany'],
@@ -53,7 +51,7 @@ describe('search', BUILD_TIMEOUT, () => {
   });
 });
 
-describe('nearest', BUILD_TIMEOUT, () => {
+describe('nearest', () => {
   it.each(['Berlin', 'London', 'Oxford', 'Unterföhring', 'Hoboken', 'Kreuzberg', 'Suva'])(
     'gives %s back after it was chosen by name',
     async (name) => {
@@ -79,7 +77,7 @@ describe('nearest', BUILD_TIMEOUT, () => {
   });
 });
 
-describe('tile', BUILD_TIMEOUT, () => {
+describe('tile', () => {
   it('holds the main towns within its bounds and marks their squares as settled', async () => {
     const tile = { zoom: 6, x: 31, y: 21 };
     const { towns, settled } = await gazetteer.tile(tile);
@@ -100,7 +98,7 @@ describe('tile', BUILD_TIMEOUT, () => {
   });
 });
 
-describe('the cache on disk', BUILD_TIMEOUT, () => {
+describe('the cache on disk', () => {
   it('is whole after two builds at once, and is rebuilt when damaged', async () => {
     const dir = await mkdtemp(join(tmpdir(), 'gazetteer-'));
     onTestFinished(() => rm(dir, { recursive: true }));

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { createLog } from '../../log';
 import { nominatimGeocoder } from './nominatim-geocoder';
 
 /** A match in the documented `jsonv2` format. */
@@ -32,7 +33,7 @@ async function fakeNominatim(answer, { path = '', timeoutMs = 10_000 } = {}) {
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
   const url = `http://127.0.0.1:${server.address().port}${path}`;
-  return { geocoder: nominatimGeocoder(url, timeoutMs), requests };
+  return { geocoder: nominatimGeocoder(url, createLog('silent'), timeoutMs), requests };
 }
 
 describe('the Nominatim geocoder', () => {

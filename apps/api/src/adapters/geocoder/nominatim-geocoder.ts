@@ -2,6 +2,7 @@ import { Refusal } from '@dos/core/api/errors';
 import type { Geocoded } from '@dos/core/api/places';
 import { greatCircleKm } from '@dos/core/location/distance';
 import { MAX_LATITUDE, type Position } from '@dos/core/location/grid';
+import type { Logger } from 'pino';
 import { z } from 'zod';
 import { NEAR_KM, SAME_PLACE_KM, type Geocoder } from './geocoder';
 
@@ -52,24 +53,28 @@ async function search(baseUrl: string, address: string, timeoutMs: number): Prom
   url.searchParams.set('q', address);
   url.searchParams.set('format', 'jsonv2');
   url.searchParams.set('limit', String(CANDIDATES));
-  try {
-    const response = await fetch(url, {
-      headers: { 'user-agent': 'dog-owner-social', 'accept-language': 'en' },
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    if (!response.ok) throw new Error(`The geocoder answered ${response.status}.`);
-    return searchReply.parse(await response.json());
-  } catch (cause) {
-    const message = 'Addresses cannot be looked up right now. Try again, or use the map.';
-    throw Object.assign(new Refusal('unavailable', message), { cause });
-  }
+  const response = await fetch(url, {
+    headers: { 'user-agent': 'dog-owner-social', 'accept-language': 'en' },
+    signal: AbortSignal.timeout(timeoutMs),
+  });
+  if (!response.ok) throw new Error(`It answered ${response.status}.`);
+  // A parser's own message would quote the reply, and with it the address.
+  const reply = searchReply.safeParse(await response.json().catch(() => null));
+  if (!reply.success) throw new Error('Its reply is not in the jsonv2 format.');
+  return reply.data;
 }
 
 /** Asks the operator's own server. A user's area is applied here and never sent to it. */
-export function nominatimGeocoder(baseUrl: string, timeoutMs = TIMEOUT_MS): Geocoder {
+export function nominatimGeocoder(baseUrl: string, log: Logger, timeoutMs = TIMEOUT_MS): Geocoder {
   return {
     async locate(address, near) {
-      const matches = await search(baseUrl, address, timeoutMs);
+      const matches = await search(baseUrl, address, timeoutMs).catch((err: unknown) => {
+        log.warn({ err }, 'The server at GEOCODER_URL failed');
+        throw new Refusal(
+          'unavailable',
+          'Addresses cannot be looked up just now. Try again, or choose the place on the map.',
+        );
+      });
       const match = onlyPlausible(
         matches.filter(({ lat }) => Math.abs(lat) <= MAX_LATITUDE),
         near,

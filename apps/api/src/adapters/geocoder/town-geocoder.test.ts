@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { townGeocoder } from './town-geocoder';
 
-describe('the town geocoder', { timeout: 120_000 }, () => {
+describe('the town geocoder', () => {
   it('gives the position, what it understood and how precisely', async () => {
     expect(await townGeocoder.locate('Hauptstr. 5, 80331 München')).toEqual({
       lat: 48.13743,
