@@ -1,0 +1,27 @@
+import { expect, it } from 'vitest';
+import { readSettings } from './settings';
+
+it('has safe defaults, and reads an empty variable as unset', () => {
+  expect(readSettings({ PORT: '', DATABASE_URL: ' ' })).toMatchObject({
+    host: '127.0.0.1',
+    port: 3000,
+    databaseUrl: undefined,
+    hasRateLimits: true,
+    trustedProxies: [],
+  });
+});
+
+it.each([
+  ['PORT', '70000'],
+  ['DATABASE_URL', 'mysql://localhost/dogs'],
+  ['PUBLIC_URL', 'dogs.example'],
+  ['SMS_GATEWAY_URL', 'ftp://sms.example'],
+  ['TRUST_PROXY', 'everyone'],
+  ['LOG_LEVEL', 'loud'],
+])('names %s when it is wrong', (name, value) => {
+  expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must`));
+});
+
+it('refuses a gateway token without a gateway, which would print codes instead', () => {
+  expect(() => readSettings({ SMS_GATEWAY_TOKEN: 'secret' })).toThrow(/SMS_GATEWAY_URL/);
+});
