@@ -8,10 +8,10 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const ADVICE = 'Use a JPEG, PNG or WebP photo.';
 const THUMBHASH_SIDE = 64;
 
-const ENCODINGS: Record<PhotoSize, { longSide: number; quality: number }> = {
-  full: { longSide: limits.photoLongSide, quality: 78 },
-  card: { longSide: 720, quality: 70 },
-  thumb: { longSide: 240, quality: 72 },
+const ENCODINGS: Record<PhotoSize, { longSide: number; quality: number; effort: number }> = {
+  full: { longSide: limits.photoLongSide, quality: 78, effort: 2 },
+  card: { longSide: 640, quality: 66, effort: 4 },
+  thumb: { longSide: 240, quality: 72, effort: 4 },
 };
 
 // No upload is read twice, so the cache would only hold memory.
@@ -65,8 +65,8 @@ async function decode(bytes: Buffer): Promise<Sharp> {
 }
 
 function encode(pixels: Sharp, size: PhotoSize): Promise<Buffer> {
-  const { longSide, quality } = ENCODINGS[size];
-  return fitWithin(pixels.clone(), longSide).webp({ quality, effort: 2 }).toBuffer();
+  const { longSide, ...options } = ENCODINGS[size];
+  return fitWithin(pixels.clone(), longSide).webp(options).toBuffer();
 }
 
 async function thumbhashOf(pixels: Sharp): Promise<string> {
