@@ -33,7 +33,7 @@ export async function openContext(
   try {
     const secret = await loadSecret(driver.db);
     const signals = await listenForSignals(driver, log);
-    const jobQueue = await openJobQueue(driver, log);
+    const jobQueue = await driver.inTurn(() => openJobQueue(driver, log));
     const context: Context = {
       db: driver.db,
       clock: overrides.clock ?? systemClock,

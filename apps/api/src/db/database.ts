@@ -21,6 +21,8 @@ export interface Driver {
   db: Database;
   /** Runs SQL without parameters, which may hold several statements. */
   runScript: (script: string) => Promise<{ rows: unknown[] }>;
+  /** Runs set-up work while no other server runs its own. */
+  inTurn: <Result>(work: () => Promise<Result>) => Promise<Result>;
   listen: (channel: string, listener: ChannelListener) => Promise<void>;
   close: () => Promise<void>;
 }

@@ -78,6 +78,7 @@ export async function openEmbedded(dataDir: string, log: Logger): Promise<Driver
     // The wrapper rolls back a script that fails after its own BEGIN.
     runScript: (script) =>
       client.transaction(async (tx) => (await tx.exec(script)).at(-1) ?? { rows: [] }),
+    inTurn: (work) => work(),
     async listen(channel, { onPayload }) {
       await client.listen(channel, onPayload);
     },

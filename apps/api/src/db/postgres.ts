@@ -18,13 +18,16 @@ async function connectClient(config: pg.ClientConfig): Promise<pg.Client> {
 }
 
 /** Servers that start together take turns. The lock ends with the connection. */
-async function migrateOnce(config: pg.ClientConfig): Promise<void> {
+async function inTurn<Result>(
+  config: pg.ClientConfig,
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
   const client = await connectClient(config).catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
   });
   try {
-    await client.query("select pg_advisory_lock(hashtextextended('migrations', 0))");
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await client.query("select pg_advisory_lock(hashtextextended('set-up', 0))");
+    return await work(client);
   } finally {
     await client.end();
   }
@@ -81,7 +84,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  await migrateOnce(config);
+  await inTurn(config, (client) => migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR }));
 
   const pool = new pg.Pool({ ...config, idleTimeoutMillis: 5 * 60_000 });
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
@@ -92,6 +95,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   return {
     db: pooledDatabase(pool),
     runScript: (script) => pool.query(script),
+    inTurn: (work) => inTurn(config, work),
     listen: (channel, listener) => keepListening(config, channel, listener, closing.signal),
     async close() {
       closing.abort();
