@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { Loaded } from './Loaded';
+import { Page } from './Page';
+import { StaleNote, type Loadable } from './StaleNote';
+
+interface Props<Data> {
+  query: Loadable<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** A page that shows one query, with its loading, failed and offline states. */
+export function QueryPage<Data>({ query, children }: Props<Data>): ReactNode {
+  return (
+    <Page>
+      <StaleNote query={query} />
+      <Loaded query={query}>{children}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { usePalette } from '@/theme/styles';
+import { radius, size, type Colour } from '@/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  colour?: Colour;
+  /** A disc behind the icon. Over a photo, use `scrim` with a `white` icon. */
+  ground?: Colour;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  colour = 'blue',
+  ground,
+  disabled,
+  style,
+}: Props): ReactNode {
+  const palette = usePalette();
+  return (
+    <Tappable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.target, disabled && styles.disabled, style]}
+    >
+      <View style={[styles.disc, ground && { backgroundColor: palette[ground] }]}>
+        <Icon name={icon} size={ground ? 20 : 24} colour={colour} />
+      </View>
+    </Tappable>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const styles = StyleSheet.create({
+  target: { ...centred, width: size.touch, height: size.touch, borderRadius: radius.full },
+  disc: { ...centred, width: 36, height: 36, borderRadius: radius.full },
+  disabled: { opacity: 0.45 },
+});

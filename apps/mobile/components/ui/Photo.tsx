@@ -1,0 +1,45 @@
+import { parsePhotoUrl, photoUrlAtSize, type PhotoSize } from '@dos/core/photos';
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
+import { serverUrl } from '@/lib/api/server-url';
+
+interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'priority' | 'onLoad'> {
+  /** A photo on the server, or a file on this device. */
+  url: string;
+  size: PhotoSize;
+  /** Leave out where the text beside the photo already says what it shows. */
+  label?: string;
+  /** The point that a crop keeps in view, as fractions from the top left. */
+  focus?: { x: number; y: number };
+}
+
+export function Photo({
+  url,
+  size,
+  label = '',
+  focus,
+  contentFit = 'cover',
+  ...rest
+}: Props): ReactNode {
+  const stored = parsePhotoUrl(url);
+  const thumbhash = stored?.thumbhash.replace(/-/g, '+').replace(/_/g, '/');
+  return (
+    <Image
+      source={{
+        uri: stored ? serverUrl(photoUrlAtSize(url, size)) : url,
+        cacheKey: stored ? `${stored.id}-${size}` : undefined,
+      }}
+      placeholder={
+        thumbhash && { thumbhash: thumbhash.padEnd(Math.ceil(thumbhash.length / 4) * 4, '=') }
+      }
+      placeholderContentFit={contentFit}
+      contentFit={contentFit}
+      contentPosition={focus && { left: `${focus.x * 100}%`, top: `${focus.y * 100}%` }}
+      recyclingKey={stored?.id ?? url}
+      cachePolicy="memory-disk"
+      accessible={label !== ''}
+      accessibilityLabel={label}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { paletteStyles } from '@/theme/styles';
+import { radius, size, space } from '@/theme/tokens';
+import { Badge } from './Badge';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  /** A grey second line. */
+  detail?: string;
+  /** Grey text at the right. */
+  value?: string;
+  icon?: IconName;
+  /** In place of the icon tile, such as an avatar. */
+  leading?: ReactNode;
+  /** Controls of its own, beside the tappable part and in place of the chevron. */
+  trailing?: ReactNode;
+  badge?: number;
+  /** `action` and `danger` rows do something rather than lead somewhere, so have no chevron. */
+  kind?: 'link' | 'action' | 'danger';
+  onPress?: () => void;
+}
+
+const INK = { link: 'text', action: 'blue', danger: 'red' } as const;
+
+export function Row({
+  label,
+  detail,
+  value,
+  icon,
+  leading,
+  trailing,
+  badge = 0,
+  kind = 'link',
+  onPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = [label, detail, value].filter(Boolean).join(', ');
+  const content = (
+    <>
+      {leading}
+      {icon && (
+        <View style={styles.tile}>
+          <Icon name={icon} size={18} colour={kind === 'danger' ? 'red' : 'blue'} />
+        </View>
+      )}
+      <View style={styles.words}>
+        <Text colour={INK[kind]}>{label}</Text>
+        {Boolean(detail) && (
+          <Text variant="footnote" colour="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {Boolean(value) && (
+        <Text variant="detail" colour="secondary" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      <Badge count={badge} />
+      {onPress && kind === 'link' && !trailing && (
+        <Icon name="chevron-forward" size={16} colour="secondary" />
+      )}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Tappable
+          aria-label={badge > 0 ? t('common.unread', { label: name, count: badge }) : name}
+          onPress={() => onPress()}
+          style={styles.main}
+        >
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.field,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  tile: {
+    width: 30,
+    height: 30,
+    borderRadius: radius.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.fill,
+  },
+  words: { flex: 1, gap: 2 },
+  value: { maxWidth: '55%', textAlign: 'right' },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.md },
+}));

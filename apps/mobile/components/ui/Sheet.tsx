@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '@/components/layout/keyboard';
+import { paletteStyles } from '@/theme/styles';
+import { radius, size, space } from '@/theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Toasts } from './Toasts';
+
+interface Props {
+  title: string;
+  visible: boolean;
+  onClose: () => void;
+  /** After it has left the screen. Not called on Android. */
+  onDismiss?: () => void;
+  /** Full height, and the content does its own scrolling and padding: for lists and maps. */
+  tall?: boolean;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({
+  title,
+  visible,
+  onClose,
+  onDismiss,
+  tall,
+  footer,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + space.xxl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, tall && styles.grow, { paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.grow}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              colour="secondary"
+              ground="fill"
+              onPress={onClose}
+            />
+          </View>
+          {tall ? (
+            <View style={styles.grow}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+      {visible && <Toasts />}
+    </Modal>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: palette.scrim,
+  },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.column,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
+    borderColor: palette.separator,
+    backgroundColor: palette.page,
+  },
+  grow: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.md, paddingLeft: space.xl },
+  content: { gap: space.xl, padding: space.lg, paddingTop: 0 },
+  footer: {
+    gap: space.sm,
+    padding: space.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.separator,
+  },
+}));

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Platform, Switch } from 'react-native';
+import { usePalette } from '@/theme/styles';
+import type { IconName } from './Icon';
+import { Row } from './Row';
+
+interface Props {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
+  const palette = usePalette();
+  return (
+    <Row
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.label}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ true: palette.solidBlue, false: palette.separator }}
+          thumbColor={palette.white}
+          {...Platform.select({ web: { activeThumbColor: palette.white, style: { height: 26 } } })}
+        />
+      }
+    />
+  );
+}

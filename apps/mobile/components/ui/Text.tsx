@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { usePalette } from '@/theme/styles';
+import { font, typeScale, type Colour } from '@/theme/tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  colour?: Colour;
+  strong?: boolean;
+  centred?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  colour = 'text',
+  strong,
+  centred,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const palette = usePalette();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        typeScale[variant],
+        { color: palette[colour] },
+        strong && { fontFamily: font.semibold },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { Button } from './Button';
+import type { Question } from './question';
+import { Sheet } from './Sheet';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+const useOpenQuestion = create<{ open?: Question & { answer: (yes: boolean) => void } }>(
+  () => ({}),
+);
+
+export async function confirm(question: Question): Promise<boolean> {
+  const isConfirmed = await new Promise<boolean>((answer) =>
+    useOpenQuestion.setState({ open: { ...question, answer } }),
+  );
+  useOpenQuestion.setState({ open: undefined });
+  return isConfirmed;
+}
+
+export function ConfirmHost(): ReactNode {
+  const { t } = useTranslation();
+  const { open } = useOpenQuestion();
+  if (!open) return null;
+  const { title, message, confirmLabel, cancelLabel, destructive = true, answer } = open;
+  return (
+    <Sheet visible title={title} onClose={() => answer(false)}>
+      <Text>{message}</Text>
+      <Stack gap="sm">
+        <Button
+          label={confirmLabel}
+          variant={destructive ? 'danger' : 'filled'}
+          onPress={() => answer(true)}
+        />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="neutral"
+          onPress={() => answer(false)}
+        />
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,105 @@
+import type { Page } from '@dos/core/api/common';
+import type { Endpoint, RequestOf, ResponseOf } from '@dos/core/api/endpoint';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type QueryMeta,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { keyOf, pagesKeyOf, refresh, type ItemOf } from '@/lib/api/cache';
+import { request } from '@/lib/api/client';
+import type { Retention } from '@/lib/api/query-client';
+import { showFailure } from '@/lib/toast';
+
+const FRESH_MS = 10_000;
+const IN_MEMORY_MS = 60_000;
+
+interface ReadOptions {
+  enabled?: boolean;
+  retention?: Retention;
+  staleTime?: number;
+  refetchInterval?: number | false;
+}
+
+interface QueryOptions<Data> extends ReadOptions {
+  /** Shown at once, and offline, until the first reply arrives. */
+  initialData?: () => Data | undefined;
+  /** Keeps the last reply on screen while one for a new input loads. */
+  keepPrevious?: boolean;
+}
+
+interface MutationOptions<E extends Endpoint> {
+  /** Reads that this write outdates. */
+  refreshes?: Endpoint[];
+  onMutate?: (input: RequestOf<E>) => void;
+  onSuccess?: (reply: ResponseOf<E>, input: RequestOf<E>) => unknown;
+  /** Replaces the toast. */
+  onError?: (error: Error, input: RequestOf<E>) => void;
+}
+
+export type ApiQuery<E extends Endpoint> = UseQueryResult<ResponseOf<E>>;
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+export type ApiMutation<E extends Endpoint> = UseMutationResult<ResponseOf<E>, Error, RequestOf<E>>;
+
+function cachePolicy({
+  retention = 'recent',
+  ...rest
+}: ReadOptions): Omit<ReadOptions, 'retention'> & { meta: QueryMeta; gcTime: number } {
+  const gcTime = retention === 'never' ? IN_MEMORY_MS : Infinity;
+  return { staleTime: FRESH_MS, ...rest, gcTime, meta: { retention } };
+}
+
+function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  input: RequestOf<E>,
+  { initialData, keepPrevious, ...options }: QueryOptions<ResponseOf<E>> = {},
+): ApiQuery<E> {
+  return useQuery<unknown>({
+    ...cachePolicy(options),
+    queryKey: keyOf(endpoint, input),
+    queryFn: () => request(endpoint, input),
+    initialData,
+    initialDataUpdatedAt: 0,
+    placeholderData: keepPrevious ? (previous: unknown) => previous : undefined,
+  }) as ApiQuery<E>;
+}
+
+/** Reads a list page by page. `data` is the items so far. */
+export function useApiPages<E extends Endpoint>(
+  endpoint: E,
+  input: RequestOf<E>,
+  options: ReadOptions = {},
+): PagedQuery<ItemOf<E>> {
+  const { query } = input as { query?: object };
+  return useInfiniteQuery({
+    ...cachePolicy(options),
+    queryKey: pagesKeyOf(endpoint, input),
+    queryFn: async ({ pageParam: cursor }) =>
+      (await request(endpoint, { ...input, query: { ...query, cursor } })) as Page<ItemOf<E>>,
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: allItems,
+  });
+}
+
+export function useApiMutation<E extends Endpoint>(
+  endpoint: E,
+  { refreshes = [], onMutate, onSuccess, onError = showFailure }: MutationOptions<E> = {},
+): ApiMutation<E> {
+  return useMutation({
+    mutationFn: (input: RequestOf<E>) => request(endpoint, input),
+    onMutate,
+    onError: (error, input) => onError(error, input),
+    onSuccess: async (reply, input) => {
+      await onSuccess?.(reply, input);
+      void refresh(...refreshes);
+    },
+  });
+}

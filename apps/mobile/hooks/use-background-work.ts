@@ -1,0 +1,2 @@
+/** What runs for as long as someone is signed in, whichever screen is open. */
+export function useBackgroundWork(): void {}

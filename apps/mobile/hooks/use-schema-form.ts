@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { isRefusal } from '@/lib/api/failures';
+import { showFailure } from '@/lib/toast';
+
+export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
+  Input,
+  unknown,
+  Output
+> & {
+  /** Puts the server's complaints at their fields, and any other failure in a toast. */
+  showFailure: (error: Error) => void;
+};
+
+/** A form checked by the same schema that the server checks the request with. */
+export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<Input>,
+): SchemaForm<Input, Output> {
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  return {
+    ...form,
+    showFailure: (error) => {
+      const complaints = Object.entries((isRefusal(error) && error.details.fields) || {}).filter(
+        ([name]) => get(form.getValues(), name) !== undefined,
+      );
+      complaints.forEach(([name, message], index) =>
+        form.setError(name as Path<Input>, { message }, { shouldFocus: index === 0 }),
+      );
+      if (complaints.length === 0) showFailure(error);
+    },
+  };
+}

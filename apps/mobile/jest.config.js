@@ -1,0 +1,10 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@rnmapbox|uuid))',
+  ],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,95 @@
+import type { Endpoint, RequestOf, ResponseOf } from '@dos/core/api/endpoint';
+import { Refusal, errorBody } from '@dos/core/api/errors';
+import { onlineManager } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { expireSession } from '@/lib/session-lifecycle';
+import { useSession } from '@/stores/session';
+import { noteReachability } from './connection';
+import { OfflineError } from './failures';
+import { serverUrl } from './server-url';
+
+const TIMEOUT_MS = 15_000;
+/** The connection may just have come back, so a request still tries, but not for long. */
+const TIMEOUT_WHILE_OFFLINE_MS = 3000;
+
+interface RequestParts {
+  params?: Record<string, string>;
+  query?: Record<string, string | number | boolean | (string | number)[] | undefined>;
+  body?: unknown;
+}
+
+export interface Reply {
+  status: number;
+  text: string;
+}
+
+function urlOf(endpoint: Endpoint, { params = {}, query = {} }: RequestParts): string {
+  const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  const search = new URLSearchParams(
+    Object.entries(query)
+      .map(([name, value]) => [name, String(value ?? '')])
+      .filter(([, value]) => value !== ''),
+  ).toString();
+  return serverUrl(search ? `${path}?${search}` : path);
+}
+
+function refusalFrom({ text }: Reply): Refusal {
+  try {
+    const { code, message, ...details } = errorBody.parse(JSON.parse(text));
+    return new Refusal(code, message, details);
+  } catch {
+    // A proxy or a captive portal answered in the server's place.
+    return new Refusal('unavailable', t('common.serverUnavailable'));
+  }
+}
+
+/**
+ * Runs one exchange with the server and gives every reply the same meaning. `send` rejects when no
+ * reply arrives. Uploads bring their own transport; everything else goes through `request`.
+ */
+export async function exchange<Result>(
+  send: (headers: Record<string, string>) => Promise<Reply>,
+): Promise<Result> {
+  const { session } = useSession.getState();
+  const reply = await send(session ? { authorization: `Bearer ${session.token}` } : {}).catch(
+    () => {
+      noteReachability(false);
+      throw new OfflineError();
+    },
+  );
+  noteReachability(true);
+
+  // A late reply must not reach the cache of whoever signed in since.
+  if (useSession.getState().session !== session) {
+    throw new Refusal('unauthenticated', t('common.signedOut'));
+  }
+  if (reply.status === 401) await expireSession();
+  if (reply.status >= 400) throw refusalFrom(reply);
+  return (reply.text ? JSON.parse(reply.text) : undefined) as Result;
+}
+
+/** Calls an endpoint. Rejects with a `Refusal` or an `OfflineError`. */
+export function request<E extends Endpoint>(
+  endpoint: E,
+  input: RequestOf<E>,
+): Promise<ResponseOf<E>> {
+  const parts = input as RequestParts;
+  return exchange(async (headers) => {
+    const abort = new AbortController();
+    const timeoutMs = onlineManager.isOnline() ? TIMEOUT_MS : TIMEOUT_WHILE_OFFLINE_MS;
+    const timeout = setTimeout(() => abort.abort(), timeoutMs);
+    try {
+      const response = await fetch(urlOf(endpoint, parts), {
+        method: endpoint.method,
+        headers: endpoint.body ? { ...headers, 'content-type': 'application/json' } : headers,
+        body: endpoint.body ? JSON.stringify(parts.body) : undefined,
+        signal: abort.signal,
+      });
+      return { status: response.status, text: await response.text() };
+    } finally {
+      clearTimeout(timeout);
+    }
+  });
+}

@@ -1,0 +1,10 @@
+import { forgetOpeningLink } from './opening-link';
+import { expireSession } from './session-lifecycle';
+import { eraseShelf, shelfPrefix } from './storage/account-rows';
+
+/** Ends the session and erases all that the account left on this phone. */
+export async function forgetAccount(userId: string): Promise<void> {
+  await expireSession();
+  forgetOpeningLink();
+  await Promise.all([eraseShelf(shelfPrefix(userId, 'store'))]);
+}

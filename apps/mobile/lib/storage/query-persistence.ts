@@ -1,0 +1,92 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { InfiniteData, Query } from '@tanstack/react-query';
+import { z } from 'zod';
+import { queryClient } from '@/lib/api/query-client';
+import { readShelf, shelfPrefix } from './account-rows';
+
+// Android allows about 2 MB a row and 6 MB in all. So each query has its own row, and the cache
+// leaves room for what cannot be fetched again.
+const BUDGET_CHARS = 2_000_000;
+const STORED_PAGES = 5;
+
+/** Raise `version` when a reply changes shape: older rows are dropped and fetched again. */
+const cachedQuery = z.object({
+  version: z.literal(1),
+  queryKey: z.array(z.unknown()),
+  updatedAt: z.number(),
+  isPinned: z.boolean(),
+  data: z.unknown(),
+});
+type CachedQuery = z.output<typeof cachedQuery>;
+
+function rowOf({ queryKey, state, meta }: Query): CachedQuery {
+  const paged = queryKey.at(-1) === 'pages' ? (state.data as InfiniteData<unknown>) : null;
+  const isPinned = meta?.retention === 'always';
+  return {
+    version: 1,
+    queryKey: [...queryKey],
+    updatedAt: state.dataUpdatedAt,
+    isPinned,
+    data:
+      paged && !isPinned
+        ? {
+            pages: paged.pages.slice(0, STORED_PAGES),
+            pageParams: paged.pageParams.slice(0, STORED_PAGES),
+          }
+        : state.data,
+  };
+}
+
+/** Loads an account's cached replies and mirrors later ones to disk, until the result is called. */
+export async function persistQueries(userId: string): Promise<() => void> {
+  const prefix = shelfPrefix(userId, 'cache');
+  const cache = queryClient.getQueryCache();
+  /** Sizes of the rows that may be evicted, oldest first. */
+  const evictable = new Map<string, number>();
+  const lastWritten = new WeakMap<Query, unknown>();
+
+  function remove(key: string): void {
+    evictable.delete(key);
+    void AsyncStorage.removeItem(key);
+  }
+
+  function track(key: string, { isPinned }: CachedQuery, size: number): void {
+    evictable.delete(key);
+    if (!isPinned) evictable.set(key, size);
+    let total = [...evictable.values()].reduce((sum, rowSize) => sum + rowSize, 0);
+    for (const [oldest, oldestSize] of evictable) {
+      if (total <= BUDGET_CHARS) break;
+      total -= oldestSize;
+      remove(oldest);
+    }
+  }
+
+  const restored = [...(await readShelf(prefix))].flatMap(([key, json]) => {
+    const row = cachedQuery.safeParse(JSON.parse(json)).data;
+    if (!row) remove(key);
+    return row ? [{ key, row, size: json.length }] : [];
+  });
+  for (const { key, row, size } of restored.sort((a, b) => a.row.updatedAt - b.row.updatedAt)) {
+    const meta = { retention: row.isPinned ? 'always' : 'recent' } as const;
+    const query = cache.build(queryClient, { queryKey: row.queryKey, meta }) as Query;
+    query.setData(row.data, { updatedAt: row.updatedAt, manual: true });
+    // Anything may have changed while the app was closed.
+    query.invalidate();
+    lastWritten.set(query, query.state.data);
+    track(key, row, size);
+  }
+
+  return cache.subscribe((event) => {
+    const query = event.query as Query;
+    const data = event.type === 'removed' ? undefined : query.state.data;
+    if (query.meta?.retention === 'never' || data === lastWritten.get(query)) return;
+    lastWritten.set(query, data);
+    const key = prefix + query.queryHash;
+    if (data === undefined) return remove(key);
+    const row = rowOf(query);
+    const json = JSON.stringify(row);
+    // On a full disk an outdated row is worse than none.
+    AsyncStorage.setItem(key, json).catch(() => remove(key));
+    track(key, row, json.length);
+  });
+}

@@ -1,0 +1,76 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CrashBoundary } from '@/components/shell/CrashBoundary';
+import { useBackgroundWork } from '@/hooks/use-background-work';
+import { useScheme } from '@/theme/styles';
+import { font, palettes, typeScale, type Palette } from '@/theme/tokens';
+import { laterScreen } from './later-screen';
+import { PUSHED_PATHS, linking, type PushedRoute } from './links';
+import { navigationRef } from './navigation-ref';
+import type { StackParams } from './params';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const PUSHED_SCREENS = (Object.keys(PUSHED_PATHS) as PushedRoute[]).map((name) => (
+  <Stack.Screen
+    key={name}
+    name={name}
+    component={laterScreen(name)}
+    getId={({ params }) => JSON.stringify(params)}
+  />
+));
+
+function themeOf(base: Theme, { page, text, blue, separator }: Palette): Theme {
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      background: page,
+      card: page,
+      text,
+      primary: blue,
+      border: separator,
+    },
+  };
+}
+
+const THEMES = {
+  light: themeOf(DefaultTheme, palettes.light),
+  dark: themeOf(DarkTheme, palettes.dark),
+};
+
+export function RootStack(): ReactNode {
+  const { t } = useTranslation();
+  const scheme = useScheme();
+  useBackgroundWork();
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} theme={THEMES[scheme]}>
+      <Stack.Navigator
+        screenLayout={({ children, navigation }) => (
+          <CrashBoundary onBack={navigation.goBack}>{children}</CrashBoundary>
+        )}
+        screenOptions={({ route }) => ({
+          ...(route.name === 'Tabs'
+            ? { headerShown: false }
+            : { title: t(`navigation.${route.name}`) }),
+          headerShadowVisible: false,
+          headerTitleAlign: 'center',
+          headerBackButtonDisplayMode: 'minimal',
+          headerTintColor: palettes[scheme].blue,
+          headerTitleStyle: {
+            fontFamily: font.semibold,
+            fontSize: typeScale.body.fontSize,
+            fontWeight: 'normal',
+            color: palettes[scheme].text,
+          },
+        })}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {PUSHED_SCREENS}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CrashBoundary } from '@/components/shell/CrashBoundary';
+import { TabBar } from '@/components/shell/TabBar';
+import { NearbyScreen } from '@/screens/nearby/NearbyScreen';
+import { laterScreen } from './later-screen';
+import type { TabParams } from './params';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const LATER_TABS = (['Walks', 'Services', 'Chats', 'Me'] as const).map((name) => (
+  <Tab.Screen key={name} name={name} component={laterScreen(name)} />
+));
+
+export function Tabs(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`navigation.${route.name}`) })}
+    >
+      <Tab.Screen name="Nearby" component={NearbyScreen} />
+      {LATER_TABS}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ComponentType } from 'react';
+import * as screens from './later-screens';
+
+/** A phone has its whole bundle on disk, so nothing needs deferring. */
+export function laterScreen(name: keyof typeof screens): ComponentType {
+  // eslint-disable-next-line import/namespace -- The type of `name` already checks it.
+  return screens[name] as ComponentType;
+}

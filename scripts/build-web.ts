@@ -1,0 +1,40 @@
+// Exports the web build when its sources have changed, with gzipped copies for the server to send.
+import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+const APP = 'apps/mobile';
+const BUILD = join(APP, 'dist');
+const STAMP = join(BUILD, '.sources');
+const NOT_SOURCE = /^(node_modules|dist|ios|android|test|\..*)$|\.test\.|\.tsbuildinfo$/;
+
+function filesUnder(folder: string): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.test(name))
+    .flatMap((entry) =>
+      entry.isDirectory() ? filesUnder(join(folder, entry.name)) : join(folder, entry.name),
+    );
+}
+
+const sources = [...filesUnder(APP), ...filesUnder('packages/core/src'), 'package-lock.json'];
+const fingerprint = sources
+  .reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash('sha256'))
+  .digest('hex');
+
+if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
+  console.log('Building the web app…');
+  execSync('npx expo export --platform web', {
+    cwd: APP,
+    stdio: ['ignore', 'ignore', 'inherit'],
+    // This build talks to the server that serves it, whatever address a phone is given.
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: '' },
+  });
+  for (const file of readdirSync(BUILD, { recursive: true, encoding: 'utf8' })) {
+    const path = join(BUILD, file);
+    if (/\.(js|ttf)$/.test(file))
+      writeFileSync(`${path}.gz`, gzipSync(readFileSync(path), { level: 9 }));
+  }
+  writeFileSync(STAMP, fingerprint);
+}
