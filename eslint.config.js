@@ -45,9 +45,24 @@ export default defineConfig(
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   {
-    // Playwright's fixtures call a function named `use`, which is not React's.
+    // Playwright's fixtures call a `use` that is not React's, and must take a pattern, even empty.
     ignores: ['apps/mobile/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
+    files: ['apps/mobile/**', 'packages/core/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value=/^(date-fns|@expo.vector-icons)$/]',
+          message: 'Import by subpath: Metro would bundle the whole library.',
+        },
+      ],
+    },
   },
   forbidImports(['packages/core/src/**'], ['node:*', '@dos/*'], 'Core is pure: no I/O, no apps.'),
   forbidImports(

@@ -1,5 +1,5 @@
 import type { CSSProperties, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { useScheme } from '@/theme/styles';
 import type { DateFieldProps } from './date-field-props';
 import { Field } from './Field';
@@ -17,7 +17,11 @@ export function DateField({
 }: DateFieldProps): ReactNode {
   const colorScheme = useScheme();
   const { box, text, invalid } = useInputStyles();
-  const { paddingHorizontal, ...css } = StyleSheet.flatten([box, text, error ? invalid : null]);
+  const { paddingHorizontal, ...css } = StyleSheet.flatten<TextStyle>([
+    box,
+    text,
+    error ? invalid : null,
+  ]);
   return (
     <Field label={label} hint={hint} error={error}>
       <input

@@ -12,7 +12,7 @@ const STORED_PAGES = 5;
 /** Raise `version` when a reply changes shape: older rows are dropped and fetched again. */
 const cachedQuery = z.object({
   version: z.literal(1),
-  queryKey: z.array(z.unknown()),
+  queryKey: z.array(z.unknown()).readonly(),
   updatedAt: z.number(),
   isPinned: z.boolean(),
   data: z.unknown(),
@@ -24,7 +24,7 @@ function rowOf({ queryKey, state, meta }: Query): CachedQuery {
   const isPinned = meta?.retention === 'always';
   return {
     version: 1,
-    queryKey: [...queryKey],
+    queryKey,
     updatedAt: state.dataUpdatedAt,
     isPinned,
     data:
@@ -68,7 +68,7 @@ export async function persistQueries(userId: string): Promise<() => void> {
   });
   for (const { key, row, size } of restored.sort((a, b) => a.row.updatedAt - b.row.updatedAt)) {
     const meta = { retention: row.isPinned ? 'always' : 'recent' } as const;
-    const query = cache.build(queryClient, { queryKey: row.queryKey, meta }) as Query;
+    const query = cache.build(queryClient, { queryKey: row.queryKey, meta });
     query.setData(row.data, { updatedAt: row.updatedAt, manual: true });
     // Anything may have changed while the app was closed.
     query.invalidate();

@@ -1,0 +1,56 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { json } from 'node:stream/consumers';
+import { fileURLToPath } from 'node:url';
+
+const CLI = fileURLToPath(new URL('../../api/src/cli/main.ts', import.meta.url));
+
+/** The real server on a fresh database, with an SMS gateway that keeps what it is sent. */
+export async function startBackend() {
+  const texts = [];
+  const gateway = createServer(async (request, response) => {
+    texts.push(await json(request));
+    response.end();
+  });
+  await once(gateway.listen(0, '127.0.0.1'), 'listening');
+
+  const dataDir = await mkdtemp(join(tmpdir(), 'dos-e2e-'));
+  const server = spawn(process.execPath, ['--import', 'tsx', CLI, 'serve'], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+    env: {
+      PATH: process.env.PATH,
+      PORT: '0',
+      DATA_DIR: dataDir,
+      RATE_LIMITS: 'off',
+      LOG_LEVEL: 'error',
+      SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}`,
+    },
+  });
+  const url = await new Promise((resolve, reject) => {
+    server.once('exit', () => reject(new Error('The server did not start.')));
+    createInterface(server.stdout).on('line', (line) => {
+      const origin = /(http:\S+)\/app\//.exec(line)?.[1];
+      if (origin) resolve(origin);
+      else console.log(line);
+    });
+  });
+
+  const lastTextTo = (phone) => texts.findLast(({ to }) => to === phone)?.text;
+  return {
+    url,
+    dataDir,
+    lastTextTo,
+    codeFor: (phone) => /\d{6}/.exec(lastTextTo(phone))[0],
+    async stop() {
+      server.kill();
+      await once(server, 'exit');
+      gateway.close();
+      await rm(dataDir, { recursive: true });
+    },
+  };
+}

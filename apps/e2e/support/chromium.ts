@@ -1,0 +1,19 @@
+import { chromium } from '@playwright/test';
+import { execSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+/** CHROMIUM_PATH, or a Chromium on PATH, or else Playwright's own, which is installed if missing. */
+export function chromiumPath(): string {
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
+    )
+    .find((path) => existsSync(path));
+  const path = process.env.CHROMIUM_PATH ?? onPath;
+  if (path) return path;
+  if (!existsSync(chromium.executablePath()))
+    execSync('npx playwright install chromium', { stdio: 'inherit' });
+  return chromium.executablePath();
+}

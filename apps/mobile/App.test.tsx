@@ -1,0 +1,58 @@
+import { authApi } from '@dos/core/api/auth';
+import { meApi } from '@dos/core/api/me';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { setItemAsync } from 'expo-secure-store';
+import { App } from './App';
+import { refresh } from './lib/api/cache';
+import { navigationRef } from './navigation/navigation-ref';
+import { useSession } from './stores/session';
+import { FakeRefusal } from './test/fake-server';
+import { account, server, signIn } from './test/phone';
+
+async function enterNumberAndCode(code) {
+  server.on(authApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });
+  server.on(authApi.verifyCode, { token: 'secret', user: account });
+  server.on(meApi.read, account);
+  fireEvent.changeText(await screen.findByLabelText('Phone number'), '+44 7700 900001');
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+it('signs in with a pasted text and keeps the token in the keychain', async () => {
+  render(<App />);
+  await enterNumberAndCode('Valid for 10 minutes: 123456 is your code');
+
+  expect(server.requestsTo(authApi.verifyCode)[0].body.code).toBe('123456');
+  expect(setItemAsync).toHaveBeenCalledWith('session', expect.stringContaining('secret'), {
+    keychainAccessible: 'this-device-only',
+  });
+});
+
+it('resumes a link that was opened while signed out', async () => {
+  getLinkingURL.mockReturnValueOnce('dogownersocial://app/settings/credits');
+  render(<App />);
+  await enterNumberAndCode('123456');
+
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'Credits']);
+});
+
+it('opens offline after a restart', async () => {
+  await signIn();
+  useSession.setState(useSession.getInitialState());
+  server.isOffline = true;
+  render(<App />);
+
+  expect(await screen.findByRole('tab', { name: 'Nearby' })).toBeSelected();
+});
+
+it('returns to sign-in on a 401', async () => {
+  await signIn();
+  render(<App />);
+  await screen.findByRole('tab', { name: 'Nearby' });
+  server.on(meApi.read, new FakeRefusal('unauthenticated'));
+  await act(() => refresh(meApi.read));
+
+  expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+});

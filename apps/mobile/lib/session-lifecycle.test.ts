@@ -1,0 +1,79 @@
+import { dogsApi } from '@dos/core/api/dogs';
+import { meApi } from '@dos/core/api/me';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { account, server, signIn } from '@/test/phone';
+import { cacheReply, keyOf } from './api/cache';
+import { request } from './api/client';
+import { queryClient } from './api/query-client';
+import { forgetAccount } from './forget-account';
+import { expireSession, resumeSession } from './session-lifecycle';
+import { createAccountStore } from './storage/account-store';
+
+const useNote = createAccountStore({
+  name: 'note',
+  schema: z.object({ version: z.literal(1), text: z.string() }),
+  initial: { version: 1, text: '' },
+});
+const dogInput = (id) => ({ params: { id } });
+const cachedDog = (id) => queryClient.getQueryData(keyOf(dogsApi.read, dogInput(id)));
+
+it('brings back cached replies and stores after a restart', async () => {
+  await signIn();
+  cacheReply(dogsApi.read, dogInput('rex'), { name: 'Rex' });
+  useNote.setState({ text: 'draft' });
+  await resumeSession();
+
+  expect(cachedDog('rex')).toEqual({ name: 'Rex' });
+  expect(useNote.getState().text).toBe('draft');
+});
+
+it("keeps an account's work through a 401, and from the next account", async () => {
+  await signIn();
+  cacheReply(dogsApi.read, dogInput('rex'), { name: 'Rex' });
+  useNote.setState({ text: 'draft' });
+  await expireSession();
+
+  await signIn({ id: 'someone-else' });
+  expect(cachedDog('rex')).toBeUndefined();
+  expect(useNote.getState().text).toBe('');
+
+  await expireSession();
+  await signIn();
+  expect(useNote.getState().text).toBe('draft');
+});
+
+it('leaves nothing on the phone after sign-out', async () => {
+  await signIn();
+  useNote.setState({ text: 'draft' });
+  await forgetAccount(account.id);
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+it('evicts the oldest replies when the cache is full', async () => {
+  await signIn();
+  for (const id of ['a', 'b', 'c']) cacheReply(dogsApi.read, dogInput(id), 'x'.repeat(900_000));
+  await resumeSession();
+
+  expect(['a', 'b', 'c'].filter(cachedDog)).toEqual(['b', 'c']);
+});
+
+it('sets aside a store that it cannot read', async () => {
+  const key = `account/${account.id}/store/note`;
+  await AsyncStorage.setItem(key, '{"version":2}');
+  await signIn();
+  useNote.setState({ text: 'new' });
+
+  expect(await AsyncStorage.getItem(`${key}.unreadable`)).toBe('{"version":2}');
+});
+
+it('drops a reply that arrives after the account has changed', async () => {
+  await signIn();
+  server.on(meApi.read, async () => {
+    await signIn({ id: 'someone-else' });
+    return account;
+  });
+
+  await expect(request(meApi.read, {})).rejects.toMatchObject({ code: 'unauthenticated' });
+});

@@ -1,0 +1,55 @@
+import { ERROR_STATUS } from '@dos/core/api/errors';
+
+export class FakeRefusal {
+  constructor(code, message = code, details = {}) {
+    this.body = { code, message, ...details };
+  }
+}
+
+/**
+ * Stands in for the network. `on` answers an endpoint with a value, a `FakeRefusal` or a function
+ * of the request. Replies must fit the endpoint's schema. Other lists answer empty.
+ */
+export function installFakeServer() {
+  const routes = [];
+  const server = {
+    isOffline: false,
+    requests: [],
+    on: (endpoint, answer) => void routes.unshift({ endpoint, answer }),
+    requestsTo: (endpoint) => server.requests.filter((request) => matches(endpoint, request)),
+  };
+  const matches = ({ method, path }, request) =>
+    method === request.method &&
+    new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`).test(request.path);
+  const reply = (status, body) => ({
+    ok: status < 400,
+    status,
+    text: async () => JSON.stringify(body) ?? '',
+  });
+
+  globalThis.fetch = async (address, { method = 'GET', headers = {}, body } = {}) => {
+    if (server.isOffline) throw new TypeError('Network request failed');
+    const { pathname: path, searchParams } = new URL(address);
+    const request = {
+      method,
+      path,
+      headers,
+      query: Object.fromEntries(searchParams),
+      body: typeof body === 'string' ? JSON.parse(body) : body,
+    };
+    server.requests.push(request);
+    const route = routes.find(({ endpoint }) => matches(endpoint, request));
+    if (!route) return method === 'GET' ? reply(200, { items: [], nextCursor: null }) : reply(204);
+    const result = typeof route.answer === 'function' ? await route.answer(request) : route.answer;
+    return result instanceof FakeRefusal
+      ? reply(ERROR_STATUS[result.body.code], result.body)
+      : reply(200, route.endpoint.response?.parse(result));
+  };
+
+  // A socket that never opens, so that no test reaches a real one.
+  globalThis.WebSocket = class {
+    addEventListener() {}
+    close() {}
+  };
+  return server;
+}

@@ -1,0 +1,74 @@
+import { meApi } from '@dos/core/api/me';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { cleanup, render } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { Toasts } from '@/components/ui/Toasts';
+import { AccountContext } from '@/hooks/use-account';
+import { noteReachability } from '@/lib/api/connection';
+import { queryClient } from '@/lib/api/query-client';
+import { beginSession, expireSession } from '@/lib/session-lifecycle';
+import { installFakeServer } from './fake-server';
+
+export const account = {
+  id: '00000000-0000-4000-8000-000000000001',
+  phone: '+447700900001',
+  displayName: 'Owner A',
+  avatarUrl: null,
+  approxLat: 51.501,
+  approxLng: -0.119,
+  areaName: 'London',
+  locationOffset: { lat: 0.001, lng: 0.001 },
+  mutedTopics: [],
+  createdAt: '2027-01-01T00:00:00.000Z',
+};
+
+/** The network of the current test. Importing this file gives each test a wiped phone. */
+export let server;
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  Reflect.get(SecureStore, 'keychain').clear();
+  await AsyncStorage.clear();
+  server = installFakeServer();
+});
+
+afterEach(async () => {
+  cleanup();
+  await expireSession();
+  queryClient.clear();
+  noteReachability(true);
+});
+
+export async function signIn(changes = {}) {
+  const user = { ...account, ...changes };
+  server.on(meApi.read, user);
+  await beginSession(`token-${user.id}`, user);
+  return user;
+}
+
+/** Wraps a component or a hook in what the app provides, for `render` and `renderHook`. */
+export function Providers({ children }) {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <AccountContext value={account}>{children}</AccountContext>
+      <Toasts />
+    </QueryClientProvider>
+  );
+}
+
+const Stack = createNativeStackNavigator();
+
+/** Shows one screen in a real stack, without loading the rest of the app. */
+export function renderScreen(Screen, params) {
+  return render(
+    <NavigationContainer>
+      <Stack.Navigator>
+        <Stack.Screen name="Screen" component={Screen} initialParams={params} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    { wrapper: Providers },
+  );
+}
