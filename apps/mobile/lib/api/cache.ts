@@ -26,6 +26,8 @@ export async function refresh(...endpoints: Endpoint[]): Promise<void> {
 
 /** Like `refresh`, for data so wrong that it must not be shown in the meantime. */
 export async function discard(...endpoints: Endpoint[]): Promise<void> {
+  // A reset alone would put a closed screen's query back to its initial data.
+  for (const e of endpoints) queryClient.removeQueries({ queryKey: keyOf(e), type: 'inactive' });
   await Promise.all(endpoints.map((e) => queryClient.resetQueries({ queryKey: keyOf(e) })));
 }
 
