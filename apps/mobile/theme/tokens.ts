@@ -17,6 +17,10 @@ const light = {
   redTint: '#FDF0F1',
   greenTint: '#EAF7ED',
   amberTint: '#FFF3E0',
+  /** The drawn map: its ground, its grid, and where people live. */
+  mapGround: '#EEF2EA',
+  mapGrid: 'rgba(60,80,60,0.08)',
+  mapTown: '#D5CBB4',
   /** Behind white text, in either scheme. */
   solidBlue: '#0062CC',
   solidRed: '#D70015',
@@ -45,6 +49,9 @@ const dark: Palette = {
   redTint: '#3A1D1C',
   greenTint: '#16301E',
   amberTint: '#382A12',
+  mapGround: '#14181C',
+  mapGrid: 'rgba(200,220,240,0.07)',
+  mapTown: '#3B4552',
 };
 
 export const palettes = { light, dark };

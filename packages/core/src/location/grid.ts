@@ -25,6 +25,10 @@ function toMicrodegrees(degrees: number): number {
   return Math.round(degrees * 1e6) / 1e6;
 }
 
+export function supportedLatitude(lat: number): number {
+  return Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
+}
+
 export function wrapLongitude(lng: number): number {
   return modulo(lng + 180, 360) - 180;
 }
@@ -76,7 +80,7 @@ export function drawOffset(random: () => number): Position {
 export function approximate(position: Position, offset: Position): Position {
   const centre = cellCentre(cellOf(position));
   return {
-    lat: toMicrodegrees(Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, centre.lat + offset.lat))),
+    lat: toMicrodegrees(supportedLatitude(centre.lat + offset.lat)),
     lng: toMicrodegrees(wrapLongitude(centre.lng + offset.lng)),
   };
 }

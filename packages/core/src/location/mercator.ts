@@ -1,4 +1,4 @@
-import { MAX_LATITUDE, wrapLongitude, type Position } from './grid';
+import { supportedLatitude, wrapLongitude, type Position } from './grid';
 
 /** On the Web Mercator square: 0 to 1 from the west and from the north. */
 export interface WorldPoint {
@@ -20,10 +20,6 @@ export const MAX_TILE_ZOOM = 11;
 export const TILE_SQUARES = 96;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
-
-function supportedLatitude(lat: number): number {
-  return Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
-}
 
 export function toWorld({ lat, lng }: Position): WorldPoint {
   const stretched = Math.atanh(Math.sin(supportedLatitude(lat) * RADIANS_PER_DEGREE));

@@ -1,0 +1,26 @@
+import { dogsApi } from '@dos/core/api/dogs';
+import { meApi } from '@dos/core/api/me';
+import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
+import type { Position } from '@dos/core/location/grid';
+import { cacheReply, discard } from '@/lib/api/cache';
+import { useAccount } from './use-account';
+import { useApiMutation, type ApiMutation } from './use-api';
+
+/** Every read whose contents, order or distances depend on the user's area. */
+const AREA_BOUND_READS = [...Object.values(nearbyApi), favouritesApi.list, dogsApi.read];
+
+/** The user's approximate position. Null only before profile setup. */
+export function useHomePosition(): Position | null {
+  const { approxLat: lat, approxLng: lng } = useAccount();
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** Saves an area. In one step, its name and position replace the old ones and the lists empty. */
+export function useAreaUpdate(): ApiMutation<typeof meApi.update> {
+  return useApiMutation(meApi.update, {
+    onSuccess: (account) => {
+      void discard(...AREA_BOUND_READS);
+      cacheReply(meApi.read, {}, account);
+    },
+  });
+}
