@@ -1,5 +1,41 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AreaChooser } from '@/components/area/AreaChooser';
+import { AreaPreview } from '@/components/area/AreaPreview';
+import { Page } from '@/components/layout/Page';
+import { Section } from '@/components/ui/Section';
+import { useAccount } from '@/hooks/use-account';
+import { useAreaUpdate, useHomePosition } from '@/hooks/use-home-area';
+import { showToast } from '@/lib/toast';
 
 export function HomeAreaScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { areaName } = useAccount();
+  const home = useHomePosition();
+  const update = useAreaUpdate();
+  return (
+    <Page>
+      {home && (
+        <Section title={t('area.othersSee')}>
+          <AreaPreview position={home} name={areaName} />
+        </Section>
+      )}
+      <Section title={t('area.change')} footer={t('area.staysPut')}>
+        <AreaChooser
+          isSaving={update.isPending}
+          onChoose={({ lat, lng }, done) =>
+            update.mutate(
+              { body: { approxLat: lat, approxLng: lng } },
+              {
+                onSuccess: () => {
+                  done();
+                  showToast(t('area.saved'));
+                },
+              },
+            )
+          }
+        />
+      </Section>
+    </Page>
+  );
 }
