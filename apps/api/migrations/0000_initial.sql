@@ -257,7 +257,7 @@ CREATE TABLE "walks" (
 	"area_lat" double precision NOT NULL,
 	"area_lng" double precision NOT NULL,
 	"area_label" text NOT NULL,
-	"area_name" text,
+	"area_name" text NOT NULL,
 	"cell" integer NOT NULL,
 	"is_open" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,

@@ -41,6 +41,7 @@ export const limits = {
   // Walks and announcements
   walkMinMinutes: 15,
   walkMaxMinutes: 240,
+  walkInvitees: 50,
   openWalkKm: 5,
   announcementKm: 10,
 } as const;

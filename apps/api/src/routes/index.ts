@@ -7,6 +7,7 @@ import { mediaRoutes } from './media';
 import { nearbyRoutes } from './nearby';
 import { placeRoutes } from './places';
 import { systemRoutes } from './system';
+import { walkRoutes } from './walks';
 import { webAppRoutes } from './web-app';
 
 export const allRoutes: Routes[] = [
@@ -18,5 +19,6 @@ export const allRoutes: Routes[] = [
   nearbyRoutes,
   placeRoutes,
   systemRoutes,
+  walkRoutes,
   webAppRoutes,
 ];

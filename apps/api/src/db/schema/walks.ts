@@ -25,7 +25,7 @@ export const walks = pgTable(
     areaLng: doublePrecision().notNull(),
     areaLabel: text().notNull(),
     /** The nearest town, which stands in for the label until someone joins. */
-    areaName: text(),
+    areaName: text().notNull(),
     cell: integer().notNull(),
     isOpen: boolean().notNull(),
     createdAt: instant().notNull(),

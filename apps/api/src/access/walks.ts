@@ -1,0 +1,49 @@
+import { limits } from '@dos/core/limits';
+import { cellsWithin } from '@dos/core/location/distance';
+import { subMinutes } from 'date-fns/subMinutes';
+import { exists, gt, sql, type SQL } from 'drizzle-orm';
+import { walks, type walkParticipants } from '../db/schema/walks';
+import { areFriends, isVisibleTo, type UserId } from './people';
+import type { Viewer } from './viewer';
+
+// The predicates are for queries on `walks`.
+
+type Attendance = (typeof walkParticipants.$inferSelect)['status'];
+
+function attends(userId: UserId, ...statuses: Attendance[]): SQL {
+  return exists(sql`(
+    select from walk_participants attendee
+    where attendee.walk_id = ${walks.id} and attendee.user_id = ${userId}
+      and attendee.status in ${statuses})`);
+}
+
+export function isNotOver(now: Date): SQL {
+  // Implied by the second condition, but an index can serve it.
+  const startedLately = gt(walks.startAt, subMinutes(now, limits.walkMaxMinutes));
+  return sql`(${startedLately}
+    and ${walks.startAt} + ${walks.durationMin} * interval '1 minute' > ${now.toISOString()})`;
+}
+
+/** The user is going, or has an invitation, which lasts as long as the friendship behind it. */
+export function isInWalk(userId: UserId): SQL {
+  return sql`(${isVisibleTo(userId, walks.organizerId)} and (${attends(userId, 'going')}
+    or (${attends(userId, 'invited')} and ${areFriends(userId, walks.organizerId)})))`;
+}
+
+export function isOpenTo(viewer: Viewer, now: Date): SQL {
+  const cells = viewer.cell === null ? [] : cellsWithin(viewer.cell, limits.openWalkKm);
+  return sql`(${walks.isOpen} and ${walks.cancelledAt} is null and ${isNotOver(now)}
+    and ${walks.cell} = any(${sql.param(cells.map(({ cell }) => cell))}::integer[])
+    and ${isVisibleTo(viewer.id, walks.organizerId)})`;
+}
+
+/** Whoever may see a walk may join it. That includes a friend who left and thought again. */
+export function isWalkShownTo(viewer: Viewer, now: Date): SQL {
+  return sql`(${isInWalk(viewer.id)} or ${isOpenTo(viewer, now)}
+    or (${attends(viewer.id, 'left')} and ${areFriends(viewer.id, walks.organizerId)}))`;
+}
+
+/** A participant counts for the viewer unless they have a block with the viewer or the organiser. */
+export function isFellowWalker(viewerId: UserId, userId: UserId): SQL {
+  return sql`(${isVisibleTo(viewerId, userId)} and ${isVisibleTo(walks.organizerId, userId)})`;
+}

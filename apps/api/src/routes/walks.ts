@@ -1,0 +1,19 @@
+import { walksApi } from '@dos/core/api/walks';
+import { handle, type Routes } from '../http/handle';
+import { joinWalk, leaveWalk } from '../services/walks/attending';
+import { cancelWalk, createWalk } from '../services/walks/organising';
+import { listMyWalks, listOpenWalks, readWalk } from '../services/walks/reading';
+
+export const walkRoutes: Routes = (app, context) => {
+  handle(app, walksApi.mine, ({ viewer, query }) => listMyWalks(context, viewer, query));
+  handle(app, walksApi.nearby, ({ viewer, query }) => listOpenWalks(context, viewer, query));
+  handle(app, walksApi.create, ({ viewer, body }) => createWalk(context, viewer, body));
+  handle(app, walksApi.read, ({ viewer, params }) =>
+    readWalk(context.db, viewer, params.id, context.clock.now()),
+  );
+  handle(app, walksApi.join, ({ viewer, params, body }) =>
+    joinWalk(context, viewer, params.id, body?.dogIds),
+  );
+  handle(app, walksApi.leave, ({ viewer, params }) => leaveWalk(context, viewer, params.id));
+  handle(app, walksApi.cancel, ({ viewer, params }) => cancelWalk(context, viewer, params.id));
+};

@@ -1,0 +1,117 @@
+import { Refusal, fieldRefusal } from '@dos/core/api/errors';
+import type { Walk } from '@dos/core/api/walks';
+import { and, eq, inArray } from 'drizzle-orm';
+import { isCaredForBy } from '../../access/dogs';
+import { found } from '../../access/found';
+import type { Viewer } from '../../access/viewer';
+import { isWalkShownTo } from '../../access/walks';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { lock } from '../../db/locks';
+import { dogs } from '../../db/schema/dogs';
+import { walkCompanions, walkParticipants, walks } from '../../db/schema/walks';
+import { notify } from '../notify';
+import { readWalk, statusOf } from './reading';
+
+type HeldWalk = typeof walks.$inferSelect & Pick<Walk, 'status' | 'myStatus'>;
+
+/** The walk, if the viewer may see it. Other changes to it wait until the transaction ends. */
+export async function holdWalk(
+  tx: Database,
+  viewer: Viewer,
+  walkId: string,
+  now: Date,
+): Promise<HeldWalk> {
+  await lock(tx, 'walk', walkId);
+  const rows = await tx
+    .select({ walk: walks, myStatus: walkParticipants.status })
+    .from(walks)
+    .leftJoin(
+      walkParticipants,
+      and(eq(walkParticipants.walkId, walks.id), eq(walkParticipants.userId, viewer.id)),
+    )
+    .where(and(eq(walks.id, walkId), isWalkShownTo(viewer, now)));
+  const { walk, myStatus } = found(rows, 'walk');
+  return { ...walk, myStatus, status: statusOf(walk, now) };
+}
+
+export function requirePlanned({ status }: HeldWalk): void {
+  if (status === 'cancelled') throw new Refusal('conflict', 'This walk was cancelled.');
+  if (status === 'done') throw new Refusal('conflict', 'This walk is over.');
+}
+
+export async function setAttendance(
+  tx: Database,
+  { walkId, userId, status }: typeof walkParticipants.$inferInsert,
+  dogIds: string[] = [],
+): Promise<void> {
+  await tx
+    .insert(walkParticipants)
+    .values({ walkId, userId, status })
+    .onConflictDoUpdate({
+      target: [walkParticipants.walkId, walkParticipants.userId],
+      set: { status },
+    });
+  await tx
+    .delete(walkCompanions)
+    .where(and(eq(walkCompanions.walkId, walkId), eq(walkCompanions.userId, userId)));
+  if (dogIds.length === 0) return;
+
+  const cared = await tx
+    .select({ id: dogs.id })
+    .from(dogs)
+    .where(and(inArray(dogs.id, dogIds), isCaredForBy(userId)))
+    .for('key share');
+  if (cared.length < dogIds.length) {
+    throw fieldRefusal('dogIds', 'You can only bring dogs that you look after.');
+  }
+  await tx.insert(walkCompanions).values(dogIds.map((dogId) => ({ walkId, userId, dogId })));
+}
+
+function tellOrganizer(
+  tx: Database,
+  viewer: Viewer,
+  walk: HeldWalk,
+  news: string,
+  at: Date,
+): Promise<string[]> {
+  return notify(tx, {
+    recipients: [walk.organizerId],
+    topic: 'walks',
+    title: `${viewer.displayName} ${news}`,
+    body: walk.title,
+    subject: { type: 'walk', id: walk.id },
+    actorId: viewer.id,
+    at,
+  });
+}
+
+export function joinWalk(
+  { db, clock }: Context,
+  viewer: Viewer,
+  walkId: string,
+  dogIds?: string[],
+): Promise<Walk> {
+  const now = clock.now();
+  return db.transaction(async (tx) => {
+    const walk = await holdWalk(tx, viewer, walkId, now);
+    requirePlanned(walk);
+    await setAttendance(tx, { walkId, userId: viewer.id, status: 'going' }, dogIds);
+    if (walk.myStatus !== 'going') await tellOrganizer(tx, viewer, walk, 'joined your walk', now);
+    return readWalk(tx, viewer, walkId, now);
+  });
+}
+
+export function leaveWalk({ db, clock }: Context, viewer: Viewer, walkId: string): Promise<void> {
+  const now = clock.now();
+  return db.transaction(async (tx) => {
+    const walk = await holdWalk(tx, viewer, walkId, now);
+    if (walk.organizerId === viewer.id) {
+      throw new Refusal('conflict', 'The organiser cannot leave a walk. Cancel it instead.');
+    }
+    if (walk.myStatus === null || walk.myStatus === 'left') return;
+    requirePlanned(walk);
+    await setAttendance(tx, { walkId, userId: viewer.id, status: 'left' });
+    await tellOrganizer(tx, viewer, walk, "can't come to your walk", now);
+  });
+}

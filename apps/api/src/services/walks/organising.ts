@@ -1,0 +1,152 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, fieldRefusal } from '@dos/core/api/errors';
+import { startProblem, type NewWalk, type Walk } from '@dos/core/api/walks';
+import { cellOf, wrapLongitude } from '@dos/core/location/grid';
+import { and, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { areFriends } from '../../access/people';
+import type { Viewer } from '../../access/viewer';
+import { isInWalk, isNotOver } from '../../access/walks';
+import type { Context } from '../../context';
+import { isRepeatedCreate } from '../../db/client-ids';
+import type { Database } from '../../db/database';
+import { users } from '../../db/schema/users';
+import { walkParticipants, walks } from '../../db/schema/walks';
+import { notify } from '../notify';
+import { holdWalk, requirePlanned, setAttendance } from './attending';
+import { readWalk } from './reading';
+
+/** A condition on `users`: everyone who is going to the walk or is invited. */
+function everyoneIn(walkId: string): SQL {
+  return sql`${users.id} in (
+    select member.user_id from walk_participants member join walks on walks.id = member.walk_id
+    where member.walk_id = ${walkId} and ${isInWalk(sql`member.user_id`)})`;
+}
+
+async function invite(
+  tx: Database,
+  viewer: Viewer,
+  walkId: string,
+  inviteeIds: string[],
+): Promise<void> {
+  if (inviteeIds.length === 0) return;
+  const friends = and(inArray(users.id, inviteeIds), areFriends(viewer.id, users.id));
+  if ((await tx.$count(users, friends)) < inviteeIds.length) {
+    throw fieldRefusal('inviteeIds', 'You can only invite your friends.');
+  }
+  await tx
+    .insert(walkParticipants)
+    .values(inviteeIds.map((userId) => ({ walkId, userId, status: 'invited' as const })));
+}
+
+/**
+ * The user may have edited the form before retrying, so a repeat replaces the first try, unless
+ * someone has answered it meanwhile. Returns whether the first try is gone.
+ */
+async function withdrawFirstTry(
+  tx: Database,
+  viewer: Viewer,
+  walkId: string,
+  now: Date,
+): Promise<boolean> {
+  const { status } = await holdWalk(tx, viewer, walkId, now);
+  const answers = and(
+    eq(walkParticipants.walkId, walkId),
+    ne(walkParticipants.userId, viewer.id),
+    ne(walkParticipants.status, 'invited'),
+  );
+  if (status !== 'planned' || (await tx.$count(walkParticipants, answers)) > 0) return false;
+  await tx.delete(walks).where(eq(walks.id, walkId));
+  return true;
+}
+
+export async function createWalk(
+  { db, clock, gazetteer }: Context,
+  viewer: Viewer,
+  { id = randomUUID(), inviteeIds, dogIds, ...fields }: NewWalk,
+): Promise<Walk> {
+  const now = clock.now();
+  const startAt = new Date(fields.startAt);
+  const problem = startProblem(startAt, now);
+  if (problem) throw fieldRefusal('startAt', problem);
+  const { areaLat: lat, areaLng } = fields;
+  // Wrapping a longitude that needs none would disturb its last digits.
+  const point = { lat, lng: Math.abs(areaLng) > 180 ? wrapLongitude(areaLng) : areaLng };
+  const town = await gazetteer.nearest(point);
+
+  return db.transaction(async (tx) => {
+    const isRepeat = await isRepeatedCreate(tx, walks.id, id, eq(walks.organizerId, viewer.id));
+    if (isRepeat && !(await withdrawFirstTry(tx, viewer, id, now))) {
+      return readWalk(tx, viewer, id, now);
+    }
+    await tx.insert(walks).values({
+      ...fields,
+      id,
+      organizerId: viewer.id,
+      startAt,
+      areaLng: point.lng,
+      areaName: town.name,
+      cell: cellOf(point),
+      createdAt: now,
+    });
+    await setAttendance(tx, { walkId: id, userId: viewer.id, status: 'going' }, dogIds);
+    await invite(tx, viewer, id, inviteeIds);
+    await notify(tx, {
+      recipients: inviteeIds,
+      topic: 'walks',
+      title: `${viewer.displayName} invited you to a walk`,
+      body: fields.title,
+      subject: { type: 'walk', id },
+      actorId: viewer.id,
+      at: now,
+      eventId: id,
+    });
+    return readWalk(tx, viewer, id, now);
+  });
+}
+
+export function cancelWalk({ db, clock }: Context, viewer: Viewer, walkId: string): Promise<Walk> {
+  const now = clock.now();
+  return db.transaction(async (tx) => {
+    const walk = await holdWalk(tx, viewer, walkId, now);
+    if (walk.organizerId !== viewer.id) {
+      throw new Refusal('forbidden', 'Only the organiser can cancel this walk.');
+    }
+    if (walk.status !== 'cancelled') {
+      requirePlanned(walk);
+      await tx.update(walks).set({ cancelledAt: now }).where(eq(walks.id, walkId));
+      await notify(tx, {
+        recipients: everyoneIn(walkId),
+        topic: 'walks',
+        title: `${viewer.displayName} cancelled a walk`,
+        body: walk.title,
+        subject: { type: 'walk', id: walkId },
+        actorId: viewer.id,
+        at: now,
+      });
+    }
+    return readWalk(tx, viewer, walkId, now);
+  });
+}
+
+/**
+ * For an account that is about to close, while it is still active. The notices outlive it, so they
+ * hold neither its name nor its words.
+ */
+export async function cancelAllWalksOf(tx: Database, userId: string, now: Date): Promise<void> {
+  const cancelled = await tx
+    .update(walks)
+    .set({ cancelledAt: now })
+    .where(and(eq(walks.organizerId, userId), isNull(walks.cancelledAt), isNotOver(now)))
+    .returning({ id: walks.id, areaName: walks.areaName });
+  for (const { id, areaName } of cancelled) {
+    await notify(tx, {
+      recipients: sql`${everyoneIn(id)} and ${ne(users.id, userId)}`,
+      topic: 'walks',
+      title: 'A walk was cancelled',
+      body: `The walk near ${areaName} is off, because its organiser's account was closed.`,
+      subject: { type: 'walk', id },
+      actorId: null,
+      at: now,
+    });
+  }
+}
