@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { OperatorError } from '../operator-error';
 import { readSettings } from '../settings';
+import { backupCommand, restoreCommand } from './backup-commands';
 import { serve } from './serve';
 
 const program = new Command('dog-owner-social').description(
@@ -11,6 +12,8 @@ program
   .command('serve')
   .description('serve the API and the web app')
   .action(async () => void (await serve(readSettings(process.env))));
+
+program.addCommand(backupCommand).addCommand(restoreCommand);
 
 try {
   await program.parseAsync();

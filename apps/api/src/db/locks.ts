@@ -9,3 +9,11 @@ export async function lock(tx: Database, name: string, ...ids: string[]): Promis
   const key = [name, ...ids.toSorted()].join(':');
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }
+
+/** Like `lock`, but says no instead of queueing. */
+export async function tryLock(tx: Database, name: string): Promise<boolean> {
+  const { rows } = await tx.execute<{ isHeld: boolean }>(
+    sql`select pg_try_advisory_xact_lock(hashtextextended(${name}, 0)) as "isHeld"`,
+  );
+  return rows[0]?.isHeld === true;
+}

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, isNull, lt, notExists, or } from 'drizzle-orm';
 import type { Context } from '../context';
+import { tryLock } from '../db/locks';
 import { media, mediaUses } from '../db/schema/media';
 
 /** Long enough for a draft that was left over a weekend. */
@@ -10,6 +11,8 @@ const BATCH_SIZE = 50;
 /** Deletes one batch. Rows go first and commit last, so no file is ever left without its row. */
 function sweepBatch({ db, clock, mediaStore }: Context): Promise<number> {
   return db.transaction(async (tx) => {
+    // A backup is reading the files. The next sweep makes up for this one.
+    if (!(await tryLock(tx, 'sweep-media'))) return 0;
     const unwanted = tx
       .select({ id: media.id })
       .from(media)

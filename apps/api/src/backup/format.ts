@@ -1,0 +1,28 @@
+import type { PhotoSize } from '@dos/core/photos';
+import { z } from 'zod';
+
+// A backup is a ZIP file. Rows are JSON, so it restores into either database at any version.
+
+export const MANIFEST_ENTRY = 'manifest.json';
+export const ROWS_PER_ENTRY = 2000;
+
+export const manifestSchema = z.object({
+  format: z.literal(1),
+  createdAt: z.string(),
+  tables: z.array(z.object({ name: z.string(), columns: z.array(z.string()), rows: z.int() })),
+  photoIds: z.array(z.uuid()),
+});
+export type Manifest = z.output<typeof manifestSchema>;
+
+export function rowEntries({ name, rows }: Manifest['tables'][number]): string[] {
+  return Array.from(
+    { length: Math.ceil(rows / ROWS_PER_ENTRY) },
+    (_, index) => `tables/${name}/${index}.json`,
+  );
+}
+
+export function photoEntry(id: string, size: PhotoSize): string {
+  return `media/${id}/${size}.webp`;
+}
+
+export type ReportProgress = (what: string, done: number, total: number) => void;

@@ -1,0 +1,9 @@
+import type { Context } from '../context';
+import { openContext } from '../open-context';
+import { readSettings } from '../settings';
+
+/** Runs a command that needs the data but serves nothing. */
+export async function withContext(work: (context: Context) => Promise<void>): Promise<void> {
+  const { context, close } = await openContext(readSettings(process.env));
+  await work(context).finally(close);
+}
