@@ -20,6 +20,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
+  extra: { apiPort: process.env.PORT },
   experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     '@react-native-community/datetimepicker',

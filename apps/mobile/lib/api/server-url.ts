@@ -1,11 +1,16 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
-const DEVELOPMENT_PORT = 3000;
+function defaultOrigin(): string {
+  // The API serves the web build, so they share an origin.
+  if (Platform.OS === 'web' && !__DEV__) return window.location.origin;
+  // In development the API runs beside Expo's server, whose host the phone can already reach.
+  const { hostUri = 'localhost', extra } = Constants.expoConfig ?? {};
+  return `http://${hostUri.split(':')[0]}:${extra?.apiPort ?? 3000}`;
+}
 
-/** In development the API runs beside Expo's server, whose host the phone can already reach. */
-const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-const origin = process.env.EXPO_PUBLIC_API_URL || `http://${developmentHost}:${DEVELOPMENT_PORT}`;
+const origin = (process.env.EXPO_PUBLIC_API_URL || defaultOrigin()).replace(/\/+$/, '');
 
 export function serverUrl(path: string): string {
-  return origin.replace(/\/+$/, '') + path;
+  return origin + path;
 }
