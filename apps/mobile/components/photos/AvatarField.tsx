@@ -1,0 +1,86 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Photo } from '@/components/ui/Photo';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useSinglePhoto } from '@/hooks/use-single-photo';
+import { paletteStyles } from '@/theme/styles';
+import { radius, space } from '@/theme/tokens';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { UploadBar } from './UploadBar';
+
+interface Props {
+  value: string | null;
+  onChange: (url: string | null) => void;
+  /** True while the photo on show is not yet `value`, so that Save can wait for it. */
+  onPendingChange?: (isPending: boolean) => void;
+}
+
+export function AvatarField({ value, onChange, onPendingChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { choose, cancel, retry, previewUrl, progress, problem } = useSinglePhoto(onChange);
+  const shown = previewUrl ?? value;
+  const label = t(shown ? 'photos.avatar.change' : 'photos.avatar.add');
+  const isPending = previewUrl !== undefined;
+
+  useEffect(() => onPendingChange?.(isPending), [isPending, onPendingChange]);
+
+  function remove(): void {
+    cancel();
+    onChange(null);
+  }
+
+  return (
+    <View style={styles.field}>
+      <Tappable aria-label={label} onPress={() => setIsMenuOpen(true)} style={styles.field}>
+        <View style={styles.disc}>
+          {shown ? (
+            <Photo url={shown} size="thumb" style={StyleSheet.absoluteFill} />
+          ) : (
+            <Icon name="camera" size={36} colour="blue" />
+          )}
+        </View>
+        <Text variant="detail" colour="blue" strong centred>
+          {label}
+        </Text>
+      </Tappable>
+      {progress !== null && (
+        <UploadBar label={t('photos.avatar.title')} progress={progress} style={styles.bar} />
+      )}
+      {problem !== undefined && (
+        <Text role="alert" variant="footnote" colour="red" centred>
+          {problem}
+        </Text>
+      )}
+      {retry && <Button variant="tinted" compact label={t('common.retry')} onPress={retry} />}
+      <PhotoSourceSheet
+        title={t('photos.avatar.title')}
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        onChoose={choose}
+        onRemove={shown ? remove : undefined}
+      />
+    </View>
+  );
+}
+
+const DIAMETER = 96;
+
+const useStyles = paletteStyles((palette) => ({
+  field: { alignItems: 'center', gap: space.sm },
+  disc: {
+    width: DIAMETER,
+    height: DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.full,
+    backgroundColor: palette.blueTint,
+  },
+  bar: { position: 'absolute', top: DIAMETER - space.xxl, width: DIAMETER / 2 },
+}));
