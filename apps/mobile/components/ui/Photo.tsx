@@ -2,6 +2,7 @@ import { parsePhotoUrl, photoUrlAtSize, type PhotoSize } from '@dos/core/photos'
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { serverUrl } from '@/lib/api/server-url';
+import { cropPosition } from '@/lib/photos/geometry';
 
 interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'priority' | 'onLoad'> {
   /** A photo on the server, or a file on this device. */
@@ -34,7 +35,7 @@ export function Photo({
       }
       placeholderContentFit={contentFit}
       contentFit={contentFit}
-      contentPosition={focus && { left: `${focus.x * 100}%`, top: `${focus.y * 100}%` }}
+      contentPosition={focus && cropPosition(focus)}
       recyclingKey={stored?.id ?? url}
       cachePolicy="memory-disk"
       accessible={label !== ''}
