@@ -1,4 +1,5 @@
 import { forgetOpeningLink } from './opening-link';
+import { eraseAccountPhotos } from './photos/cleanup';
 import { expireSession } from './session-lifecycle';
 import { eraseShelf, shelfPrefix } from './storage/account-rows';
 
@@ -6,5 +7,5 @@ import { eraseShelf, shelfPrefix } from './storage/account-rows';
 export async function forgetAccount(userId: string): Promise<void> {
   await expireSession();
   forgetOpeningLink();
-  await Promise.all([eraseShelf(shelfPrefix(userId, 'store'))]);
+  await Promise.all([eraseShelf(shelfPrefix(userId, 'store')), eraseAccountPhotos(userId)]);
 }
