@@ -16,6 +16,8 @@ export const TEMPERAMENT_GROUPS = {
 export type TemperamentGroup = keyof typeof TEMPERAMENT_GROUPS;
 export type Temperament = (typeof TEMPERAMENT_GROUPS)[TemperamentGroup][number];
 
+export const TEMPERAMENT_GROUP_NAMES = Object.keys(TEMPERAMENT_GROUPS) as TemperamentGroup[];
+
 export const TEMPERAMENTS: readonly Temperament[] = Object.values(TEMPERAMENT_GROUPS).flat();
 
 /** A dog has at most one tag from each set. */
