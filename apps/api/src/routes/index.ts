@@ -2,10 +2,13 @@ import type { Routes } from '../http/handle';
 import { authRoutes } from './auth';
 import { dogRoutes } from './dogs';
 import { favouriteRoutes } from './favourites';
+import { friendshipRoutes } from './friendships';
 import { meRoutes } from './me';
 import { mediaRoutes } from './media';
 import { nearbyRoutes } from './nearby';
+import { notificationRoutes } from './notifications';
 import { placeRoutes } from './places';
+import { safetyRoutes } from './safety';
 import { systemRoutes } from './system';
 import { walkRoutes } from './walks';
 import { webAppRoutes } from './web-app';
@@ -14,10 +17,13 @@ export const allRoutes: Routes[] = [
   authRoutes,
   dogRoutes,
   favouriteRoutes,
+  friendshipRoutes,
   meRoutes,
   mediaRoutes,
   nearbyRoutes,
+  notificationRoutes,
   placeRoutes,
+  safetyRoutes,
   systemRoutes,
   walkRoutes,
   webAppRoutes,

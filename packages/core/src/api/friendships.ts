@@ -23,6 +23,18 @@ const friendship = z.object({
 });
 export type Friendship = z.output<typeof friendship>;
 
+const newRequest = z.union(
+  [
+    z.object({ id: id.optional(), viaDogId: id }),
+    z.object({ id: id.optional(), viaWalkId: id, toUserId: id }),
+  ],
+  'Send viaDogId, or viaWalkId with toUserId.',
+);
+export type NewFriendRequest = z.output<typeof newRequest>;
+
+const friendshipsQuery = pageQuery.extend({ state: friendshipLink.shape.state.optional() });
+export type FriendshipsQuery = z.output<typeof friendshipsQuery>;
+
 const decision = {
   method: 'POST',
   access: 'session',
@@ -36,7 +48,7 @@ export const friendshipsApi = {
     path: '/friendships',
     summary: 'List your friends and pending requests',
     access: 'session',
-    query: pageQuery.extend({ state: friendshipLink.shape.state.optional() }),
+    query: friendshipsQuery,
     response: page(friendship),
   }),
   request: endpoint({
@@ -44,10 +56,7 @@ export const friendshipsApi = {
     path: '/friendships',
     summary: "Ask a dog's owner, or someone on a walk with you, to be friends",
     access: 'session',
-    body: z.union([
-      z.object({ id: id.optional(), viaDogId: id }),
-      z.object({ id: id.optional(), viaWalkId: id, toUserId: id }),
-    ]),
+    body: newRequest,
     response: friendship,
   }),
   accept: endpoint({ ...decision, path: '/friendships/:id/accept', summary: 'Accept a request' }),
@@ -62,3 +71,16 @@ export const friendshipsApi = {
     summary: 'Withdraw your request, or end a friendship',
   }),
 };
+
+/** Null once the request or friendship has ended. */
+export function linkOf({
+  id,
+  status,
+  toUserId,
+  person,
+  conversationId,
+}: Friendship): FriendshipLink | null {
+  if (status === 'accepted') return { id, state: 'friends', conversationId };
+  if (status !== 'pending') return null;
+  return { id, state: toUserId === person.id ? 'requested' : 'incoming', conversationId };
+}

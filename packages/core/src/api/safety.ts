@@ -15,6 +15,7 @@ export const newReport = z.object({
   targetId: id,
   reason: requiredText(limits.reportReason, 'Say what is wrong.'),
 });
+export type NewReport = z.output<typeof newReport>;
 
 export const safetyApi = {
   blocked: endpoint({

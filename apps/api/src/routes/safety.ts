@@ -1,0 +1,13 @@
+import { safetyApi } from '@dos/core/api/safety';
+import { handle, type Routes } from '../http/handle';
+import { blockUser, listBlocked, unblockUser } from '../services/blocks';
+import { fileReport } from '../services/reports';
+
+export const safetyRoutes: Routes = (app, context) => {
+  handle(app, safetyApi.blocked, ({ viewer, query }) => listBlocked(context, viewer, query));
+  handle(app, safetyApi.block, ({ viewer, params }) => blockUser(context, viewer, params.userId));
+  handle(app, safetyApi.unblock, ({ viewer, params }) =>
+    unblockUser(context, viewer, params.userId),
+  );
+  handle(app, safetyApi.report, ({ viewer, body }) => fileReport(context, viewer, body));
+};

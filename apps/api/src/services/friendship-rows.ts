@@ -1,0 +1,83 @@
+import type { Page } from '@dos/core/api/common';
+import type { Friendship, FriendshipsQuery } from '@dos/core/api/friendships';
+import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { found } from '../access/found';
+import { isActive, isUnblocked, personColumns } from '../access/people';
+import type { Viewer } from '../access/viewer';
+import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { pastTimeCursor, toPage } from '../db/paging';
+import { dogs } from '../db/schema/dogs';
+import { friendships } from '../db/schema/friendships';
+import { users } from '../db/schema/users';
+
+const { fromUserId, toUserId, status } = friendships;
+
+export const isLive = inArray(status, ['pending', 'accepted']);
+
+/** The viewer's friendships with people whom they may see, last changed first. */
+function selectFriendships(
+  db: Database,
+  viewerId: string,
+  where: SQL | undefined,
+  limit: number,
+): Promise<(Friendship & { updatedAt: Date })[]> {
+  const otherId = sql`case when ${fromUserId} = ${viewerId} then ${toUserId} else ${fromUserId} end`;
+  return db
+    .select({
+      id: friendships.id,
+      fromUserId,
+      toUserId,
+      viaDogId: dogs.id,
+      viaDogName: dogs.name,
+      status,
+      conversationId: friendships.conversationId,
+      person: personColumns,
+      updatedAt: friendships.updatedAt,
+    })
+    .from(friendships)
+    .innerJoin(users, eq(users.id, otherId))
+    .leftJoin(
+      dogs,
+      and(
+        eq(dogs.id, friendships.viaDogId),
+        or(eq(dogs.isHidden, false), eq(dogs.ownerId, viewerId)),
+      ),
+    )
+    .where(
+      and(
+        or(eq(fromUserId, viewerId), eq(toUserId, viewerId)),
+        isActive,
+        isUnblocked(viewerId, users.id),
+        where,
+      ),
+    )
+    .orderBy(desc(friendships.updatedAt), desc(friendships.id))
+    .limit(limit);
+}
+
+export async function readFriendship(
+  db: Database,
+  viewerId: string,
+  id: string,
+): Promise<Friendship> {
+  return found(await selectFriendships(db, viewerId, eq(friendships.id, id), 1), 'friend request');
+}
+
+export async function listFriendships(
+  { db }: Context,
+  viewer: Viewer,
+  { state, cursor, limit }: FriendshipsQuery,
+): Promise<Page<Friendship>> {
+  const byState = {
+    requested: and(eq(status, 'pending'), eq(fromUserId, viewer.id)),
+    incoming: and(eq(status, 'pending'), eq(toUserId, viewer.id)),
+    friends: eq(status, 'accepted'),
+  };
+  const where = and(
+    state ? byState[state] : isLive,
+    pastTimeCursor(cursor, [friendships.updatedAt, friendships.id], 'desc'),
+  );
+  const rows = await selectFriendships(db, viewer.id, where, limit + 1);
+  return toPage(rows, limit, (row) => [row.updatedAt, row.id]);
+}

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import type { NewReport } from '@dos/core/api/safety';
+import { eq } from 'drizzle-orm';
+import { notFound } from '../access/found';
+import { holds } from '../access/people';
+import { isReportableBy } from '../access/reports';
+import type { Viewer } from '../access/viewer';
+import type { Context } from '../context';
+import { isRepeatedCreate } from '../db/client-ids';
+import { reports } from '../db/schema/safety';
+
+export function fileReport(
+  { db, clock }: Context,
+  viewer: Viewer,
+  { id = randomUUID(), ...report }: NewReport,
+): Promise<void> {
+  const { targetType, targetId } = report;
+  return db.transaction(async (tx) => {
+    if (await isRepeatedCreate(tx, reports.id, id, eq(reports.reporterId, viewer.id))) return;
+    if (!(await holds(tx, isReportableBy(viewer, targetType, targetId))))
+      throw notFound(targetType);
+    await tx
+      .insert(reports)
+      .values({ ...report, id, reporterId: viewer.id, createdAt: clock.now() });
+  });
+}
