@@ -10,6 +10,7 @@ import { AccountContext } from '@/hooks/use-account';
 import { noteReachability } from '@/lib/api/connection';
 import { queryClient } from '@/lib/api/query-client';
 import { beginSession, expireSession } from '@/lib/session-lifecycle';
+import { resetDevice } from './fake-notifications';
 import { installFakeServer } from './fake-server';
 
 export const account = {
@@ -31,6 +32,7 @@ export let server;
 beforeEach(async () => {
   jest.clearAllMocks();
   Reflect.get(SecureStore, 'keychain').clear();
+  resetDevice();
   await AsyncStorage.clear();
   server = installFakeServer();
 });

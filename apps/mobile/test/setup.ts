@@ -32,6 +32,7 @@ jest.mock('expo-linking', () => ({
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => {}),
 }));
+jest.mock('expo-notifications', () => require('./fake-notifications'));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

@@ -1,0 +1,116 @@
+import type { Person } from '@dos/core/api/common';
+import {
+  friendshipsApi,
+  linkOf,
+  type Friendship,
+  type FriendshipLink,
+} from '@dos/core/api/friendships';
+import { limits } from '@dos/core/limits';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm } from '@/components/ui/confirm';
+import { editCachedPages, refresh } from '@/lib/api/cache';
+import { request } from '@/lib/api/client';
+import { newClientId } from '@/lib/ids';
+import { FRIENDSHIP_READS, cacheLink } from '@/lib/people-cache';
+import { showFailure } from '@/lib/toast';
+import { useApiPages, type PagedQuery } from './use-api';
+import { askForNotifications } from './use-push';
+
+/** Where the viewer came across someone. */
+export type Via = { viaDogId: string } | { viaWalkId: string };
+
+interface Change {
+  send: () => Promise<Friendship>;
+  person: Person;
+  before: FriendshipLink | null;
+  /** Shown until the server answers. */
+  expected: FriendshipLink | null;
+}
+
+interface FriendshipActions {
+  request: (via: Via) => void;
+  accept: () => void;
+  decline: () => void;
+  /** Withdraws a request, or asks and then unfriends. */
+  cancel: () => void;
+}
+
+export function useFriendships(state: FriendshipLink['state']): PagedQuery<Friendship> {
+  return useApiPages(friendshipsApi.list, { query: { state, limit: limits.pageSize } });
+}
+
+/** Every friend, for choosing among them. */
+export function useAllFriends(): PagedQuery<Friendship> {
+  const query = useFriendships('friends');
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return query;
+}
+
+/** Each action shows at once, and is undone with a toast if it is refused. */
+export function useFriendshipActions(
+  person: Person,
+  link: FriendshipLink | null,
+): FriendshipActions {
+  const { t } = useTranslation();
+  const { mutate } = useMutation({
+    // In turn, so that a quick cancel cannot overtake its request.
+    scope: { id: 'friendships' },
+    mutationFn: ({ send }: Change) => send(),
+    onMutate: (change) => cacheLink(change.person.id, change.expected),
+    onSuccess: (friendship) => {
+      const current = linkOf(friendship);
+      cacheLink(friendship.person.id, current);
+      editCachedPages(friendshipsApi.list, (items) =>
+        items.filter(({ id, status }) => id !== friendship.id || status === friendship.status),
+      );
+      if (current) void askForNotifications();
+    },
+    onError: (error, change) => {
+      cacheLink(change.person.id, change.before);
+      showFailure(error);
+    },
+    onSettled: () => void refresh(...FRIENDSHIP_READS),
+  });
+
+  function decide(decision: 'accept' | 'decline' | 'cancel'): void {
+    if (!link) return;
+    mutate({
+      send: () => request(friendshipsApi[decision], { params: { id: link.id } }),
+      person,
+      before: link,
+      expected: decision === 'accept' ? { ...link, state: 'friends' } : null,
+    });
+  }
+
+  async function cancel(): Promise<void> {
+    const isSure =
+      link?.state !== 'friends' ||
+      (await confirm({
+        title: t('friends.unfriendTitle', { name: person.displayName }),
+        message: t('friends.unfriendHint'),
+        confirmLabel: t('friends.unfriend'),
+      }));
+    if (isSure) decide('cancel');
+  }
+
+  return {
+    request: (via) => {
+      const id = newClientId();
+      const body = 'viaDogId' in via ? { id, ...via } : { id, ...via, toUserId: person.id };
+      mutate({
+        send: () => request(friendshipsApi.request, { body }),
+        person,
+        before: link,
+        expected: { id, state: 'requested', conversationId: null },
+      });
+    },
+    accept: () => decide('accept'),
+    decline: () => decide('decline'),
+    cancel: () => void cancel(),
+  };
+}

@@ -1,0 +1,63 @@
+import { dogsApi, isCaredFor } from '@dos/core/api/dogs';
+import type { Endpoint } from '@dos/core/api/endpoint';
+import { friendshipsApi, type FriendshipLink } from '@dos/core/api/friendships';
+import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
+import { notificationsApi } from '@dos/core/api/notifications';
+import { safetyApi } from '@dos/core/api/safety';
+import { discard, editCachedPages, editCachedReplies, refresh } from './api/cache';
+
+// Every cached read that shows other people is named here.
+
+const DOG_LISTS = [nearbyApi.dogs, favouritesApi.list];
+
+/** Outdated by any change to a request or friendship. */
+export const FRIENDSHIP_READS: Endpoint[] = [
+  friendshipsApi.list,
+  notificationsApi.list,
+  notificationsApi.unread,
+];
+
+/** Reads that nobody can be picked out of, so a block drops them whole. */
+const MIXED_READS: Endpoint[] = [
+  dogsApi.read,
+  nearbyApi.cells,
+  nearbyApi.counts,
+  notificationsApi.list,
+];
+
+/** Shows a new state of the friendship with this user wherever it is cached. */
+export function cacheLink(userId: string, friendship: FriendshipLink | null): void {
+  for (const list of DOG_LISTS) {
+    editCachedPages(list, (dogs) =>
+      dogs.map((dog) => (dog.ownerId === userId ? { ...dog, friendship } : dog)),
+    );
+  }
+  editCachedReplies(dogsApi.read, (dog) =>
+    dog.ownerId === userId && !isCaredFor(dog) ? { ...dog, friendship } : dog,
+  );
+}
+
+/** For when someone may have been hidden or shown again. */
+export function refreshPeople(): Promise<void> {
+  return refresh(
+    ...new Set([
+      ...DOG_LISTS,
+      ...FRIENDSHIP_READS,
+      ...MIXED_READS,
+      dogsApi.mine,
+      safetyApi.blocked,
+    ]),
+  );
+}
+
+/** Takes a blocked user off the phone at once. */
+export function forgetPerson(userId: string): void {
+  for (const list of DOG_LISTS) {
+    editCachedPages(list, (dogs) => dogs.filter(({ ownerId }) => ownerId !== userId));
+  }
+  editCachedPages(friendshipsApi.list, (items) =>
+    items.filter(({ person }) => person.id !== userId),
+  );
+  void discard(...MIXED_READS);
+  void refreshPeople();
+}

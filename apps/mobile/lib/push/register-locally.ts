@@ -1,0 +1,12 @@
+import { notificationsApi, type Device } from '@dos/core/api/notifications';
+import { Platform } from 'react-native';
+import { request } from '@/lib/api/client';
+import { newClientId } from '@/lib/ids';
+
+/** With no vendor to issue a token, the device makes its own. */
+export function registerLocally(): Promise<void> {
+  const platform = Platform.OS as Device['platform'];
+  return request(notificationsApi.registerDevice, {
+    body: { platform, token: `local:${newClientId()}` },
+  });
+}
