@@ -1,2 +1,6 @@
+import { usePushUpkeep } from './use-push';
+
 /** What runs for as long as someone is signed in, whichever screen is open. */
-export function useBackgroundWork(): void {}
+export function useBackgroundWork(): void {
+  usePushUpkeep();
+}

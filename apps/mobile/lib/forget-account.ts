@@ -1,5 +1,6 @@
 import { forgetOpeningLink } from './opening-link';
 import { eraseAccountPhotos } from './photos/cleanup';
+import { push } from './push/local-push';
 import { expireSession } from './session-lifecycle';
 import { eraseShelf, shelfPrefix } from './storage/account-rows';
 
@@ -7,5 +8,9 @@ import { eraseShelf, shelfPrefix } from './storage/account-rows';
 export async function forgetAccount(userId: string): Promise<void> {
   await expireSession();
   forgetOpeningLink();
-  await Promise.all([eraseShelf(shelfPrefix(userId, 'store')), eraseAccountPhotos(userId)]);
+  await Promise.all([
+    eraseShelf(shelfPrefix(userId, 'store')),
+    eraseAccountPhotos(userId),
+    push.clear(),
+  ]);
 }

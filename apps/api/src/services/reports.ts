@@ -15,12 +15,11 @@ export function fileReport(
   { id = randomUUID(), ...report }: NewReport,
 ): Promise<void> {
   const { targetType, targetId } = report;
+  const now = clock.now();
   return db.transaction(async (tx) => {
     if (await isRepeatedCreate(tx, reports.id, id, eq(reports.reporterId, viewer.id))) return;
-    if (!(await holds(tx, isReportableBy(viewer, targetType, targetId))))
+    if (!(await holds(tx, isReportableBy(viewer, targetType, targetId, now))))
       throw notFound(targetType);
-    await tx
-      .insert(reports)
-      .values({ ...report, id, reporterId: viewer.id, createdAt: clock.now() });
+    await tx.insert(reports).values({ ...report, id, reporterId: viewer.id, createdAt: now });
   });
 }
