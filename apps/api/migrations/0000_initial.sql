@@ -305,8 +305,9 @@ ALTER TABLE "walk_participants" ADD CONSTRAINT "walk_participants_walk_id_walks_
 ALTER TABLE "walk_participants" ADD CONSTRAINT "walk_participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "walks" ADD CONSTRAINT "walks_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "announcements_business_id_sent_at_index" ON "announcements" USING btree ("business_id","sent_at");--> statement-breakpoint
-CREATE INDEX "businesses_owner_id_index" ON "businesses" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "businesses_cell_index" ON "businesses" USING btree ("cell");--> statement-breakpoint
+CREATE INDEX "businesses_owner_id_created_at_id_index" ON "businesses" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "businesses_cell_id_index" ON "businesses" USING btree ("cell","id");--> statement-breakpoint
+CREATE INDEX "businesses_category_cell_id_index" ON "businesses" USING btree ("category","cell","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_author_id_business_id_index" ON "reviews" USING btree ("author_id","business_id");--> statement-breakpoint
 CREATE INDEX "reviews_business_id_created_at_id_index" ON "reviews" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "carers_dog_id_index" ON "carers" USING btree ("dog_id");--> statement-breakpoint

@@ -37,11 +37,13 @@ export const limits = {
   inviteDays: 7,
   declinedRequestDays: 7,
   subscriptionGraceDays: 7,
+  statisticsDays: 30,
 
-  // Walks and announcements
+  // Walks and businesses
   walkMinMinutes: 15,
   walkMaxMinutes: 240,
   walkInvitees: 50,
   openWalkKm: 5,
   announcementKm: 10,
+  serviceKm: 200,
 } as const;

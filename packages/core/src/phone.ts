@@ -19,3 +19,8 @@ export function readPhone(typed: string): PhoneReading {
   }
   return { e164: number.number };
 }
+
+/** "+44 20 7946 0000". */
+export function spacedPhone(e164: string): string {
+  return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+}

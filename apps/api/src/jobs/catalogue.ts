@@ -2,6 +2,8 @@ import type { Database } from '../db/database';
 
 /** Every job, with the data that it is given. `handlers.ts` says what each does. */
 export interface JobData {
+  /** `cell` is where the listing stood when it was sent. */
+  'deliver-announcement': { announcementId: string; cell: number; radiusKm: number };
   'sweep-media': object;
   'forget-sign-ins': object;
 }

@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { forgetOldSignIns } from '../services/sign-in';
 import type { JobData, JobName } from './catalogue';
+import { deliverAnnouncement } from './deliver-announcement';
 import { sweepMedia } from './sweep-media';
 
 interface JobHandler<Data> {
@@ -13,6 +14,7 @@ interface JobHandler<Data> {
 }
 
 export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
+  'deliver-announcement': { run: deliverAnnouncement, expireInSeconds: 300 },
   'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
   'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
 };

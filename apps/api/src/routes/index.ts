@@ -1,5 +1,6 @@
 import type { Routes } from '../http/handle';
 import { authRoutes } from './auth';
+import { businessRoutes } from './businesses';
 import { dogRoutes } from './dogs';
 import { favouriteRoutes } from './favourites';
 import { friendshipRoutes } from './friendships';
@@ -15,6 +16,7 @@ import { webAppRoutes } from './web-app';
 
 export const allRoutes: Routes[] = [
   authRoutes,
+  businessRoutes,
   dogRoutes,
   favouriteRoutes,
   friendshipRoutes,

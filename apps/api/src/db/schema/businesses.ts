@@ -1,3 +1,5 @@
+import { SUBSCRIPTION_STATUSES } from '@dos/core/api/billing';
+import { CATEGORIES } from '@dos/core/api/businesses';
 import {
   date,
   doublePrecision,
@@ -18,7 +20,7 @@ export const businesses = pgTable(
     id: primaryId(),
     ownerId: userRef().notNull(),
     name: text().notNull(),
-    category: text({ enum: ['groomer', 'vet', 'boarding', 'trainer', 'walker'] }).notNull(),
+    category: text({ enum: CATEGORIES }).notNull(),
     address: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
@@ -29,14 +31,16 @@ export const businesses = pgTable(
     photoUrls: textList(),
     ratingSum: integer().notNull().default(0),
     ratingCount: integer().notNull().default(0),
-    subscriptionStatus: text({ enum: ['none', 'active', 'past_due', 'cancelled'] })
-      .notNull()
-      .default('none'),
+    subscriptionStatus: text({ enum: SUBSCRIPTION_STATUSES }).notNull().default('none'),
     subscriptionRef: text(),
     pastDueSince: instant(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.ownerId), index().on(table.cell)],
+  (table) => [
+    index().on(table.ownerId, table.createdAt, table.id),
+    index().on(table.cell, table.id),
+    index().on(table.category, table.cell, table.id),
+  ],
 );
 
 export const businessRef = () => uuid().references(() => businesses.id, { onDelete: 'cascade' });
