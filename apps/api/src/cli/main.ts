@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import type { DemoOptions } from '../demo/prepare';
 import { OperatorError } from '../operator-error';
 import { readSettings } from '../settings';
 import { backupCommand, restoreCommand } from './backup-commands';
@@ -14,6 +15,15 @@ program
   .action(async () => void (await serve(readSettings(process.env))));
 
 program.addCommand(backupCommand).addCommand(restoreCommand);
+
+program
+  .command('demo')
+  .description('serve a sample town from a data folder of its own')
+  .option('--city <name>', 'where the town is', 'Oxford, England')
+  .option('--photos <folder>', 'use these photos instead of drawings')
+  .option('--dir <folder>', 'where sample towns are kept', 'data-demo')
+  // Loaded on demand, since it brings the image library.
+  .action(async (options: DemoOptions) => (await import('./demo')).demo(options));
 
 try {
   await program.parseAsync();
