@@ -1,4 +1,5 @@
 import { NOTIFICATION_SUBJECTS, NOTIFICATION_TOPICS } from '@dos/core/api/notifications';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
 import { sessions } from './sign-in';
@@ -25,6 +26,10 @@ export const notifications = pgTable(
     uniqueIndex().on(table.eventId, table.userId),
     index().on(table.userId, table.createdAt, table.id),
     index().on(table.actorId),
+    index().on(table.userId, table.subjectId),
+    index('notifications_unread_index')
+      .on(table.userId)
+      .where(sql`${table.readAt} is null`),
   ],
 );
 
