@@ -12,6 +12,8 @@ export const ERROR_STATUS = {
   not_found: 404,
   conflict: 409,
   limit_reached: 409,
+  /** A repeat of a create whose record has been deleted since. */
+  already_deleted: 410,
   too_large: 413,
   unsupported_photo: 415,
   address_unknown: 422,
