@@ -138,6 +138,12 @@ CREATE TABLE "health_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "spent_health_ids" (
+	"dog_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "spent_health_ids_pkey" PRIMARY KEY("dog_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"uploader_id" uuid,
@@ -285,6 +291,7 @@ ALTER TABLE "friendships" ADD CONSTRAINT "friendships_via_dog_id_dogs_id_fk" FOR
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_entries" ADD CONSTRAINT "health_entries_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_entries" ADD CONSTRAINT "health_entries_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spent_health_ids" ADD CONSTRAINT "spent_health_ids_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -328,7 +335,7 @@ CREATE INDEX "friendships_from_user_id_status_index" ON "friendships" USING btre
 CREATE INDEX "friendships_to_user_id_status_index" ON "friendships" USING btree ("to_user_id","status");--> statement-breakpoint
 CREATE INDEX "friendships_via_dog_id_index" ON "friendships" USING btree ("via_dog_id");--> statement-breakpoint
 CREATE INDEX "friendships_conversation_id_index" ON "friendships" USING btree ("conversation_id");--> statement-breakpoint
-CREATE INDEX "health_entries_dog_id_date_id_index" ON "health_entries" USING btree ("dog_id","date","id");--> statement-breakpoint
+CREATE INDEX "health_entries_dog_id_created_at_id_index" ON "health_entries" USING btree ("dog_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "health_entries_created_by_index" ON "health_entries" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_uses_media_id_index" ON "media_uses" USING btree ("media_id");--> statement-breakpoint

@@ -4,6 +4,10 @@ import { businessRoutes } from './businesses';
 import { dogRoutes } from './dogs';
 import { favouriteRoutes } from './favourites';
 import { friendshipRoutes } from './friendships';
+import { carerRoutes } from './carers';
+import { dogRoutes } from './dogs';
+import { favouriteRoutes } from './favourites';
+import { healthRoutes } from './health';
 import { meRoutes } from './me';
 import { mediaRoutes } from './media';
 import { nearbyRoutes } from './nearby';
@@ -20,6 +24,10 @@ export const allRoutes: Routes[] = [
   dogRoutes,
   favouriteRoutes,
   friendshipRoutes,
+  carerRoutes,
+  dogRoutes,
+  favouriteRoutes,
+  healthRoutes,
   meRoutes,
   mediaRoutes,
   nearbyRoutes,

@@ -11,6 +11,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { lock } from '../db/locks';
 import { sentTexts, signIns } from '../db/schema/sign-in';
+import { announceInvites } from './invites';
 import { findOrCreateAccount } from './me';
 import { startSession } from './sessions';
 import { requirePhone, sendText } from './texts';
@@ -121,6 +122,7 @@ export async function verifyCode(
     }
     await tx.delete(signIns).where(eq(signIns.phoneHash, phoneHash));
     const user = await findOrCreateAccount(tx, phone, now);
+    await announceInvites(tx, phone, now);
     return { token: await startSession(tx, user.id, now), user };
   });
   if (outcome instanceof Refusal) throw outcome;

@@ -1,4 +1,5 @@
-import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { HEALTH_TYPES } from '@dos/core/api/health';
+import { date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
 import { dogRef } from './dogs';
 import { users } from './users';
@@ -8,7 +9,7 @@ export const healthEntries = pgTable(
   {
     id: primaryId(),
     dogId: dogRef().notNull(),
-    type: text({ enum: ['vaccination', 'deworming', 'visit', 'insurance'] }).notNull(),
+    type: text({ enum: HEALTH_TYPES }).notNull(),
     date: date().notNull(),
     title: text().notNull(),
     product: text(),
@@ -22,5 +23,12 @@ export const healthEntries = pgTable(
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.dogId, table.date, table.id), index().on(table.createdBy)],
+  (table) => [index().on(table.dogId, table.createdAt, table.id), index().on(table.createdBy)],
+);
+
+/** The ids of entries and edits that must never be applied again, however late a repeat arrives. */
+export const spentHealthIds = pgTable(
+  'spent_health_ids',
+  { dogId: dogRef().notNull(), id: uuid().notNull() },
+  (table) => [primaryKey({ name: 'spent_health_ids_pkey', columns: [table.dogId, table.id] })],
 );

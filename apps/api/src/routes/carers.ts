@@ -1,0 +1,28 @@
+import { carersApi, invitesApi } from '@dos/core/api/carers';
+import { handle, type Routes } from '../http/handle';
+import { listCarers, removeCarer, transferDog } from '../services/carers';
+import { acceptInvite, declineInvite, inviteCarer, listMyInvites } from '../services/invites';
+
+export const carerRoutes: Routes = (app, context) => {
+  handle(app, carersApi.list, ({ viewer, params }) => listCarers(context, viewer, params.id));
+  handle(app, carersApi.invite, ({ viewer, params, body, request }) =>
+    inviteCarer(context, viewer, {
+      ...body,
+      dogId: params.id,
+      address: request.ip,
+      linkOrigin: context.settings.publicUrl ?? app.listeningOrigin,
+    }),
+  );
+  handle(app, carersApi.remove, ({ viewer, params }) =>
+    removeCarer(context, viewer, params.id, params.carerId),
+  );
+  handle(app, carersApi.transfer, ({ viewer, params, body }) =>
+    transferDog(context, viewer, params.id, body.carerId),
+  );
+
+  handle(app, invitesApi.mine, ({ viewer }) => listMyInvites(context, viewer));
+  handle(app, invitesApi.accept, ({ viewer, params }) => acceptInvite(context, viewer, params.id));
+  handle(app, invitesApi.decline, ({ viewer, params }) =>
+    declineInvite(context, viewer, params.id),
+  );
+};
