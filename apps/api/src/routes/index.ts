@@ -1,12 +1,10 @@
 import type { Routes } from '../http/handle';
 import { authRoutes } from './auth';
 import { businessRoutes } from './businesses';
-import { dogRoutes } from './dogs';
-import { favouriteRoutes } from './favourites';
-import { friendshipRoutes } from './friendships';
 import { carerRoutes } from './carers';
 import { dogRoutes } from './dogs';
 import { favouriteRoutes } from './favourites';
+import { friendshipRoutes } from './friendships';
 import { healthRoutes } from './health';
 import { meRoutes } from './me';
 import { mediaRoutes } from './media';
@@ -21,12 +19,10 @@ import { webAppRoutes } from './web-app';
 export const allRoutes: Routes[] = [
   authRoutes,
   businessRoutes,
-  dogRoutes,
-  favouriteRoutes,
-  friendshipRoutes,
   carerRoutes,
   dogRoutes,
   favouriteRoutes,
+  friendshipRoutes,
   healthRoutes,
   meRoutes,
   mediaRoutes,
