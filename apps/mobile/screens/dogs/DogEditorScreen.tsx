@@ -1,5 +1,17 @@
 import type { ReactNode } from 'react';
+import { NewDogEditor } from '@/components/dog-editor/NewDogEditor';
+import { SavedDogEditor } from '@/components/dog-editor/SavedDogEditor';
+import type { ScreenProps } from '@/navigation/params';
 
-export function DogEditorScreen(): ReactNode {
-  return null;
+export function DogEditorScreen({ route, navigation }: ScreenProps<'DogEditor'>): ReactNode {
+  const dogId = route.params?.dogId;
+  const leave = (): void => navigation.goBack();
+  return dogId ? (
+    <SavedDogEditor id={dogId} onSaved={leave} onDiscarded={leave} />
+  ) : (
+    <NewDogEditor
+      onSaved={({ id }) => navigation.replace('Dog', { dogId: id })}
+      onDiscarded={leave}
+    />
+  );
 }

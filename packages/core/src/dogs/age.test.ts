@@ -29,13 +29,22 @@ describe.each(['UTC', 'America/Winnipeg', 'Pacific/Auckland'])('in %s', (zone) =
 
 describe('an estimated age', () => {
   it('keeps ageing', () => {
-    const birthDate = estimateBirthDate('2026-03-10', { count: 4, unit: 'years' });
+    const birthDate = estimateBirthDate('2026-03-10', '4', 'years');
     expect(estimated('2026-03-10', birthDate)).toEqual({ count: 4, unit: 'years' });
     expect(estimated('2028-03-10', birthDate)).toEqual({ count: 6, unit: 'years' });
   });
 
+  it.each(['1.5', '1,5', ' 1.50 '])('takes "%s" years as 18 months', (amount) => {
+    const birthDate = estimateBirthDate('2026-03-10', amount, 'years');
+    expect(estimated('2026-03-10', birthDate)).toEqual({ count: 18, unit: 'months' });
+  });
+
+  it.each(['', '0', '-2', 'four', '31', '2019'])('refuses "%s" years', (amount) => {
+    expect(estimateBirthDate('2026-03-10', amount, 'years')).toBeNull();
+  });
+
   it('reads the same where it is still yesterday', () => {
-    const birthDate = estimateBirthDate('2026-03-10', { count: 2, unit: 'years' });
+    const birthDate = estimateBirthDate('2026-03-10', '2', 'years');
     expect(estimated('2026-03-09', birthDate)).toEqual({ count: 2, unit: 'years' });
   });
 
@@ -50,7 +59,8 @@ describe('an estimated age', () => {
     );
     fc.assert(
       fc.property(day, age, (today, entered) => {
-        expect(estimated(today, estimateBirthDate(today, entered))).toEqual({ ...entered });
+        const birthDate = estimateBirthDate(today, String(entered.count), entered.unit);
+        expect(estimated(today, birthDate)).toEqual({ ...entered });
       }),
       { seed: 3, numRuns: 1000 },
     );

@@ -3,15 +3,17 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { sub } from 'date-fns/sub';
 import { type CalendarDate, fromCalendarDate, toCalendarDate } from '../calendar';
 
-export interface Age {
+interface Age {
   count: number;
-  unit: 'days' | 'weeks' | 'months' | 'years';
+  unit: 'days' | EstimateUnit;
 }
 
 interface Birth {
   birthDate: CalendarDate;
   isBirthDateEstimated: boolean;
 }
+
+export const OLDEST_YEARS = 30;
 
 const DAYS_IN_A_MONTH = 365.25 / 12;
 
@@ -34,7 +36,23 @@ export function ageOn(today: CalendarDate, { birthDate, isBirthDateEstimated }: 
   return { count: round(months / 12), unit: 'years' };
 }
 
-/** An estimate is stored as the birth date that it implies, so the dog keeps ageing. */
-export function estimateBirthDate(today: CalendarDate, { count, unit }: Age): CalendarDate {
-  return toCalendarDate(sub(fromCalendarDate(today), { [unit]: count }));
+export const ESTIMATE_UNITS = ['weeks', 'months', 'years'] as const;
+export type EstimateUnit = (typeof ESTIMATE_UNITS)[number];
+
+const DAYS_IN: Record<EstimateUnit, number> = { weeks: 7, months: DAYS_IN_A_MONTH, years: 365.25 };
+
+/**
+ * An estimate is stored as the birth date that it implies, so the dog keeps ageing. `amount` is as
+ * typed: "4", "1.5" or "1,5". Null if that is no age that a dog can have.
+ */
+export function estimateBirthDate(
+  today: CalendarDate,
+  amount: string,
+  unit: EstimateUnit,
+): CalendarDate | null {
+  const count = Number(amount.replace(',', '.'));
+  const days = Math.round(count * DAYS_IN[unit]);
+  if (!(days >= 1 && days <= Math.ceil(OLDEST_YEARS * DAYS_IN.years))) return null;
+  const age = Number.isInteger(count) ? { [unit]: count } : { days };
+  return toCalendarDate(sub(fromCalendarDate(today), age));
 }

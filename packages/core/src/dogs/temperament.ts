@@ -47,7 +47,7 @@ export function toggleTemperament(tags: readonly Temperament[], tag: Temperament
 }
 
 /** What someone about to meet the dog needs first: how to approach it, then the rest. */
-const GROUPS_BY_IMPORTANCE: readonly TemperamentGroup[] = [
+export const GROUPS_BY_IMPORTANCE: readonly TemperamentGroup[] = [
   'approach',
   'dogs',
   'energy',

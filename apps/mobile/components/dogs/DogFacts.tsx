@@ -1,0 +1,69 @@
+import type { DogProfile } from '@dos/core/api/dogs';
+import { GROUPS_BY_IMPORTANCE, tagsInGroup } from '@dos/core/dogs/temperament';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { formatDay } from '@/lib/dates';
+import { TemperamentTags } from './TemperamentTags';
+
+interface Props {
+  dog: DogProfile;
+}
+
+export function DogFacts({ dog }: Props): ReactNode {
+  const { t } = useTranslation();
+  const groups = GROUPS_BY_IMPORTANCE.map((group) => ({
+    title: t(`dogs.temperamentGroup.${group}`),
+    tags: tagsInGroup(dog.temperament, group),
+  })).filter(({ tags }) => tags.length > 0);
+
+  return (
+    <>
+      {dog.notes !== '' && (
+        <Section title={t('dogs.profile.notes')}>
+          <Card>
+            <Text selectable>{dog.notes}</Text>
+          </Card>
+        </Section>
+      )}
+      {groups.length > 0 && (
+        <Section title={t('dogs.editor.temperament')}>
+          <Card>
+            {groups.map(({ title, tags }) => (
+              <Stack key={title} role="group" aria-label={title} gap="xs">
+                <Text variant="footnote" colour="secondary">
+                  {title}
+                </Text>
+                <TemperamentTags tags={tags} />
+              </Stack>
+            ))}
+          </Card>
+        </Section>
+      )}
+      <Section title={t('dogs.profile.details')}>
+        <RowGroup>
+          <Row icon={dog.sex} label={t('dogs.editor.sex')} value={t(`dogs.sex.${dog.sex}`)} />
+          <Row
+            icon="paw"
+            label={t('dogs.editor.size')}
+            value={`${t(`dogs.size.${dog.size}`)} · ${t(`dogs.weight.${dog.size}`)}`}
+          />
+          {!dog.isBirthDateEstimated && (
+            <Row icon="gift" label={t('dogs.profile.born')} value={formatDay(dog.birthDate)} />
+          )}
+        </RowGroup>
+      </Section>
+      <Section title={t('dogs.profile.owner')}>
+        <RowGroup>
+          <Row leading={<Avatar person={dog.owner} />} label={dog.owner.displayName} />
+        </RowGroup>
+      </Section>
+    </>
+  );
+}

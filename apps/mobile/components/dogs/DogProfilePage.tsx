@@ -1,0 +1,77 @@
+import { isCaredFor, type Dog } from '@dos/core/api/dogs';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Page } from '@/components/layout/Page';
+import { NeighbourActions } from '@/components/nearby/NeighbourActions';
+import { HeaderOverPhoto } from '@/components/photos/HeaderOverPhoto';
+import { PhotoHero } from '@/components/photos/PhotoHero';
+import { Inline } from '@/components/ui/Inline';
+import { Stack } from '@/components/ui/Stack';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { distanceLabel } from '@/lib/distance-label';
+import { breedAndAge } from '@/lib/dogs/wording';
+import { size, space } from '@/theme/tokens';
+import { CarerActions } from './CarerActions';
+import { DogFacts } from './DogFacts';
+import { DogPlaceholder } from './DogPlaceholder';
+
+const HERO = { least: 300, most: 440 };
+
+interface Props {
+  dog: Dog;
+  /** Says so when the dog on show may be out of date. */
+  staleNote: ReactNode;
+}
+
+export function DogProfilePage({ dog, staleNote }: Props): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const height = Math.min(HERO.most, Math.max(HERO.least, useWindowDimensions().width));
+  const [isPastHero, setIsPastHero] = useState(false);
+  const distanceKm = isCaredFor(dog) ? null : dog.distanceKm;
+  return (
+    <Page
+      contentContainerStyle={styles.page}
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) =>
+        setIsPastHero(nativeEvent.contentOffset.y > height - size.tabBar)
+      }
+    >
+      <HeaderOverPhoto title={dog.name} isPastPhoto={isPastHero} />
+      <PhotoHero
+        fades
+        urls={dog.photoUrls}
+        subject={dog.name}
+        coverFocus={dog.coverFocus}
+        height={height + top}
+      >
+        <DogPlaceholder dogId={dog.id} frame="bust" />
+      </PhotoHero>
+      <Stack gap="xl" style={styles.body}>
+        <View style={styles.title}>
+          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.5} style={styles.name}>
+            {dog.name}
+          </Text>
+          <Inline wrap>
+            <Text colour="secondary" style={styles.summary}>
+              {breedAndAge(dog)}
+            </Text>
+            {distanceKm !== null && <Tag label={distanceLabel(distanceKm)} icon="location" />}
+          </Inline>
+        </View>
+        {staleNote}
+        {isCaredFor(dog) ? <CarerActions dog={dog} /> : <NeighbourActions dog={dog} />}
+        <DogFacts dog={dog} />
+      </Stack>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: 0, padding: 0 },
+  body: { paddingHorizontal: space.lg },
+  title: { gap: 2, paddingHorizontal: space.xs },
+  name: { fontSize: 32, lineHeight: 38 },
+  summary: { flexGrow: 1, flexShrink: 1 },
+});
