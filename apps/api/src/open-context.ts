@@ -7,6 +7,7 @@ import { townGeocoder } from './adapters/geocoder/town-geocoder';
 import { createMediaStore } from './adapters/media-store';
 import { createSms } from './adapters/sms';
 import type { Context } from './context';
+import { installNearbyIndex } from './db/nearby-index';
 import { openDatabase } from './db/open';
 import { loadSecret } from './db/secret';
 import { openJobQueue, type JobQueue } from './jobs/queue';
@@ -31,6 +32,7 @@ export async function openContext(
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   const driver = await openDatabase(settings, log);
   try {
+    await driver.inTurn(() => installNearbyIndex(driver.db));
     const secret = await loadSecret(driver.db);
     const signals = await listenForSignals(driver, log);
     const jobQueue = await driver.inTurn(() => openJobQueue(driver, log));

@@ -25,6 +25,20 @@ export function isShownTo(viewerId: UserId): SQL {
   return sql`(not ${dogs.isHidden} and ${isVisibleTo(viewerId, dogs.ownerId)})`;
 }
 
+/**
+ * Selects the `id` of each dog that is listed for others but not for this viewer: those that they
+ * care for, and those of anyone with a block between them.
+ */
+export function dogsKeptFromNearby(viewerId: UserId): SQL {
+  return sql`
+    select id from dogs where owner_id = any(array(
+      select ${viewerId}
+      union all select blocked_id from blocks where blocker_id = ${viewerId}
+      union all select blocker_id from blocks where blocked_id = ${viewerId}))
+    union all
+    select dog_id from carers where user_id = ${viewerId} and status = 'active'`;
+}
+
 export interface DogAccess {
   dog: typeof dogs.$inferSelect;
   role: DogRole;

@@ -52,6 +52,20 @@ export function prepared<Statement extends object>(
   };
 }
 
+/** As `prepared`, for a statement whose text depends on a few switches. */
+export function preparedVariants<Switches extends object, Statement extends object>(
+  name: string,
+  build: (db: Database, switches: Switches, name: string) => Statement,
+): (db: Database, switches: Switches) => Statement {
+  const variantsOn = prepared(() => new Map<string, Statement>());
+  return (db, switches) => {
+    const variant = `${name}_${Object.values(switches).join('_')}`;
+    const statement = variantsOn(db).get(variant) ?? build(db, switches, variant);
+    variantsOn(db).set(variant, statement);
+    return statement;
+  };
+}
+
 /** The row of a query that always gives one, such as an insert's `returning`. */
 export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The query returned no row.');

@@ -1,6 +1,7 @@
 import { nearbyApi } from '@dos/core/api/nearby';
 import { handle, type Routes } from '../http/handle';
-import { countNearbyDogs, listNearbyDogs, listOccupiedCells } from '../services/nearby';
+import { countNearbyDogs, listOccupiedCells } from '../services/nearby/counts';
+import { listNearbyDogs } from '../services/nearby/list';
 
 export const nearbyRoutes: Routes = (app, context) => {
   handle(app, nearbyApi.dogs, ({ viewer, query }) => listNearbyDogs(context, viewer, query));
