@@ -1,13 +1,21 @@
 import { dogsApi } from '@dos/core/api/dogs';
 import { meApi } from '@dos/core/api/me';
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
+import { walksApi } from '@dos/core/api/walks';
 import type { Position } from '@dos/core/location/grid';
 import { cacheReply, discard } from '@/lib/api/cache';
 import { useAccount } from './use-account';
 import { useApiMutation, type ApiMutation } from './use-api';
 
 /** Every read whose contents, order or distances depend on the user's area. */
-const AREA_BOUND_READS = [...Object.values(nearbyApi), favouritesApi.list, dogsApi.read];
+const AREA_BOUND_READS = [
+  ...Object.values(nearbyApi),
+  favouritesApi.list,
+  dogsApi.read,
+  walksApi.mine,
+  walksApi.nearby,
+  walksApi.read,
+];
 
 /** The user's approximate position. Null only before profile setup. */
 export function useHomePosition(): Position | null {

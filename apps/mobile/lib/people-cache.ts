@@ -4,6 +4,7 @@ import { friendshipsApi, type FriendshipLink } from '@dos/core/api/friendships';
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
 import { notificationsApi } from '@dos/core/api/notifications';
 import { safetyApi } from '@dos/core/api/safety';
+import { hasJoined, walksApi } from '@dos/core/api/walks';
 import { discard, editCachedPages, editCachedReplies, refresh } from './api/cache';
 
 // Every cached read that shows other people is named here.
@@ -23,6 +24,9 @@ const MIXED_READS: Endpoint[] = [
   nearbyApi.cells,
   nearbyApi.counts,
   notificationsApi.list,
+  walksApi.mine,
+  walksApi.nearby,
+  walksApi.read,
 ];
 
 /** Shows a new state of the friendship with this user wherever it is cached. */
@@ -35,6 +39,13 @@ export function cacheLink(userId: string, friendship: FriendshipLink | null): vo
   editCachedReplies(dogsApi.read, (dog) =>
     dog.ownerId === userId && !isCaredFor(dog) ? { ...dog, friendship } : dog,
   );
+  editCachedReplies(walksApi.read, (walk) => {
+    if (!hasJoined(walk)) return walk;
+    const participants = walk.participants.map((walker) =>
+      walker.userId === userId ? { ...walker, friendship } : walker,
+    );
+    return { ...walk, participants };
+  });
 }
 
 /** For when someone may have been hidden or shown again. */

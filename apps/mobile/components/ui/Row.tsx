@@ -10,6 +10,8 @@ import { Text } from './Text';
 
 interface Props {
   label: string;
+  /** Cuts a longer label off, where the row's height is fixed. */
+  labelLines?: number;
   /** A grey second line. */
   detail?: string;
   /** Grey text at the right. */
@@ -29,6 +31,7 @@ const INK = { link: 'text', action: 'blue', danger: 'red' } as const;
 
 export function Row({
   label,
+  labelLines,
   detail,
   value,
   icon,
@@ -50,7 +53,9 @@ export function Row({
         </View>
       )}
       <View style={styles.words}>
-        <Text colour={INK[kind]}>{label}</Text>
+        <Text colour={INK[kind]} numberOfLines={labelLines}>
+          {label}
+        </Text>
         {Boolean(detail) && (
           <Text variant="footnote" colour="secondary">
             {detail}

@@ -1,5 +1,121 @@
-import type { ReactNode } from 'react';
+import { limits } from '@dos/core/limits';
+import { useState, type ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/forms/DateField';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Page } from '@/components/layout/Page';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { CompanionField } from '@/components/walks/CompanionField';
+import { InviteeField } from '@/components/walks/InviteeField';
+import { MeetingAreaField } from '@/components/walks/MeetingAreaField';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useCompanionChoice, useWalkCreation } from '@/hooks/use-walk-changes';
+import { today } from '@/lib/dates';
+import { newClientId } from '@/lib/ids';
+import { showToast } from '@/lib/toast';
+import { BLANK_WALK, walkForm } from '@/lib/walks/form';
+import type { ScreenProps } from '@/navigation/params';
 
-export function NewWalkScreen(): ReactNode {
-  return null;
+export function NewWalkScreen({ navigation }: ScreenProps<'NewWalk'>): ReactNode {
+  const { t } = useTranslation();
+  const [id] = useState(newClientId);
+  const { control, formState, handleSubmit, showFailure } = useSchemaForm(walkForm, BLANK_WALK);
+  const markSaved = useDiscardGuard(formState.isDirty);
+  const companions = useCompanionChoice();
+  const creation = useWalkCreation(showFailure);
+
+  function openCreated(): void {
+    markSaved();
+    navigation.replace('Walk', { walkId: id });
+  }
+
+  const submit = handleSubmit(
+    (walk) =>
+      creation.mutate(
+        { body: { ...walk, id, dogIds: companions.dogIds } },
+        { onSuccess: openCreated },
+      ),
+    // Pickers cannot take the focus, so their errors may be out of view.
+    () => showToast(t('walks.form.incomplete'), { tone: 'error' }),
+  );
+
+  return (
+    <Page>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('walks.form.title')}
+        placeholder={t('walks.form.titleExample')}
+        limit={limits.title}
+      />
+      {(['date', 'time'] as const).map((name) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          // Whether the start is in the future shows at the time, but depends on both.
+          rules={name === 'date' && formState.isSubmitted ? { deps: 'time' } : undefined}
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <DateField
+              mode={name}
+              label={t(`walks.form.${name}`)}
+              min={name === 'date' ? today() : undefined}
+              {...{ value, onChange }}
+              error={error?.message}
+            />
+          )}
+        />
+      ))}
+      <FormTextField
+        control={control}
+        name="durationMin"
+        label={t('walks.form.duration')}
+        hint={t('walks.form.durationHint', {
+          min: limits.walkMinMinutes,
+          max: limits.walkMaxMinutes,
+        })}
+        inputMode="numeric"
+      />
+      <Controller
+        control={control}
+        name="area"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <MeetingAreaField value={value} onChange={onChange} error={error?.message} />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="areaLabel"
+        label={t('walks.form.label')}
+        placeholder={t('walks.form.labelExample')}
+        hint={t('walks.form.labelHint')}
+        limit={limits.title}
+      />
+      <CompanionField {...companions} />
+      <Controller
+        control={control}
+        name="inviteeIds"
+        render={({ field: { value = [], onChange }, fieldState: { error } }) => (
+          <InviteeField value={value} onChange={onChange} error={error?.message} />
+        )}
+      />
+      <Section footer={t('walks.form.openHint', { km: limits.openWalkKm })}>
+        <RowGroup>
+          <Controller
+            control={control}
+            name="isOpen"
+            render={({ field: { value, onChange } }) => (
+              <SwitchRow label={t('walks.form.open')} value={value} onChange={onChange} />
+            )}
+          />
+        </RowGroup>
+      </Section>
+      <Button label={t('walks.form.submit')} busy={creation.isPending} onPress={submit} />
+    </Page>
+  );
 }

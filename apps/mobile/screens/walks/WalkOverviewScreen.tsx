@@ -1,5 +1,63 @@
+import { hasJoined } from '@dos/core/api/walks';
+import { limits } from '@dos/core/limits';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryPage } from '@/components/layout/QueryPage';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { MeetingPlace } from '@/components/walks/MeetingPlace';
+import { ParticipantRow } from '@/components/walks/ParticipantRow';
+import { StandingTag } from '@/components/walks/StandingTag';
+import { WalkActions } from '@/components/walks/WalkActions';
+import { WalkSafetyMenu } from '@/components/walks/WalkSafetyMenu';
+import { useAccount } from '@/hooks/use-account';
+import { useWalkQuery } from '@/hooks/use-walks';
+import { describeTime } from '@/lib/walks/wording';
+import type { ScreenProps } from '@/navigation/params';
 
-export function WalkOverviewScreen(): ReactNode {
-  return null;
+export function WalkOverviewScreen({ route }: ScreenProps<'Walk'>): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const query = useWalkQuery(route.params.walkId);
+  return (
+    <QueryPage query={query}>
+      {(walk) => (
+        <>
+          {walk.organizerId !== account.id && <WalkSafetyMenu walk={walk} />}
+          <Stack gap="sm">
+            <StandingTag walk={walk} />
+            <Text role="heading" aria-level={2} variant="title">
+              {walk.title}
+            </Text>
+            <Text>{describeTime(walk)}</Text>
+            <Text variant="detail" colour="secondary">
+              {t('walks.organisedBy', { name: walk.organizer.displayName })}
+              {walk.status === 'planned' &&
+                ` · ${t('walks.goingCount', { count: walk.goingCount })}`}
+            </Text>
+          </Stack>
+          <MeetingPlace walk={walk} />
+          {hasJoined(walk) && (
+            <Section
+              title={t('walks.participants')}
+              footer={
+                walk.isOpen && walk.status === 'planned'
+                  ? t('walks.openNote', { km: limits.openWalkKm })
+                  : undefined
+              }
+            >
+              <RowGroup>
+                {walk.participants.map((participant) => (
+                  <ParticipantRow key={participant.userId} walk={walk} participant={participant} />
+                ))}
+              </RowGroup>
+            </Section>
+          )}
+          {walk.status === 'planned' && <WalkActions walk={walk} />}
+        </>
+      )}
+    </QueryPage>
+  );
 }

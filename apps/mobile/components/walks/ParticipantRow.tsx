@@ -1,0 +1,59 @@
+import type { JoinedWalk, WalkParticipant } from '@dos/core/api/walks';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FriendButton } from '@/components/friends/FriendButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { Chip } from '@/components/ui/Chip';
+import { Inline } from '@/components/ui/Inline';
+import { Row } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
+import { useAccount } from '@/hooks/use-account';
+import { STANDING_TONES } from '@/lib/walks/wording';
+import { space } from '@/theme/tokens';
+
+interface Props {
+  walk: JoinedWalk;
+  participant: WalkParticipant;
+}
+
+export function ParticipantRow({ walk, participant }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { person, status, dogs, friendship } = participant;
+  const name = person.displayName;
+  const isMe = person.id === useAccount().id;
+  const canBefriend = !isMe && status === 'going' && friendship?.state !== 'friends';
+  return (
+    <View role="group" aria-label={name}>
+      <Row
+        leading={<Avatar person={person} />}
+        label={isMe ? t('walks.you', { name }) : name}
+        detail={person.id === walk.organizerId ? t('walks.organiser') : undefined}
+        trailing={<Tag label={t(`walks.standing.${status}`)} tone={STANDING_TONES[status]} />}
+      />
+      {(dogs.length > 0 || canBefriend) && (
+        <Inline wrap="chips" style={styles.extras}>
+          {dogs.map((dog) => (
+            <Chip
+              key={dog.id}
+              role="button"
+              icon="paw"
+              label={dog.name}
+              onPress={() => navigation.navigate('Dog', { dogId: dog.id })}
+            />
+          ))}
+          {canBefriend && (
+            <FriendButton compact person={person} link={friendship} via={{ viaWalkId: walk.id }} />
+          )}
+        </Inline>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Starts under the name.
+  extras: { paddingLeft: 68, paddingRight: space.lg, paddingBottom: space.md },
+});
