@@ -22,6 +22,8 @@ interface ReadOptions {
   retention?: Retention;
   staleTime?: number;
   refetchInterval?: number | false;
+  /** Sent with each request but left out of its key, so a saved reply outlives these values. */
+  unkeyedQuery?: () => object;
 }
 
 interface QueryOptions<Data> extends ReadOptions {
@@ -52,6 +54,10 @@ function cachePolicy({
   return { staleTime: FRESH_MS, ...rest, gcTime, meta: { retention } };
 }
 
+function withQuery<E extends Endpoint>(input: RequestOf<E>, more?: object): RequestOf<E> {
+  return { ...input, query: { ...(input as { query?: object }).query, ...more } };
+}
+
 function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
   return pages.flatMap((page) => page.items);
 }
@@ -59,12 +65,12 @@ function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   input: RequestOf<E>,
-  { initialData, keepPrevious, ...options }: QueryOptions<ResponseOf<E>> = {},
+  { initialData, keepPrevious, unkeyedQuery, ...options }: QueryOptions<ResponseOf<E>> = {},
 ): ApiQuery<E> {
   return useQuery<unknown>({
     ...cachePolicy(options),
     queryKey: keyOf(endpoint, input),
-    queryFn: () => request(endpoint, input),
+    queryFn: () => request(endpoint, withQuery(input, unkeyedQuery?.())),
     initialData,
     initialDataUpdatedAt: 0,
     placeholderData: keepPrevious ? (previous: unknown) => previous : undefined,
@@ -75,14 +81,15 @@ export function useApiQuery<E extends Endpoint>(
 export function useApiPages<E extends Endpoint>(
   endpoint: E,
   input: RequestOf<E>,
-  options: ReadOptions = {},
+  { unkeyedQuery, ...options }: ReadOptions = {},
 ): PagedQuery<ItemOf<E>> {
-  const { query } = input as { query?: object };
   return useInfiniteQuery({
     ...cachePolicy(options),
     queryKey: pagesKeyOf(endpoint, input),
     queryFn: async ({ pageParam: cursor }) =>
-      (await request(endpoint, { ...input, query: { ...query, cursor } })) as Page<ItemOf<E>>,
+      (await request(endpoint, withQuery(input, { ...unkeyedQuery?.(), cursor }))) as Page<
+        ItemOf<E>
+      >,
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: allItems,

@@ -28,7 +28,8 @@ export function Photo({
     <Image
       source={{
         uri: stored ? serverUrl(photoUrlAtSize(url, size)) : url,
-        cacheKey: stored ? `${stored.id}-${size}` : undefined,
+        // A signed link changes, but its photo does not. Others go by URL, as prefetching does.
+        cacheKey: stored && url.includes('?') ? `${stored.id}-${size}` : undefined,
       }}
       placeholder={
         thumbhash && { thumbhash: thumbhash.padEnd(Math.ceil(thumbhash.length / 4) * 4, '=') }

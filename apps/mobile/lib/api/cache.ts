@@ -31,6 +31,14 @@ export async function discard(...endpoints: Endpoint[]): Promise<void> {
   await Promise.all(endpoints.map((e) => queryClient.resetQueries({ queryKey: keyOf(e) })));
 }
 
+/** Resolves once the reads of these endpoints that have already begun are over. */
+export async function readsUnderWay(...endpoints: Endpoint[]): Promise<void> {
+  const queries = endpoints.flatMap((e) =>
+    queryClient.getQueryCache().findAll({ queryKey: keyOf(e), fetchStatus: 'fetching' }),
+  );
+  await Promise.allSettled(queries.map(({ promise }) => promise));
+}
+
 export function cacheReply<E extends Endpoint>(
   endpoint: E,
   input: RequestOf<E>,
