@@ -1,5 +1,35 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '@/components/layout/PagedList';
+import { CardSkeleton } from '@/components/nearby/CardSkeleton';
+import { NeighbourCard } from '@/components/nearby/NeighbourCard';
+import { Notice } from '@/components/ui/Notice';
+import { useFavourites } from '@/hooks/use-favourites';
+import { useOwnDogs } from '@/hooks/use-nearby';
+import { useSavedCovers } from '@/hooks/use-saved-covers';
+import type { ScreenProps } from '@/navigation/params';
 
-export function FavouritesScreen(): ReactNode {
-  return null;
+export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useFavourites();
+  const ownDogs = useOwnDogs();
+  useSavedCovers(query.data);
+  return (
+    <PagedList
+      query={query}
+      renderItem={(dog) => <NeighbourCard dog={dog} ownDogs={ownDogs} offersUndo />}
+      skeleton={<CardSkeleton />}
+      empty={
+        <Notice
+          icon="heart-outline"
+          title={t('nearby.favourites.emptyTitle')}
+          message={t('nearby.favourites.emptyHint')}
+          action={{
+            label: t('nearby.favourites.browse'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Nearby' }),
+          }}
+        />
+      }
+    />
+  );
 }
