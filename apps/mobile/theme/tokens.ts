@@ -18,9 +18,9 @@ const light = {
   greenTint: '#EAF7ED',
   amberTint: '#FFF3E0',
   /** The drawn map: its ground, its grid, and where people live. */
-  mapGround: '#EEF2EA',
-  mapGrid: 'rgba(60,80,60,0.08)',
-  mapTown: '#D5CBB4',
+  mapGround: '#FBFCFD',
+  mapGrid: 'rgba(60,80,110,0.08)',
+  mapTown: '#C3CFDC',
   /** Behind white text, in either scheme. */
   solidBlue: '#0062CC',
   solidRed: '#D70015',

@@ -30,8 +30,9 @@ function isSame(a: Position | null, b: Position | null): boolean {
 export function PlacePicker({ value, onChange, radiusKm = 2 }: PlacePickerProps): ReactNode {
   const { t } = useTranslation();
   const home = useHomePosition();
-  const town = useNearestTown(value);
   const [found, setFound] = useState<Place | null>(null);
+  const isFound = found !== null && isSame(found, value);
+  const town = useNearestTown(isFound ? null : value);
   const [searches, setSearches] = useState(0);
   // The map follows every value except one that was tapped on it.
   const [tap, setTap] = useState<{ at: Position; centre: Position | null } | null>(null);
@@ -39,7 +40,7 @@ export function PlacePicker({ value, onChange, radiusKm = 2 }: PlacePickerProps)
 
   function describe(): string {
     if (!value) return t('map.pickHint');
-    if (found && isSame(found, value)) return placeLabel(found);
+    if (isFound) return placeLabel(found);
     return town ? t('map.near', { place: placeLabel(town) }) : t('map.picked');
   }
 

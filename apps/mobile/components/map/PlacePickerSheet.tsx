@@ -62,4 +62,6 @@ export function PlacePickerSheet({
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1, paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({
+  content: { flex: 1, paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -51,6 +51,12 @@ export function useTouchGestures({
     y: y - origin.current.y,
   });
 
+  function regrip(event: GestureResponderEvent): void {
+    const grip = gripOf(event);
+    if (grip.fingers > 1) tap.current = null;
+    start.current = { grip, view: { ...view, ...latest.current } };
+  }
+
   return {
     onStartShouldSetResponderCapture(event) {
       if (event.nativeEvent.touches.length > 1) return true;
@@ -69,13 +75,12 @@ export function useTouchGestures({
     // Returning true keeps Android's scroll views from taking the gesture.
     onResponderGrant: () => true,
     onResponderTerminationRequest: () => false,
+    onResponderStart: regrip,
+    onResponderEnd: regrip,
     onResponderMove(event) {
       const grip = gripOf(event);
       if (!start.current || (tap.current && !hasStrayed(start.current.grip, grip))) return;
       tap.current = null;
-      if (grip.fingers !== start.current.grip.fingers) {
-        start.current = { grip, view: { ...view, ...latest.current } };
-      }
       const from = start.current.grip;
       const zoomChange = from.spread && grip.spread ? Math.log2(grip.spread / from.spread) : 0;
       latest.current = moved(

@@ -65,35 +65,31 @@ export function MapboxMap({
 }: Props): ReactNode {
   const scheme = useScheme();
   const camera = useRef<ComponentRef<typeof Camera>>(null);
-  const [opening, setOpening] = useState<MapCamera | null>(null);
+  const [isSetUp, setIsSetUp] = useState(false);
   /** Where the native map is, or is heading. */
-  const shown = useRef('');
+  const shown = useRef(keyOf(view));
 
-  const open = useEffectEvent(() => {
-    shown.current = keyOf(view);
-    setOpening(view);
-  });
   const fail = useEffectEvent(onFailure);
   useEffect(
     () =>
       void setUpMapbox().then(
-        () => open(),
+        () => setIsSetUp(true),
         () => fail(),
       ),
     [],
   );
 
   useEffect(() => {
-    if (!opening || shown.current === keyOf(view)) return;
+    if (shown.current === keyOf(view)) return;
     shown.current = keyOf(view);
     camera.current?.setCamera({
       centerCoordinate: toCoordinates(view.centre),
       zoomLevel: view.zoom,
       animationDuration: GLIDE_MS,
     });
-  }, [opening, view]);
+  }, [view]);
 
-  if (!opening) return null;
+  if (!isSetUp) return null;
   const bottom = coveredBottom + space.sm;
   return (
     <MapView
@@ -122,8 +118,8 @@ export function MapboxMap({
       <Camera
         ref={camera}
         defaultSettings={{
-          centerCoordinate: toCoordinates(opening.centre),
-          zoomLevel: opening.zoom,
+          centerCoordinate: toCoordinates(view.centre),
+          zoomLevel: view.zoom,
         }}
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
