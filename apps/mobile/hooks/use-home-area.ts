@@ -1,3 +1,4 @@
+import { businessesApi } from '@dos/core/api/businesses';
 import { dogsApi } from '@dos/core/api/dogs';
 import { meApi } from '@dos/core/api/me';
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
@@ -15,6 +16,8 @@ const AREA_BOUND_READS = [
   walksApi.mine,
   walksApi.nearby,
   walksApi.read,
+  businessesApi.search,
+  businessesApi.read,
 ];
 
 /** The user's approximate position. Null only before profile setup. */

@@ -17,7 +17,7 @@ interface Props {
 
 const RADIUS_KM = 1.5;
 
-/** The shaded square that stands for a user's dogs on other people's maps. */
+/** The shaded cell that stands for a user's dogs on other people's maps. */
 export function AreaPreview({ position, name }: Props): ReactNode {
   const { t } = useTranslation();
   const cell = cellOf(position);
@@ -29,12 +29,12 @@ export function AreaPreview({ position, name }: Props): ReactNode {
         focus={{ centre, radiusKm: RADIUS_KM }}
         markers={[{ id: 'area', position: centre, cell }]}
         renderGroup={() => <Icon name="paw" size={24} colour="blue" />}
-        groupLabel={() => t('area.square')}
+        groupLabel={() => t('area.patch')}
         style={styles.map}
       />
       <Stack gap="xs" style={styles.words}>
         <Text role="status" aria-live="polite" variant="heading">
-          {name ?? t('area.square')}
+          {name ?? t('area.patch')}
         </Text>
         <Text variant="detail" colour="secondary">
           {t('area.explanation')}

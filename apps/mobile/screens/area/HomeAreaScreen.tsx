@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AreaChooser } from '@/components/area/AreaChooser';
 import { AreaPreview } from '@/components/area/AreaPreview';
 import { Page } from '@/components/layout/Page';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/use-account';
 import { useAreaUpdate, useHomePosition } from '@/hooks/use-home-area';
@@ -13,26 +15,27 @@ export function HomeAreaScreen(): ReactNode {
   const { areaName } = useAccount();
   const home = useHomePosition();
   const update = useAreaUpdate();
+
+  // After the render, because a toast shown in the closing picker would leave with it.
+  useEffect(() => {
+    if (update.isSuccess) showToast(t('area.saved'));
+  }, [update.isSuccess, t]);
+
   return (
     <Page>
       {home && (
         <Section title={t('area.othersSee')}>
           <AreaPreview position={home} name={areaName} />
+          <RowGroup>
+            <Row label={t('area.position')} detail={`${home.lat}, ${home.lng}`} />
+          </RowGroup>
         </Section>
       )}
       <Section title={t('area.change')} footer={t('area.staysPut')}>
         <AreaChooser
           isSaving={update.isPending}
           onChoose={({ lat, lng }, done) =>
-            update.mutate(
-              { body: { approxLat: lat, approxLng: lng } },
-              {
-                onSuccess: () => {
-                  done();
-                  showToast(t('area.saved'));
-                },
-              },
-            )
+            update.mutate({ body: { approxLat: lat, approxLng: lng } }, { onSuccess: done })
           }
         />
       </Section>
