@@ -1,6 +1,5 @@
 import { greatCircleKm } from '@dos/core/location/distance';
 import { cellOf } from '@dos/core/location/grid';
-import { describe, expect, it } from '@jest/globals';
 import { MAX_ZOOM, WHOLE_WORLD, cameraOn, fromScreen, moved, toScreen } from './camera';
 import { MARKER_SIZE, groupMarkers } from './groups';
 import { overlaps, placeLabels } from './labels';
