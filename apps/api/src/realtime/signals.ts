@@ -9,7 +9,7 @@ const USERS_PER_PAYLOAD = 180;
 /** Tells every server that something changed for these users. It carries ids and nothing else. */
 export type Signal = { userIds: string[] } & (
   | { kind: 'message'; conversationId: string; messageId: string }
-  | { kind: 'message-read'; conversationId: string; readerId: string }
+  | { kind: 'message-read'; conversationId: string; readerId: string; upToSeq: number }
   | { kind: 'friendship'; friendshipId: string }
   | { kind: 'notification'; eventId: string }
   /** Without `sessionId`, all of the users' sessions ended. */

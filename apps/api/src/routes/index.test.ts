@@ -13,6 +13,7 @@ const OPEN_ROUTES = [
   'GET /healthz',
   'GET /media/:id/:thumbhash/:size.webp',
   'GET /openapi.json',
+  'GET /ws',
   'POST /auth/code',
   'POST /auth/verify',
 ];

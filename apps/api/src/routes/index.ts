@@ -2,6 +2,7 @@ import type { Routes } from '../http/handle';
 import { authRoutes } from './auth';
 import { businessRoutes } from './businesses';
 import { carerRoutes } from './carers';
+import { chatRoutes } from './chat';
 import { dogRoutes } from './dogs';
 import { favouriteRoutes } from './favourites';
 import { friendshipRoutes } from './friendships';
@@ -12,6 +13,7 @@ import { nearbyRoutes } from './nearby';
 import { notificationRoutes } from './notifications';
 import { placeRoutes } from './places';
 import { safetyRoutes } from './safety';
+import { socketRoutes } from './socket';
 import { systemRoutes } from './system';
 import { walkRoutes } from './walks';
 import { webAppRoutes } from './web-app';
@@ -20,6 +22,7 @@ export const allRoutes: Routes[] = [
   authRoutes,
   businessRoutes,
   carerRoutes,
+  chatRoutes,
   dogRoutes,
   favouriteRoutes,
   friendshipRoutes,
@@ -30,6 +33,7 @@ export const allRoutes: Routes[] = [
   notificationRoutes,
   placeRoutes,
   safetyRoutes,
+  socketRoutes,
   systemRoutes,
   walkRoutes,
   webAppRoutes,

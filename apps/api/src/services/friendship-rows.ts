@@ -1,5 +1,5 @@
 import type { Page } from '@dos/core/api/common';
-import type { Friendship, FriendshipsQuery } from '@dos/core/api/friendships';
+import type { Friendship, FriendshipLink, FriendshipsQuery } from '@dos/core/api/friendships';
 import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { found } from '../access/found';
 import { isActive, isUnblocked, personColumns } from '../access/people';
@@ -10,6 +10,7 @@ import { pastTimeCursor, toPage } from '../db/paging';
 import { dogs } from '../db/schema/dogs';
 import { friendships } from '../db/schema/friendships';
 import { users } from '../db/schema/users';
+import { friendshipLinkWith } from './dog-profiles';
 
 const { fromUserId, toUserId, status } = friendships;
 
@@ -62,6 +63,17 @@ export async function readFriendship(
   id: string,
 ): Promise<Friendship> {
   return found(await selectFriendships(db, viewerId, eq(friendships.id, id), 1), 'friend request');
+}
+
+export async function readFriendshipLink(
+  db: Database,
+  viewerId: string,
+  userId: string,
+): Promise<FriendshipLink | null> {
+  const { rows } = await db.execute<{ link: FriendshipLink | null }>(
+    sql`select ${friendshipLinkWith(viewerId, userId)} as link`,
+  );
+  return rows[0]?.link ?? null;
 }
 
 export async function listFriendships(

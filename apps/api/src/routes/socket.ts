@@ -1,0 +1,32 @@
+import { SOCKET_PATH } from '@dos/core/api/socket';
+import { limits } from '@dos/core/limits';
+import websocket from '@fastify/websocket';
+import type { Routes } from '../http/handle';
+import { Connection } from '../realtime/connection';
+import { startFanOut } from '../realtime/fan-out';
+import { Roster } from '../realtime/roster';
+import { serveSocket } from '../realtime/serve-socket';
+
+/** A frame past the limit is refused by name. One past this is not read: the socket closes with 1009. */
+const UNREAD_FRAME_BYTES = 4 * limits.jsonBytes;
+
+export const socketRoutes: Routes = async (app, context) => {
+  await app.register(websocket, {
+    options: { maxPayload: UNREAD_FRAME_BYTES },
+    // `ws` has already closed the socket, with the code that says why.
+    errorHandler: (err) => context.log.debug({ err }, 'A socket failed'),
+    // A phone that has lost its signal would hold up a closing handshake, and so the shutdown.
+    async preClose() {
+      for (const socket of app.websocketServer.clients) socket.terminate();
+    },
+  });
+
+  const roster = new Roster();
+  const stopFanOut = startFanOut(context, roster);
+  app.addHook('onClose', async () => stopFanOut());
+
+  // The session arrives in the first frame, since a URL would end up in logs.
+  app.get(SOCKET_PATH, { websocket: true, config: { access: 'public' } }, (socket) =>
+    serveSocket(context, roster, new Connection(socket)),
+  );
+};
