@@ -1,3 +1,4 @@
+import { chatApi } from '@dos/core/api/chat';
 import { dogsApi, isCaredFor } from '@dos/core/api/dogs';
 import type { Endpoint } from '@dos/core/api/endpoint';
 import { friendshipsApi, type FriendshipLink } from '@dos/core/api/friendships';
@@ -6,6 +7,7 @@ import { notificationsApi } from '@dos/core/api/notifications';
 import { safetyApi } from '@dos/core/api/safety';
 import { hasJoined, walksApi } from '@dos/core/api/walks';
 import { discard, editCachedPages, editCachedReplies, refresh } from './api/cache';
+import { editThroughFetches } from './api/live-cache';
 
 // Every cached read that shows other people is named here.
 
@@ -13,6 +15,8 @@ const DOG_LISTS = [nearbyApi.dogs, favouritesApi.list];
 
 /** Outdated by any change to a request or friendship. */
 export const FRIENDSHIP_READS: Endpoint[] = [
+  chatApi.list,
+  chatApi.read,
   friendshipsApi.list,
   notificationsApi.list,
   notificationsApi.unread,
@@ -20,6 +24,8 @@ export const FRIENDSHIP_READS: Endpoint[] = [
 
 /** Reads that nobody can be picked out of, so a block drops them whole. */
 const MIXED_READS: Endpoint[] = [
+  chatApi.read,
+  chatApi.messages,
   dogsApi.read,
   nearbyApi.cells,
   nearbyApi.counts,
@@ -29,8 +35,11 @@ const MIXED_READS: Endpoint[] = [
   walksApi.read,
 ];
 
-/** Shows a new state of the friendship with this user wherever it is cached. */
-export function cacheLink(userId: string, friendship: FriendshipLink | null): void {
+export const PEOPLE_READS = [
+  ...new Set([...DOG_LISTS, ...FRIENDSHIP_READS, ...MIXED_READS, dogsApi.mine, safetyApi.blocked]),
+];
+
+function editLinks(userId: string, friendship: FriendshipLink | null): void {
   for (const list of DOG_LISTS) {
     editCachedPages(list, (dogs) =>
       dogs.map((dog) => (dog.ownerId === userId ? { ...dog, friendship } : dog)),
@@ -48,17 +57,16 @@ export function cacheLink(userId: string, friendship: FriendshipLink | null): vo
   });
 }
 
+/** Shows a new state of the friendship with this user wherever it is cached. */
+export function cacheLink(userId: string, friendship: FriendshipLink | null): void {
+  editThroughFetches([...DOG_LISTS, dogsApi.read, walksApi.read], () =>
+    editLinks(userId, friendship),
+  );
+}
+
 /** For when someone may have been hidden or shown again. */
 export function refreshPeople(): Promise<void> {
-  return refresh(
-    ...new Set([
-      ...DOG_LISTS,
-      ...FRIENDSHIP_READS,
-      ...MIXED_READS,
-      dogsApi.mine,
-      safetyApi.blocked,
-    ]),
-  );
+  return refresh(...PEOPLE_READS);
 }
 
 /** Takes a blocked user off the phone at once. */
@@ -69,6 +77,7 @@ export function forgetPerson(userId: string): void {
   editCachedPages(friendshipsApi.list, (items) =>
     items.filter(({ person }) => person.id !== userId),
   );
+  editCachedPages(chatApi.list, (chats) => chats.filter(({ person }) => person.id !== userId));
   void discard(...MIXED_READS);
   void refreshPeople();
 }

@@ -1,4 +1,5 @@
 import { ERROR_STATUS } from '@dos/core/api/errors';
+import { notificationsApi } from '@dos/core/api/notifications';
 
 export class FakeRefusal {
   constructor(code, message = code, details = {}) {
@@ -15,6 +16,7 @@ export function installFakeServer() {
   const server = {
     isOffline: false,
     requests: [],
+    sockets: [],
     on: (endpoint, answer) => void routes.unshift({ endpoint, answer }),
     requestsTo: (endpoint) => server.requests.filter((request) => matches(endpoint, request)),
   };
@@ -46,10 +48,24 @@ export function installFakeServer() {
       : reply(200, route.endpoint.response?.parse(result));
   };
 
-  // A socket that never opens, so that no test reaches a real one.
+  server.on(notificationsApi.unread, { messages: 0, friendRequests: 0, inbox: 0 });
+
+  // It opens only when a test calls `accept`, and no test reaches a real one.
   globalThis.WebSocket = class {
-    addEventListener() {}
-    close() {}
+    sent = [];
+    isClosed = false;
+    constructor(url) {
+      this.url = url;
+      server.sockets.push(this);
+    }
+    send = (json) => this.sent.push(JSON.parse(json));
+    close = () => (this.isClosed = true);
+    emit = (frame) => this.onmessage?.({ data: JSON.stringify(frame) });
+    drop = (code = 1006) => this.onclose?.({ code });
+    accept() {
+      this.onopen();
+      this.emit({ type: 'ready' });
+    }
   };
   return server;
 }

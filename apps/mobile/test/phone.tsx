@@ -3,12 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { cleanup, render } from '@testing-library/react-native';
+import { act, cleanup, render } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Toasts } from '@/components/ui/Toasts';
 import { AccountContext } from '@/hooks/use-account';
 import { noteReachability } from '@/lib/api/connection';
 import { queryClient } from '@/lib/api/query-client';
+import { serverSocket } from '@/lib/realtime/socket';
 import { beginSession, expireSession } from '@/lib/session-lifecycle';
 import { resetDevice } from './fake-notifications';
 import { installFakeServer } from './fake-server';
@@ -49,6 +50,14 @@ export async function signIn(changes = {}) {
   server.on(meApi.read, user);
   await beginSession(`token-${user.id}`, user);
   return user;
+}
+
+/** Lets the app's socket connect, without waiting for its next attempt. */
+export function acceptSocket() {
+  return act(async () => {
+    serverSocket.check();
+    server.sockets.at(-1).accept();
+  });
 }
 
 /** Wraps a component or a hook in what the app provides, for `render` and `renderHook`. */

@@ -12,6 +12,7 @@ interface Props {
   label: string;
   /** Cuts a longer label off, where the row's height is fixed. */
   labelLines?: number;
+  detailLines?: number;
   /** A grey second line. */
   detail?: string;
   /** Grey text at the right. */
@@ -32,6 +33,7 @@ const INK = { link: 'text', action: 'blue', danger: 'red' } as const;
 export function Row({
   label,
   labelLines,
+  detailLines,
   detail,
   value,
   icon,
@@ -57,7 +59,7 @@ export function Row({
           {label}
         </Text>
         {Boolean(detail) && (
-          <Text variant="footnote" colour="secondary">
+          <Text variant="footnote" colour="secondary" numberOfLines={detailLines}>
             {detail}
           </Text>
         )}

@@ -1,5 +1,85 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Composer } from '@/components/chat/Composer';
+import { MessageList } from '@/components/chat/MessageList';
+import { ThreadMenu } from '@/components/chat/ThreadMenu';
+import { HeaderOptions } from '@/components/layout/HeaderOptions';
+import { KeyboardAvoidingView } from '@/components/layout/keyboard';
+import { Page } from '@/components/layout/Page';
+import { QueryPage } from '@/components/layout/QueryPage';
+import { StaleNote } from '@/components/layout/StaleNote';
+import { Banner } from '@/components/ui/Banner';
+import { Notice } from '@/components/ui/Notice';
+import { useConversation, useMessages } from '@/hooks/use-chat';
+import { isRefusal } from '@/lib/api/failures';
+import type { ScreenProps } from '@/navigation/params';
+import { space } from '@/theme/tokens';
 
-export function ThreadScreen(): ReactNode {
-  return null;
+export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { conversationId } = route.params;
+  const conversation = useConversation(conversationId);
+  const messages = useMessages(conversationId);
+
+  if (isRefusal(conversation.error, 'not_found')) {
+    return (
+      <Page>
+        <HeaderOptions title={t('navigation.Thread')} />
+        <Notice icon="lock-closed-outline" title={t('chat.closed')} message={t('chat.goneHint')} />
+      </Page>
+    );
+  }
+  if (!conversation.data) return <QueryPage query={conversation}>{() => null}</QueryPage>;
+
+  const { person, isOpen } = conversation.data;
+  const theirMessage = messages.data?.find(({ senderId }) => senderId === person.id);
+  return (
+    // The keyboard covers the home bar, so the room that is left for it goes under the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-bottom}
+      style={styles.fill}
+    >
+      <ThreadMenu person={person} theirMessageId={theirMessage?.id} />
+      {messages.data?.length ? (
+        <>
+          <View style={styles.note}>
+            <StaleNote query={messages} />
+          </View>
+          <MessageList query={messages} person={person} />
+        </>
+      ) : (
+        <QueryPage query={messages}>
+          {() =>
+            isOpen && (
+              <Notice
+                icon="chatbubble-outline"
+                title={t('chat.sayHello')}
+                message={t('chat.sayHelloHint', { name: person.displayName })}
+              />
+            )
+          }
+        </QueryPage>
+      )}
+      <View style={{ paddingBottom: bottom }}>
+        {isOpen ? (
+          <Composer conversationId={conversationId} messages={messages.data} />
+        ) : (
+          <View style={styles.closed}>
+            <Banner icon="lock-closed-outline" message={t('chat.closedHint')} />
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  note: { paddingHorizontal: space.lg },
+  closed: { padding: space.lg },
+});

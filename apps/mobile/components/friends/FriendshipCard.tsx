@@ -1,0 +1,94 @@
+import { linkOf, type Friendship } from '@dos/core/api/friendships';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Inline } from '@/components/ui/Inline';
+import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
+import { Row } from '@/components/ui/Row';
+import { useFriendshipActions } from '@/hooks/use-friendships';
+import { useSafetyMenu } from '@/hooks/use-safety';
+import { space } from '@/theme/tokens';
+
+interface Props {
+  friendship: Friendship;
+}
+
+export function FriendshipCard({ friendship }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { person, viaDogName, conversationId } = friendship;
+  const link = linkOf(friendship);
+  const actions = useFriendshipActions(person, link);
+  const safety = useSafetyMenu({ person, target: { type: 'user', id: person.id } });
+  const unfriend: MenuItem = {
+    label: t('friends.unfriend'),
+    icon: 'person-remove-outline',
+    danger: true,
+    onPress: actions.cancel,
+  };
+  const named = (label: string): string => `${label}, ${person.displayName}`;
+
+  const button = (label: string, variant: 'filled' | 'neutral', onPress: () => void): ReactNode => (
+    <Button
+      compact
+      {...{ label, variant, onPress }}
+      accessibleName={named(label)}
+      style={styles.button}
+    />
+  );
+
+  return (
+    <Card flush>
+      <Row
+        leading={<Avatar person={person} size={48} />}
+        label={person.displayName}
+        detail={viaDogName ? t('friends.via', { dog: viaDogName }) : undefined}
+        trailing={
+          <>
+            {conversationId && (
+              <IconButton
+                icon="chatbubble-outline"
+                ground="blueTint"
+                label={named(t('friends.message'))}
+                onPress={() => navigation.navigate('Thread', { conversationId })}
+              />
+            )}
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={named(t('common.more'))}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </>
+        }
+      />
+      {link?.state === 'incoming' && (
+        <Inline wrap style={styles.answers}>
+          {button(t('friends.accept'), 'filled', actions.accept)}
+          {button(t('friends.decline'), 'neutral', actions.decline)}
+        </Inline>
+      )}
+      {link?.state === 'requested' && (
+        <Inline style={styles.answers}>
+          {button(t('friends.cancelRequest'), 'neutral', actions.cancel)}
+        </Inline>
+      )}
+      <MenuSheet
+        title={person.displayName}
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        items={link?.state === 'friends' ? [unfriend, ...safety] : safety}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  button: { flexGrow: 1 },
+});

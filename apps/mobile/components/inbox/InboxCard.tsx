@@ -1,0 +1,41 @@
+import type { InboxItem, NotificationTopic } from '@dos/core/api/notifications';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
+import { formatRecency } from '@/lib/relative-time';
+import { openSubject } from '@/navigation/open-subject';
+
+interface Props {
+  item: InboxItem;
+  isNew: boolean;
+}
+
+const ICONS: Record<NotificationTopic, IconName> = {
+  messages: 'chatbubble-outline',
+  friends: 'person-add-outline',
+  walks: 'footsteps-outline',
+  carers: 'people-outline',
+  health: 'medkit-outline',
+  reviews: 'star-outline',
+  announcements: 'megaphone-outline',
+  account: 'download-outline',
+};
+
+export function InboxCard({ item, isNew }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card flush>
+      <Row
+        icon={ICONS[item.topic]}
+        label={item.title}
+        detail={item.body}
+        value={formatRecency(item.createdAt)}
+        trailing={isNew ? <Tag tone="blue" label={t('inbox.new')} /> : undefined}
+        onPress={() => openSubject({ type: item.subjectType, id: item.subjectId })}
+      />
+    </Card>
+  );
+}
