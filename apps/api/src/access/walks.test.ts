@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { BERLIN, ok, startTestServer } from '../../test/harness';
+import { connect } from '../../test/socket';
 import { MEETING, addWalk } from '../../test/walks';
 import { friendships } from '../db/schema/friendships';
-import { notifications } from '../db/schema/notifications';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -52,6 +52,7 @@ it('never gives the point, the label or the participants to someone who has not 
   const joiner = await server.signUp({ name: 'Joiner' });
   const outsiders = [await server.signUp(), await server.signUp(), await server.signUp()];
   const [invitee, leaver, stranger] = outsiders;
+  const sockets = await Promise.all(outsiders.map((user) => connect(server, user)));
   for (const friend of [invitee, leaver]) await server.befriend(host, friend);
   const { id } = await addWalk(server, host, { isOpen: true, inviteeIds: [invitee.id, leaver.id] });
   for (const user of [joiner, leaver]) await ok(user.post(`/walks/${id}/join`));
@@ -65,7 +66,7 @@ it('never gives the point, the label or the participants to someone who has not 
       received.push(
         (await user.post(`/walks/${id}/cancel`)).body,
         (await user.post(`/walks/${id}/join`, { dogIds: [randomUUID()] })).body,
-        await server.db.select().from(notifications).where(eq(notifications.userId, user.id)),
+        await ok(user.get('/notifications')),
       );
     }
   }
@@ -79,7 +80,9 @@ it('never gives the point, the label or the participants to someone who has not 
   server.clock.advance({ days: 2 });
   await lookEverywhere();
 
-  const everything = JSON.stringify(received);
+  const frames = () => JSON.stringify(sockets.map((socket) => socket.frames));
+  await expect.poll(frames).toContain('cancelled a walk');
+  const everything = JSON.stringify(received) + frames();
   expect(everything).toContain('River loop');
   for (const secret of [...Object.values(MEETING), joiner.id, 'Joiner', 'participants']) {
     expect(everything).not.toContain(String(secret));
