@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock';
+import type { ExportStore } from './adapters/export-store';
 import type { Gazetteer } from './adapters/gazetteer/gazetteer';
 import type { Geocoder } from './adapters/geocoder/geocoder';
 import type { MediaStore } from './adapters/media-store';
@@ -17,6 +18,7 @@ export interface Context {
   log: Logger;
   sms: Sms;
   mediaStore: MediaStore;
+  exportStore: ExportStore;
   gazetteer: Gazetteer;
   geocoder: Geocoder;
   jobs: Jobs;

@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { systemClock } from './adapters/clock';
+import { createExportStore } from './adapters/export-store';
 import { gazetteer } from './adapters/gazetteer/gazetteer';
 import { nominatimGeocoder } from './adapters/geocoder/nominatim-geocoder';
 import { townGeocoder } from './adapters/geocoder/town-geocoder';
@@ -43,6 +44,7 @@ export async function openContext(
       log,
       sms: overrides.sms ?? createSms(settings),
       mediaStore: overrides.mediaStore ?? createMediaStore(join(settings.dataDir, 'media')),
+      exportStore: createExportStore(join(settings.dataDir, 'media', 'exports')),
       gazetteer,
       geocoder: settings.geocoderUrl ? nominatimGeocoder(settings.geocoderUrl, log) : townGeocoder,
       jobs: jobQueue,

@@ -38,6 +38,7 @@ export const limits = {
   declinedRequestDays: 7,
   subscriptionGraceDays: 7,
   statisticsDays: 30,
+  exportDays: 7,
 
   // Walks and businesses
   walkMinMinutes: 15,

@@ -4,6 +4,9 @@ import type { Database } from '../db/database';
 export interface JobData {
   /** `cell` is where the listing stood when it was sent. */
   'deliver-announcement': { announcementId: string; cell: number; radiusKm: number };
+  'build-export': { exportId: string };
+  'sweep-exports': object;
+  'purge-accounts': object;
   'sweep-media': object;
   'forget-sign-ins': object;
 }

@@ -1,7 +1,9 @@
 import type { Context } from '../context';
+import { buildExport, sweepExports } from '../services/account/exports';
 import { forgetOldSignIns } from '../services/sign-in';
 import type { JobData, JobName } from './catalogue';
 import { deliverAnnouncement } from './deliver-announcement';
+import { purgeAccounts } from './purge-accounts';
 import { sweepMedia } from './sweep-media';
 
 interface JobHandler<Data> {
@@ -15,6 +17,9 @@ interface JobHandler<Data> {
 
 export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
   'deliver-announcement': { run: deliverAnnouncement, expireInSeconds: 300 },
+  'build-export': { run: buildExport },
+  'sweep-exports': { run: sweepExports, cron: '23 * * * *' },
+  'purge-accounts': { run: purgeAccounts },
   'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
   'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
 };

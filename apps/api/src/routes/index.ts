@@ -1,4 +1,5 @@
 import type { Routes } from '../http/handle';
+import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { businessRoutes } from './businesses';
 import { carerRoutes } from './carers';
@@ -19,6 +20,7 @@ import { walkRoutes } from './walks';
 import { webAppRoutes } from './web-app';
 
 export const allRoutes: Routes[] = [
+  accountRoutes,
   authRoutes,
   businessRoutes,
   carerRoutes,

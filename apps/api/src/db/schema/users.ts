@@ -1,4 +1,5 @@
 import type { NotificationTopic } from '@dos/core/api/notifications';
+import { sql } from 'drizzle-orm';
 import { doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId, textList } from './columns';
 
@@ -21,7 +22,12 @@ export const users = pgTable(
     suspendedAt: instant(),
     deletedAt: instant(),
   },
-  (table) => [index().on(table.cell)],
+  (table) => [
+    index().on(table.cell),
+    index()
+      .on(table.deletedAt)
+      .where(sql`${table.deletedAt} is not null`),
+  ],
 );
 
 export const userRef = () => uuid().references(() => users.id, { onDelete: 'cascade' });
