@@ -1,3 +1,4 @@
+import { eraseArchive } from './export/archive';
 import { forgetOpeningLink } from './opening-link';
 import { eraseAccountPhotos } from './photos/cleanup';
 import { push } from './push/local-push';
@@ -13,4 +14,5 @@ export async function forgetAccount(userId: string): Promise<void> {
     eraseAccountPhotos(userId),
     push.clear(),
   ]);
+  eraseArchive();
 }

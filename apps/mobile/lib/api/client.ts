@@ -45,6 +45,11 @@ function refusalFrom({ text }: Reply): Refusal {
   }
 }
 
+export function sessionHeaders(): Record<string, string> {
+  const { session } = useSession.getState();
+  return session ? { authorization: `Bearer ${session.token}` } : {};
+}
+
 /**
  * Runs one exchange with the server and gives every reply the same meaning. `send` rejects when no
  * reply arrives. Uploads bring their own transport; everything else goes through `request`.
@@ -53,16 +58,16 @@ export async function exchange<Result>(
   send: (headers: Record<string, string>) => Promise<Reply>,
 ): Promise<Result> {
   const { session } = useSession.getState();
-  const reply = await send(session ? { authorization: `Bearer ${session.token}` } : {}).catch(
-    () => {
-      noteReachability(false);
-      throw new OfflineError();
-    },
-  );
+  const reply = await send(sessionHeaders()).catch(() => {
+    noteReachability(false);
+    throw new OfflineError();
+  });
   noteReachability(true);
 
-  // A late reply must not reach the cache of whoever signed in since.
-  if (useSession.getState().session !== session) {
+  // A late reply must not reach the cache of whoever signed in since. An empty one that finds nobody
+  // is let through: deleting an account ends its session, and that news can arrive first.
+  const current = useSession.getState().session;
+  if (current !== session && (current || reply.status !== 204)) {
     throw new Refusal('unauthenticated', t('common.signedOut'));
   }
   if (reply.status === 401) await expireSession();

@@ -1,5 +1,54 @@
-import type { ReactNode } from 'react';
+import { DELETION_WORD, deletionRequest } from '@dos/core/api/account';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components/forms/TextField';
+import { Page } from '@/components/layout/Page';
+import { CarersAtStake } from '@/components/settings/CarersAtStake';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useAccountDeletion } from '@/hooks/use-leaving';
+
+const LOSSES = [
+  { key: 'profile', icon: 'person' },
+  { key: 'dogs', icon: 'paw' },
+  { key: 'chats', icon: 'chatbubbles' },
+  { key: 'walks', icon: 'walk' },
+  { key: 'business', icon: 'storefront' },
+] as const;
 
 export function DeleteAccountScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const [confirm, setConfirm] = useState('');
+  const deletion = useAccountDeletion();
+  return (
+    <Page>
+      <Banner icon="warning" tone="red" message={t('settings.deletion.warning')} />
+      <Section title={t('settings.deletion.goes')} footer={t('settings.deletion.stays')}>
+        <RowGroup>
+          {LOSSES.map(({ key, icon }) => (
+            <Row key={key} icon={icon} label={t(`settings.deletion.${key}`)} />
+          ))}
+        </RowGroup>
+      </Section>
+      <CarersAtStake />
+      <TextField
+        label={t('settings.deletion.confirm', { word: DELETION_WORD })}
+        value={confirm}
+        onChangeText={setConfirm}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <Button
+        variant="danger"
+        label={t('settings.deletion.submit')}
+        disabled={!deletionRequest.safeParse({ confirm }).success}
+        busy={deletion.isPending}
+        onPress={() => deletion.mutate({ body: { confirm } })}
+      />
+    </Page>
+  );
 }

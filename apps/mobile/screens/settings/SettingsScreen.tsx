@@ -1,5 +1,64 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/layout/Page';
+import { NotificationSwitches } from '@/components/settings/NotificationSwitches';
+import { Avatar } from '@/components/ui/Avatar';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useAccount } from '@/hooks/use-account';
+import { useSignOut } from '@/hooks/use-leaving';
+import type { ScreenProps } from '@/navigation/params';
 
-export function SettingsScreen(): ReactNode {
-  return null;
+const PRIVACY_LINKS = [
+  { route: 'BlockedUsers', icon: 'ban' },
+  { route: 'DataExport', icon: 'download' },
+  { route: 'Credits', icon: 'information-circle' },
+] as const;
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const signOut = useSignOut();
+  return (
+    <Page>
+      <RowGroup>
+        <Row
+          leading={<Avatar person={account} size={56} />}
+          label={account.displayName}
+          detail={account.phone}
+          value={t('common.edit')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <Row
+          icon="location"
+          label={t('navigation.HomeArea')}
+          value={account.areaName ?? undefined}
+          onPress={() => navigation.navigate('HomeArea')}
+        />
+      </RowGroup>
+      <NotificationSwitches />
+      <Section title={t('settings.privacy')}>
+        <RowGroup>
+          {PRIVACY_LINKS.map(({ route, icon }) => (
+            <Row
+              key={route}
+              icon={icon}
+              label={t(`navigation.${route}`)}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      <RowGroup>
+        <Row kind="action" icon="log-out" label={t('settings.signOut.action')} onPress={signOut} />
+        <Row
+          kind="danger"
+          icon="trash"
+          label={t('navigation.DeleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+    </Page>
+  );
 }
