@@ -356,6 +356,7 @@ CREATE INDEX "sent_texts_sent_at_index" ON "sent_texts" USING btree ("sent_at");
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_sent_at_index" ON "sign_ins" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "users_cell_index" ON "users" USING btree ("cell");--> statement-breakpoint
+CREATE INDEX "users_deleted_at_index" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "walk_companions_user_id_index" ON "walk_companions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "walk_companions_dog_id_index" ON "walk_companions" USING btree ("dog_id");--> statement-breakpoint
 CREATE INDEX "walk_participants_user_id_index" ON "walk_participants" USING btree ("user_id");--> statement-breakpoint
