@@ -1,3 +1,4 @@
+import { accountApi } from '@dos/core/api/account';
 import { businessesApi } from '@dos/core/api/businesses';
 import { carersApi, invitesApi } from '@dos/core/api/carers';
 import { dogsApi } from '@dos/core/api/dogs';
@@ -13,4 +14,5 @@ export const OUTDATED_READS: Partial<Record<NotificationSubject, Endpoint[]>> = 
   invite: [invitesApi.mine],
   dog: [dogsApi.mine, dogsApi.read, carersApi.list],
   business: [businessesApi.mine, businessesApi.read, reviewsApi.list],
+  export: [accountApi.latestExport],
 };
