@@ -17,6 +17,7 @@ const AREA_BOUND_READS = [
   walksApi.nearby,
   walksApi.read,
   businessesApi.search,
+  businessesApi.mine,
   businessesApi.read,
 ];
 

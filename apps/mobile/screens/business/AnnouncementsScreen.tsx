@@ -1,5 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AnnouncementList } from '@/components/business/AnnouncementList';
+import { SubscribersOnly } from '@/components/business/SubscribersOnly';
+import type { ScreenProps } from '@/navigation/params';
 
-export function AnnouncementsScreen(): ReactNode {
-  return null;
+export function AnnouncementsScreen({ route }: ScreenProps<'Announcements'>): ReactNode {
+  const { t } = useTranslation();
+  const { businessId } = route.params;
+  return (
+    <SubscribersOnly businessId={businessId} lockedTitle={t('business.announcements.locked')}>
+      <AnnouncementList businessId={businessId} />
+    </SubscribersOnly>
+  );
 }

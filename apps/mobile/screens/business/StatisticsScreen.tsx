@@ -1,5 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatisticsReport } from '@/components/business/StatisticsReport';
+import { SubscribersOnly } from '@/components/business/SubscribersOnly';
+import type { ScreenProps } from '@/navigation/params';
 
-export function StatisticsScreen(): ReactNode {
-  return null;
+export function StatisticsScreen({ route }: ScreenProps<'Statistics'>): ReactNode {
+  const { t } = useTranslation();
+  const { businessId } = route.params;
+  return (
+    <SubscribersOnly businessId={businessId} lockedTitle={t('business.statistics.locked')}>
+      <StatisticsReport businessId={businessId} />
+    </SubscribersOnly>
+  );
 }

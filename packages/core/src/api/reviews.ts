@@ -5,13 +5,14 @@ import { idParams, page, pageQuery, person } from './common';
 import { endpoint } from './endpoint';
 
 export const STARS = [1, 2, 3, 4, 5] as const;
+export type Stars = (typeof STARS)[number];
 
 export const review = z.object({
   id: z.string(),
   businessId: z.string(),
   authorId: z.string(),
   author: person,
-  stars: z.int(),
+  stars: z.literal(STARS),
   text: z.string(),
   reply: z.string().nullable(),
   createdAt: z.string(),

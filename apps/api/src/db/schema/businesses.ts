@@ -1,5 +1,6 @@
 import { SUBSCRIPTION_STATUSES } from '@dos/core/api/billing';
 import { CATEGORIES } from '@dos/core/api/businesses';
+import type { Stars } from '@dos/core/api/reviews';
 import {
   date,
   doublePrecision,
@@ -51,7 +52,7 @@ export const reviews = pgTable(
     id: primaryId(),
     businessId: businessRef().notNull(),
     authorId: userRef().notNull(),
-    stars: integer().notNull(),
+    stars: integer().$type<Stars>().notNull(),
     text: text().notNull(),
     reply: text(),
     createdAt: instant().notNull(),

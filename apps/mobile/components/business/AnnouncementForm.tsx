@@ -1,0 +1,87 @@
+import { newAnnouncement, nextAnnouncementAt } from '@dos/core/api/announcements';
+import { RADII_KM } from '@dos/core/api/nearby';
+import { limits } from '@dos/core/limits';
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Field } from '@/components/forms/Field';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Segments } from '@/components/ui/Segments';
+import { useAnnouncing } from '@/hooks/use-announcements';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSecondsUntil } from '@/hooks/use-seconds-until';
+import { formatMoment } from '@/lib/dates';
+import { newClientId } from '@/lib/ids';
+import { showToast } from '@/lib/toast';
+
+interface Props {
+  businessId: string;
+  lastSentAt: string | undefined;
+}
+
+export function AnnouncementForm({ businessId, lastSentAt }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [id, setId] = useState(newClientId);
+  const { control, handleSubmit, reset, showFailure } = useSchemaForm(newAnnouncement, {
+    text: '',
+    radiusKm: limits.announcementKm,
+  });
+  const { field: radiusKm } = useController({ control, name: 'radiusKm' });
+  const announcing = useAnnouncing(showFailure);
+  const hasText = useWatch({ control, name: 'text' }) !== '';
+  useDiscardGuard(hasText);
+  const nextAt = nextAnnouncementAt(lastSentAt ?? new Date(0));
+  const mustWait = useSecondsUntil(nextAt.getTime()) > 0;
+
+  function startOver(): void {
+    reset();
+    setId(newClientId());
+    showToast(t('business.announcements.sent'));
+  }
+
+  const send = handleSubmit((fields) =>
+    announcing.mutate(
+      { params: { id: businessId }, body: { ...fields, id } },
+      { onSuccess: startOver },
+    ),
+  );
+
+  return (
+    <>
+      {mustWait && (
+        <Banner
+          icon="time-outline"
+          message={t('business.announcements.next', { moment: formatMoment(nextAt) })}
+        />
+      )}
+      {(hasText || !mustWait) && (
+        <>
+          <FormTextField
+            control={control}
+            name="text"
+            label={t('business.announcements.text')}
+            hint={t('business.announcements.rule')}
+            limit={limits.announcement}
+            multiline
+          />
+          <Field label={t('business.announcements.radius')}>
+            <Segments
+              label={t('business.announcements.radius')}
+              options={RADII_KM.map((km) => ({ value: km, label: t('common.km', { km }) }))}
+              value={radiusKm.value}
+              onChange={radiusKm.onChange}
+            />
+          </Field>
+          <Button
+            label={t('business.announcements.send')}
+            busy={announcing.isPending}
+            onPress={send}
+          />
+        </>
+      )}
+    </>
+  );
+}

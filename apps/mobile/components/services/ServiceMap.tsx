@@ -1,0 +1,92 @@
+import type { Listing } from '@dos/core/api/businesses';
+import type { Position } from '@dos/core/location/grid';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StaleNote } from '@/components/layout/StaleNote';
+import { useBottomClearance } from '@/components/layout/use-bottom-clearance';
+import { PlaceMap } from '@/components/map/PlaceMap';
+import { Banner } from '@/components/ui/Banner';
+import { Sheet } from '@/components/ui/Sheet';
+import { Stack } from '@/components/ui/Stack';
+import type { PagedQuery } from '@/hooks/use-api';
+import { space } from '@/theme/tokens';
+import { ListingCard } from './ListingCard';
+import { ServicePin } from './ServicePin';
+
+/** The map opens wide enough to show this many. */
+const FIRST_IN_VIEW = 10;
+
+interface Props {
+  home: Position;
+  query: PagedQuery<Listing>;
+  onOpen: (listing: Listing) => void;
+}
+
+export function ServiceMap({ home, query, onOpen }: Props): ReactNode {
+  const { t } = useTranslation();
+  const coveredBottom = useBottomClearance();
+  const [sharingASpot, setSharingASpot] = useState<Listing[]>([]);
+  const listings = query.data ?? [];
+  const radiusKm = (listings.slice(0, FIRST_IN_VIEW).at(-1)?.distanceKm ?? 1) + 1;
+
+  function open(listing: Listing): void {
+    setSharingASpot([]);
+    onOpen(listing);
+  }
+
+  return (
+    <View style={styles.fill}>
+      <Stack gap="xs" style={styles.notes}>
+        <StaleNote query={query} />
+        {query.hasNextPage && (
+          <Banner
+            icon="location-outline"
+            message={t('services.nearest', { count: listings.length })}
+            action={{ label: t('common.loadMore'), onPress: () => void query.fetchNextPage() }}
+          />
+        )}
+      </Stack>
+      <PlaceMap
+        label={t('services.map')}
+        focus={{ centre: home, radiusKm }}
+        coveredBottom={coveredBottom}
+        markers={listings.map((listing) => ({ id: listing.id, position: listing, listing }))}
+        renderGroup={({ markers }) => (
+          <ServicePin listing={markers[0].listing} count={markers.length} />
+        )}
+        groupLabel={({ markers: [{ listing }, ...others] }) =>
+          others.length > 0
+            ? t('services.pins', { count: others.length + 1 })
+            : t('services.pin', {
+                name: listing.name,
+                category: t(`services.category.${listing.category}`),
+              })
+        }
+        onGroupPress={({ markers }) =>
+          markers.length > 1
+            ? setSharingASpot(markers.map(({ listing }) => listing))
+            : open(markers[0].listing)
+        }
+      />
+      {sharingASpot.length > 0 && (
+        <Sheet
+          visible
+          title={t('services.pins', { count: sharingASpot.length })}
+          onClose={() => setSharingASpot([])}
+        >
+          <Stack>
+            {sharingASpot.map((listing) => (
+              <ListingCard key={listing.id} listing={listing} onPress={() => open(listing)} />
+            ))}
+          </Stack>
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  notes: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

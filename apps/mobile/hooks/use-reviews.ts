@@ -1,0 +1,33 @@
+import { businessesApi } from '@dos/core/api/businesses';
+import { reviewsApi, type Review } from '@dos/core/api/reviews';
+import { editCachedPages, editCachedReplies } from '@/lib/api/cache';
+import { useApiMutation, useApiPages, type ApiMutation, type PagedQuery } from './use-api';
+
+export function useReviews(businessId: string): PagedQuery<Review> {
+  return useApiPages(reviewsApi.list, { params: { id: businessId }, query: {} });
+}
+
+function showInLists(saved: Review): void {
+  editCachedPages(reviewsApi.list, (reviews) =>
+    reviews.map((review) => (review.id === saved.id ? saved : review)),
+  );
+}
+
+export function useReviewWriting(
+  onError: (error: Error) => void,
+): ApiMutation<typeof reviewsApi.write> {
+  return useApiMutation(reviewsApi.write, {
+    refreshes: [reviewsApi.list, businessesApi.read, businessesApi.search],
+    onSuccess: (myReview) => {
+      showInLists(myReview);
+      editCachedReplies(businessesApi.read, (listing) =>
+        listing.id === myReview.businessId ? { ...listing, myReview } : listing,
+      );
+    },
+    onError,
+  });
+}
+
+export function useReplying(onError: (error: Error) => void): ApiMutation<typeof reviewsApi.reply> {
+  return useApiMutation(reviewsApi.reply, { onSuccess: showInLists, onError });
+}
