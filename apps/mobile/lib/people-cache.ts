@@ -1,9 +1,11 @@
+import { businessesApi } from '@dos/core/api/businesses';
 import { chatApi } from '@dos/core/api/chat';
 import { dogsApi, isCaredFor } from '@dos/core/api/dogs';
 import type { Endpoint } from '@dos/core/api/endpoint';
 import { friendshipsApi, type FriendshipLink } from '@dos/core/api/friendships';
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
 import { notificationsApi } from '@dos/core/api/notifications';
+import { reviewsApi } from '@dos/core/api/reviews';
 import { safetyApi } from '@dos/core/api/safety';
 import { hasJoined, walksApi } from '@dos/core/api/walks';
 import { discard, editCachedPages, editCachedReplies, refresh } from './api/cache';
@@ -36,7 +38,16 @@ const MIXED_READS: Endpoint[] = [
 ];
 
 export const PEOPLE_READS = [
-  ...new Set([...DOG_LISTS, ...FRIENDSHIP_READS, ...MIXED_READS, dogsApi.mine, safetyApi.blocked]),
+  ...new Set([
+    ...DOG_LISTS,
+    ...FRIENDSHIP_READS,
+    ...MIXED_READS,
+    dogsApi.mine,
+    businessesApi.read,
+    businessesApi.search,
+    reviewsApi.list,
+    safetyApi.blocked,
+  ]),
 ];
 
 function editLinks(userId: string, friendship: FriendshipLink | null): void {
@@ -78,6 +89,7 @@ export function forgetPerson(userId: string): void {
     items.filter(({ person }) => person.id !== userId),
   );
   editCachedPages(chatApi.list, (chats) => chats.filter(({ person }) => person.id !== userId));
+  editCachedPages(reviewsApi.list, (items) => items.filter(({ authorId }) => authorId !== userId));
   void discard(...MIXED_READS);
   void refreshPeople();
 }
