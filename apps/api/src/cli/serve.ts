@@ -1,3 +1,4 @@
+import { placeIndex } from '../adapters/gazetteer/gazetteer';
 import { startServer, type RunningServer, type ServerOverrides } from '../server';
 import type { Settings } from '../settings';
 
@@ -18,5 +19,8 @@ export async function serve(
 
   console.log(`Dog Owner Social is running at ${server.url}/app/`);
   if (!settings.smsGatewayUrl) console.log('No SMS gateway is set, so texts are printed here.');
+
+  // The first load after an install takes seconds, which are better spent before anyone waits.
+  placeIndex().catch((err: unknown) => server.context.log.error({ err }, 'Places did not load'));
   return server;
 }
