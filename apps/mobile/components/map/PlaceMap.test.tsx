@@ -58,7 +58,7 @@ function gesture(first, ...steps) {
 }
 
 it('is drawn, with towns, rings and a credit, when the phone has no Mapbox', async () => {
-  await showMap({ ring: { centre, radiusKm: 3 } });
+  await showMap({ markers: [], ring: { centre, radiusKm: 3 } });
   expect(screen.getByText('© GeoNames')).toBeOnTheScreen();
   await expectDrawnText('1 km');
   await expectDrawnText('3 km');

@@ -52,8 +52,9 @@ export function DrawnMap({
       box: { ...MARKER_BOX, x, y: overlay.anchor === 'bottom' ? y - MARKER_SIZE / 2 : y },
     };
   });
+  const markerBoxes = placed.map(({ box }) => box);
   const obstacles = [
-    ...placed.map(({ box }) => box),
+    ...markerBoxes,
     ...ringLabelBoxes(rings, view),
     controlsBox(view),
     footerBox(view, coveredBottom),
@@ -72,7 +73,7 @@ export function DrawnMap({
         <Svg width={view.width} height={view.height}>
           <SettledLand tiles={tiles} view={view} />
           <Path d={gridPath(view)} stroke={palette.mapGrid} strokeWidth={1} />
-          <Rings rings={rings} view={view} />
+          <Rings rings={rings} view={view} markers={markerBoxes} />
           <CellAreas cells={cells} view={view} />
           <TownNames
             towns={tiles.flatMap(({ towns }) => towns)}

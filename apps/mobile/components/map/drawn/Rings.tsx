@@ -4,12 +4,14 @@ import { Circle, G } from 'react-native-svg';
 import { usePalette } from '@/theme/styles';
 import { SHADING } from '../body-props';
 import { pointsPerKm, toScreen, type MapFocus, type Viewport } from '../geometry/camera';
-import type { Box } from '../geometry/labels';
+import { overlaps, type Box } from '../geometry/labels';
 import { HaloText } from './HaloText';
 
 interface Props {
   rings: MapFocus[];
   view: Viewport;
+  /** A distance that one of these would half cover is left out. */
+  markers: Box[];
 }
 
 interface VisibleRing {
@@ -34,7 +36,7 @@ export function ringLabelBoxes(rings: MapFocus[], view: Viewport): Box[] {
   return visibleRings(rings, view).map(({ label }) => label);
 }
 
-export function Rings({ rings, view }: Props): ReactNode {
+export function Rings({ rings, view, markers }: Props): ReactNode {
   const { t } = useTranslation();
   const { blue } = usePalette();
   return visibleRings(rings, view).map(({ radiusKm, circle, label }) => {
@@ -49,9 +51,11 @@ export function Rings({ rings, view }: Props): ReactNode {
           strokeOpacity={isOutermost ? SHADING.outerLine : SHADING.innerLine}
           strokeWidth={isOutermost ? 1.5 : 1}
         />
-        <HaloText at={label} fontSize={LABEL.height} colour="blue" strong>
-          {t('common.km', { km: radiusKm })}
-        </HaloText>
+        {!markers.some((marker) => overlaps(marker, label)) && (
+          <HaloText at={label} fontSize={LABEL.height} colour="blue" strong>
+            {t('common.km', { km: radiusKm })}
+          </HaloText>
+        )}
       </G>
     );
   });

@@ -16,6 +16,8 @@ interface Props {
 const LAST_PATTERN_ZOOM = 6;
 const PEOPLE_PER_SQUARE_KM = 1500;
 const SMALLEST_GLOW = 4;
+/** For all patches together, so that names keep their contrast where a city's districts pile up. */
+const GLOW_OPACITY = 0.4;
 
 /** Each run is a line, dashed so finely that its round caps make one dot a square. */
 function Pattern({ settled }: Pick<TileContent, 'settled'>): ReactNode {
@@ -74,13 +76,13 @@ export function SettledLand({ tiles, view }: Props): ReactNode {
     <>
       <Defs>
         <RadialGradient id={glowId}>
-          <Stop offset={0} stopColor={mapTown} stopOpacity={0.55} />
-          <Stop offset={0.55} stopColor={mapTown} stopOpacity={0.35} />
+          <Stop offset={0} stopColor={mapTown} stopOpacity={1} />
+          <Stop offset={0.55} stopColor={mapTown} stopOpacity={0.65} />
           <Stop offset={1} stopColor={mapTown} stopOpacity={0} />
         </RadialGradient>
       </Defs>
       {patterns}
-      {glows}
+      <G opacity={GLOW_OPACITY}>{glows}</G>
     </>
   );
 }
