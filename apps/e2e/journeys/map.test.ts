@@ -104,3 +104,24 @@ test('still picks offline, while the search says why it cannot', async ({ openAp
   await page.touchscreen.tap(middle.x, middle.y);
   await expectPinAt(pin, middle);
 });
+
+test('a drag that starts on a marker moves the map and opens nothing', async ({
+  openApp,
+  newUser,
+}) => {
+  await (await newUser('Owner B')).addDog();
+  const page = await openApp(await newUser('Owner A'));
+  await page.getByRole('button', { name: 'Show map' }).click();
+  const marker = page.getByRole('button', { name: '1 dog, <1 km' });
+  const { x, y } = await centreOf(marker);
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 70, y + 50, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(() => centreOf(marker)).toEqual({ x: x - 70, y: y + 50 });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await marker.click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
