@@ -4,7 +4,7 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
 /** The sort key of a page's last row. */
-type CursorKey = (string | number | Date)[];
+type CursorKey = (string | number | Date | null)[];
 
 export function readCursor<Key>(schema: z.ZodType<Key>, cursor: string): Key {
   try {

@@ -1,11 +1,13 @@
 import type { CaredDog, DogProfile, NeighbourDog } from '@dos/core/api/dogs';
 import type { FriendshipLink } from '@dos/core/api/friendships';
 import { cellDistance, distanceBand } from '@dos/core/location/distance';
+import type { Cell } from '@dos/core/location/grid';
 import { and, eq, exists, sql, type SQL } from 'drizzle-orm';
 import { isCaredForBy } from '../access/dogs';
 import { isActiveUser, isPair, personColumns, type UserId } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import type { Database } from '../db/database';
+import { jsonObject } from '../db/json';
 import { dogs } from '../db/schema/dogs';
 import { users } from '../db/schema/users';
 
@@ -69,24 +71,27 @@ export function friendshipLinkWith(viewerId: UserId, userId: UserId): SQL<Friend
       and link.status in ('pending', 'accepted'))`;
 }
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the row from it.
-export function neighbourColumns(viewerId: UserId) {
-  return {
+type NeighbourRow = Omit<NeighbourDog, 'distanceKm'> & { cell: Cell | null };
+
+export function neighbourRow(viewerId: UserId): SQL<NeighbourRow> {
+  return jsonObject({
     ...profileColumns,
     cell: users.cell,
     approxLat: users.approxLat,
     approxLng: users.approxLng,
-    isFavourite: sql<boolean>`exists (
+    isFavourite: exists(sql`(
       select from favourites favourite
-      where favourite.user_id = ${viewerId} and favourite.dog_id = ${dogs.id})`,
+      where favourite.user_id = ${viewerId} and favourite.dog_id = ${dogs.id})`),
     friendship: friendshipLinkWith(viewerId, dogs.ownerId),
-  };
+  });
 }
 
-type NeighbourRow = Omit<NeighbourDog, 'distanceKm'> & { cell: number | null };
-
-export function toNeighbourDog(viewer: Viewer, { cell, ...dog }: NeighbourRow): NeighbourDog {
-  return viewer.cell === null || cell === null
-    ? { ...dog, distanceKm: null, approxLat: null, approxLng: null }
-    : { ...dog, distanceKm: distanceBand(cellDistance(viewer.cell, cell)) };
+/** Completes the row in place: copying twenty of them shows in Nearby's profile. */
+export function toNeighbourDog(viewer: Viewer, row: NeighbourRow): NeighbourDog {
+  return Object.assign(
+    row,
+    viewer.cell === null || row.cell === null
+      ? { distanceKm: null, approxLat: null, approxLng: null }
+      : { distanceKm: distanceBand(cellDistance(viewer.cell, row.cell)) },
+  );
 }

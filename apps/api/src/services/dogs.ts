@@ -14,7 +14,7 @@ import type { Database } from '../db/database';
 import { lock } from '../db/locks';
 import { dogs } from '../db/schema/dogs';
 import { users } from '../db/schema/users';
-import { neighbourColumns, selectCaredDogs, toNeighbourDog } from './dog-profiles';
+import { neighbourRow, selectCaredDogs, toNeighbourDog } from './dog-profiles';
 import { mergePhotos, plainPhotoUrls, setPhotos } from './photos';
 
 const CENTRE: CoverFocus = { x: 0.5, y: 0.5 };
@@ -27,11 +27,11 @@ export async function readDog({ db }: Context, viewer: Viewer, dogId: string): P
   const [cared] = await selectCaredDogs(db, viewer.id, eq(dogs.id, dogId));
   if (cared) return cared;
   const rows = await db
-    .select(neighbourColumns(viewer.id))
+    .select({ dog: neighbourRow(viewer.id) })
     .from(dogs)
     .innerJoin(users, eq(users.id, dogs.ownerId))
     .where(and(eq(dogs.id, dogId), isShownTo(viewer.id)));
-  return toNeighbourDog(viewer, found(rows, 'dog'));
+  return toNeighbourDog(viewer, found(rows, 'dog').dog);
 }
 
 /** Holds the owner's count until the transaction ends. Call it before a dog becomes theirs. */

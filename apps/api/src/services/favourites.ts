@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { mapPage, pastTimeCursor, toPage } from '../db/paging';
 import { dogs, favourites } from '../db/schema/dogs';
 import { users } from '../db/schema/users';
-import { neighbourColumns, toNeighbourDog } from './dog-profiles';
+import { neighbourRow, toNeighbourDog } from './dog-profiles';
 
 export async function listFavourites(
   { db }: Context,
@@ -16,7 +16,7 @@ export async function listFavourites(
   { cursor, limit }: PageQuery,
 ): Promise<Page<NeighbourDog>> {
   const rows = await db
-    .select({ ...neighbourColumns(viewer.id), addedAt: favourites.createdAt })
+    .select({ dog: neighbourRow(viewer.id), addedAt: favourites.createdAt })
     .from(favourites)
     .innerJoin(dogs, eq(dogs.id, favourites.dogId))
     .innerJoin(users, eq(users.id, dogs.ownerId))
@@ -29,8 +29,8 @@ export async function listFavourites(
     )
     .orderBy(desc(favourites.createdAt), desc(favourites.dogId))
     .limit(limit + 1);
-  const page = toPage(rows, limit, (row) => [row.addedAt, row.id]);
-  return mapPage(page, (row) => toNeighbourDog(viewer, row));
+  const page = toPage(rows, limit, ({ addedAt, dog }) => [addedAt, dog.id]);
+  return mapPage(page, ({ dog }) => toNeighbourDog(viewer, dog));
 }
 
 export function addFavourite({ db, clock }: Context, viewer: Viewer, dogId: string): Promise<void> {

@@ -7,7 +7,7 @@ import type { Database } from '../../db/database';
 import { mapPage, toPage } from '../../db/paging';
 import { dogs } from '../../db/schema/dogs';
 import { users } from '../../db/schema/users';
-import { neighbourColumns, toNeighbourDog } from '../dog-profiles';
+import { neighbourRow, toNeighbourDog } from '../dog-profiles';
 import { viewerId } from './filters';
 
 /** The last dog's cell and id. */
@@ -22,7 +22,7 @@ export type CardReader = (
 /** Prepares a search that selects `id` and `rank`, with the profiles of the dogs that it finds. */
 export function prepareCards(db: Database, name: string, search: SQL): CardReader {
   const statement = db
-    .select(neighbourColumns(viewerId))
+    .select({ dog: neighbourRow(viewerId) })
     .from(sql`(${search}) picked`)
     .innerJoin(dogs, sql`${dogs.id} = picked.id`)
     .innerJoin(users, eq(users.id, dogs.ownerId))
@@ -31,7 +31,7 @@ export function prepareCards(db: Database, name: string, search: SQL): CardReade
 
   return async (viewer, limit, values) => {
     const rows = await statement.execute({ ...values, viewerId: viewer.id, limit: limit + 1 });
-    const page = toPage(rows, limit, (row) => [row.cell ?? 0, row.id]);
-    return mapPage(page, (row) => toNeighbourDog(viewer, row));
+    const page = toPage(rows, limit, ({ dog }) => [dog.cell, dog.id]);
+    return mapPage(page, ({ dog }) => toNeighbourDog(viewer, dog));
   };
 }
