@@ -1,8 +1,10 @@
 import { useLiveUpdates } from './use-live-updates';
+import { useHealthUpkeep } from './use-health-upkeep';
 import { usePushUpkeep } from './use-push';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export function useBackgroundWork(): void {
   useLiveUpdates();
   usePushUpkeep();
+  useHealthUpkeep();
 }

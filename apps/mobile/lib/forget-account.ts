@@ -1,5 +1,6 @@
 import { eraseArchive } from './export/archive';
 import { forgetOpeningLink } from './opening-link';
+import { eraseSharedPdf } from './pdf/share-pdf';
 import { eraseAccountPhotos } from './photos/cleanup';
 import { push } from './push/local-push';
 import { expireSession } from './session-lifecycle';
@@ -12,6 +13,7 @@ export async function forgetAccount(userId: string): Promise<void> {
   await Promise.all([
     eraseShelf(shelfPrefix(userId, 'store')),
     eraseAccountPhotos(userId),
+    eraseSharedPdf(),
     push.clear(),
   ]);
   eraseArchive();

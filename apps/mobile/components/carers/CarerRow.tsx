@@ -1,0 +1,76 @@
+import type { ActiveCarer } from '@dos/core/api/carers';
+import type { CaredDog } from '@dos/core/api/dogs';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/Avatar';
+import { confirm } from '@/components/ui/confirm';
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import { Row } from '@/components/ui/Row';
+import { useAccount } from '@/hooks/use-account';
+import { useCarerRemoval, useOwnershipTransfer } from '@/hooks/use-carers';
+
+interface Props {
+  dog: Pick<CaredDog, 'id' | 'name'>;
+  carer: ActiveCarer;
+  isManageable: boolean;
+}
+
+export function CarerRow({ dog, carer, isManageable }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const removal = useCarerRemoval();
+  const transfer = useOwnershipTransfer();
+  const { id: carerId, person, role } = carer;
+  const isMe = person.id === useAccount().id;
+  const names = { name: person.displayName, dog: dog.name };
+
+  const isSure = (action: 'remove' | 'transfer'): Promise<boolean> =>
+    confirm({
+      title: t(`carers.${action}Title`, names),
+      message: t(`carers.${action}Hint`, names),
+      confirmLabel: t(`carers.${action}`),
+    });
+
+  async function makeOwner(): Promise<void> {
+    if (await isSure('transfer')) transfer.mutate({ params: { id: dog.id }, body: { carerId } });
+  }
+
+  async function remove(): Promise<void> {
+    if (await isSure('remove')) removal.mutate({ params: { id: dog.id, carerId } });
+  }
+
+  return (
+    <>
+      <Row
+        leading={<Avatar person={person} />}
+        label={isMe ? t('carers.you', names) : person.displayName}
+        detail={t(`carers.${role}`)}
+        trailing={
+          isManageable && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('carers.options', names)}
+              disabled={removal.isPending || transfer.isPending}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          )
+        }
+      />
+      <MenuSheet
+        title={person.displayName}
+        visible={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        items={[
+          { label: t('carers.transfer'), icon: 'swap-horizontal', onPress: makeOwner },
+          {
+            label: t('carers.remove'),
+            icon: 'person-remove-outline',
+            danger: true,
+            onPress: remove,
+          },
+        ]}
+      />
+    </>
+  );
+}

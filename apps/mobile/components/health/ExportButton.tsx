@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import type { HealthRecord } from '@/hooks/use-health-record';
+import { today } from '@/lib/dates';
+import { healthDocument } from '@/lib/health/document';
+import { sharePdf } from '@/lib/pdf/share-pdf';
+import { showFailure } from '@/lib/toast';
+
+interface Props {
+  record: HealthRecord;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Waits for the whole record: a vet must not be handed part of one. */
+export function ExportButton({ record: { dog, expected }, style }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { mutate: share, isPending } = useMutation({ mutationFn: sharePdf, onError: showFailure });
+  return (
+    <Button
+      label={t('health.export')}
+      icon="share-outline"
+      variant="tinted"
+      compact
+      disabled={!dog || !expected}
+      busy={isPending}
+      onPress={() => dog && expected && share(healthDocument(dog, expected, today()))}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { useHealthAlerts } from '@/hooks/use-health-reminders';
+import { reminderWords } from '@/lib/health/reminding';
+import { markRemindersSeen } from '@/stores/reminder-log';
+
+/** Entries that need attention, and reminders that have gone off, which then count as seen. */
+export function HealthAlerts(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { reminders, refused } = useHealthAlerts();
+
+  useEffect(() => {
+    const unseen = reminders.filter(({ isSeen }) => !isSeen);
+    if (unseen.length > 0) markRemindersSeen(unseen.map(({ id }) => id));
+  }, [reminders]);
+
+  if (reminders.length + refused.length === 0) return null;
+  return (
+    <Section title={t('health.alerts')}>
+      <RowGroup>
+        {refused.map(({ dogId, entry: { id: entryId, type, title } }) => (
+          <Row
+            key={entryId}
+            icon="alert-circle-outline"
+            label={title}
+            detail={t('health.attention')}
+            onPress={() => navigation.navigate('HealthEntry', { dogId, type, entryId })}
+          />
+        ))}
+        {reminders.map(({ id, due }) => {
+          const { title, body } = reminderWords(due, new Date());
+          const { dogId, type, entryId } = due;
+          return (
+            <Row
+              key={id}
+              icon="medkit-outline"
+              label={title}
+              detail={body}
+              onPress={() => navigation.navigate('HealthEntry', { dogId, type, entryId })}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  entryField,
+  type EntryContent,
+  type EntryField,
+  type HealthType,
+} from '@dos/core/api/health';
+import { t } from 'i18next';
+import { formatDay } from '@/lib/dates';
+
+/** What each kind of entry asks for, in the form's order. */
+export const FORM_FIELDS: Record<HealthType, EntryField[]> = {
+  vaccination: ['title', 'date', 'nextDueDate', 'product', 'vet', 'notes'],
+  deworming: ['title', 'date', 'nextDueDate', 'product', 'notes'],
+  visit: ['title', 'date', 'nextDueDate', 'vet', 'notes'],
+  insurance: ['title', 'insurer', 'policyNo', 'date', 'validUntil', 'nextDueDate', 'notes'],
+};
+
+export function isDateField(field: EntryField): boolean {
+  return field === 'date' || field === 'nextDueDate' || field === 'validUntil';
+}
+
+export function fieldLabel(type: HealthType, field: EntryField): string {
+  return field === 'date' || field === 'nextDueDate'
+    ? t(`health.${type}.${field}`)
+    : t(`health.field.${field}`);
+}
+
+/** A line such as "Vet: Park Vets" for each filled field that is not shown elsewhere. */
+export function detailLines(entry: EntryContent, shownElsewhere: EntryField[]): string[] {
+  return entryField.options.flatMap((field) => {
+    const value = entry[field];
+    if (value === null || shownElsewhere.includes(field)) return [];
+    // Joined here: i18next would read "{{…}}" in a user's text as a placeholder.
+    return `${fieldLabel(entry.type, field)}: ${isDateField(field) ? formatDay(value) : value}`;
+  });
+}
+
+/** Oldest first. Ties are broken so that the order is the same on every carer's phone. */
+export function inDateOrder<Entry extends EntryContent>(
+  entries: Entry[],
+  type: HealthType,
+): Entry[] {
+  return entries
+    .filter((entry) => entry.type === type)
+    .sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
+}

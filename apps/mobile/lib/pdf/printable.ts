@@ -1,0 +1,5 @@
+export interface Printable {
+  title: string;
+  /** A whole document, laid out for A4. */
+  html: string;
+}
