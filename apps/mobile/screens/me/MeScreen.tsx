@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAccount } from '@/hooks/use-account';
+import { useMyInvites } from '@/hooks/use-carers';
 import { useDraftPhotoSweep } from '@/hooks/use-dog-drafts';
 import { useTabBadges } from '@/hooks/use-tab-badges';
 
@@ -17,6 +18,7 @@ export function MeScreen(): ReactNode {
   const navigation = useNavigation();
   const account = useAccount();
   const badges = useTabBadges();
+  const inviteCount = useMyInvites().data?.items.length;
   useDraftPhotoSweep();
 
   const linkTo = (
@@ -53,7 +55,7 @@ export function MeScreen(): ReactNode {
           <Row {...linkTo('Inbox')} icon="notifications-outline" badge={badges.Me} />
           <Row {...linkTo('Favourites')} icon="heart-outline" />
           <Row {...linkTo('Friends')} icon="people-outline" />
-          <Row {...linkTo('Invites')} icon="mail-outline" />
+          <Row {...linkTo('Invites')} icon="mail-outline" badge={inviteCount} />
         </RowGroup>
         <RowGroup>
           <Row
