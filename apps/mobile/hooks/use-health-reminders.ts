@@ -10,7 +10,7 @@ import { useReminderLog } from '@/stores/reminder-log';
 import { useAccount } from './use-account';
 import { useMyDogs } from './use-dogs';
 
-interface HealthAlerts {
+export interface HealthAlerts {
   reminders: (Reminder<HealthDue> & { isSeen: boolean })[];
   /** One refused edit for each entry that needs attention. */
   refused: QueuedEdit[];

@@ -1,25 +1,36 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HealthAlertRows } from '@/components/health/HealthAlertRows';
 import { InboxCard } from '@/components/inbox/InboxCard';
 import { PermissionNote } from '@/components/inbox/PermissionNote';
 import { PagedList } from '@/components/layout/PagedList';
 import { Notice } from '@/components/ui/Notice';
+import { useHealthAlerts } from '@/hooks/use-health-reminders';
 import { useInbox } from '@/hooks/use-inbox';
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const { query, newIds } = useInbox();
+  const health = useHealthAlerts();
+  const hasHealthAlerts = health.reminders.length + health.refused.length > 0;
   return (
     <PagedList
       query={query}
-      header={<PermissionNote />}
+      header={
+        <>
+          <PermissionNote />
+          {hasHealthAlerts && <HealthAlertRows {...health} />}
+        </>
+      }
       renderItem={(item) => <InboxCard item={item} isNew={newIds.has(item.id)} />}
       empty={
-        <Notice
-          icon="notifications-outline"
-          title={t('inbox.empty')}
-          message={t('inbox.emptyHint')}
-        />
+        !hasHealthAlerts && (
+          <Notice
+            icon="notifications-outline"
+            title={t('inbox.empty')}
+            message={t('inbox.emptyHint')}
+          />
+        )
       }
     />
   );

@@ -4,22 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useHealthAlerts } from '@/hooks/use-health-reminders';
+import type { HealthAlerts } from '@/hooks/use-health-reminders';
 import { reminderWords } from '@/lib/health/reminding';
 import { markRemindersSeen } from '@/stores/reminder-log';
 
 /** Entries that need attention, and reminders that have gone off, which then count as seen. */
-export function HealthAlerts(): ReactNode {
+export function HealthAlertRows({ reminders, refused }: HealthAlerts): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { reminders, refused } = useHealthAlerts();
 
   useEffect(() => {
     const unseen = reminders.filter(({ isSeen }) => !isSeen);
     if (unseen.length > 0) markRemindersSeen(unseen.map(({ id }) => id));
   }, [reminders]);
 
-  if (reminders.length + refused.length === 0) return null;
   return (
     <Section title={t('health.alerts')}>
       <RowGroup>
