@@ -1,5 +1,6 @@
-import { dogsApi, type CaredDog, type NeighbourDog } from '@dos/core/api/dogs';
+import type { NeighbourDog } from '@dos/core/api/dogs';
 import { nearbyApi, type RadiusKm } from '@dos/core/api/nearby';
+import { walksApi } from '@dos/core/api/walks';
 import type { Cell } from '@dos/core/location/grid';
 import { refresh } from '@/lib/api/cache';
 import { today } from '@/lib/dates';
@@ -39,11 +40,7 @@ export function useMatches(filters: Filters): Matches {
   };
 }
 
-/** List, counts and map together, so that they keep agreeing. */
+/** All that the screen shows, together, so that list, counts and map keep agreeing. */
 export function refreshNearby(): Promise<void> {
-  return refresh(...Object.values(nearbyApi));
-}
-
-export function useOwnDogs(): CaredDog[] | undefined {
-  return useApiQuery(dogsApi.mine, {}, { retention: 'always' }).data?.items;
+  return refresh(...Object.values(nearbyApi), walksApi.nearby);
 }

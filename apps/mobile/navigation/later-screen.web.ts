@@ -16,9 +16,11 @@ function download(): void {
 
 requestAnimationFrame(() => setTimeout(download));
 
-export function laterScreen(name: keyof typeof LaterScreens): ComponentType {
+export function laterScreen<Props extends object = object>(
+  name: keyof typeof LaterScreens,
+): ComponentType<Props> {
   return function LaterScreen(props) {
     const screen = useLaterScreens(({ screens }) => screens?.[name]);
-    return screen ? createElement(screen as ComponentType, props) : null;
+    return screen ? createElement(screen as ComponentType<Props>, props) : null;
   };
 }

@@ -31,3 +31,7 @@ export { SettingsScreen as Settings } from '@/screens/settings/SettingsScreen';
 export { NewWalkScreen as NewWalk } from '@/screens/walks/NewWalkScreen';
 export { WalkOverviewScreen as Walk } from '@/screens/walks/WalkOverviewScreen';
 export { WalksScreen as Walks } from '@/screens/walks/WalksScreen';
+
+// So do the parts of Nearby that its first paint does not show.
+export { FilterSheet } from '@/components/nearby/FilterSheet';
+export { NearbyMap } from '@/components/nearby/NearbyMap';

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useOwnDogs } from '@/hooks/use-nearby';
+import { useMyDogs } from '@/hooks/use-dogs';
 import { today } from '@/lib/dates';
 import { FitLines } from './FitLines';
 
@@ -19,7 +19,7 @@ interface Props {
 export function FitSection({ dog }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ownDogs = useOwnDogs();
+  const ownDogs = useMyDogs().data?.items;
 
   if (ownDogs?.length === 0) {
     return (

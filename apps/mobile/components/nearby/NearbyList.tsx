@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PagedList } from '@/components/layout/PagedList';
 import { Text } from '@/components/ui/Text';
-import { refreshNearby, useMatches, useNearbyDogs, useOwnDogs } from '@/hooks/use-nearby';
+import { OpenWalks } from '@/components/walks/OpenWalks';
+import { useMyDogs } from '@/hooks/use-dogs';
+import { refreshNearby, useMatches, useNearbyDogs } from '@/hooks/use-nearby';
 import { useSavedCovers } from '@/hooks/use-saved-covers';
 import { useNearbySearch } from '@/stores/nearby-search';
 import { space } from '@/theme/tokens';
@@ -19,7 +21,7 @@ export function NearbyList(): ReactNode {
   const { radiusKm: km, filters } = useNearbySearch();
   const query = useNearbyDogs();
   const { count } = useMatches(filters);
-  const ownDogs = useOwnDogs();
+  const ownDogs = useMyDogs().data?.items;
   const list = useRef<FlashListRef<NeighbourDog>>(null);
   useScrollToTop(list);
   useSavedCovers(query.data);
@@ -32,6 +34,7 @@ export function NearbyList(): ReactNode {
       renderItem={(dog) => <NeighbourCard dog={dog} ownDogs={ownDogs} />}
       header={
         <>
+          <OpenWalks />
           {(query.isPending || Boolean(query.data?.length)) && (
             <Text aria-live="polite" variant="footnote" colour="secondary" style={styles.summary}>
               {count ? t('nearby.summary', { count, km }) : t('nearby.order')}

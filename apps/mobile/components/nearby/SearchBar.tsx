@@ -1,5 +1,5 @@
 import { RADII_KM } from '@dos/core/api/nearby';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,14 +8,16 @@ import { Segments } from '@/components/ui/Segments';
 import { activeFilters } from '@/lib/nearby/filters';
 import { setFilters, setRadius, useNearbySearch } from '@/stores/nearby-search';
 import { space } from '@/theme/tokens';
-import { FilterSheet } from './FilterSheet';
 import { RemovableChip } from './RemovableChip';
 
+interface Props {
+  onOpenFilters: () => void;
+}
+
 /** The radius and filters that the list and the map share. */
-export function SearchBar(): ReactNode {
+export function SearchBar({ onOpenFilters }: Props): ReactNode {
   const { t } = useTranslation();
   const { radiusKm, filters } = useNearbySearch();
-  const [isFiltering, setIsFiltering] = useState(false);
   const active = activeFilters(filters);
   const count = active.length;
 
@@ -35,7 +37,7 @@ export function SearchBar(): ReactNode {
           label={count > 0 ? t('nearby.filters.inUse', { count }) : t('nearby.filters.title')}
           colour={count > 0 ? 'white' : 'text'}
           ground={count > 0 ? 'solidBlue' : 'fill'}
-          onPress={() => setIsFiltering(true)}
+          onPress={onOpenFilters}
         />
       </Inline>
       {count > 0 && (
@@ -49,7 +51,6 @@ export function SearchBar(): ReactNode {
           ))}
         </ScrollView>
       )}
-      {isFiltering && <FilterSheet onClose={() => setIsFiltering(false)} />}
     </View>
   );
 }

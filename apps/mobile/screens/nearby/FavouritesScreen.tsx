@@ -4,15 +4,15 @@ import { PagedList } from '@/components/layout/PagedList';
 import { CardSkeleton } from '@/components/nearby/CardSkeleton';
 import { NeighbourCard } from '@/components/nearby/NeighbourCard';
 import { Notice } from '@/components/ui/Notice';
+import { useMyDogs } from '@/hooks/use-dogs';
 import { useFavourites } from '@/hooks/use-favourites';
-import { useOwnDogs } from '@/hooks/use-nearby';
 import { useSavedCovers } from '@/hooks/use-saved-covers';
 import type { ScreenProps } from '@/navigation/params';
 
 export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): ReactNode {
   const { t } = useTranslation();
   const query = useFavourites();
-  const ownDogs = useOwnDogs();
+  const ownDogs = useMyDogs().data?.items;
   useSavedCovers(query.data);
   return (
     <PagedList

@@ -5,19 +5,23 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TabPage } from '@/components/layout/TabPage';
 import { AreaButton } from '@/components/nearby/AreaButton';
 import { NearbyList } from '@/components/nearby/NearbyList';
-import { NearbyMap } from '@/components/nearby/NearbyMap';
 import { SearchBar } from '@/components/nearby/SearchBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { useHomePosition } from '@/hooks/use-home-area';
 import { refreshNearby } from '@/hooks/use-nearby';
+import { laterScreen } from '@/navigation/later-screen';
 import type { TabParams } from '@/navigation/params';
 import { useNearbySearch } from '@/stores/nearby-search';
 import { size } from '@/theme/tokens';
 
+const FilterSheet = laterScreen<{ onClose: () => void }>('FilterSheet');
+const NearbyMap = laterScreen('NearbyMap');
+
 export function NearbyScreen({ navigation }: BottomTabScreenProps<TabParams, 'Nearby'>): ReactNode {
   const { t } = useTranslation();
   const [showsMap, setShowsMap] = useState(false);
+  const [isFiltering, setIsFiltering] = useState(false);
   // Another search or area is another list, which starts at its top.
   const listKey = JSON.stringify([useNearbySearch(), useHomePosition()]);
 
@@ -39,13 +43,14 @@ export function NearbyScreen({ navigation }: BottomTabScreenProps<TabParams, 'Ne
 
   return (
     <TabPage title={t('navigation.Nearby')} action={actions}>
-      <SearchBar />
+      <SearchBar onOpenFilters={() => setIsFiltering(true)} />
       <View style={styles.body}>
         <View aria-hidden={showsMap} style={[StyleSheet.absoluteFill, showsMap && styles.unseen]}>
           <NearbyList key={listKey} />
         </View>
         {showsMap && <NearbyMap />}
       </View>
+      {isFiltering && <FilterSheet onClose={() => setIsFiltering(false)} />}
     </TabPage>
   );
 }
