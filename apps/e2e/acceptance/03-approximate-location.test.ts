@@ -67,5 +67,6 @@ test('check 3: owners 400 m apart read "<1 km", and no position leaves either ph
     [a.page, page].map((phone) => phone.evaluate(() => Object.values(localStorage))),
   );
   expect(sent.filter((text) => text.includes('approxLat'))).toHaveLength(2);
+  expect(sent.some((text) => text.includes('"type":"auth"'))).toBe(true);
   expect(leaksIn([...sent, ...stored.flat(), JSON.stringify(dog)])).toEqual([]);
 });
