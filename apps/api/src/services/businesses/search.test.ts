@@ -11,7 +11,7 @@ import { businesses } from '../../db/schema/businesses';
 
 const server = await startTestServer();
 afterAll(server.close);
-const owner = await server.signUp();
+const [owner, blockedOwner] = [await server.signUp(), await server.signUp()];
 
 /** Listings at every scale from next door to out of reach, with many sharing a cell. */
 function scatterAround({ lat, lng }) {
@@ -45,8 +45,11 @@ it.each([
   ['in the far north', { lat: 84.5, lng: -40 }],
 ])('pages through the same order as measuring every listing, %s', async (_, at) => {
   const rows = scatterAround(at);
-  await server.db.insert(businesses).values(rows);
+  // Hidden listings fill the index too, and must not cut a page short.
+  const hidden = rows.map((row) => ({ ...row, id: randomUUID(), ownerId: blockedOwner.id }));
+  await server.db.insert(businesses).values([...rows, ...hidden]);
   const user = await server.signUp({ at });
+  await server.block(user, blockedOwner);
   const expected = (category?) =>
     rows
       .map((row) => ({ ...row, distance: cellDistance(cellOf(at), row.cell) }))
