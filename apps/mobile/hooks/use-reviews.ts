@@ -1,10 +1,18 @@
 import { businessesApi } from '@dos/core/api/businesses';
 import { reviewsApi, type Review } from '@dos/core/api/reviews';
-import { editCachedPages, editCachedReplies } from '@/lib/api/cache';
+import { editCachedPages, editCachedReplies, refresh } from '@/lib/api/cache';
 import { useApiMutation, useApiPages, type ApiMutation, type PagedQuery } from './use-api';
 
+/** Fetching them again also fetches the listing, so that its rating agrees with them. */
 export function useReviews(businessId: string): PagedQuery<Review> {
-  return useApiPages(reviewsApi.list, { params: { id: businessId }, query: {} });
+  const reviews = useApiPages(reviewsApi.list, { params: { id: businessId }, query: {} });
+  return {
+    ...reviews,
+    refetch: () => {
+      void refresh(businessesApi.read);
+      return reviews.refetch();
+    },
+  };
 }
 
 function showInLists(saved: Review): void {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/layout/PagedList';
+import { HintCard } from '@/components/services/HintCard';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
@@ -33,13 +34,7 @@ export function AnnouncementList({ businessId }: Props): ReactNode {
           </Text>
         </Card>
       )}
-      empty={
-        <Card>
-          <Text variant="detail" colour="secondary">
-            {t('business.announcements.empty')}
-          </Text>
-        </Card>
-      }
+      empty={<HintCard message={t('business.announcements.empty')} />}
     />
   );
 }

@@ -2,11 +2,10 @@ import { limits } from '@dos/core/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryPage } from '@/components/layout/QueryPage';
-import { Card } from '@/components/ui/Card';
+import { HintCard } from '@/components/services/HintCard';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useStatistics } from '@/hooks/use-listings';
 import { formatDay } from '@/lib/dates';
 
@@ -53,11 +52,7 @@ export function StatisticsReport({ businessId }: Props): ReactNode {
                 ))}
               </RowGroup>
             ) : (
-              <Card>
-                <Text variant="detail" colour="secondary">
-                  {t('business.statistics.empty')}
-                </Text>
-              </Card>
+              <HintCard message={t('business.statistics.empty')} />
             )}
           </Section>
         </>

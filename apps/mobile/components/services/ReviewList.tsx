@@ -3,14 +3,13 @@ import type { Review } from '@dos/core/api/reviews';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '@/components/layout/PagedList';
-import { Card } from '@/components/ui/Card';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/use-account';
 import { useReviews } from '@/hooks/use-reviews';
 import { useSafetyMenu } from '@/hooks/use-safety';
+import { HintCard } from './HintCard';
 import { ReplySheet } from './ReplySheet';
 import { ReviewCard } from './ReviewCard';
 
@@ -51,11 +50,9 @@ export function ReviewList({ listing, children }: Props): ReactNode {
           />
         )}
         empty={
-          <Card>
-            <Text variant="detail" colour="secondary">
-              {t(listing.isMine ? 'services.noReviewsOwnHint' : 'services.noReviewsHint')}
-            </Text>
-          </Card>
+          <HintCard
+            message={t(listing.isMine ? 'services.noReviewsOwnHint' : 'services.noReviewsHint')}
+          />
         }
       />
       {answering && <ReplySheet review={answering} onClose={() => setAnswering(undefined)} />}

@@ -14,8 +14,14 @@ import { space } from '@/theme/tokens';
 import { ListingCard } from './ListingCard';
 import { ServicePin } from './ServicePin';
 
-/** The map opens wide enough to show this many. */
 const FIRST_IN_VIEW = 10;
+const LOCAL_KM = 10;
+
+/** Wide enough for the first few local listings, or else for the nearest of all. */
+function openingRadiusKm(listings: Listing[]): number {
+  const distances = listings.slice(0, FIRST_IN_VIEW).map(({ distanceKm }) => distanceKm ?? 0);
+  return (distances.filter((km) => km <= LOCAL_KM).at(-1) ?? distances[0] ?? 1) + 1;
+}
 
 interface Props {
   home: Position;
@@ -28,7 +34,6 @@ export function ServiceMap({ home, query, onOpen }: Props): ReactNode {
   const coveredBottom = useBottomClearance();
   const [sharingASpot, setSharingASpot] = useState<Listing[]>([]);
   const listings = query.data ?? [];
-  const radiusKm = (listings.slice(0, FIRST_IN_VIEW).at(-1)?.distanceKm ?? 1) + 1;
 
   function open(listing: Listing): void {
     setSharingASpot([]);
@@ -49,7 +54,7 @@ export function ServiceMap({ home, query, onOpen }: Props): ReactNode {
       </Stack>
       <PlaceMap
         label={t('services.map')}
-        focus={{ centre: home, radiusKm }}
+        focus={{ centre: home, radiusKm: openingRadiusKm(listings) }}
         coveredBottom={coveredBottom}
         markers={listings.map((listing) => ({ id: listing.id, position: listing, listing }))}
         renderGroup={({ markers }) => (
