@@ -51,7 +51,7 @@ async function insertRows(tx: Database, { name, columns }: Table, json: string):
 
 /** Fills an empty database and its media folder. If anything fails, both are left empty. */
 export async function restoreBackup(
-  { db, mediaStore }: Context,
+  { db, jobs, mediaStore }: Context,
   path: string,
   progress: ReportProgress,
 ): Promise<void> {
@@ -79,6 +79,8 @@ export async function restoreBackup(
         });
         progress('photos', savedIds.push(id), manifest.photoIds.length);
       }
+      // Jobs are not backed up, and an account may have been waiting for this one.
+      await jobs.enqueue(tx, 'purge-accounts', {});
     });
   } catch (error) {
     for (const id of savedIds) await mediaStore.remove(id);

@@ -3,6 +3,7 @@ import type { DemoOptions } from '../demo/prepare';
 import { OperatorError } from '../operator-error';
 import { readSettings } from '../settings';
 import { backupCommand, restoreCommand } from './backup-commands';
+import { reportsCommand } from './reports-command';
 import { serve } from './serve';
 
 const program = new Command('dog-owner-social').description(
@@ -14,7 +15,7 @@ program
   .description('serve the API and the web app')
   .action(async () => void (await serve(readSettings(process.env))));
 
-program.addCommand(backupCommand).addCommand(restoreCommand);
+program.addCommand(backupCommand).addCommand(restoreCommand).addCommand(reportsCommand);
 
 program
   .command('demo')

@@ -91,17 +91,15 @@ it('takes a request between two people who are going on the same walk', async ()
   const [a, b, invited] = [await server.signUp(), await server.signUp(), await server.signUp()];
   const [walkId, now] = [randomUUID(), server.clock.now()];
   const place = { areaLat: 0, areaLng: 0, areaLabel: 'Park', cell: 0, isOpen: false };
-  await server.db
-    .insert(walks)
-    .values({
-      id: walkId,
-      organizerId: a.id,
-      title: 'Walk',
-      startAt: now,
-      durationMin: 30,
-      createdAt: now,
-      ...place,
-    });
+  await server.db.insert(walks).values({
+    id: walkId,
+    organizerId: a.id,
+    title: 'Walk',
+    startAt: now,
+    durationMin: 30,
+    createdAt: now,
+    ...place,
+  });
   await server.db.insert(walkParticipants).values([
     { walkId, userId: a.id, status: 'going' },
     { walkId, userId: b.id, status: 'going' },

@@ -1,20 +1,14 @@
 import type { SharedDog } from '@dos/core/api/account';
 import type { Page } from '@dos/core/api/common';
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { isVisibleTo, personColumns } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
-import type { Database } from '../../db/database';
-import { reviews } from '../../db/schema/businesses';
 import { carers } from '../../db/schema/carers';
 import { dogs } from '../../db/schema/dogs';
 import { dataExports } from '../../db/schema/exports';
-import { friendships } from '../../db/schema/friendships';
 import { users } from '../../db/schema/users';
-import { sendSignal } from '../../realtime/signals';
-import { recalculateRatings } from '../businesses/ratings';
-import { endAllSessions } from '../sessions';
-import { cancelAllWalksOf } from '../walks/organising';
+import { closeAccount } from './closing';
 
 export async function listDogsAtStake({ db }: Context, viewer: Viewer): Promise<Page<SharedDog>> {
   const isOwned = eq(dogs.ownerId, viewer.id);
@@ -37,24 +31,6 @@ export async function listDogsAtStake({ db }: Context, viewer: Viewer): Promise<
   return { items: items.filter(({ coCarers }) => coCarers.length > 0), nextCursor: null };
 }
 
-/** Closes the thread and takes away the request on the other side's open app. */
-async function signalFriends(tx: Database, userId: string): Promise<void> {
-  const { id, fromUserId, toUserId, status } = friendships;
-  const live = await tx
-    .select({ id, fromUserId, toUserId })
-    .from(friendships)
-    .where(
-      and(
-        or(eq(fromUserId, userId), eq(toUserId, userId)),
-        inArray(status, ['pending', 'accepted']),
-      ),
-    );
-  for (const link of live) {
-    const otherId = link.fromUserId === userId ? link.toUserId : link.fromUserId;
-    await sendSignal(tx, { kind: 'friendship', userIds: [otherId], friendshipId: link.id });
-  }
-}
-
 /** Hides the account and frees its number in one step. The purge job removes the rest. */
 export function deleteAccount({ db, clock, jobs }: Context, { id }: Viewer): Promise<void> {
   const now = clock.now();
@@ -66,17 +42,10 @@ export function deleteAccount({ db, clock, jobs }: Context, { id }: Viewer): Pro
       .for('no key update');
     if (!user?.phone) return;
 
-    await cancelAllWalksOf(tx, id, now);
-    await tx.update(users).set({ phone: null, deletedAt: now }).where(eq(users.id, id));
+    await closeAccount(tx, id, { phone: null, deletedAt: now }, now);
     // Invites are bound to the number, so its next account would inherit them.
     await tx.delete(carers).where(eq(carers.invitedPhone, user.phone));
     await tx.delete(dataExports).where(eq(dataExports.userId, id));
-    await recalculateRatings(
-      tx,
-      tx.select({ id: reviews.businessId }).from(reviews).where(eq(reviews.authorId, id)),
-    );
-    await signalFriends(tx, id);
-    await endAllSessions(tx, id);
     await jobs.enqueue(tx, 'purge-accounts', {});
   });
 }

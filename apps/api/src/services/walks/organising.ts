@@ -128,22 +128,24 @@ export function cancelWalk({ db, clock }: Context, viewer: Viewer, walkId: strin
   });
 }
 
-/**
- * For an account that is about to close, while it is still active. The notices outlive it, so they
- * hold neither its name nor its words.
- */
-export async function cancelAllWalksOf(tx: Database, userId: string, now: Date): Promise<void> {
+/** For when the organiser or their words are being removed, so the notices hold neither. */
+export async function cancelWalksUnsigned(
+  tx: Database,
+  which: SQL,
+  reason: string,
+  now: Date,
+): Promise<void> {
   const cancelled = await tx
     .update(walks)
     .set({ cancelledAt: now })
-    .where(and(eq(walks.organizerId, userId), isNull(walks.cancelledAt), isNotOver(now)))
-    .returning({ id: walks.id, areaName: walks.areaName });
-  for (const { id, areaName } of cancelled) {
+    .where(and(which, isNull(walks.cancelledAt), isNotOver(now)))
+    .returning({ id: walks.id, areaName: walks.areaName, organizerId: walks.organizerId });
+  for (const { id, areaName, organizerId } of cancelled) {
     await notify(tx, {
-      recipients: sql`${everyoneIn(id)} and ${ne(users.id, userId)}`,
+      recipients: sql`${everyoneIn(id)} and ${ne(users.id, organizerId)}`,
       topic: 'walks',
       title: 'A walk was cancelled',
-      body: `The walk near ${areaName} is off, because its organiser's account was closed.`,
+      body: `The walk near ${areaName} is off, because ${reason}.`,
       subject: { type: 'walk', id },
       actorId: null,
       at: now,

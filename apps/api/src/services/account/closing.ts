@@ -1,0 +1,57 @@
+import { and, eq, inArray, or } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { reviews } from '../../db/schema/businesses';
+import { friendships } from '../../db/schema/friendships';
+import { users } from '../../db/schema/users';
+import { walks } from '../../db/schema/walks';
+import { sendSignal } from '../../realtime/signals';
+import { recalculateRatings } from '../businesses/ratings';
+import { endAllSessions } from '../sessions';
+import { cancelWalksUnsigned } from '../walks/organising';
+
+type Closure = { suspendedAt: Date } | { deletedAt: Date; phone: null };
+
+/** Updates the thread or the request on the other side's open app. */
+async function signalFriends(tx: Database, userId: string): Promise<void> {
+  const { id, fromUserId, toUserId, status } = friendships;
+  const live = await tx
+    .select({ id, fromUserId, toUserId })
+    .from(friendships)
+    .where(
+      and(
+        or(eq(fromUserId, userId), eq(toUserId, userId)),
+        inArray(status, ['pending', 'accepted']),
+      ),
+    );
+  for (const link of live) {
+    const otherId = link.fromUserId === userId ? link.toUserId : link.fromUserId;
+    await sendSignal(tx, { kind: 'friendship', userIds: [otherId], friendshipId: link.id });
+  }
+}
+
+/** Brings ratings and friends up to date after an account has closed or come back. */
+export async function spreadAccountStatus(tx: Database, userId: string): Promise<void> {
+  await recalculateRatings(
+    tx,
+    tx.select({ id: reviews.businessId }).from(reviews).where(eq(reviews.authorId, userId)),
+  );
+  await signalFriends(tx, userId);
+}
+
+/** Takes an account out of everyone's sight, for deletion and for suspension. */
+export async function closeAccount(
+  tx: Database,
+  userId: string,
+  closure: Closure,
+  now: Date,
+): Promise<void> {
+  await cancelWalksUnsigned(
+    tx,
+    eq(walks.organizerId, userId),
+    "its organiser's account was closed",
+    now,
+  );
+  await tx.update(users).set(closure).where(eq(users.id, userId));
+  await spreadAccountStatus(tx, userId);
+  await endAllSessions(tx, userId);
+}
