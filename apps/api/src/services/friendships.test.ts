@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns';
 import { afterAll, expect, it } from 'vitest';
-import { addDog, ok, startTestServer } from '../../test/harness';
-import { walkParticipants, walks } from '../db/schema/walks';
+import { BERLIN, addDog, ok, startTestServer } from '../../test/harness';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -88,26 +88,22 @@ it('lets either friend unfriend, and keeps the conversation for next time', asyn
 });
 
 it('takes a request between two people who are going on the same walk', async () => {
-  const [a, b, invited] = [await server.signUp(), await server.signUp(), await server.signUp()];
-  const [walkId, now] = [randomUUID(), server.clock.now()];
-  const place = { areaLat: 0, areaLng: 0, areaLabel: 'Park', cell: 0, isOpen: false };
-  await server.db.insert(walks).values({
-    id: walkId,
-    organizerId: a.id,
-    title: 'Walk',
-    startAt: now,
-    durationMin: 30,
-    createdAt: now,
-    ...place,
-  });
-  await server.db.insert(walkParticipants).values([
-    { walkId, userId: a.id, status: 'going' },
-    { walkId, userId: b.id, status: 'going' },
-    { walkId, userId: invited.id, status: 'invited' },
-  ]);
+  const [a, b, onlooker] = [await server.signUp(), await server.signUp(), await server.signUp()];
+  const { id: walkId } = await ok(
+    a.post('/walks', {
+      title: 'Walk',
+      startAt: addDays(server.clock.now(), 1),
+      durationMin: 30,
+      areaLat: BERLIN.lat,
+      areaLng: BERLIN.lng,
+      areaLabel: 'Park',
+      isOpen: true,
+    }),
+  );
+  await ok(b.post(`/walks/${walkId}/join`));
   const askOnWalk = (from, to) => from.post('/friendships', { viaWalkId: walkId, toUserId: to.id });
 
-  expect((await askOnWalk(invited, b)).status).toBe(404);
+  expect((await askOnWalk(onlooker, b)).status).toBe(404);
   expect(await ok(askOnWalk(b, a))).toMatchObject({ status: 'pending', viaDogId: null });
 });
 
