@@ -2,10 +2,15 @@ import type { Conversation } from '@dos/core/api/chat';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
+import { Inline } from '@/components/ui/Inline';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
 import { formatRecency } from '@/lib/relative-time';
+import { space } from '@/theme/tokens';
 
 interface Props {
   conversation: Conversation;
@@ -25,15 +30,51 @@ export function ConversationCard({ conversation }: Props): ReactNode {
 
   return (
     <Card flush>
-      <Row
-        leading={<Avatar person={person} size={48} />}
-        label={person.displayName}
-        detail={preview()}
-        detailLines={1}
-        value={lastMessage ? formatRecency(lastMessage.sentAt) : undefined}
-        badge={unreadCount}
+      <Tappable
         onPress={() => navigation.navigate('Thread', { conversationId: id })}
-      />
+        style={styles.row}
+      >
+        <Avatar person={person} size={48} />
+        <View style={styles.words}>
+          <Inline>
+            <Text strong numberOfLines={1} style={styles.grow}>
+              {person.displayName}
+            </Text>
+            {lastMessage && (
+              <Text variant="footnote" colour="secondary">
+                {formatRecency(lastMessage.sentAt)}
+              </Text>
+            )}
+          </Inline>
+          <Inline>
+            <Text
+              variant="detail"
+              colour={unreadCount > 0 ? 'text' : 'secondary'}
+              numberOfLines={1}
+              style={styles.grow}
+            >
+              {preview()}
+            </Text>
+            {unreadCount > 0 && (
+              <View role="img" aria-label={t('chat.unread', { count: unreadCount })}>
+                <Badge count={unreadCount} />
+              </View>
+            )}
+          </Inline>
+        </View>
+      </Tappable>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1, gap: 2 },
+  grow: { flex: 1 },
+});

@@ -25,7 +25,7 @@ export function MessageBubble({ message, isOwn, onOpenPhoto }: Props): ReactNode
     <View
       role="article"
       aria-label={t(isOwn ? 'chat.own' : 'chat.theirs')}
-      style={[styles.bubble, isOwn && styles.own]}
+      style={[styles.bubble, isOwn && styles.own, photoUrl !== null && styles.withPhoto]}
     >
       {photoUrl && (
         <Tappable aria-label={t('chat.openPhoto')} onPress={() => onOpenPhoto(photoUrl)}>
@@ -60,7 +60,8 @@ const useStyles = paletteStyles((palette) => ({
     backgroundColor: palette.card,
   },
   own: { alignSelf: 'flex-end', backgroundColor: palette.solidBlue },
-  photo: { width: 220, height: 220, marginBottom: space.xs, borderRadius: radius.field },
+  withPhoto: { width: 240 },
+  photo: { aspectRatio: 1, marginBottom: space.xs, borderRadius: radius.field },
   text: { paddingHorizontal: space.sm, paddingTop: space.xs },
   status: { alignSelf: 'flex-end', paddingHorizontal: space.sm, paddingVertical: 2 },
 }));

@@ -48,6 +48,7 @@ export function FriendshipCard({ friendship }: Props): ReactNode {
       <Row
         leading={<Avatar person={person} size={48} />}
         label={person.displayName}
+        labelLines={2}
         detail={viaDogName ? t('friends.via', { dog: viaDogName }) : undefined}
         trailing={
           <>

@@ -32,7 +32,7 @@ export function InboxCard({ item, isNew }: Props): ReactNode {
         icon={ICONS[item.topic]}
         label={item.title}
         detail={item.body}
-        value={formatRecency(item.createdAt)}
+        value={isNew ? undefined : formatRecency(item.createdAt)}
         trailing={isNew ? <Tag tone="blue" label={t('inbox.new')} /> : undefined}
         onPress={() => openSubject({ type: item.subjectType, id: item.subjectId })}
       />
