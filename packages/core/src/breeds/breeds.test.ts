@@ -56,6 +56,7 @@ describe('search', () => {
     ['ger', 'german-shepherd'],
     ['shepherd', 'german-shepherd'],
     ['retriever', 'labrador-retriever'],
+    ['collie', 'border-collie'],
     ['bor', 'border-collie'],
     ['fre', 'french-bulldog'],
     ['poo', 'poodle'],

@@ -39,26 +39,26 @@ function indexBreed(breed: Breed): Entry {
   };
 }
 
-function slipsIn(typed: string, word: string): number {
-  const allowed = typed.length >= 7 ? 2 : typed.length >= 4 ? 1 : 0;
-  return slipsToStartOf(word, typed, allowed);
+/** A short word gets no benefit of the doubt: one slip turns it into too many others. */
+function slipsIn(typed: string, word: string, tolerance: number): number {
+  const forItsLength = typed.length >= 7 ? 2 : typed.length >= 4 ? 1 : 0;
+  return slipsToStartOf(word, typed, Math.min(tolerance, forItsLength));
 }
 
 /** Pairs each typed word with a different word of the alias, in any order. */
-function costByWords(typedWords: string[], { words }: Alias): number {
+function costByWords(typedWords: string[], { words }: Alias, tolerance: number): number {
   let unused = words;
   let slips = 0;
   let letters = 0;
   for (const typed of typedWords) {
-    const slipsByWord = unused.map((word) => slipsIn(typed, word));
-    const fewest = Math.min(...slipsByWord);
-    if (fewest === Infinity) {
+    const match = unused.find((word) => slipsIn(typed, word, tolerance) < Infinity);
+    if (match === undefined) {
       if (FILLER_WORDS.has(typed)) continue;
       return Infinity;
     }
-    const matched = slipsByWord.indexOf(fewest);
-    unused = unused.filter((_, position) => position !== matched);
-    slips += fewest;
+    const position = unused.indexOf(match);
+    unused = unused.filter((_, other) => other !== position);
+    slips += slipsIn(typed, match, tolerance);
     letters += typed.length;
   }
   if (letters === 0) return Infinity;
@@ -67,9 +67,27 @@ function costByWords(typedWords: string[], { words }: Alias): number {
   return slips * COST.slip + (isWhole ? 0 : COST.partial) + (skipsFirstWord ? COST.laterWord : 0);
 }
 
-function costAsOneWord(typed: string, { joined }: Alias): number {
-  const slips = slipsIn(typed, joined);
+function costAsOneWord(typed: string, { joined }: Alias, tolerance: number): number {
+  const slips = slipsIn(typed, joined, tolerance);
   return slips * COST.slip + (typed.length + slips >= joined.length ? 0 : COST.partial);
+}
+
+function rankBreeds(typedWords: string[], tolerance: number): Breed[] {
+  const typed = typedWords.join('');
+  const matches: { breed: Breed; cost: number }[] = [];
+  index ??= BREEDS.map(indexBreed);
+  for (const { breed, popularity, aliases } of index) {
+    let cheapest = Infinity;
+    for (const alias of aliases) {
+      const cost = Math.min(
+        costByWords(typedWords, alias, tolerance),
+        costAsOneWord(typed, alias, tolerance),
+      );
+      cheapest = Math.min(cheapest, cost + (alias.isNickname ? COST.nickname : 0));
+    }
+    if (cheapest < Infinity) matches.push({ breed, cost: cheapest + popularity });
+  }
+  return matches.sort((a, b) => a.cost - b.cost).map(({ breed }) => breed);
 }
 
 /**
@@ -81,24 +99,10 @@ export function searchBreeds(query: string): Breed[] {
   const typedWords = searchWords(query);
   if (typedWords.length === 0) return POPULAR_BREED_IDS.flatMap((id) => findBreed(id) ?? []);
 
-  const typed = typedWords.join('');
-  const costOf = (alias: Alias): number =>
-    Math.min(costByWords(typedWords, alias), costAsOneWord(typed, alias)) +
-    (alias.isNickname ? COST.nickname : 0);
-
-  index ??= BREEDS.map(indexBreed);
-  const matches = index
-    .map(({ breed, popularity, aliases }) => ({
-      breed,
-      popularity,
-      cost: Math.min(...aliases.map(costOf)),
-    }))
-    .filter(({ cost }) => cost < Infinity);
-
   // Guesses at a typo are noise beside matches that need fewer of them.
-  const fewestSlips = Math.floor(Math.min(...matches.map(({ cost }) => cost)) / COST.slip);
-  return matches
-    .filter(({ cost }) => cost < (fewestSlips + 1) * COST.slip)
-    .sort((a, b) => a.cost + a.popularity - (b.cost + b.popularity))
-    .map(({ breed }) => breed);
+  for (const tolerance of [0, 1, 2]) {
+    const breeds = rankBreeds(typedWords, tolerance);
+    if (breeds.length > 0) return breeds;
+  }
+  return [];
 }

@@ -15,7 +15,7 @@ export const WORKING: readonly BreedRow[] = [
   ['bulldog', 'Bulldog', 'M', 'english bulldog', 'british bulldog'],
   ['bullmastiff', 'Bullmastiff', 'XL'],
   ['campeiro-bulldog', 'Campeiro Bulldog', 'L', 'buldogue campeiro', 'brazilian bulldog'],
-  ['cane-corso', 'Cane Corso', 'XL', 'corso', 'italian mastiff'],
+  ['cane-corso', 'Cane Corso', 'XL', 'corso', 'italian mastiff', 'italian cane corso'],
   ['castro-laboreiro-dog', 'Castro Laboreiro Dog', 'L', 'cao de castro laboreiro'],
   ['caucasian-shepherd', 'Caucasian Shepherd', 'XL', 'caucasian ovcharka'],
   ['central-asian-shepherd', 'Central Asian Shepherd', 'XL', 'alabai'],
