@@ -1,10 +1,11 @@
 import type { CaredDog } from '@dos/core/api/dogs';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/lib/api/failures';
 import { draftValues } from '@/lib/dogs/draft';
 import { toFields, type DogFields, type DogValues } from '@/lib/dogs/form-values';
-import { saveDraft } from '@/lib/dogs/save';
+import { FailedUploadError, saveDraft } from '@/lib/dogs/save';
 import {
   findErrors,
   firstErrorField,
@@ -47,10 +48,27 @@ function errorsSoFar(fields: DogFields): DogErrors {
 }
 
 export function useDogEditor({ id, dog, onSaved, onInvalid }: Options): DogEditor {
+  const { t } = useTranslation();
   const draft = useDogDrafts(({ drafts }) => drafts[id]);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const [refusals, setRefusals] = useState<DogErrors>({});
-  const values = draftValues(dog, draft);
+
+  const saving = useMutation({
+    mutationFn: () => saveDraft(id, dog),
+    onSuccess: () => setHasTriedSaving(false),
+    onError: (error) => {
+      if (error instanceof FailedUploadError) return onInvalid('photoUrls');
+      const atFields = (isRefusal(error) && error.details.fields) || {};
+      const first = firstErrorField(atFields);
+      if (!first) return showFailure(error);
+      setHasTriedSaving(true);
+      setRefusals(atFields);
+      onInvalid(first);
+    },
+  });
+
+  // A new dog's draft is gone once it is saved, and the form must not go blank as it slides away.
+  const values = draftValues(dog ?? saving.data, draft);
   const fields = toFields(values);
 
   function edit(change: (current: DogValues) => Partial<DogValues>): void {
@@ -62,23 +80,16 @@ export function useDogEditor({ id, dog, onSaved, onInvalid }: Options): DogEdito
     edit(({ photoKeys }) => ({ photoKeys: change(photoKeys) })),
   );
 
-  const saving = useMutation({
-    mutationFn: () => saveDraft(id, dog),
-    onSuccess: () => setHasTriedSaving(false),
-    onError: (error) => {
-      const atFields = (isRefusal(error) && error.details.fields) || {};
-      const first = firstErrorField(atFields);
-      if (!first) return showFailure(error);
-      setHasTriedSaving(true);
-      setRefusals(atFields);
-      onInvalid(first);
-    },
-  });
+  const isHeldUp = saving.error instanceof FailedUploadError && photos.hasFailedUpload;
 
   return {
     values,
     fields,
-    errors: { ...(hasTriedSaving ? findErrors(fields) : errorsSoFar(fields)), ...refusals },
+    errors: {
+      ...(hasTriedSaving ? findErrors(fields) : errorsSoFar(fields)),
+      photoUrls: isHeldUp ? t('photos.notAllUploaded') : undefined,
+      ...refusals,
+    },
     photos,
     hasDraft: draft !== undefined,
     isSaving: saving.isPending,

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { isUnsaved, type PhotoKey } from '@/lib/photos/keys';
 import type { PhotoSource } from '@/lib/photos/types';
 import { resumeUpload, uploadedUrls } from '@/lib/photos/uploads';
+import { useTransfers } from '@/stores/photo-uploads';
 import { useIsOnline } from './use-is-online';
 import { usePhotoChoice } from './use-photo-choice';
 
@@ -14,6 +15,7 @@ export interface PhotoList {
   problems: string[];
   /** How many removals `undoRemove` can take back. */
   undoableCount: number;
+  hasFailedUpload: boolean;
   add: (source: PhotoSource) => void;
   move: (key: PhotoKey, toIndex: number) => void;
   remove: (key: PhotoKey) => void;
@@ -37,6 +39,7 @@ function placed(keys: PhotoKey[], key: PhotoKey, index: number): PhotoKey[] {
  */
 export function usePhotoList(keys: PhotoKey[], edit: (change: PhotoListEdit) => void): PhotoList {
   const isOnline = useIsOnline();
+  const hasFailedUpload = useTransfers((all) => keys.some((key) => all[key]?.failure));
   const [removed, setRemoved] = useState<{ key: PhotoKey; index: number }[]>([]);
   const { choose, problems } = usePhotoChoice((key) => edit((all) => without(all, key)));
 
@@ -55,6 +58,7 @@ export function usePhotoList(keys: PhotoKey[], edit: (change: PhotoListEdit) => 
     keys,
     problems,
     undoableCount: removed.length,
+    hasFailedUpload,
     add: (source) => void add(source),
     move: (key, toIndex) => edit((all) => (all.includes(key) ? placed(all, key, toIndex) : all)),
     remove: (key) => {

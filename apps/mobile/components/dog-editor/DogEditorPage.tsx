@@ -7,7 +7,7 @@ import { HeaderOptions } from '@/components/layout/HeaderOptions';
 import { Page } from '@/components/layout/Page';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
+import { confirmDiscard } from '@/hooks/use-discard-guard';
 import { useDogEditor } from '@/hooks/use-dog-editor';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useScrollAnchors } from '@/hooks/use-scroll-anchors';
@@ -44,13 +44,7 @@ export function DogEditorPage({ id, dog, onSaved, onDiscarded }: Props): ReactNo
   }
 
   async function askAndDiscard(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('common.discardTitle'),
-      message: t('common.discardHint'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDiscard())) return;
     editor.discard();
     onDiscarded();
   }

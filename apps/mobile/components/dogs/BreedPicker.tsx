@@ -1,6 +1,6 @@
 import { OTHER_BREED, findBreed, type Breed } from '@dos/core/breeds/catalogue';
 import { searchBreeds } from '@dos/core/breeds/search';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
@@ -29,6 +29,7 @@ function breedsToOffer(query: string, chosenIds: readonly string[]): Breed[] {
 /** A sheet that searches the breeds. It is open for as long as it is rendered. */
 export function BreedPicker({ value, onChange, onClose, multiple = false }: Props): ReactNode {
   const { t } = useTranslation();
+  const list = useRef<FlatList<Breed>>(null);
   const [typed, setTyped] = useState('');
   // Fixed on opening, so that rows do not jump from under the finger.
   const [chosenAtFirst] = useState(value);
@@ -58,7 +59,10 @@ export function BreedPicker({ value, onChange, onClose, multiple = false }: Prop
           label={t('dogs.breedPicker.search')}
           placeholder={t('dogs.breedPicker.placeholder')}
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={(text) => {
+            setTyped(text);
+            list.current?.scrollToOffset({ offset: 0, animated: false });
+          }}
           onSubmitEditing={() => query && breeds[0] && choose(breeds[0].id)}
           autoFocus
           autoCorrect={false}
@@ -68,6 +72,7 @@ export function BreedPicker({ value, onChange, onClose, multiple = false }: Prop
         />
       </View>
       <FlatList
+        ref={list}
         data={breeds}
         extraData={value}
         keyExtractor={({ id }) => id}

@@ -42,7 +42,7 @@ export function PhotoEditor({ label, list, coverFocus, error }: Props): ReactNod
       label={label}
       aside={counter}
       error={error}
-      hint={total > 0 ? t('photos.arrangeHint') : undefined}
+      hint={total > 0 ? t(coverFocus ? 'photos.focusHint' : 'photos.arrangeHint') : undefined}
     >
       <TileGrid
         keys={list.keys}

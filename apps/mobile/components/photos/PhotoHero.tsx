@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tappable } from '@/components/ui/Tappable';
 import { paletteStyles, usePalette } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
@@ -16,7 +17,7 @@ interface Props {
   subject: string;
   height: number;
   coverFocus?: CoverFocus;
-  /** Melts the lower edge into the page, for a hero that reaches the screen's sides. */
+  /** For a hero at the very top of a screen: it melts into the page and the status bar. */
   fades?: boolean;
   /** Shown when there are no photos. */
   children?: ReactNode;
@@ -34,6 +35,7 @@ export function PhotoHero({
   const { t } = useTranslation();
   const styles = useStyles();
   const { page } = usePalette();
+  const { top } = useSafeAreaInsets();
   const [width, setWidth] = useState(Math.min(useWindowDimensions().width, size.column));
   const [swipedIndex, setIndex] = useState(0);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -75,6 +77,12 @@ export function PhotoHero({
         />
       )}
       {fades && <LinearGradient colors={[`${page}00`, `${page}99`, page]} style={styles.fade} />}
+      {fades && (
+        <LinearGradient
+          colors={[`${page}B3`, `${page}00`]}
+          style={[styles.underStatusBar, { height: top * 1.5 }]}
+        />
+      )}
       {urls.length > 1 && (
         <View aria-hidden style={[styles.dots, fades && styles.aboveFade]}>
           {urls.map((url, at) => (
@@ -92,6 +100,7 @@ export function PhotoHero({
 const useStyles = paletteStyles((palette) => ({
   hero: { overflow: 'hidden', backgroundColor: palette.fill },
   fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 56, pointerEvents: 'none' },
+  underStatusBar: { position: 'absolute', left: 0, right: 0, top: 0, pointerEvents: 'none' },
   dots: {
     position: 'absolute',
     bottom: space.md,

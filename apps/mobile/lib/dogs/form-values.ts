@@ -58,15 +58,22 @@ function estimateOf(dog: CaredDog): DogValues['estimate'] {
 export function savedValues(dog: CaredDog | undefined): DogValues {
   if (!dog) return BLANK;
   const [cover] = dog.photoUrls;
-  // Parsing drops the fields that the editor does not hold.
-  return dogValues.parse({
-    ...dog,
+  return {
+    name: dog.name,
+    breed: dog.breed,
+    breedOther: dog.breedOther,
+    isMix: dog.isMix,
+    isBirthDateEstimated: dog.isBirthDateEstimated,
     exactBirthDate: dog.isBirthDateEstimated ? '' : dog.birthDate,
     estimate: dog.isBirthDateEstimated ? estimateOf(dog) : BLANK.estimate,
+    sex: dog.sex,
     chosenSize: dog.size,
+    temperament: dog.temperament,
+    notes: dog.notes,
     photoKeys: dog.photoUrls,
     focalPoints: cover ? { [cover]: dog.coverFocus } : {},
-  });
+    isHidden: dog.isHidden,
+  };
 }
 
 export type DogFields = Omit<

@@ -1,6 +1,5 @@
 import { dogsApi, type CaredDog } from '@dos/core/api/dogs';
 import { fieldRefusal } from '@dos/core/api/errors';
-import { t } from 'i18next';
 import { cacheReply, editCachedPages, refresh } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
 import { isRefusal } from '@/lib/api/failures';
@@ -10,6 +9,9 @@ import { forgetUploads } from '@/stores/photo-uploads';
 import { changesTo, draftValues, type DogDraft } from './draft';
 import { toFields } from './form-values';
 import { findErrors, firstErrorField } from './validation';
+
+/** Nothing was sent, because a photo would have been left out. */
+export class FailedUploadError extends Error {}
 
 function currentDraft(id: string): DogDraft | undefined {
   return useDogDrafts.getState().drafts[id];
@@ -35,7 +37,7 @@ async function sendDraft(id: string, dog: CaredDog | undefined): Promise<CaredDo
   const photoUrls = await uploadedUrls(values.photoKeys);
   // The form stays in use while photos upload, and what is saved must be what it shows.
   if (currentDraft(id) !== draft) return sendDraft(id, dog);
-  if (!photoUrls) throw fieldRefusal('photoUrls', t('photos.notAllUploaded'));
+  if (!photoUrls) throw new FailedUploadError();
 
   const saved = dog
     ? await request(dogsApi.update, {
@@ -62,6 +64,6 @@ export async function saveDraft(id: string, dog: CaredDog | undefined): Promise<
     return await sendDraft(id, dog);
   } finally {
     // Also after a failure: it may have been only the reply that was lost.
-    void refresh(dogsApi.mine);
+    void refresh(dogsApi.mine, dogsApi.read);
   }
 }

@@ -1,4 +1,4 @@
-import { forgetUploads, useTransfers } from '@/stores/photo-uploads';
+import { forgetUploads, useTransfers, useUploadedUrls } from '@/stores/photo-uploads';
 import { photoFiles } from './files';
 import { belongsTo, isUnsaved, type PhotoKey } from './keys';
 
@@ -20,7 +20,8 @@ async function storedKeys(userId: string): Promise<PhotoKey[]> {
 export async function sweepPhotos(userId: string, inDrafts: readonly PhotoKey[]): Promise<void> {
   const isLeftOver = (key: PhotoKey): boolean =>
     !inDrafts.includes(key) && !useTransfers.getState()[key];
-  await releasePhotos((await storedKeys(userId)).filter(isLeftOver));
+  const uploaded = Object.keys(useUploadedUrls.getState().urls);
+  await releasePhotos([...uploaded, ...(await storedKeys(userId))].filter(isLeftOver));
 }
 
 export async function eraseAccountPhotos(userId: string): Promise<void> {
