@@ -1,0 +1,19 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
+import 'react-native-gesture-handler/jestSetup';
+import { render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { DraggableTiles } from './DraggableTiles';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+it('draws each tile, and reports where a dragged one was dropped', () => {
+  const onMove = jest.fn();
+  const renderTile = (key, index) => <Text>{`${index} ${key}`}</Text>;
+  render(<DraggableTiles keys={['a', 'b', 'c']} renderTile={renderTile} onMove={onMove} />);
+  expect(screen.getByText('2 c')).toBeTruthy();
+
+  const { onDragEnd } = screen.UNSAFE_getAllByProps({ columns: 3 })[0].props;
+  onDragEnd({ fromIndex: 1, toIndex: 1, data: ['a', 'b', 'c'] });
+  onDragEnd({ fromIndex: 2, toIndex: 0, data: ['c', 'a', 'b'] });
+  expect(onMove.mock.calls).toEqual([['c', 0]]);
+});
