@@ -10,6 +10,8 @@ interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Smaller and tighter, for labels that would not fit on one line. */
+  dense?: boolean;
 }
 
 /** One choice among a few short ones. */
@@ -18,6 +20,7 @@ export function Segments<Value extends string | number | boolean>({
   options,
   value,
   onChange,
+  dense,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -31,8 +34,10 @@ export function Segments<Value extends string | number | boolean>({
           onPress={() => onChange(option.value)}
           style={styles.target}
         >
-          <View style={[styles.segment, option.value === value && styles.chosen]}>
-            <Text variant="detail" strong={option.value === value} centred>
+          <View
+            style={[styles.segment, dense && styles.dense, option.value === value && styles.chosen]}
+          >
+            <Text variant={dense ? 'footnote' : 'detail'} strong={option.value === value} centred>
               {option.label}
             </Text>
           </View>
@@ -56,5 +61,6 @@ const useStyles = paletteStyles((palette) => ({
     paddingHorizontal: space.sm,
     borderRadius: radius.field - 3,
   },
+  dense: { paddingHorizontal: 0 },
   chosen: { backgroundColor: palette.chosen, boxShadow: shadow.card },
 }));
