@@ -1,10 +1,4 @@
-import {
-  BLANK_DETAILS,
-  entryContent,
-  entryField,
-  wholeEntry,
-  type HealthType,
-} from '@dos/core/api/health';
+import { BLANK_DETAILS, entryContent, wholeEntry, type HealthType } from '@dos/core/api/health';
 import type { LocalEntry } from '@dos/core/health/queue';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -20,8 +14,9 @@ import { askForNotifications } from '@/hooks/use-push';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { today } from '@/lib/dates';
 import { discardRefused, queueAdd, queueChange, queueDelete } from '@/lib/health/edits';
-import { FORM_FIELDS } from '@/lib/health/fields';
+import { fieldsOf } from '@/lib/health/fields';
 import { newClientId } from '@/lib/ids';
+import { showToast } from '@/lib/toast';
 import { EntryInput } from './EntryInput';
 
 interface Props {
@@ -43,9 +38,6 @@ export function EntryForm({ dogId, type, entry, problem }: Props): ReactNode {
   );
   const { control, handleSubmit, formState } = useSchemaForm(wholeEntry, start);
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  // Another client may have filled a field that this kind of entry does not ask for.
-  const filled = entryField.options.filter((name) => start[name] !== null);
-  const names = [...new Set([...FORM_FIELDS[type], ...filled])];
 
   function finish(change: () => void): void {
     // A second tap finds the screen already leaving.
@@ -55,12 +47,15 @@ export function EntryForm({ dogId, type, entry, problem }: Props): ReactNode {
     navigation.goBack();
   }
 
-  const save = handleSubmit((fields) =>
-    finish(() => {
-      if (entry) queueChange(dogId, start, fields);
-      else queueAdd(dogId, { ...start, ...fields });
-      if (fields.nextDueDate) void askForNotifications();
-    }),
+  const save = handleSubmit(
+    (fields) =>
+      finish(() => {
+        if (entry) queueChange(dogId, start, fields);
+        else queueAdd(dogId, { ...start, ...fields });
+        if (fields.nextDueDate) void askForNotifications();
+      }),
+    // The field at fault may be scrolled out of sight.
+    () => showToast(t('health.checkFields'), { tone: 'error' }),
   );
 
   async function finishIfSure(question: Question, change: () => void): Promise<void> {
@@ -89,15 +84,13 @@ export function EntryForm({ dogId, type, entry, problem }: Props): ReactNode {
 
   return (
     <Page>
-      <HeaderOptions title={t(`health.${type}.${entry ? 'edit' : 'add'}`)} />
+      <HeaderOptions title={t(`health.${type}.${entry ? 'edit' : 'add'}`)}>
+        <Button variant="plain" label={t('common.save')} onPress={save} />
+      </HeaderOptions>
       {problem !== undefined && <Banner icon="alert-circle-outline" tone="red" message={problem} />}
-      {names.map((name) => (
+      {fieldsOf(start).map((name) => (
         <EntryInput key={name} control={control} type={type} name={name} />
       ))}
-      {formState.submitCount > 0 && Object.keys(formState.errors).length > 0 && (
-        <Banner icon="alert-circle-outline" tone="red" message={t('health.checkFields')} />
-      )}
-      <Button label={t('common.save')} onPress={save} />
       {problem !== undefined ? (
         <Button variant="plainDanger" label={t('health.discard')} onPress={discard} />
       ) : (

@@ -8,7 +8,7 @@ import type { Printable } from '@/lib/pdf/printable';
 import { detailLines, fieldLabel, inDateOrder } from './fields';
 
 const STYLE = `
-  @page { size: A4; margin: 16mm; }
+  @page { size: A4; margin: 16mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; } }
   body { margin: 0; font: 10pt/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; }
   h1, dd, td { overflow-wrap: anywhere; }
   h1 { margin: 0; font-size: 22pt; line-height: 1.2; }

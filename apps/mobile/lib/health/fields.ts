@@ -8,12 +8,18 @@ import { t } from 'i18next';
 import { formatDay } from '@/lib/dates';
 
 /** What each kind of entry asks for, in the form's order. */
-export const FORM_FIELDS: Record<HealthType, EntryField[]> = {
+const FORM_FIELDS: Record<HealthType, EntryField[]> = {
   vaccination: ['title', 'date', 'nextDueDate', 'product', 'vet', 'notes'],
   deworming: ['title', 'date', 'nextDueDate', 'product', 'notes'],
   visit: ['title', 'date', 'nextDueDate', 'vet', 'notes'],
   insurance: ['title', 'insurer', 'policyNo', 'date', 'validUntil', 'nextDueDate', 'notes'],
 };
+
+/** Its kind's fields, and any other that a client of the API has filled. */
+export function fieldsOf(entry: EntryContent): EntryField[] {
+  const filled = entryField.options.filter((field) => entry[field] !== null);
+  return [...new Set([...FORM_FIELDS[entry.type], ...filled])];
+}
 
 export function isDateField(field: EntryField): boolean {
   return field === 'date' || field === 'nextDueDate' || field === 'validUntil';
@@ -27,10 +33,9 @@ export function fieldLabel(type: HealthType, field: EntryField): string {
 
 /** A line such as "Vet: Park Vets" for each filled field that is not shown elsewhere. */
 export function detailLines(entry: EntryContent, shownElsewhere: EntryField[]): string[] {
-  return entryField.options.flatMap((field) => {
+  return fieldsOf(entry).flatMap((field) => {
     const value = entry[field];
     if (value === null || shownElsewhere.includes(field)) return [];
-    // Joined here: i18next would read "{{…}}" in a user's text as a placeholder.
     return `${fieldLabel(entry.type, field)}: ${isDateField(field) ? formatDay(value) : value}`;
   });
 }

@@ -128,8 +128,7 @@ it('keeps them when the app closes, but not when the session ends', async () => 
   expect(device.scheduled.size).toBe(2);
 
   const second = await launchApp();
-  const ending = expireSession();
+  await act(expireSession);
   second.unmount();
-  await ending;
   await expectScheduled([]);
 });

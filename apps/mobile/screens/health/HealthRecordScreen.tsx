@@ -43,6 +43,7 @@ export function HealthRecordScreen({ route, navigation }: ScreenProps<'Health'>)
         options={HEALTH_TYPES.map((value) => ({ value, label: t(`health.${value}.tab`) }))}
         value={type}
         onChange={setType}
+        dense
       />
       <Inline wrap>
         <Button
