@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { PagedQuery } from '@/hooks/use-api';
 import { space } from '@/theme/tokens';
+import { ListCell } from './ListCell';
 import { Loaded } from './Loaded';
 import { StaleNote, type Loadable } from './StaleNote';
 import { useBottomClearance } from './use-bottom-clearance';
@@ -53,6 +54,7 @@ export function PagedList<Item extends { id: string }>({
       data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <View style={styles.header}>
           <StaleNote query={query} />

@@ -1,0 +1,2 @@
+/** A phone keeps covered screens laid out, so FlashList's own cell serves. */
+export const ListCell = undefined;
