@@ -59,7 +59,7 @@ export function NewWalkScreen({ navigation }: ScreenProps<'NewWalk'>): ReactNode
           control={control}
           name={name}
           // Whether the start is in the future shows at the time, but depends on both.
-          rules={name === 'date' && formState.isSubmitted ? { deps: 'time' } : undefined}
+          rules={name === 'date' ? { deps: 'time' } : undefined}
           render={({ field: { value, onChange }, fieldState: { error } }) => (
             <DateField
               mode={name}
