@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/layout/Page';
 import { NotificationSwitches } from '@/components/settings/NotificationSwitches';
 import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -27,8 +28,15 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           leading={<Avatar person={account} size={56} />}
           label={account.displayName}
           detail={account.phone}
-          value={t('common.edit')}
-          onPress={() => navigation.navigate('EditProfile')}
+          trailing={
+            <Button
+              variant="plain"
+              compact
+              label={t('common.edit')}
+              accessibleName={t('navigation.EditProfile')}
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+          }
         />
         <Row
           icon="location"
