@@ -45,7 +45,7 @@ export function installFakeServer() {
     const result = typeof route.answer === 'function' ? await route.answer(request) : route.answer;
     return result instanceof FakeRefusal
       ? reply(ERROR_STATUS[result.body.code], result.body)
-      : reply(200, route.endpoint.response?.parse(result));
+      : reply(route.endpoint.response ? 200 : 204, route.endpoint.response?.parse(result));
   };
 
   server.on(notificationsApi.unread, { messages: 0, friendRequests: 0, inbox: 0 });
