@@ -1,10 +1,9 @@
-import { dogsApi, type CaredDog, type Dog } from '@dos/core/api/dogs';
+import { dogsApi, type Dog } from '@dos/core/api/dogs';
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
-import { cachedItems, editCachedPages, keyOf } from '@/lib/api/cache';
+import { cachedItems, keyOf } from '@/lib/api/cache';
 import { isRefusal } from '@/lib/api/failures';
 import { queryClient } from '@/lib/api/query-client';
-import { discardDraft } from '@/stores/dog-drafts';
-import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from './use-api';
+import { useApiQuery, type ApiQuery } from './use-api';
 
 export function useMyDogs(): ApiQuery<typeof dogsApi.mine> {
   return useApiQuery(dogsApi.mine, {}, { retention: 'always' });
@@ -24,15 +23,4 @@ function findInLists(id: string): Dog | undefined {
 /** Opens at once, and offline, from any list that has shown the dog. */
 export function useDogProfile(id: string): ApiQuery<typeof dogsApi.read> {
   return useApiQuery(dogsApi.read, { params: { id } }, { initialData: () => findInLists(id) });
-}
-
-export function useDogRemoval(onRemoved: () => void): ApiMutation<typeof dogsApi.remove> {
-  return useApiMutation(dogsApi.remove, {
-    refreshes: [dogsApi.mine, dogsApi.read],
-    onSuccess: (_, { params: { id } }) => {
-      onRemoved();
-      editCachedPages(dogsApi.mine, (dogs: CaredDog[]) => dogs.filter((dog) => dog.id !== id));
-      discardDraft(id);
-    },
-  });
 }

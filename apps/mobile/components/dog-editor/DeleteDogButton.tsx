@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
-import { useDogRemoval } from '@/hooks/use-dogs';
+import { useDogRemoval } from '@/hooks/use-dog-removal';
 
 interface Props {
   dog: CaredDog;

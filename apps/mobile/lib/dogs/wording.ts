@@ -9,7 +9,7 @@ type Birth = Pick<DogProfile, 'birthDate' | 'isBirthDateEstimated'>;
 type BreedChoice = Pick<DogProfile, 'breed' | 'breedOther' | 'isMix'>;
 
 /** "9 weeks", "3 years" or "about 4 years". */
-export function ageText(dog: Birth): string {
+function ageText(dog: Birth): string {
   const { count, unit } = ageOn(today(), dog);
   if (count === 0) return t('dogs.age.newborn');
   const age = t(`dogs.age.${unit}`, { count });

@@ -76,7 +76,7 @@ async function send(key: PhotoKey): Promise<string> {
 }
 
 /** The photo's URL on the server. It is sent unless that has been done or is under way. */
-export function uploadPhoto(key: PhotoKey): Promise<string> {
+function uploadPhoto(key: PhotoKey): Promise<string> {
   const url = isUnsaved(key) ? useUploadedUrls.getState().urls[key] : key;
   if (url) return Promise.resolve(url);
   const underWay = uploading.get(key);
