@@ -48,11 +48,13 @@ export function refreshRecord(dogId: string): void {
 /** Puts an acknowledged entry in the cached record or, given null, takes it out. */
 export function cacheEntry(dogId: string, entryId: string, entry: HealthEntry | null): void {
   const queryKey = recordKey(dogId);
+  const needsReading = queryClient.isFetching({ queryKey }) > 0 || !cachedRecord(dogId);
   // A read that began before the write would put the old state back.
   void queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData<HealthEntry[]>(queryKey, (entries) =>
     entries?.filter(({ id }) => id !== entryId).concat(entry ?? []),
   );
+  if (needsReading) refreshRecord(dogId);
 }
 
 /** Drops what only a carer may see of every dog but these. */

@@ -70,8 +70,8 @@ async function replay(edit: QueuedEdit): Promise<void> {
   } catch (error) {
     if (!isFinal(error)) throw error;
     flag(edit, error);
+    refreshRecord(edit.dogId);
   }
-  refreshRecord(edit.dogId);
 }
 
 /** Sends this session's queued edits one at a time, in order, until the result is called. */
