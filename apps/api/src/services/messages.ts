@@ -3,10 +3,23 @@ import type { Message } from '@dos/core/api/chat';
 import type { Page, PageQuery } from '@dos/core/api/common';
 import { Refusal } from '@dos/core/api/errors';
 import type { MessageRead, MessageSend } from '@dos/core/api/socket';
-import { and, desc, eq, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  isNull,
+  lt,
+  lte,
+  ne,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { z } from 'zod';
 import { requireOtherMember } from '../access/conversations';
 import { found } from '../access/found';
+import type { UserId } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import type { Context } from '../context';
 import { isRepeatedCreate } from '../db/client-ids';
@@ -21,6 +34,7 @@ import { notify } from './notify';
 import { setPhotos } from './photos';
 
 const PREVIEW_LENGTH = 140;
+const HIGHEST_SEQ = 2 ** 31 - 1;
 const seqKey = z.tuple([z.int32()]);
 
 export function toMessage(context: Context, row: typeof messages.$inferSelect): Message {
@@ -81,18 +95,18 @@ function previewOf(text: string): string {
   return characters.slice(0, PREVIEW_LENGTH).join('') + ellipsis;
 }
 
-function isInboxItemOf(userId: string, conversationId: string): SQL | undefined {
+function isInboxItemOf(userId: UserId, conversationId: string | SQLWrapper): SQL | undefined {
   return and(eq(notifications.userId, userId), eq(notifications.subjectId, conversationId));
 }
 
 /** A new message is signalled to both members once it is committed. A repeat signals nothing. */
-export function sendMessage(
+export async function sendMessage(
   { db, clock }: Context,
   viewer: Viewer,
   { id = randomUUID(), conversationId, text, photoUrl }: MessageSend,
 ): Promise<{ id: string; isRepeat: boolean }> {
+  const recipientId = await requireOtherMember(db, viewer.id, conversationId);
   return db.transaction(async (tx) => {
-    const recipientId = await requireOtherMember(tx, viewer.id, conversationId);
     const isOwn = sql`${messages.senderId} = ${viewer.id} and ${messages.conversationId} = ${conversationId}`;
     if (await isRepeatedCreate(tx, messages.id, id, isOwn)) return { id, isRepeat: true };
     await requireOpen(tx, conversationId);
@@ -127,40 +141,49 @@ export function sendMessage(
   });
 }
 
-export function markMessagesRead(
+/** One statement, so a message that arrives meanwhile stays unread, and so does its inbox item. */
+const markRead = prepared((db) => {
+  const conversationId = sql.placeholder('conversationId');
+  const readerId = sql.placeholder('readerId');
+  const seenSeq = sql.placeholder('seenSeq');
+  const changes = { readAt: sql`${sql.placeholder('readAt')}` };
+  const isThisChat = eq(conversations.id, conversationId);
+  const hasSeenAll = exists(
+    sql`(select from ${conversations} where ${isThisChat} and ${lte(conversations.lastSeq, seenSeq)})`,
+  );
+  const isNewlySeen = and(
+    eq(messages.conversationId, conversationId),
+    ne(messages.senderId, readerId),
+    isNull(messages.readAt),
+    lte(messages.seq, seenSeq),
+  );
+  return db
+    .with(
+      db.$with('read_messages').as(db.update(messages).set(changes).where(isNewlySeen)),
+      db.$with('read_item').as(
+        db
+          .update(notifications)
+          .set(changes)
+          .where(and(isInboxItemOf(readerId, conversationId), hasSeenAll)),
+      ),
+    )
+    .select({ lastSeq: conversations.lastSeq })
+    .from(conversations)
+    .where(isThisChat)
+    .prepare('mark_messages_read');
+});
+
+export async function markMessagesRead(
   { db, clock }: Context,
-  viewer: Viewer,
-  { conversationId, upToSeq: seenSeq = Infinity }: MessageRead,
+  { id: readerId }: Viewer,
+  { conversationId, upToSeq: seenSeq = HIGHEST_SEQ }: MessageRead,
 ): Promise<void> {
-  const readAt = clock.now();
-  return db.transaction(async (tx) => {
-    const senderId = await requireOtherMember(tx, viewer.id, conversationId);
-    const { lastSeq } = onlyRow(
-      await tx
-        .select({ lastSeq: conversations.lastSeq })
-        .from(conversations)
-        .where(eq(conversations.id, conversationId))
-        .for('no key update'),
-    );
-    const upToSeq = Math.min(seenSeq, lastSeq);
-    await tx
-      .update(messages)
-      .set({ readAt })
-      .where(
-        and(
-          eq(messages.conversationId, conversationId),
-          eq(messages.senderId, senderId),
-          isNull(messages.readAt),
-          lte(messages.seq, upToSeq),
-        ),
-      );
-    if (upToSeq === lastSeq) {
-      await tx
-        .update(notifications)
-        .set({ readAt })
-        .where(isInboxItemOf(viewer.id, conversationId));
-    }
-    const receipt = { conversationId, readerId: viewer.id, upToSeq };
-    await sendSignal(tx, { kind: 'message-read', userIds: [viewer.id, senderId], ...receipt });
-  });
+  const senderId = await requireOtherMember(db, readerId, conversationId);
+  const readAt = clock.now().toISOString();
+  const { lastSeq } = found(
+    await markRead(db).execute({ conversationId, readerId, seenSeq, readAt }),
+    'chat',
+  );
+  const receipt = { conversationId, readerId, upToSeq: Math.min(seenSeq, lastSeq) };
+  await sendSignal(db, { kind: 'message-read', userIds: [readerId, senderId], ...receipt });
 }
