@@ -10,7 +10,10 @@ import { useIsOnline } from './use-is-online';
 export const usePushPermission = create<PushPermission | null>(() => null);
 
 async function notePermission(answer: Promise<PushPermission>): Promise<void> {
-  usePushPermission.setState(await answer, true);
+  const permission = await answer;
+  // Android would let us ask a second time, but one "no" holds until the next launch.
+  const staysDenied = permission === 'undetermined' && usePushPermission.getState() === 'denied';
+  if (!staysDenied) usePushPermission.setState(permission, true);
 }
 
 /** Call it right after the user does something that they will want to hear back about. */
@@ -29,7 +32,11 @@ export function usePushUpkeep(): void {
   useEffect(() => {
     const check = (): void => void notePermission(push.readPermission());
     check();
-    return focusManager.subscribe((isFocused) => isFocused && check());
+    const unsubscribe = focusManager.subscribe((isFocused) => isFocused && check());
+    return () => {
+      unsubscribe();
+      usePushPermission.setState(null, true);
+    };
   }, []);
 
   useEffect(() => {

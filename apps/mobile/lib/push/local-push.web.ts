@@ -49,7 +49,7 @@ export const push: Push = {
   readPermission: async () => currentPermission(),
   async requestPermission() {
     if (currentPermission() === 'undetermined') await Notification.requestPermission();
-    return currentPermission();
+    return currentPermission() === 'granted' ? 'granted' : 'denied';
   },
   registerDevice: registerLocally,
   scheduleLocal: async (notification) => schedule(notification),
