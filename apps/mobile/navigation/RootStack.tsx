@@ -6,6 +6,7 @@ import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { useBackgroundWork } from '@/hooks/use-background-work';
 import { useScheme } from '@/theme/styles';
 import { font, palettes, typeScale, type Palette } from '@/theme/tokens';
+import { CoveredScreenStyle } from './CoveredScreenStyle';
 import { laterScreen } from './later-screen';
 import { PUSHED_PATHS, linking, type PushedRoute } from './links';
 import { navigationRef } from './navigation-ref';
@@ -48,6 +49,7 @@ export function RootStack(): ReactNode {
   useBackgroundWork();
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={THEMES[scheme]}>
+      <CoveredScreenStyle />
       <Stack.Navigator
         screenLayout={({ children, navigation }) => (
           <CrashBoundary onBack={navigation.goBack}>{children}</CrashBoundary>
