@@ -34,7 +34,7 @@ export function NearbyList(): ReactNode {
       renderItem={(dog) => <NeighbourCard dog={dog} ownDogs={ownDogs} />}
       header={
         <>
-          <OpenWalks />
+          {query.data?.length !== 0 && <OpenWalks />}
           {(query.isPending || Boolean(query.data?.length)) && (
             <Text aria-live="polite" variant="footnote" colour="secondary" style={styles.summary}>
               {count ? t('nearby.summary', { count, km }) : t('nearby.order')}
@@ -43,7 +43,12 @@ export function NearbyList(): ReactNode {
         </>
       }
       skeleton={<CardSkeleton />}
-      empty={<NoDogs />}
+      empty={
+        <>
+          <NoDogs />
+          <OpenWalks />
+        </>
+      }
     />
   );
 }
