@@ -1,4 +1,4 @@
-import { chromium } from '@playwright/test';
+import { chromium, type Browser } from '@playwright/test';
 import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
@@ -16,4 +16,8 @@ export function chromiumPath(): string {
   if (!existsSync(chromium.executablePath()))
     execSync('npx playwright install chromium', { stdio: 'inherit' });
   return chromium.executablePath();
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({ executablePath: chromiumPath() });
 }

@@ -16,6 +16,16 @@ export async function expectDogs(page, ...names) {
   await expect.poll(shown).toEqual(names.toSorted());
 }
 
+/** Keeps scrolling while further pages load. */
+export async function scrollListTo(page, top) {
+  const scroll = () =>
+    page.getByTestId('nearby-list').evaluate((list, wanted) => {
+      list.scrollTop = wanted;
+      return list.scrollTop;
+    }, top);
+  await expect.poll(scroll).toBe(top);
+}
+
 /** Gives `count` dogs, named "Dog 0" and up, to as few owners as may have them. */
 export async function addPack(newUser, count, fields = async (_owner) => ({})) {
   for (let first = 0; first < count; first += 20) {
