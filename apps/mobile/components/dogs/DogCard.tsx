@@ -15,6 +15,8 @@ import { DogPlaceholder } from './DogPlaceholder';
 import { TemperamentTags } from './TemperamentTags';
 
 const MOST_TAGS = 3;
+/** Enough for the distance tag at the largest text size. */
+const DISTANCE_ROOM = 64;
 
 interface Props {
   dog: Omit<DogProfile, 'ownerId' | 'owner' | 'sex' | 'size' | 'notes'> & {
@@ -46,7 +48,6 @@ export function DogCard({ dog, onPress, heart, hints, action }: Props): ReactNod
         ) : (
           <DogPlaceholder dogId={dog.id} frame="bust" />
         )}
-        {distance !== '' && <Tag label={distance} tone="overPhoto" icon="location" />}
       </View>
       <View style={styles.words}>
         <View>
@@ -59,6 +60,11 @@ export function DogCard({ dog, onPress, heart, hints, action }: Props): ReactNod
             </Text>
           )}
         </View>
+        {distance !== '' && (
+          <View style={styles.distance}>
+            <Tag label={distance} tone="overPhoto" icon="location" />
+          </View>
+        )}
         <TemperamentTags tags={tags} />
       </View>
     </>
@@ -87,11 +93,17 @@ export function DogCard({ dog, onPress, heart, hints, action }: Props): ReactNod
 const useStyles = paletteStyles((palette) => ({
   picture: {
     aspectRatio: 4 / 3,
-    justifyContent: 'flex-end',
-    padding: space.md,
     backgroundColor: palette.fill,
   },
   words: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  // Drawn on the photo, but read after the name, in the order of the button's label.
+  distance: {
+    position: 'absolute',
+    top: -DISTANCE_ROOM,
+    left: space.md,
+    height: DISTANCE_ROOM - space.md,
+    justifyContent: 'flex-end',
+  },
   heart: { position: 'absolute', top: space.sm, right: space.sm },
   foot: { gap: space.md, padding: space.lg, paddingTop: 0 },
 }));
