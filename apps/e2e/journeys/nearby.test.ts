@@ -280,7 +280,7 @@ test('the map shows the same dogs by area, and merges areas when zoomed out', as
   await button(sheet, 'Close').click();
 
   await button(page, 'Zoom out').click({ clickCount: 3 });
-  await expect(button(page, '3 dogs, <1 km – ~3 km')).toBeVisible();
+  await expect(button(page, '3 dogs, <1 km to ~3 km')).toBeVisible();
   await button(page, 'Filters').click();
   await page.getByRole('checkbox', { name: 'Small', exact: true }).click();
   await button(page, 'Show 1 dog').click();

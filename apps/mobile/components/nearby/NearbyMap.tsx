@@ -1,3 +1,4 @@
+import { greatCircleKm } from '@dos/core/location/distance';
 import { cellCentre, cellOf, type Cell } from '@dos/core/location/grid';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,11 +35,16 @@ export function NearbyMap(): ReactNode {
 
   // Distances run between cell centres, so the rings start from one too.
   const circle = { centre: cellCentre(cellOf(home)), radiusKm };
-  const markers = cells.map((one) => ({
-    ...one,
-    id: String(one.cell),
-    position: cellCentre(one.cell),
-  }));
+  const markers = cells
+    .map((one) => ({
+      ...one,
+      id: String(one.cell),
+      position: cellCentre(one.cell),
+    }))
+    // Nearest first, so that merged markers gather round the viewer.
+    .sort(
+      (a, b) => greatCircleKm(circle.centre, a.position) - greatCircleKm(circle.centre, b.position),
+    );
   const chosen = cells.filter(({ cell }) => chosenCells.includes(cell));
 
   return (
