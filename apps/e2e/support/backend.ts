@@ -10,17 +10,10 @@ import { fileURLToPath } from 'node:url';
 
 const CLI = fileURLToPath(new URL('../../api/src/cli/main.ts', import.meta.url));
 
-/** The real server on a fresh database, with an SMS gateway that keeps what it is sent. */
-export async function startBackend() {
-  const texts = [];
-  const gateway = createServer(async (request, response) => {
-    texts.push(await json(request));
-    response.end();
-  });
-  await once(gateway.listen(0, '127.0.0.1'), 'listening');
-
+/** Runs the real command line on a fresh data folder, until it prints its address. */
+export async function launchServer(argsFor, env, onLine) {
   const dataDir = await mkdtemp(join(tmpdir(), 'dos-e2e-'));
-  const server = spawn(process.execPath, ['--import', 'tsx', CLI, 'serve'], {
+  const server = spawn(process.execPath, ['--import', 'tsx', CLI, ...argsFor(dataDir)], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       PATH: process.env.PATH,
@@ -28,7 +21,7 @@ export async function startBackend() {
       DATA_DIR: dataDir,
       RATE_LIMITS: 'off',
       LOG_LEVEL: 'error',
-      SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}`,
+      ...env,
     },
   });
   const url = await new Promise((resolve, reject) => {
@@ -36,21 +29,34 @@ export async function startBackend() {
     createInterface(server.stdout).on('line', (line) => {
       const origin = /(http:\S+)\/app\//.exec(line)?.[1];
       if (origin) resolve(origin);
-      else console.log(line);
+      else onLine(line);
     });
   });
-
-  const lastTextTo = (phone) => texts.findLast(({ to }) => to === phone)?.text;
   return {
     url,
     dataDir,
-    lastTextTo,
-    codeFor: (phone) => /\d{6}/.exec(lastTextTo(phone))[0],
     async stop() {
       server.kill();
       await once(server, 'exit');
-      gateway.close();
       await rm(dataDir, { recursive: true });
     },
+  };
+}
+
+/** An empty server, with an SMS gateway that keeps what it is sent. */
+export async function startBackend() {
+  const texts = [];
+  const gateway = createServer(async (request, response) => {
+    texts.push(await json(request));
+    response.end();
+  }).unref();
+  await once(gateway.listen(0, '127.0.0.1'), 'listening');
+  const env = { SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}` };
+
+  const lastTextTo = (phone) => texts.findLast(({ to }) => to === phone)?.text;
+  return {
+    ...(await launchServer(() => ['serve'], env, console.log)),
+    lastTextTo,
+    codeFor: (phone) => /\d{6}/.exec(lastTextTo(phone))[0],
   };
 }

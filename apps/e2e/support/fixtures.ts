@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { openPhone } from './app';
 import { startBackend } from './backend';
+import { startDemo } from './demo';
 import { signUp } from './people';
 
 export { expect };
@@ -11,13 +12,16 @@ const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 let townsIssued = 0;
 
 export const test = base.extend({
+  /** `test.use({ server: 'demo' })` serves the sample town instead of an empty one. */
+  server: ['empty', { scope: 'worker', option: true }],
+
   backend: [
-    async ({}, use) => {
-      const backend = await startBackend();
+    async ({ server }, use) => {
+      const backend = await (server === 'demo' ? startDemo() : startBackend());
       await use(backend);
       await backend.stop();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker', timeout: 300_000 },
   ],
 
   /** A place in Europe that is over 30 km from every other test's, so tests never meet. */

@@ -18,8 +18,8 @@ export function jpeg({ colour = '#c98b4b', width = 800, height = 600 } = {}) {
     .toBuffer();
 }
 
-/** Makes an account over HTTP, to arrange what a test then does on the screens. */
-export async function signUp(backend, { name, at, phone = newPhone() }) {
+/** Gives the user's token, and `call` to make requests as them. */
+export async function signIn(backend, phone) {
   let token;
   async function call(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData);
@@ -37,8 +37,18 @@ export async function signUp(backend, { name, at, phone = newPhone() }) {
   }
 
   await call('POST', '/auth/code', { phone });
-  ({ token } = await call('POST', '/auth/verify', { phone, code: backend.codeFor(phone) }));
-  const { id } = await call('PATCH', '/me', {
+  const verified = await call('POST', '/auth/verify', {
+    phone,
+    code: await backend.codeFor(phone),
+  });
+  token = verified.token;
+  return { id: verified.user.id, phone, token, call };
+}
+
+/** Makes an account over HTTP, to arrange what a test then does on the screens. */
+export async function signUp(backend, { name, at, phone = newPhone() }) {
+  const { id, token, call } = await signIn(backend, phone);
+  await call('PATCH', '/me', {
     displayName: name,
     approxLat: at.lat,
     approxLng: at.lng,

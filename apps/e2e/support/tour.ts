@@ -1,0 +1,112 @@
+import { expect } from '@playwright/test';
+
+const button = (name) => (page) => page.getByRole('button', { name }).first().click();
+const type = (label, text) => (page) => page.getByLabel(label).fill(text);
+
+async function firstId(user, path, isWanted = () => true) {
+  return (await user.call('GET', path)).items.find(isWanted).id;
+}
+
+/** Every screen and sheet of the sample town, by user, as a name, a link and the steps from there. */
+export async function tourOf({ owner, business, newcomer }) {
+  const ownDog = await firstId(owner, '/me/dogs');
+  const dog = await firstId(owner, '/nearby/dogs', ({ photoUrls }) => photoUrls.length > 0);
+  const thread = await firstId(owner, '/conversations');
+  const ownWalk = await firstId(owner, '/walks', ({ myStatus }) => myStatus === 'going');
+  const openWalk = await firstId(owner, '/nearby/walks', ({ myStatus }) => myStatus !== 'going');
+  const listing = await firstId(business, '/me/businesses');
+
+  const signedOut = [
+    ['sign-in', ''],
+    [
+      'sign-in-code',
+      '',
+      type('Phone number', '+1 202 555 0198'),
+      button('Send code'),
+      (page) => page.getByLabel('6-digit code').waitFor(),
+    ],
+  ];
+  const settingUp = [
+    ['profile-setup', ''],
+    ['city-picker', '', button(/city/i)],
+  ];
+  const dogs = [
+    ['nearby', 'nearby'],
+    ['nearby-filters', 'nearby', button(/^Filters/)],
+    ['nearby-map', 'nearby', button('Show map')],
+    ['nearby-map-area', 'nearby', button('Show map'), button(/^\d+ dogs, /)],
+    ['your-area', 'area'],
+    ['favourites', 'favourites'],
+    ['dog', `dogs/${dog}`],
+    ['dog-menu', `dogs/${dog}`, button('Report or block')],
+    ['photo-viewer', `dogs/${dog}`, button(/view full screen/)],
+    ['report', `report/dog/${dog}`],
+    ['me', 'me'],
+    ['own-dog', `dogs/${ownDog}`],
+    ['dog-editor', `dog-editor/${ownDog}`],
+    ['photo-options', `dog-editor/${ownDog}`, button(/^Photo 1 of \d+, cover/)],
+    ['new-dog', 'dog-editor'],
+    ['new-dog-errors', 'dog-editor', button('Save dog')],
+    ['breed-picker', 'dog-editor', button(/^Breed/), type('Search breeds', 'lab')],
+    ['health', `dogs/${ownDog}/health`],
+    ['health-entry', `dogs/${ownDog}/health/vaccination`],
+    ['carers', `dogs/${ownDog}/carers`],
+    ['invites', 'invites'],
+  ];
+  const community = [
+    ['walks', 'walks'],
+    ['walk', `walks/${ownWalk}`],
+    ['open-walk', `walks/${openWalk}`],
+    ['new-walk', 'new-walk'],
+    ['walk-area', 'new-walk', button(/^Meeting area/)],
+    ['chats', 'chats'],
+    ['thread', `chats/${thread}`],
+    ['friends', 'friends'],
+    ['inbox', 'inbox'],
+    ['services', 'services'],
+    ['services-list', 'services', button('Show list')],
+    ['listing', `services/${listing}`],
+    ['review', `services/${listing}/review`],
+    ['no-listings', 'business'],
+    ['settings', 'settings'],
+    ['sign-out', 'settings', button('Sign out')],
+    ['edit-profile', 'settings/profile'],
+    ['blocked', 'settings/blocked'],
+    ['export', 'settings/export'],
+    ['credits', 'settings/credits'],
+    ['delete-account', 'settings/delete'],
+  ];
+  const businessConsole = [
+    ['listings', 'business'],
+    ['listing-console', `business/${listing}`],
+    ['listing-editor', `listing-editor/${listing}`],
+    ['announcements', `business/${listing}/announcements`],
+    ['statistics', `business/${listing}/statistics`],
+  ];
+  return [
+    [null, signedOut],
+    [newcomer, settingUp],
+    [owner, [...dogs, ...community]],
+    [business, businessConsole],
+  ];
+}
+
+async function settle(page) {
+  await page
+    .getByRole('heading')
+    .or(page.getByRole('button'))
+    .first()
+    .waitFor({ state: 'attached' });
+  await page.waitForLoadState('networkidle');
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).not.toBeInViewport();
+  await page.evaluate(() =>
+    Promise.allSettled(document.getAnimations().map(({ finished }) => finished)),
+  );
+}
+
+/** Goes to a stop and waits until it has finished drawing. */
+export async function visit(page, [, path, ...steps]) {
+  await page.goto(path);
+  for (const step of steps) await step(page);
+  await settle(page);
+}
