@@ -120,3 +120,22 @@ test('a long record prints every entry in date order across pages', async ({
   expect(pages.join(' ').match(/Dose \d+/g)).toEqual(years.map((year) => `Dose ${year}`));
   expect(pages[1]).toContain('DATE GIVEN');
 });
+
+test("two browser tabs keep each other's offline entries", async ({ newUser, openApp }) => {
+  const { owner, path, saved } = await ownedRecord(newUser);
+  const first = await openApp(owner, path);
+  const second = await first.context().newPage();
+  await second.goto(path);
+  for (const tab of [first, second]) await tab.getByRole('button', { name: 'Add entry' }).waitFor();
+  const [reconnect] = [await cutOffApi(first), await cutOffApi(second)];
+
+  await addEntry(first, { Title: 'Rabies' });
+  await addEntry(second, { Title: 'Lepto' });
+  await expect(entryCard(second, 'Lepto')).toBeVisible();
+  await first.reload();
+  await reconnect();
+
+  await expect
+    .poll(async () => (await saved()).map(({ title }) => title))
+    .toEqual(['Rabies', 'Lepto']);
+});

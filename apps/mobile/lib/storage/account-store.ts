@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { showToast } from '@/lib/toast';
 import { readShelf, shelfPrefix } from './account-rows';
+import { onWriteFromOtherTab } from './other-tabs';
 
 interface Definition<State> {
   name: string;
@@ -60,6 +61,10 @@ export function createAccountStore<State extends object>({
 
   load(useShelf.getState());
   useShelf.subscribe(load);
+  // Otherwise the next save here would wipe out what the other tab has queued.
+  onWriteFromOtherTab((writtenKey, json) => {
+    if (writtenKey === key) load({ ...useShelf.getState(), rows: new Map([[key, json]]) });
+  });
   useStore.subscribe((state) => key && write(key, JSON.stringify(state)));
   return useStore;
 }
