@@ -27,7 +27,6 @@ for (const [colorScheme, width] of [
       const page = await openApp(user, '', { colorScheme, viewport: { width, height: 844 } });
       for (const stop of stops) {
         await visit(page, stop);
-        await page.screenshot({ path: `/tmp/tour/${colorScheme}-${stop[0]}.png` });
         expect.soft(await seriousProblems(page), stop[0]).toEqual([]);
       }
     }

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
 const button = (name) => (page) => page.getByRole('button', { name }).first().click();
-const type = (label, text) => (page) => page.getByLabel(label).fill(text);
+const type = (label, text) => (page) =>
+  page.getByLabel(label, { exact: true }).and(page.locator('input')).fill(text);
 
 async function firstId(user, path, isWanted = () => true) {
   return (await user.call('GET', path)).items.find(isWanted).id;

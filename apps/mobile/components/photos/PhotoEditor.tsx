@@ -68,10 +68,12 @@ export function PhotoEditor({ label, list, coverFocus, error }: Props): ReactNod
           <Text colour="blue" strong centred>
             {t('photos.add')}
           </Text>
-          <Text variant="footnote" colour="secondary" centred>
-            {t('photos.addFirstHint', { max: limits.photos })}
-          </Text>
         </Tappable>
+      )}
+      {total === 0 && (
+        <Text variant="footnote" colour="secondary" centred>
+          {t('photos.addFirstHint', { max: limits.photos })}
+        </Text>
       )}
       {total < limits.photos && (
         <Inline wrap>

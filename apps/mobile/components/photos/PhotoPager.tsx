@@ -29,6 +29,7 @@ export function PhotoPager({ urls, width, index, onIndexChange, renderPhoto }: P
       ref={pager}
       horizontal
       pagingEnabled
+      tabIndex={urls.length > 1 ? 0 : undefined}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={32}
       onContentSizeChange={showIndex}

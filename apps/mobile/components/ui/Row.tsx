@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { paletteStyles } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
 import { Badge } from './Badge';
@@ -48,7 +48,6 @@ export function Row({
   const name = [label, detail, value].filter(Boolean).join(', ');
   const content = (
     <>
-      {leading}
       {icon && (
         <View style={styles.tile}>
           <Icon name={icon} size={18} colour={kind === 'danger' ? 'red' : 'blue'} />
@@ -77,6 +76,17 @@ export function Row({
   );
   return (
     <View style={styles.row}>
+      {leading && (
+        // Outside the button, because an avatar's initial is not part of its name.
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onPress && (() => onPress())}
+          style={styles.leading}
+        >
+          {leading}
+        </Pressable>
+      )}
       {onPress ? (
         <Tappable
           aria-label={badge > 0 ? t('common.unread', { label: name, count: badge }) : name}
@@ -95,6 +105,7 @@ export function Row({
 
 const useStyles = paletteStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
+  leading: { paddingLeft: space.lg, paddingVertical: 10, marginRight: -space.xs },
   main: {
     flex: 1,
     flexDirection: 'row',
