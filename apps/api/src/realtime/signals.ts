@@ -28,11 +28,13 @@ export interface Signals {
 }
 
 /** Delivered when the transaction commits, and never if it rolls back. */
-export async function sendSignal(tx: Database, signal: Signal): Promise<void> {
+export async function sendSignal(tx: Database, ...signals: Signal[]): Promise<void> {
   const payloads: string[] = [];
-  for (let start = 0; start < signal.userIds.length; start += USERS_PER_PAYLOAD) {
-    const userIds = signal.userIds.slice(start, start + USERS_PER_PAYLOAD);
-    payloads.push(JSON.stringify({ ...signal, userIds }));
+  for (const signal of signals) {
+    for (let start = 0; start < signal.userIds.length; start += USERS_PER_PAYLOAD) {
+      const userIds = signal.userIds.slice(start, start + USERS_PER_PAYLOAD);
+      payloads.push(JSON.stringify({ ...signal, userIds }));
+    }
   }
   if (payloads.length === 0) return;
   await tx.execute(

@@ -4,7 +4,7 @@ import { reviews } from '../../db/schema/businesses';
 import { friendships } from '../../db/schema/friendships';
 import { users } from '../../db/schema/users';
 import { walks } from '../../db/schema/walks';
-import { sendSignal } from '../../realtime/signals';
+import { sendSignal, type Signal } from '../../realtime/signals';
 import { recalculateRatings } from '../businesses/ratings';
 import { endAllSessions } from '../sessions';
 import { cancelWalksUnsigned } from '../walks/organising';
@@ -23,10 +23,11 @@ async function signalFriends(tx: Database, userId: string): Promise<void> {
         inArray(status, ['pending', 'accepted']),
       ),
     );
-  for (const link of live) {
+  const signals = live.map((link): Signal => {
     const otherId = link.fromUserId === userId ? link.toUserId : link.fromUserId;
-    await sendSignal(tx, { kind: 'friendship', userIds: [otherId], friendshipId: link.id });
-  }
+    return { kind: 'friendship', userIds: [otherId], friendshipId: link.id };
+  });
+  await sendSignal(tx, ...signals);
 }
 
 /** Brings ratings and friends up to date after an account has closed or come back. */
