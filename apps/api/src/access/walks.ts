@@ -10,7 +10,7 @@ import type { Viewer } from './viewer';
 
 type Attendance = (typeof walkParticipants.$inferSelect)['status'];
 
-function attends(userId: UserId, ...statuses: Attendance[]): SQL {
+export function attends(userId: UserId, ...statuses: Attendance[]): SQL {
   return exists(sql`(
     select from walk_participants attendee
     where attendee.walk_id = ${walks.id} and attendee.user_id = ${userId}
@@ -30,11 +30,15 @@ export function isInWalk(userId: UserId): SQL {
     or (${attends(userId, 'invited')} and ${areFriends(userId, walks.organizerId)})))`;
 }
 
-export function isOpenTo(viewer: Viewer, now: Date): SQL {
+/** The walk is open, still on and near the viewer. It may yet be hidden from them. */
+export function isOpenAround(viewer: Viewer, now: Date): SQL {
   const cells = viewer.cell === null ? [] : cellsWithin(viewer.cell, limits.openWalkKm);
   return sql`(${walks.isOpen} and ${walks.cancelledAt} is null and ${isNotOver(now)}
-    and ${walks.cell} = any(${sql.param(cells.map(({ cell }) => cell))}::integer[])
-    and ${isVisibleTo(viewer.id, walks.organizerId)})`;
+    and ${walks.cell} = any(${sql.param(cells.map(({ cell }) => cell))}::integer[]))`;
+}
+
+function isOpenTo(viewer: Viewer, now: Date): SQL {
+  return sql`(${isOpenAround(viewer, now)} and ${isVisibleTo(viewer.id, walks.organizerId)})`;
 }
 
 /** Whoever may see a walk may join it. That includes a friend who left and thought again. */

@@ -3,11 +3,18 @@ import type { Walk, WalkPeriod, WalkPreview } from '@dos/core/api/walks';
 import { cellDistance, distanceBand } from '@dos/core/location/distance';
 import { approximate, cellCentre, type Position } from '@dos/core/location/grid';
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, asc, desc, eq, isNotNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import { found } from '../../access/found';
-import { personColumns } from '../../access/people';
+import { isVisibleTo, personColumns } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
-import { isFellowWalker, isInWalk, isNotOver, isOpenTo, isWalkShownTo } from '../../access/walks';
+import {
+  attends,
+  isFellowWalker,
+  isInWalk,
+  isNotOver,
+  isOpenAround,
+  isWalkShownTo,
+} from '../../access/walks';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { mapPage, pastTimeCursor, toPage } from '../../db/paging';
@@ -22,16 +29,11 @@ interface WalkRow extends Pick<WalkPreview, 'organizer' | 'goingCount' | 'myStat
   organizerOffset: Position;
 }
 
-interface Selection {
-  where: SQL | undefined;
-  limit: number;
-  direction?: 'asc' | 'desc';
-}
-
 function selectWalks(
   db: Database,
   viewerId: string,
-  { where, limit, direction = 'asc' }: Selection,
+  where: SQL | undefined,
+  direction: 'asc' | 'desc' = 'asc',
 ): Promise<WalkRow[]> {
   const inOrder = { asc, desc }[direction];
   return db
@@ -52,8 +54,7 @@ function selectWalks(
       and(eq(walkParticipants.walkId, walks.id), eq(walkParticipants.userId, viewerId)),
     )
     .where(where)
-    .orderBy(inOrder(walks.startAt), inOrder(walks.id))
-    .limit(limit);
+    .orderBy(inOrder(walks.startAt), inOrder(walks.id));
 }
 
 export function statusOf(walk: WalkRecord, now: Date): Walk['status'] {
@@ -88,7 +89,7 @@ export async function readWalk(
   now: Date,
 ): Promise<Walk> {
   const where = and(eq(walks.id, walkId), isWalkShownTo(viewer, now));
-  const row = found(await selectWalks(db, viewer.id, { where, limit: 1 }), 'walk');
+  const row = found(await selectWalks(db, viewer.id, where), 'walk');
   const preview = toPreview(viewer, row, now);
   if (row.myStatus !== 'going') return preview;
   const { areaLat, areaLng, areaLabel } = row.walk;
@@ -96,15 +97,26 @@ export async function readWalk(
   return { ...preview, areaLat, areaLng, areaLabel, participants };
 }
 
+interface Listing {
+  /** Cheap to test, since every such walk is sorted. */
+  among: SQL[];
+  /** Tested in order, and only until the page is full. */
+  isShown: SQL;
+  direction: 'asc' | 'desc';
+}
+
 async function listPreviews(
   { db, clock }: Context,
   viewer: Viewer,
   { cursor, limit }: PageQuery,
-  direction: 'asc' | 'desc',
-  ...conditions: SQL[]
+  { among, isShown, direction }: Listing,
 ): Promise<Page<WalkPreview>> {
-  const where = and(...conditions, pastTimeCursor(cursor, [walks.startAt, walks.id], direction));
-  const rows = await selectWalks(db, viewer.id, { where, limit: limit + 1, direction });
+  const isCandidate = and(...among, pastTimeCursor(cursor, [walks.startAt, walks.id], direction));
+  const order = sql.raw(`start_at ${direction}, id ${direction}`);
+  const where = sql`${walks.id} = any(array(
+    select id from (select * from walks where ${isCandidate} order by ${order}) walks
+    where ${isShown} order by ${order} limit ${limit + 1}))`;
+  const rows = await selectWalks(db, viewer.id, where, direction);
   const page = toPage(rows, limit, ({ walk }) => [walk.startAt, walk.id]);
   return mapPage(page, (row) => toPreview(viewer, row, clock.now()));
 }
@@ -116,11 +128,15 @@ export function listMyWalks(
   { period, ...paging }: PageQuery & { period: WalkPeriod },
 ): Promise<Page<WalkPreview>> {
   const isAhead = isNotOver(context.clock.now());
-  const { status } = walkParticipants;
-  const isMine = isInWalk(viewer.id);
-  return period === 'upcoming'
-    ? listPreviews(context, viewer, paging, 'asc', isMine, isAhead, isNotNull(status))
-    : listPreviews(context, viewer, paging, 'desc', isMine, not(isAhead), eq(status, 'going'));
+  const isShown = isInWalk(viewer.id);
+  return listPreviews(
+    context,
+    viewer,
+    paging,
+    period === 'upcoming'
+      ? { among: [attends(viewer.id, 'going', 'invited'), isAhead], isShown, direction: 'asc' }
+      : { among: [attends(viewer.id, 'going'), not(isAhead)], isShown, direction: 'desc' },
+  );
 }
 
 export function listOpenWalks(
@@ -128,5 +144,9 @@ export function listOpenWalks(
   viewer: Viewer,
   paging: PageQuery,
 ): Promise<Page<WalkPreview>> {
-  return listPreviews(context, viewer, paging, 'asc', isOpenTo(viewer, context.clock.now()));
+  return listPreviews(context, viewer, paging, {
+    among: [isOpenAround(viewer, context.clock.now())],
+    isShown: isVisibleTo(viewer.id, walks.organizerId),
+    direction: 'asc',
+  });
 }
