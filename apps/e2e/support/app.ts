@@ -1,4 +1,4 @@
-export const PHONE_SCREEN = {
+const PHONE_SCREEN = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   locale: 'en-GB',

@@ -53,7 +53,10 @@ export const test = base.extend({
       await page.goto(path);
       return page;
     });
-    await Promise.all(pages.map((page) => page.context().close()));
+    for (const page of pages) {
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await page.context().close();
+    }
     expect(errors).toEqual([]);
   },
 });

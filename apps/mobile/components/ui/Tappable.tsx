@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { spaceKeyProps } from './space-key';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -17,6 +18,7 @@ export function Tappable({ style, ...rest }: Props): ReactNode {
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...spaceKeyProps(rest)}
       {...rest}
     />
   );
