@@ -37,20 +37,20 @@ export function InviteCard({ invite, onAccepted, onDeclined }: Props): ReactNode
       </Text>
       <Inline wrap>
         <Button
+          label={t('carers.accept')}
+          accessibleName={t('carers.acceptName', { dog })}
+          compact
+          busy={acceptance.isPending}
+          onPress={() => acceptance.mutate({ params: { id } })}
+          style={styles.answer}
+        />
+        <Button
           label={t('carers.decline')}
           accessibleName={t('carers.declineName', { dog })}
           variant="neutral"
           compact
           busy={declining.isPending}
           onPress={() => declining.mutate({ params: { id } })}
-          style={styles.answer}
-        />
-        <Button
-          label={t('carers.accept')}
-          accessibleName={t('carers.acceptName', { dog })}
-          compact
-          busy={acceptance.isPending}
-          onPress={() => acceptance.mutate({ params: { id } })}
           style={styles.answer}
         />
       </Inline>

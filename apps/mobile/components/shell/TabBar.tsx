@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTabBarLift } from '@/components/layout/use-bottom-clearance';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -71,6 +71,8 @@ const useStyles = paletteStyles((palette) => ({
     height: size.tabBar,
     padding: space.xs,
     borderRadius: radius.full,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.separator,
     backgroundColor: palette.raised,
     boxShadow: shadow.floating,
   },
