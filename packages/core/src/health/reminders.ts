@@ -35,7 +35,7 @@ export interface ReminderPlan<D extends Due> {
 }
 
 /** The early reminder and the one on the day, in this device's time zone. */
-export function remindersFor<D extends Due>(due: D): [early: Reminder<D>, onTheDay: Reminder<D>] {
+function remindersFor<D extends Due>(due: D): [early: Reminder<D>, onTheDay: Reminder<D>] {
   const dueAt = new Date(`${due.dueDate}T${LOCAL_TIME}`);
   const reminder = (daysBefore: number): Reminder<D> => ({
     id: `${due.entryId}/${due.dueDate}/${daysBefore}`,
