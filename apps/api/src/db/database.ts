@@ -7,6 +7,7 @@ interface ResultWithRows extends PgQueryResultHKT {
 /**
  * Either driver, or an open transaction on one. Inside a transaction, always pass its handle down:
  * the embedded database has one connection, so a query on `context.db` would wait for ever.
+ * A transaction runs again after a deadlock, so its work must be safe to repeat.
  */
 export type Database = PgDatabase<ResultWithRows>;
 

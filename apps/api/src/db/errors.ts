@@ -15,3 +15,13 @@ export function isDatabaseDown(error: Error): boolean {
   const { code = '', message, syscall } = unwrapQueryError(error);
   return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message) || syscall === 'connect';
 }
+
+/** Two transactions waited for each other, and PostgreSQL undid this one. */
+export function isDeadlock(error: Error): boolean {
+  return unwrapQueryError(error).code === '40P01';
+}
+
+/** A row that the write refers to was deleted after its access check. */
+export function isDanglingReference(error: Error): boolean {
+  return unwrapQueryError(error).code === '23503';
+}

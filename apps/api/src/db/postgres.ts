@@ -6,8 +6,10 @@ import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error';
 import { MIGRATIONS_DIR } from '../paths';
 import { drizzleOptions, type ChannelListener, type Database, type Driver } from './database';
+import { isDeadlock } from './errors';
 
 const RECONNECT_AFTER_MS = 500;
+const DEADLOCK_TRIES = 5;
 
 async function connectClient(config: pg.ClientConfig): Promise<pg.Client> {
   const client = new pg.Client(config);
@@ -60,6 +62,17 @@ async function keepListening(
   });
 }
 
+/** Closing an account touches every feature, so no one order of locks suits all transactions. */
+async function throughDeadlocks<Result>(transact: () => Promise<Result>): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await transact();
+    } catch (error) {
+      if (tries === DEADLOCK_TRIES || !isDeadlock(error as Error)) throw error;
+    }
+  }
+}
+
 /** Drizzle's own pooled transaction never gives back a connection on which BEGIN fails. */
 function pooledDatabase(pool: pg.Pool): Database {
   const db: Database = drizzle(pool, drizzleOptions);
@@ -69,7 +82,7 @@ function pooledDatabase(pool: pg.Pool): Database {
     const handle = handles.get(client) ?? drizzle(client, drizzleOptions);
     handles.set(client, handle);
     try {
-      return await handle.transaction(work, config);
+      return await throughDeadlocks(() => handle.transaction(work, config));
     } finally {
       client.release();
     }

@@ -1,7 +1,7 @@
 import { ERROR_STATUS, Refusal } from '@dos/core/api/errors';
 import { limits } from '@dos/core/limits';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { isDatabaseDown } from '../db/errors';
+import { isDanglingReference, isDatabaseDown } from '../db/errors';
 
 /** What to tell the user about anything that was thrown. */
 export function toRefusal(error: Error & { code?: string; statusCode?: number }): Refusal {
@@ -16,6 +16,9 @@ export function toRefusal(error: Error & { code?: string; statusCode?: number })
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new Refusal('invalid', 'The request could not be read.');
+  }
+  if (isDanglingReference(error)) {
+    return new Refusal('conflict', 'Something that this needs has just been removed.');
   }
   return isDatabaseDown(error)
     ? new Refusal('unavailable', 'The service is unavailable just now. Try again in a moment.')

@@ -143,11 +143,9 @@ export async function updateListing(
   });
 }
 
-export async function deleteListing(
-  { db }: Context,
-  viewer: Viewer,
-  businessId: string,
-): Promise<void> {
-  await requireOwnListing(db, viewer.id, businessId);
-  await db.delete(businesses).where(eq(businesses.id, businessId));
+export function deleteListing({ db }: Context, viewer: Viewer, businessId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await requireOwnListing(tx, viewer.id, businessId);
+    await tx.delete(businesses).where(eq(businesses.id, businessId));
+  });
 }
