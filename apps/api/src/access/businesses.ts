@@ -2,11 +2,11 @@ import type { Subscription } from '@dos/core/api/billing';
 import { Refusal } from '@dos/core/api/errors';
 import { limits } from '@dos/core/limits';
 import { addHours } from 'date-fns/addHours';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { businesses } from '../db/schema/businesses';
 import { found } from './found';
-import { isVisibleTo, type UserId } from './people';
+import { hasNotBlocked, isActiveUser, type UserId } from './people';
 
 export type Business = typeof businesses.$inferSelect;
 
@@ -15,9 +15,12 @@ interface Locking {
   forUpdate?: boolean;
 }
 
-/** For queries on `businesses`: the viewer may see the listing. */
+/**
+ * For queries on `businesses`: the viewer may see the listing. Their own blocks hide none, or they
+ * could block a dog's owner, see which listing goes, and so learn that person's address.
+ */
 export function isListedFor(viewerId: UserId): SQL {
-  return isVisibleTo(viewerId, businesses.ownerId);
+  return sql`(${isActiveUser(businesses.ownerId)} and ${hasNotBlocked(businesses.ownerId, viewerId)})`;
 }
 
 export async function requireListing(

@@ -24,11 +24,13 @@ export function isActiveUser(userId: UserId): SQL {
       and active_user.deleted_at is null and active_user.suspended_at is null)`);
 }
 
+export function hasNotBlocked(blocker: UserId, blocked: UserId): SQL {
+  return notExists(sql`(
+    select from blocks block where block.blocker_id = ${blocker} and block.blocked_id = ${blocked})`);
+}
+
 /** Neither has blocked the other. */
 export function isUnblocked(a: UserId, b: UserId): SQL {
-  const hasNotBlocked = (blocker: UserId, blocked: UserId): SQL =>
-    notExists(sql`(
-      select from blocks block where block.blocker_id = ${blocker} and block.blocked_id = ${blocked})`);
   return sql`(${hasNotBlocked(a, b)} and ${hasNotBlocked(b, a)})`;
 }
 

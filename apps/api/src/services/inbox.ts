@@ -1,20 +1,27 @@
 import type { Page, PageQuery } from '@dos/core/api/common';
 import type { Device, InboxItem, UnreadCounts } from '@dos/core/api/notifications';
-import { and, desc, eq, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { isListedFor } from '../access/businesses';
 import { isReadableBy } from '../access/conversations';
 import { isVisibleTo } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import type { Context } from '../context';
 import { onlyRow, prepared, type Database } from '../db/database';
 import { mapPage, pastTimeCursor, toPage } from '../db/paging';
+import { businesses } from '../db/schema/businesses';
 import { conversations, messages } from '../db/schema/chat';
 import { friendships } from '../db/schema/friendships';
 import { devices, notifications } from '../db/schema/notifications';
 
 const { userId, actorId, createdAt, readAt } = notifications;
 
-/** An item may quote whoever caused it, so it is hidden while they are. */
-const isShown: SQL | undefined = or(isNull(actorId), isVisibleTo(userId, actorId));
+const isFromShownListing = exists(sql`(
+  select from ${businesses}
+  where ${businesses.id} = ${notifications.subjectId} and ${businesses.ownerId} = ${actorId}
+    and ${isListedFor(userId)})`);
+
+/** An item may quote whoever caused it, so it shows only while they, or their listing, do. */
+const isShown = or(isNull(actorId), isVisibleTo(userId, actorId), isFromShownListing);
 
 function toInboxItem(row: typeof notifications.$inferSelect): InboxItem {
   const { id, topic, title, body, subjectType, subjectId } = row;

@@ -11,7 +11,7 @@ import { businesses } from '../../db/schema/businesses';
 
 const server = await startTestServer();
 afterAll(server.close);
-const [owner, blockedOwner] = [await server.signUp(), await server.signUp()];
+const [owner, blockingOwner] = [await server.signUp(), await server.signUp()];
 
 /** Listings at every scale from next door to out of reach, with many sharing a cell. */
 function scatterAround({ lat, lng }) {
@@ -46,10 +46,10 @@ it.each([
 ])('pages through the same order as measuring every listing, %s', async (_, at) => {
   const rows = scatterAround(at);
   // Hidden listings fill the index too, and must not cut a page short.
-  const hidden = rows.map((row) => ({ ...row, id: randomUUID(), ownerId: blockedOwner.id }));
+  const hidden = rows.map((row) => ({ ...row, id: randomUUID(), ownerId: blockingOwner.id }));
   await server.db.insert(businesses).values([...rows, ...hidden]);
   const user = await server.signUp({ at });
-  await server.block(user, blockedOwner);
+  await server.block(blockingOwner, user);
   const expected = (category?) =>
     rows
       .map((row) => ({ ...row, distance: cellDistance(cellOf(at), row.cell) }))

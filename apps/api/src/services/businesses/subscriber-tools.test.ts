@@ -159,3 +159,23 @@ it("counts visitors' taps by the listing's own day, for 30 days", async () => {
   clock.set('2027-07-01T18:00:00Z');
   expect((await ok(statistics())).items).toEqual([second]);
 });
+
+it('does not let anyone find the owner of a listing by blocking people', async () => {
+  const { at, owner, path, announce } = await setUp();
+  const neighbour = await server.signUp({ at });
+  const review = await ok(neighbour.put(`${path}/review`, { stars: 4 }));
+  await ok(owner.put(`/reviews/${review.id}/reply`, { reply: 'Thanks' }));
+  await ok(announce());
+  await server.runJobs();
+  const paths = ['/businesses', path, `${path}/reviews`, '/notifications', '/me/unread'];
+  const look = () => Promise.all(paths.map(async (url) => (await neighbour.get(url)).body));
+  const before = await look();
+  expect(before.at(-1).inbox).toBe(2);
+
+  await ok(neighbour.put(`/blocks/${owner.id}`));
+  expect(await look()).toEqual(before);
+  expect((await ok(owner.get('/notifications'))).items).toEqual([]);
+
+  await ok(owner.put(`/blocks/${neighbour.id}`));
+  expect((await ok(neighbour.get('/notifications'))).items).toEqual([]);
+});
