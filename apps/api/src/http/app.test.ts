@@ -86,3 +86,13 @@ it('logs requests and failures without numbers, tokens, positions, queries or te
     expect(logged).not.toContain(secret);
   }
 });
+
+it.each([
+  '/nearby/dogs?radiusKm=&breed=&size=&sex=&cursor=&limit=',
+  '/conversations?cursor=',
+  '/businesses?category=',
+  '/places?q=',
+])('reads an empty query value as absent in %s', async (url) => {
+  const user = await server.signUp();
+  expect((await user.get(url)).status).toBe(200);
+});

@@ -13,6 +13,11 @@ export function invalidInput({ issues }: z.ZodError): Refusal {
   return new Refusal('invalid', message, { fields: Object.fromEntries(fields) });
 }
 
+/** `?cursor=` asks for the same as no cursor. */
+function withoutBlanks(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 /** Makes Fastify read and write JSON by the zod schemas of each route. */
 export function addValidation(app: FastifyInstance): void {
   // Many clients label every POST as JSON, with or without a body.
@@ -25,8 +30,9 @@ export function addValidation(app: FastifyInstance): void {
       body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input ?? {});
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
+    const given = httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {});
+    const { data, error } = schema.safeParse(given);
     return error ? { error: invalidInput(error) } : { value: data };
   });
   app.setSerializerCompiler<z.ZodType>(

@@ -51,7 +51,7 @@ export const placesApi = {
     path: '/places',
     summary: 'Search towns by name, best first',
     access: 'session',
-    query: z.object({ q: text(limits.address) }),
+    query: z.object({ q: text(limits.address).default('') }),
     response: page(place),
   }),
   nearest: endpoint({
