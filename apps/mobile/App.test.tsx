@@ -30,6 +30,21 @@ it('signs in with a pasted text and keeps the token in the keychain', async () =
   });
 });
 
+it('says that a code has expired, and not that it is wrong', async () => {
+  server.on(authApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });
+  server.on(
+    authApi.verifyCode,
+    new FakeRefusal('code_expired', 'Ask for a new one.', { attemptsLeft: 5 }),
+  );
+  render(<App />);
+  fireEvent.changeText(await screen.findByLabelText('Phone number'), '+44 7700 900001');
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+
+  expect(await screen.findByText('Ask for a new one.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
+});
+
 it('resumes a link that was opened while signed out', async () => {
   getLinkingURL.mockReturnValueOnce('dogownersocial://app/settings/credits');
   render(<App />);

@@ -30,7 +30,8 @@ export function useSignIn(): SignInFlow {
   function explain(error: Error): void {
     const { lockedUntil, attemptsLeft, fields } = isRefusal(error) ? error.details : {};
     if (lockedUntil) setProblem(t('signIn.locked', { time: formatTime(lockedUntil) }));
-    else if (attemptsLeft) setProblem(t('signIn.attemptsLeft', { count: attemptsLeft }));
+    else if (attemptsLeft && isRefusal(error, 'wrong_code'))
+      setProblem(t('signIn.attemptsLeft', { count: attemptsLeft }));
     else setProblem(Object.values(fields ?? {})[0] ?? failureMessage(error));
   }
 
@@ -62,7 +63,10 @@ export function useSignIn(): SignInFlow {
     verify: (phone, code, onWrongCode) =>
       verifying.mutate(
         { body: { phone, code } },
-        { onError: (error) => isRefusal(error, 'wrong_code', 'locked') && onWrongCode() },
+        {
+          onError: (error) =>
+            isRefusal(error, 'wrong_code', 'code_expired', 'locked') && onWrongCode(),
+        },
       ),
     changeNumber: () => {
       clearProblem();

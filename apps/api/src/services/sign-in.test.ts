@@ -60,7 +60,7 @@ describe('codes', () => {
     clock.advance({ minutes: 9, seconds: 59 });
     await ok(prompt.enter());
     clock.advance({ seconds: 1 });
-    expect((await late.enter()).body.message).toMatch(/expired/);
+    expect((await late.enter()).body).toMatchObject({ code: 'code_expired', attemptsLeft: 5 });
   });
 
   it('refuses a resend for 60 s, and sends one text for parallel requests', async () => {

@@ -109,7 +109,7 @@ export async function verifyCode(
     const signIn = await holdSignIn(tx, phoneHash, now);
     if (!signIn.codeHash || addMinutes(signIn.sentAt, limits.codeLifetimeMinutes) <= now) {
       throw new Refusal(
-        'wrong_code',
+        'code_expired',
         'That code has expired or was already used. Ask for a new one.',
         {
           attemptsLeft: limits.codeAttempts - signIn.wrongAttempts,

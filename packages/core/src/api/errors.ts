@@ -4,6 +4,8 @@ import { z } from 'zod';
 export const ERROR_STATUS = {
   invalid: 400,
   wrong_code: 400,
+  /** No code is waiting for that number. It costs no attempt. */
+  code_expired: 400,
   /** A photo that is not the editor's to attach, or an upload that expired unattached. */
   photo_unavailable: 400,
   unauthenticated: 401,
