@@ -22,6 +22,19 @@ it('files one report for a retried submit', async () => {
   ]);
 });
 
+it('keeps the reason as it was last sent', async () => {
+  const [reporter, { id: targetId }, id] = [
+    await server.signUp(),
+    await server.signUp(),
+    randomUUID(),
+  ];
+  await ok(report(reporter, 'user', targetId, id));
+  await ok(reporter.post('/reports', { id, targetType: 'user', targetId, reason: 'And threats' }));
+  expect(await server.db.select().from(reports).where(eq(reports.id, id))).toMatchObject([
+    { reason: 'And threats' },
+  ]);
+});
+
 it.each(REPORT_TARGETS)('refuses a %s that does not exist', async (type) => {
   expect((await report(await server.signUp(), type, randomUUID())).status).toBe(404);
 });

@@ -17,7 +17,11 @@ export function fileReport(
   const { targetType, targetId } = report;
   const now = clock.now();
   return db.transaction(async (tx) => {
-    if (await isRepeatedCreate(tx, reports.id, id, eq(reports.reporterId, viewer.id))) return;
+    if (await isRepeatedCreate(tx, reports.id, id, eq(reports.reporterId, viewer.id))) {
+      // The user may have added to it before retrying.
+      await tx.update(reports).set({ reason: report.reason }).where(eq(reports.id, id));
+      return;
+    }
     if (!(await holds(tx, isReportableBy(viewer, targetType, targetId, now))))
       throw notFound(targetType);
     await tx.insert(reports).values({ ...report, id, reporterId: viewer.id, createdAt: now });

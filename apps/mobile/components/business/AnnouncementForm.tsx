@@ -36,16 +36,21 @@ export function AnnouncementForm({ businessId, lastSentAt }: Props): ReactNode {
   const nextAt = nextAnnouncementAt(lastSentAt ?? new Date(0));
   const mustWait = useSecondsUntil(nextAt.getTime()) > 0;
 
-  function startOver(): void {
-    reset();
+  function startOver(isSentAsTyped: boolean): void {
     setId(newClientId());
+    // A try whose reply was lost went out before the form was changed.
+    if (!isSentAsTyped) return showToast(t('business.announcements.sentBefore'));
+    reset();
     showToast(t('business.announcements.sent'));
   }
 
   const send = handleSubmit((fields) =>
     announcing.mutate(
       { params: { id: businessId }, body: { ...fields, id } },
-      { onSuccess: startOver },
+      {
+        onSuccess: ({ text, radiusKm }) =>
+          startOver(text === fields.text && radiusKm === fields.radiusKm),
+      },
     ),
   );
 

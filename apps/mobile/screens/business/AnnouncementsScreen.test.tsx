@@ -73,3 +73,20 @@ it('keeps a refused announcement, and retries it under the same id', async () =>
   expect(first).toEqual({ id: expect.any(String), text: 'Open day', radiusKm: 5 });
   expect(second).toEqual(first);
 });
+
+it('keeps new words when it turns out that the first try went out', async () => {
+  await signIn();
+  server.on(billingApi.read, ACTIVE);
+  server.on(announcementsApi.send, ({ body }) => ({
+    ...body,
+    text: 'Open day',
+    businessId,
+    sentAt: new Date().toISOString(),
+  }));
+  renderScreen(AnnouncementsScreen, { businessId });
+  fireEvent.changeText(await screen.findByLabelText('Announcement'), 'Open day on Sunday');
+  press('Send announcement');
+
+  expect(await screen.findByText(/^Your first try had already gone out/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Announcement')).toHaveDisplayValue('Open day on Sunday');
+});
