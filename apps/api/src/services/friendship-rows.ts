@@ -42,6 +42,7 @@ function selectFriendships(
       dogs,
       and(
         eq(dogs.id, friendships.viaDogId),
+        eq(dogs.ownerId, toUserId),
         or(eq(dogs.isHidden, false), eq(dogs.ownerId, viewerId)),
       ),
     )

@@ -133,3 +133,14 @@ it('hides blocked people from each other, and unblocking restores no friendship'
   expect(await linkTo(b, a)).toBeNull();
   expect((await a.put(`/blocks/${a.id}`)).status).toBe(400);
 });
+
+it('stops naming the dog behind a request once it has another owner', async () => {
+  const [asker, former, heir] = [await owner(), await owner(), await owner()];
+  await ok(ask(asker, former));
+  await server.addCoCarer(former.dogId, heir);
+  const [, carer] = (await ok(former.get(`/dogs/${former.dogId}/carers`))).items;
+  await ok(former.post(`/dogs/${former.dogId}/transfer`, { carerId: carer.id }));
+  await server.block(heir, asker);
+
+  expect(await listed(asker, 'requested')).toMatchObject([{ viaDogId: null, viaDogName: null }]);
+});
