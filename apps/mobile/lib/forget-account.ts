@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { eraseArchive } from './export/archive';
 import { forgetOpeningLink } from './opening-link';
 import { eraseSharedPdf } from './pdf/share-pdf';
@@ -14,6 +15,8 @@ export async function forgetAccount(userId: string): Promise<void> {
     eraseShelf(shelfPrefix(userId, 'store')),
     eraseAccountPhotos(userId),
     eraseSharedPdf(),
+    // Chat photos are among them.
+    Image.clearDiskCache(),
     push.clear(),
   ]);
   eraseArchive();

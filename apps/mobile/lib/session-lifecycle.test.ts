@@ -1,6 +1,7 @@
 import { dogsApi } from '@dos/core/api/dogs';
 import { meApi } from '@dos/core/api/me';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'expo-image';
 import { z } from 'zod';
 import { account, server, signIn } from '@/test/phone';
 import { cacheReply, keyOf } from './api/cache';
@@ -46,9 +47,11 @@ it("keeps an account's work through a 401, and from the next account", async () 
 it('leaves nothing on the phone after sign-out', async () => {
   await signIn();
   useNote.setState({ text: 'draft' });
+  const clearPhotos = jest.spyOn(Image, 'clearDiskCache');
   await forgetAccount(account.id);
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(clearPhotos).toHaveBeenCalled();
 });
 
 it('evicts the oldest replies when the cache is full', async () => {
