@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
 import { startProblem, type NewWalk, type Walk } from '@dos/core/api/walks';
 import { cellOf, wrapLongitude } from '@dos/core/location/grid';
-import { and, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { areFriends } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
 import { isInWalk, isNotOver } from '../../access/walks';
 import type { Context } from '../../context';
 import { isRepeatedCreate } from '../../db/client-ids';
 import type { Database } from '../../db/database';
+import { notifications } from '../../db/schema/notifications';
 import { users } from '../../db/schema/users';
 import { walkParticipants, walks } from '../../db/schema/walks';
 import { notify } from '../notify';
@@ -59,6 +60,18 @@ async function withdrawFirstTry(
   return true;
 }
 
+/** The first try's other notices stay, so that nobody is told the same twice. */
+async function withdrawOutdatedNotices(
+  tx: Database,
+  walkId: string,
+  { inviteeIds, title }: Pick<NewWalk, 'inviteeIds' | 'title'>,
+): Promise<void> {
+  const { eventId, userId, body } = notifications;
+  await tx
+    .delete(notifications)
+    .where(and(eq(eventId, walkId), or(notInArray(userId, inviteeIds), ne(body, title))));
+}
+
 export async function createWalk(
   { db, clock, gazetteer }: Context,
   viewer: Viewer,
@@ -90,6 +103,7 @@ export async function createWalk(
     });
     await setAttendance(tx, { walkId: id, userId: viewer.id, status: 'going' }, dogIds);
     await invite(tx, viewer, id, inviteeIds);
+    if (isRepeat) await withdrawOutdatedNotices(tx, id, { inviteeIds, title: fields.title });
     await notify(tx, {
       recipients: inviteeIds,
       topic: 'walks',

@@ -92,6 +92,18 @@ it('makes one walk from a retry, with the latest edits until someone has answere
   expect((await friend.post('/walks', walkFields(server, { id: first.id }))).status).toBe(409);
 });
 
+it('brings the invitations in line with a retry', async () => {
+  const { host, friend } = await friends();
+  const dropped = await server.signUp();
+  await server.befriend(host, dropped);
+  const { id } = await addWalk(server, host, { inviteeIds: [friend.id, dropped.id] });
+  await addWalk(server, host, { id, inviteeIds: [friend.id] });
+  expect(await noticesOf(dropped)).toEqual([]);
+
+  await addWalk(server, host, { id, inviteeIds: [friend.id], title: 'Edited' });
+  expect((await ok(friend.get('/notifications'))).items).toMatchObject([{ body: 'Edited' }]);
+});
+
 it('lets only the organiser cancel, and tells everyone still in the walk once', async () => {
   const { host, friend } = await friends();
   const [joiner, leaver] = [await server.signUp(), await server.signUp()];
