@@ -26,7 +26,7 @@ export function startFanOut(context: Context, roster: Roster): () => void {
       }
       case 'friendship':
         for (const viewerId of userIds) {
-          const [userId = viewerId] = signal.userIds.filter((id) => id !== viewerId);
+          const userId = signal.pair[0] === viewerId ? signal.pair[1] : signal.pair[0];
           const link = await readFriendshipLink(context.db, viewerId, userId);
           roster.send([viewerId], { type: 'friendship:changed', userId, link });
         }

@@ -10,7 +10,7 @@ const USERS_PER_PAYLOAD = 180;
 export type Signal = { userIds: string[] } & (
   | { kind: 'message'; conversationId: string; messageId: string }
   | { kind: 'message-read'; conversationId: string; readerId: string; upToSeq: number }
-  | { kind: 'friendship'; friendshipId: string }
+  | { kind: 'friendship'; pair: [string, string] }
   | { kind: 'notification'; eventId: string }
   /** Without `sessionId`, all of the users' sessions ended. */
   | { kind: 'sessions-ended'; sessionId?: string }

@@ -2,7 +2,7 @@ import type { Page } from '@dos/core/api/common';
 import type { Friendship, FriendshipLink, FriendshipsQuery } from '@dos/core/api/friendships';
 import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { found } from '../access/found';
-import { isActive, isUnblocked, personColumns } from '../access/people';
+import { isActive, isUnblocked, isVisibleTo, personColumns } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -72,7 +72,7 @@ export async function readFriendshipLink(
   userId: string,
 ): Promise<FriendshipLink | null> {
   const { rows } = await db.execute<{ link: FriendshipLink | null }>(
-    sql`select ${friendshipLinkWith(viewerId, userId)} as link`,
+    sql`select ${friendshipLinkWith(viewerId, userId)} as link where ${isVisibleTo(viewerId, userId)}`,
   );
   return rows[0]?.link ?? null;
 }

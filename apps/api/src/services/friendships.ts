@@ -32,8 +32,9 @@ export function lockPair(tx: Database, a: string, b: string): Promise<void> {
   return lock(tx, 'pair', a, b);
 }
 
-function signalChange(tx: Database, { id, fromUserId, toUserId }: Parties): Promise<void> {
-  return sendSignal(tx, { kind: 'friendship', userIds: [fromUserId, toUserId], friendshipId: id });
+function signalChange(tx: Database, { fromUserId, toUserId }: Parties): Promise<void> {
+  const pair: [string, string] = [fromUserId, toUserId];
+  return sendSignal(tx, { kind: 'friendship', userIds: pair, pair });
 }
 
 /** Any change of status also takes back the unread notice about the one before. */

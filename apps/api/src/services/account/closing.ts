@@ -13,9 +13,9 @@ type Closure = { suspendedAt: Date } | { deletedAt: Date; phone: null };
 
 /** Updates the thread or the request on the other side's open app. */
 async function signalFriends(tx: Database, userId: string): Promise<void> {
-  const { id, fromUserId, toUserId, status } = friendships;
+  const { fromUserId, toUserId, status } = friendships;
   const live = await tx
-    .select({ id, fromUserId, toUserId })
+    .select({ fromUserId, toUserId })
     .from(friendships)
     .where(
       and(
@@ -25,7 +25,7 @@ async function signalFriends(tx: Database, userId: string): Promise<void> {
     );
   const signals = live.map((link): Signal => {
     const otherId = link.fromUserId === userId ? link.toUserId : link.fromUserId;
-    return { kind: 'friendship', userIds: [otherId], friendshipId: link.id };
+    return { kind: 'friendship', userIds: [otherId], pair: [userId, otherId] };
   });
   await sendSignal(tx, ...signals);
 }

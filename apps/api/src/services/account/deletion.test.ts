@@ -99,7 +99,7 @@ it("closes the user's sockets and their friends' threads", async () => {
   await ok(user.delete('/me', CONFIRMED));
 
   await own.closed;
-  await friends.next('friendship:changed');
+  expect(await friends.next('friendship:changed')).toMatchObject({ userId: user.id, link: null });
   friends.say(conversationId, 'Still there?');
   expect(await friends.next('error')).toMatchObject({ code: 'not_found' });
 });
