@@ -14,6 +14,9 @@ export const personColumns = {
   avatarUrl: users.avatarUrl,
 };
 
+/** What a notice calls the joined user. The API can be used before a name is set. */
+export const nameInNotices = sql<string>`coalesce(nullif(${users.displayName}, ''), 'Someone')`;
+
 /** For a query that joins `users`: the account is neither deleted nor suspended. */
 export const isActive = sql`(${users.deletedAt} is null and ${users.suspendedAt} is null)`;
 

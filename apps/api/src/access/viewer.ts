@@ -5,12 +5,13 @@ import { and, eq, sql } from 'drizzle-orm';
 import { prepared, type Database } from '../db/database';
 import { sessions } from '../db/schema/sign-in';
 import { users } from '../db/schema/users';
-import { isActive } from './people';
+import { isActive, nameInNotices } from './people';
 
 /** The signed-in user, as of this request. */
 export interface Viewer {
   id: string;
   sessionId: string;
+  /** For notices, so never empty. */
   displayName: string;
   /** Null until an area is chosen. */
   cell: Cell | null;
@@ -25,7 +26,7 @@ const viewerByToken = prepared((db) =>
     .select({
       id: users.id,
       sessionId: sessions.id,
-      displayName: users.displayName,
+      displayName: nameInNotices,
       cell: users.cell,
     })
     .from(sessions)

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns';
 import { afterAll, expect, it } from 'vitest';
-import { BERLIN, addDog, ok, startTestServer } from '../../test/harness';
+import { BERLIN, addDog, newPhone, ok, startTestServer } from '../../test/harness';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -143,4 +143,10 @@ it('stops naming the dog behind a request once it has another owner', async () =
   await server.block(heir, asker);
 
   expect(await listed(asker, 'requested')).toMatchObject([{ viaDogId: null, viaDogName: null }]);
+});
+
+it('words a notice properly for someone who has set no name', async () => {
+  const [nameless, b] = [await server.signIn(newPhone()), await owner()];
+  await ok(ask(nameless, b));
+  expect(await inboxOf(b)).toEqual(['Someone would like to be friends with you and Rex.']);
 });

@@ -8,7 +8,7 @@ import { and, desc, eq, inArray, or } from 'drizzle-orm';
 import { inviteExpiry, isAddressedTo, isCoCarer, isOpenInvite } from '../access/carers';
 import { requireCarer, requireOwnerRole } from '../access/dogs';
 import { found } from '../access/found';
-import { isActive, personColumns } from '../access/people';
+import { isActive, nameInNotices, personColumns } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import type { Context } from '../context';
 import { isRepeatedCreate } from '../db/client-ids';
@@ -68,7 +68,11 @@ async function holdPlace(
 /** Puts a number's open invites in its account's inbox, each once. Without an account, nothing. */
 export async function announceInvites(tx: Database, phone: string, now: Date): Promise<void> {
   const invites = await tx
-    .select({ id: carers.id, dogName: dogs.name, owner: personColumns })
+    .select({
+      id: carers.id,
+      dogName: dogs.name,
+      owner: { id: users.id, displayName: nameInNotices },
+    })
     .from(carers)
     .innerJoin(dogs, eq(dogs.id, carers.dogId))
     .innerJoin(users, eq(users.id, dogs.ownerId))

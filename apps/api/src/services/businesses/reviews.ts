@@ -92,7 +92,7 @@ export function writeReview(
       recipients: [business.ownerId],
       topic: 'reviews',
       title: `New review of ${business.name}`,
-      body: `${author.displayName} wrote a review.`,
+      body: `${viewer.displayName} wrote a review.`,
       subject: { type: 'business', id: businessId },
       actorId: viewer.id,
       at: now,
