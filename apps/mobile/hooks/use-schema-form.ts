@@ -25,6 +25,8 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
 ): SchemaForm<Input, Output> {
+  // `useForm` changes one object in place, so a memoised copy would keep the first `formState`.
+  'use no memo';
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   return {
     ...form,
