@@ -11,17 +11,13 @@ import { laterScreen } from './later-screen';
 import { PUSHED_PATHS, linking, type PushedRoute } from './links';
 import { navigationRef } from './navigation-ref';
 import type { StackParams } from './params';
+import { screenPerRecord } from './screen-per-record';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
 const PUSHED_SCREENS = (Object.keys(PUSHED_PATHS) as PushedRoute[]).map((name) => (
-  <Stack.Screen
-    key={name}
-    name={name}
-    component={laterScreen(name)}
-    getId={({ params }) => JSON.stringify(params)}
-  />
+  <Stack.Screen key={name} name={name} component={laterScreen(name)} />
 ));
 
 function themeOf(base: Theme, { page, text, blue, separator }: Palette): Theme {
@@ -51,6 +47,7 @@ export function RootStack(): ReactNode {
     <NavigationContainer ref={navigationRef} linking={linking} theme={THEMES[scheme]}>
       <CoveredScreenStyle />
       <Stack.Navigator
+        UNSTABLE_router={screenPerRecord}
         screenLayout={({ children, navigation }) => (
           <CrashBoundary onBack={navigation.goBack}>{children}</CrashBoundary>
         )}
