@@ -1,8 +1,10 @@
 import { authApi } from '@dos/core/api/auth';
 import { meApi } from '@dos/core/api/me';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
-import { setItemAsync } from 'expo-secure-store';
+import { getItemAsync, setItemAsync } from 'expo-secure-store';
+import { BackHandler, Platform } from 'react-native';
 import { App } from './App';
 import { refresh } from './lib/api/cache';
 import { navigationRef } from './navigation/navigation-ref';
@@ -45,6 +47,18 @@ it('says that a code has expired, and not that it is wrong', async () => {
   await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
 });
 
+it("returns from the code to the number on Android's Back", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  server.on(authApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });
+  render(<App />);
+  fireEvent.changeText(await screen.findByLabelText('Phone number'), account.phone);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await screen.findByLabelText('6-digit code');
+  act(() => listen.mock.calls.forEach(([, onBack]) => onBack()));
+
+  expect(screen.queryByDisplayValue(account.phone) !== null).toBe(Platform.OS === 'android');
+});
+
 it('resumes a link that was opened while signed out', async () => {
   getLinkingURL.mockReturnValueOnce('dogownersocial://app/settings/credits');
   render(<App />);
@@ -60,6 +74,16 @@ it('opens offline after a restart', async () => {
   render(<App />);
 
   expect(await screen.findByRole('tab', { name: 'Nearby' })).toBeSelected();
+});
+
+it('starts signed out after a reinstall, which iOS lets the keychain outlive', async () => {
+  await signIn();
+  useSession.setState(useSession.getInitialState());
+  await AsyncStorage.clear();
+  render(<App />);
+
+  expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+  expect(await getItemAsync('session')).toBeNull();
 });
 
 it('returns to sign-in on a 401', async () => {

@@ -1,5 +1,5 @@
 import type { OccupiedCell } from '@dos/core/api/nearby';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import { Inline } from '@/components/ui/Inline';
 import { Row } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { refreshNearby, useNearbyDogs } from '@/hooks/use-nearby';
 import { breedAndAge } from '@/lib/dogs/wording';
 import { summariseArea } from '@/lib/nearby/areas';
@@ -38,6 +39,7 @@ export function AreaSheet({ cells, onClose }: Props): ReactNode {
   const title = t('nearby.map.sheet', { count });
   const rows = query.isError ? ROWS_IN_VIEW : Math.min(count, ROWS_IN_VIEW);
   const height = space.md + rows * (ROW_HEIGHT + space.md) + useBottomClearance();
+  useAndroidBack(onClose, useIsFocused());
 
   return (
     <View role="dialog" aria-label={title} style={styles.sheet}>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
 import type { SentCode, SignInFlow } from '@/hooks/use-sign-in';
 import { CodeBoxes } from './CodeBoxes';
@@ -17,6 +18,7 @@ export function CodeStep({ flow, sent }: Props): ReactNode {
   const [code, setCode] = useState('');
   const seconds = useSecondsUntil(sent.resendAt);
   const verify = (entered: string): void => flow.verify(sent.phone, entered, () => setCode(''));
+  useAndroidBack(flow.changeNumber);
 
   function enter(entered: string): void {
     if (flow.isVerifying || entered === code) return;
