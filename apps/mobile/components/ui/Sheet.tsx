@@ -47,6 +47,8 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The room for the home bar goes under the keyboard.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { paddingTop: insets.top + space.xxl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -66,7 +68,12 @@ export function Sheet({
           {tall ? (
             <View style={styles.grow}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              // On iOS a bounce would take over a drag in the content, such as placing a focal point.
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}

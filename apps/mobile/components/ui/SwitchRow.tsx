@@ -19,7 +19,8 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
       {...row}
       trailing={
         <Switch
-          aria-label={row.label}
+          // A phone's switch ignores `aria-label`.
+          accessibilityLabel={row.label}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: palette.solidBlue, false: palette.separator }}

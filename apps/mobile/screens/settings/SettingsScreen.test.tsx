@@ -35,7 +35,7 @@ it('moves a switch back when the change cannot be saved', async () => {
   server.isOffline = true;
   renderScreen(SettingsScreen);
   const walks = () =>
-    screen.UNSAFE_getAllByType(Switch).find(({ props }) => props['aria-label'] === 'Walks');
+    screen.UNSAFE_getAllByType(Switch).find(({ props }) => props.accessibilityLabel === 'Walks');
   fireEvent(walks(), 'valueChange', false);
 
   await screen.findByText("You're offline");
