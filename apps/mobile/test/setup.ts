@@ -1,6 +1,10 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
 import '@/lib/i18n/setup';
 
+// Node has these, and Hermes does not.
+for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  delete Intl[name];
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
