@@ -1,4 +1,5 @@
 import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { subscriptionAt } from '../../access/businesses';
 import { isCaredForBy, isShownTo } from '../../access/dogs';
 import { isActive, isUnblocked, isVisibleTo } from '../../access/people';
 import { isInWalk } from '../../access/walks';
@@ -89,8 +90,14 @@ const friends: ReadRecords = (db, userId) => {
     .orderBy(updatedAt);
 };
 
-const listings: ReadRecords = (db, userId) =>
-  db.select().from(businesses).where(eq(businesses.ownerId, userId)).orderBy(businesses.createdAt);
+const listings: ReadRecords = async (db, userId, now) => {
+  const rows = await db
+    .select()
+    .from(businesses)
+    .where(eq(businesses.ownerId, userId))
+    .orderBy(businesses.createdAt);
+  return rows.map((row) => ({ ...row, ...subscriptionAt(row, now) }));
+};
 
 const replies: ReadRecords = (db, userId) =>
   db
