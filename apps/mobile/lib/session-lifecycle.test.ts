@@ -62,6 +62,14 @@ it('evicts the oldest replies when the cache is full', async () => {
   expect(['a', 'b', 'c'].filter(cachedDog)).toEqual(['b', 'c']);
 });
 
+it('stores no reply that Android could not read back', async () => {
+  await signIn();
+  cacheReply(dogsApi.read, dogInput('huge'), '犬'.repeat(700_000));
+  await resumeSession();
+
+  expect(cachedDog('huge')).toBeUndefined();
+});
+
 it('sets aside a store that it cannot read', async () => {
   const key = `account/${account.id}/store/note`;
   await AsyncStorage.setItem(key, '{"version":2}');

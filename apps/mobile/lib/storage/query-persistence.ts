@@ -7,6 +7,7 @@ import { readShelf, shelfPrefix } from './account-rows';
 // Android allows about 2 MB a row and 6 MB in all. So each query has its own row, and the cache
 // leaves room for what cannot be fetched again.
 const BUDGET_CHARS = 2_000_000;
+const ROW_BYTES = 1_900_000;
 const STORED_PAGES = 5;
 
 /** Raise `version` when a reply changes shape: older rows are dropped and fetched again. */
@@ -85,6 +86,8 @@ export async function persistQueries(userId: string): Promise<() => void> {
     if (data === undefined) return remove(key);
     const row = rowOf(query);
     const json = JSON.stringify(row);
+    // Android would store a larger row, and then fail every read that includes it.
+    if (new TextEncoder().encode(json).length > ROW_BYTES) return remove(key);
     // On a full disk an outdated row is worse than none.
     AsyncStorage.setItem(key, json).catch(() => remove(key));
     track(key, row, json.length);
