@@ -8,7 +8,7 @@ import { forgetPerson } from '@/lib/people-cache';
 import { showToast } from '@/lib/toast';
 import { useApiMutation, type ApiMutation } from './use-api';
 
-interface Subject {
+export interface SafetySubject {
   /** Who would be blocked. Without one, the menu only reports. */
   person?: Person;
   /** What would be reported. */
@@ -18,7 +18,7 @@ interface Subject {
 }
 
 /** "Report" and "Block", for a `MenuSheet`. */
-export function useSafetyMenu({ person, target, onBlocked }: Subject): MenuItem[] {
+export function useSafetyMenu({ person, target, onBlocked }: SafetySubject): MenuItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = person?.displayName;

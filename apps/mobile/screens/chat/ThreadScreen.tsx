@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Composer } from '@/components/chat/Composer';
 import { MessageList } from '@/components/chat/MessageList';
-import { ThreadMenu } from '@/components/chat/ThreadMenu';
 import { HeaderOptions } from '@/components/layout/HeaderOptions';
 import { KeyboardAvoidingView } from '@/components/layout/keyboard';
 import { Page } from '@/components/layout/Page';
 import { QueryPage } from '@/components/layout/QueryPage';
 import { StaleNote } from '@/components/layout/StaleNote';
+import { SafetyHeader } from '@/components/safety/SafetyHeader';
 import { Banner } from '@/components/ui/Banner';
 import { Notice } from '@/components/ui/Notice';
 import { useConversation, useMessages } from '@/hooks/use-chat';
@@ -35,6 +35,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   if (!conversation.data) return <QueryPage query={conversation}>{() => null}</QueryPage>;
 
   const { person, isOpen } = conversation.data;
+  // A report of their latest message points the operator at the chat.
   const theirMessage = messages.data?.find(({ senderId }) => senderId === person.id);
   return (
     // The keyboard covers the home bar, so the room that is left for it goes under the keyboard.
@@ -44,7 +45,13 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
       keyboardVerticalOffset={-bottom}
       style={styles.fill}
     >
-      <ThreadMenu person={person} theirMessageId={theirMessage?.id} />
+      <SafetyHeader
+        title={person.displayName}
+        person={person}
+        target={
+          theirMessage ? { type: 'message', id: theirMessage.id } : { type: 'user', id: person.id }
+        }
+      />
       {messages.data?.length ? (
         <>
           <View style={styles.note}>

@@ -3,6 +3,7 @@ import { limits } from '@dos/core/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryPage } from '@/components/layout/QueryPage';
+import { SafetyHeader } from '@/components/safety/SafetyHeader';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
@@ -11,7 +12,6 @@ import { MeetingPlace } from '@/components/walks/MeetingPlace';
 import { ParticipantRow } from '@/components/walks/ParticipantRow';
 import { StandingTag } from '@/components/walks/StandingTag';
 import { WalkActions } from '@/components/walks/WalkActions';
-import { WalkSafetyMenu } from '@/components/walks/WalkSafetyMenu';
 import { useAccount } from '@/hooks/use-account';
 import { useWalkQuery } from '@/hooks/use-walks';
 import { describeTime } from '@/lib/walks/wording';
@@ -25,7 +25,9 @@ export function WalkOverviewScreen({ route }: ScreenProps<'Walk'>): ReactNode {
     <QueryPage query={query}>
       {(walk) => (
         <>
-          {walk.organizerId !== account.id && <WalkSafetyMenu walk={walk} />}
+          {walk.organizerId !== account.id && (
+            <SafetyHeader person={walk.organizer} target={{ type: 'walk', id: walk.id }} />
+          )}
           <Stack gap="sm">
             <StandingTag walk={walk} />
             <Text role="heading" aria-level={2} variant="title">

@@ -46,7 +46,7 @@ export function useTouchGestures({
   const tap = useRef<Point | null>(null);
   const origin = useRef<Point>({ x: 0, y: 0 });
 
-  const onSurface = ({ x, y }: Point): Point => ({
+  const withinMap = ({ x, y }: Point): Point => ({
     x: x - origin.current.x,
     y: y - origin.current.y,
   });
@@ -85,8 +85,8 @@ export function useTouchGestures({
       const zoomChange = from.spread && grip.spread ? Math.log2(grip.spread / from.spread) : 0;
       latest.current = moved(
         start.current.view,
-        onSurface(from.middle),
-        onSurface(grip.middle),
+        withinMap(from.middle),
+        withinMap(grip.middle),
         zoomChange,
       );
       onMove(latest.current);

@@ -5,29 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { HeaderOptions } from '@/components/layout/HeaderOptions';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import { useSafetyMenu } from '@/hooks/use-safety';
+import { useSafetyMenu, type SafetySubject } from '@/hooks/use-safety';
 
-interface Props {
+interface Props extends Pick<SafetySubject, 'target'> {
   person: Person;
-  /** The latest message from them. A report of it points the operator at the chat. */
-  theirMessageId: string | undefined;
+  /** Replaces the route's title. */
+  title?: string;
 }
 
-/** The header of a thread: who it is with, and reporting or blocking them. */
-export function ThreadMenu({ person, theirMessageId }: Props): ReactNode {
+/** A header whose menu reports what the screen shows, or blocks its author and leaves. */
+export function SafetyHeader({ person, target, title }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const items = useSafetyMenu({
-    person,
-    target: theirMessageId
-      ? { type: 'message', id: theirMessageId }
-      : { type: 'user', id: person.id },
-    onBlocked: () => navigation.goBack(),
-  });
+  const items = useSafetyMenu({ person, target, onBlocked: () => navigation.goBack() });
   return (
     <>
-      <HeaderOptions title={person.displayName}>
+      <HeaderOptions title={title}>
         <IconButton
           icon="ellipsis-horizontal"
           label={t('common.more')}
