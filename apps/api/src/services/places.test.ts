@@ -29,8 +29,11 @@ describe('places', () => {
     expect((await ok(user.get('/places/tiles/6/31/21'))).towns[0].name).toBe('London');
   });
 
+  it.each(['/places', '/places?q='])('finds nothing for %s', async (path) => {
+    expect(await ok(user.get(path))).toEqual({ items: [], nextCursor: null });
+  });
+
   it.each([
-    '/places',
     `/places?q=${'a'.repeat(201)}`,
     '/places/nearest?cell=-1',
     '/places/tiles/12/0/0',
