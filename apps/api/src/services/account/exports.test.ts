@@ -3,6 +3,7 @@ import { mkdtemp, readFile, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parsePhotoUrl } from '@dos/core/photos';
 import { afterAll, expect, it } from 'vitest';
+import { addListing, reportSubscription } from '../../../test/businesses';
 import { MARK, addFullAccount } from '../../../test/full-account';
 import { ok, startTestServer } from '../../../test/harness';
 import { MEETING } from '../../../test/walks';
@@ -155,4 +156,15 @@ it('leaves no file when an entry cannot be read', async () => {
     await expect(exportStore.save('broken', [{ name: 'a', ...entry }])).rejects.toThrow();
   }
   expect(String(await storedNames())).not.toContain('broken');
+});
+
+it('gives a subscription whose grace period has ended as cancelled', async () => {
+  const owner = await server.signUp();
+  const { id } = await addListing(owner);
+  for (const status of ['active', 'past_due']) await ok(reportSubscription(owner, id, status));
+  server.clock.advance({ days: 8 });
+
+  expect((await unzipExportOf(owner))['listings.json']).toMatchObject([
+    { subscriptionStatus: 'cancelled' },
+  ]);
 });
