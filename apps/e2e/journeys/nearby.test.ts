@@ -294,3 +294,12 @@ test('the town in the header opens "Your area"', async ({ newUser, openApp }) =>
   await button(page, `Your area: ${areaName}`).click();
   await expect(page.getByRole('heading', { name: 'Your area', exact: true })).toBeVisible();
 });
+
+test('a sheet answers Escape from the moment that it opens', async ({ newUser, openApp }) => {
+  const page = await openApp(await newUser('Owner A'));
+  await page.addStyleTag({ content: '* { animation-play-state: paused !important }' });
+  await button(page, 'Filters').click();
+  await expect(page.getByRole('dialog', { name: 'Filters' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('heading', { name: 'Filters' })).toBeHidden();
+});

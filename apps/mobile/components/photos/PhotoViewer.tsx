@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
+import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { palettes, space } from '@/theme/tokens';
 import { PhotoPager } from './PhotoPager';
@@ -28,13 +29,7 @@ export function PhotoViewer({ urls, subject, firstIndex = 0, onClose }: Props): 
   const overPhoto = { colour: 'white', ground: 'scrim' } as const;
   const title = t('photos.viewer', { subject });
   return (
-    <Modal
-      aria-label={title}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => onClose(index)}
-    >
+    <Overlay aria-label={title} onRequestClose={() => onClose(index)}>
       <StatusBar style="light" />
       <View style={styles.viewer}>
         <PhotoPager
@@ -77,7 +72,7 @@ export function PhotoViewer({ urls, subject, firstIndex = 0, onClose }: Props): 
           </Inline>
         )}
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

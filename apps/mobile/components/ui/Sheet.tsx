@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '@/components/layout/keyboard';
 import { paletteStyles } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { Toasts } from './Toasts';
 
@@ -35,13 +36,10 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
+    <Overlay
       aria-label={title}
       visible={visible}
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
@@ -81,7 +79,7 @@ export function Sheet({
         </View>
       </KeyboardAvoidingView>
       {visible && <Toasts />}
-    </Modal>
+    </Overlay>
   );
 }
 
