@@ -1,10 +1,12 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { Refusal } from '@dos/core/api/errors';
 import type { Cell } from '@dos/core/location/grid';
-import { and, eq, sql } from 'drizzle-orm';
-import { prepared, type Database } from '../db/database';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { ONE_ROW, onlyRow, opaqueParameter, prepared, type Database } from '../db/database';
+import { jsonObject, type JsonFields } from '../db/json';
 import { sessions } from '../db/schema/sign-in';
 import { users } from '../db/schema/users';
+import { inSharedTrips } from '../db/shared-trips';
 import { isActive, nameInNotices } from './people';
 
 /** The signed-in user, as of this request. */
@@ -18,25 +20,50 @@ export interface Viewer {
 }
 
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
-const viewerByToken = prepared((db) =>
-  db
-    .select({
-      id: users.id,
-      sessionId: sessions.id,
-      displayName: nameInNotices,
-      cell: users.cell,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isActive))
-    .prepare('viewer_by_token'),
-);
-
-export async function authenticate(db: Database, token: string | undefined): Promise<Viewer> {
-  const [viewer] = token ? await viewerByToken(db).execute({ tokenHash: hashToken(token) }) : [];
-  if (!viewer) throw new Refusal('unauthenticated', 'Sign in to continue.');
-  return viewer;
+/**
+ * Selects a viewer, or null, for each token hash in the `hashes` parameter. `extra` adds fields,
+ * which may refer to the viewer's row of `users`.
+ */
+export function viewersOfHashes<Extra>(extra: JsonFields): SQL<((Viewer & Extra) | null)[]> {
+  const viewer = jsonObject({
+    id: users.id,
+    sessionId: sessions.id,
+    displayName: nameInNotices,
+    cell: users.cell,
+    ...extra,
+  });
+  return sql`to_json(array(
+    select (
+      select ${viewer} from ${sessions} join ${users} on ${eq(users.id, sessions.userId)}
+      where ${eq(sessions.tokenHash, sql`asked.hash`)} and ${isActive})
+    from unnest(${opaqueParameter('hashes', 'text[]')}) with ordinality asked (hash, place)
+    order by asked.place))`;
 }
+
+export type Authenticator<Found extends Viewer = Viewer> = (
+  db: Database,
+  token: string | undefined,
+) => Promise<Found>;
+
+/** Checks sessions with a reader of `viewersOfHashes`. Requests that come together share a trip. */
+export function authenticator<Found extends Viewer>(
+  createReader: (db: Database) => (hashes: readonly string[]) => Promise<(Found | null)[]>,
+): Authenticator<Found> {
+  const readerOn = prepared((db) => inSharedTrips(createReader(db)));
+  return async (db, token) => {
+    const viewer = token && (await readerOn(db)(hashToken(token)));
+    if (!viewer) throw new Refusal('unauthenticated', 'Sign in to continue.');
+    return viewer;
+  };
+}
+
+export const authenticate: Authenticator = authenticator((db) => {
+  const statement = db
+    .select({ viewers: viewersOfHashes({}) })
+    .from(ONE_ROW)
+    .prepare('viewers');
+  return async (hashes) => onlyRow(await statement.execute({ hashes })).viewers;
+});

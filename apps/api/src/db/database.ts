@@ -1,3 +1,4 @@
+import { sql, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 interface ResultWithRows extends PgQueryResultHKT {
@@ -66,6 +67,17 @@ export function preparedVariants<Switches extends object, Statement extends obje
     return statement;
   };
 }
+
+/**
+ * A parameter for lists and limits, which would sway the planner. Unable to see it, PostgreSQL
+ * settles on one plan instead of planning each call afresh, which takes longer than running it.
+ */
+export function opaqueParameter(name: string, type: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
+}
+
+/** Drizzle prepares no select that lacks a `from`. */
+export const ONE_ROW = sql`(select) one_row`;
 
 /** The row of a query that always gives one, such as an insert's `returning`. */
 export function onlyRow<Row>([row]: Row[]): Row {

@@ -1,17 +1,18 @@
 import { isSQLWrapper, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-interface JsonFields {
+export interface JsonFields {
   [key: string]: SQLWrapper | JsonFields;
 }
 
 /**
  * Selects a wide row as one JSON value, which Node reads much faster than the same columns and
- * arrays one by one. Keys are written into the statement, so they must come from the code.
+ * arrays one by one.
  */
 export function jsonObject<Value>(fields: JsonFields): SQL<Value> {
-  const pairs = Object.entries(fields).map(
+  const columns = Object.entries(fields).map(
     ([key, value]) =>
-      sql`${sql.raw(`'${key}'`)}, ${isSQLWrapper(value) ? value : jsonObject(value)}`,
+      sql`${isSQLWrapper(value) ? value : jsonObject(value)} as ${sql.identifier(key)}`,
   );
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+  // Unlike `json_build_object`, this writes no spaces.
+  return sql`(select to_json(fields) from (select ${sql.join(columns, sql`, `)}) fields)`;
 }

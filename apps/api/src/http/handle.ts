@@ -2,13 +2,16 @@ import type { Endpoint, ParsedRequestOf, ResponseOf } from '@dos/core/api/endpoi
 import { errorBody } from '@dos/core/api/errors';
 import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Viewer } from '../access/viewer';
+import type { Authenticator, Viewer } from '../access/viewer';
 import type { Context } from '../context';
+import { ReadyJson } from '../ready-json';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** A route needs a session unless this says `public`. */
     access?: Endpoint['access'];
+    /** For a route that reads more with the session, to save a round trip. */
+    authenticate?: Authenticator;
   }
   interface FastifyRequest {
     viewer: Viewer | null;
@@ -18,20 +21,22 @@ declare module 'fastify' {
 /** Registers one subject's routes. */
 export type Routes = (app: FastifyInstance, context: Context) => void | Promise<void>;
 
-type Call<E extends Endpoint> = ParsedRequestOf<E> & {
-  viewer: E['access'] extends 'session' ? Viewer : null;
+type Call<E extends Endpoint, V> = ParsedRequestOf<E> & {
+  viewer: E['access'] extends 'session' ? V : null;
   request: FastifyRequest;
   reply: FastifyReply;
 };
 
-type Result<E extends Endpoint> = E extends { response: z.ZodType } ? ResponseOf<E> : unknown;
+type Result<E extends Endpoint> = E extends { response: z.ZodType }
+  ? ResponseOf<E> | ReadyJson<ResponseOf<E>>
+  : unknown;
 
 /** Serves an endpoint: checks the session, validates the request and trims the reply. */
-export function handle<E extends Endpoint>(
+export function handle<E extends Endpoint, V extends Viewer = Viewer>(
   app: FastifyInstance,
   endpoint: E,
-  handler: (call: Call<E>) => Result<E> | Promise<Result<E>>,
-  config: Pick<FastifyContextConfig, 'rateLimit'> = {},
+  handler: (call: Call<E, V>) => Result<E> | Promise<Result<E>>,
+  config: Pick<FastifyContextConfig, 'rateLimit'> & { authenticate?: Authenticator<V> } = {},
 ): void {
   const { method, path, summary, access, params, query, body, response } = endpoint;
   app.route({
@@ -48,7 +53,11 @@ export function handle<E extends Endpoint>(
     },
     async handler(request, reply) {
       const { viewer, params, query, body } = request;
-      const result = await handler({ viewer, params, query, body, request, reply } as Call<E>);
+      const result = await handler({ viewer, params, query, body, request, reply } as Call<E, V>);
+      if (result instanceof ReadyJson) {
+        reply.type('application/json; charset=utf-8');
+        return result.bytes;
+      }
       return response ? result : reply.code(204).send();
     },
   });

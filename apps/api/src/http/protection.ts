@@ -1,8 +1,8 @@
 import { Refusal } from '@dos/core/api/errors';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { authenticate } from '../access/viewer';
 import type { Context } from '../context';
 
@@ -11,7 +11,8 @@ const DEV_SERVER_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 const REQUESTS_PER_MINUTE = 3000;
 
 async function addHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+  // Fastify's plugin for Helmet would compile these options again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -26,6 +27,9 @@ async function addHeaders(app: FastifyInstance): Promise<void> {
     // The dev server's pages load photos from here.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(cors, {
     origin: DEV_SERVER_ORIGIN,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -51,8 +55,9 @@ export async function addProtection(app: FastifyInstance, context: Context): Pro
   app.decorateRequest('viewer', null);
   // After the rate limit, and before any body is read.
   app.addHook('preParsing', async (request) => {
-    if (request.is404 || request.routeOptions.config.access === 'public') return;
+    const { config } = request.routeOptions;
+    if (request.is404 || config.access === 'public') return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.viewer = await authenticate(context.db, token);
+    request.viewer = await (config.authenticate ?? authenticate)(context.db, token);
   });
 }

@@ -54,7 +54,8 @@ export function page<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
 /** A query parameter with several values, repeated or joined by commas. */
 export function queryList<Item>(item: z.ZodType<Item>): z.ZodType<Item[], Item[] | undefined> {
   return z.preprocess(
-    (values: Item[] | undefined) => [values ?? []].flat().join(',').split(',').filter(Boolean),
+    (values: Item[] | undefined) =>
+      values === undefined ? [] : String(values).split(',').filter(Boolean),
     z.array(item),
   );
 }

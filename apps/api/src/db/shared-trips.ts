@@ -1,0 +1,18 @@
+import DataLoader from 'dataloader';
+
+const MOST_KEYS_PER_TRIP = 100;
+
+/**
+ * Answers the calls of one turn of the event loop with one round trip, which costs Node more than
+ * most queries do. Nothing is remembered, and a trip starts after each of its calls was made.
+ */
+export function inSharedTrips<Key, Value>(
+  readAll: (keys: readonly Key[]) => Promise<Value[]>,
+): (key: Key) => Promise<Value> {
+  const loader = new DataLoader(readAll, {
+    cache: false,
+    maxBatchSize: MOST_KEYS_PER_TRIP,
+    batchScheduleFn: (depart) => setImmediate(depart),
+  });
+  return (key) => loader.load(key);
+}
