@@ -30,10 +30,23 @@ async function startCluster() {
   const { conversationId } = (
     await second.call('POST', `/friendships/${request.id}/accept`, undefined, b.token)
   ).body;
-  return { postgres, env, first, second, a, b, conversationId };
+  return { postgres, env, first, second, a, b, dog, conversationId };
 }
 
 describe.runIf(postgresUrl)('two servers on one PostgreSQL', { timeout: 180_000 }, () => {
+  it("show each other's changes in Nearby on the very next request", async () => {
+    const { first, second, a, b, dog } = await startCluster();
+    const names = async () =>
+      (await first.call('GET', '/nearby/dogs', undefined, a.token)).body.items.map(
+        ({ name }) => name,
+      );
+    for (let round = 0; round < 10; round++) {
+      const changes = { name: `Rex ${round}`, isHidden: round % 3 === 2 };
+      await second.call('PATCH', `/dogs/${dog.id}`, changes, b.token);
+      expect(await names()).toEqual(changes.isHidden ? [] : [changes.name]);
+    }
+  });
+
   it('lose no acknowledged message when one is killed mid-conversation', async () => {
     const { first, second, a, b, conversationId } = await startCluster();
     const [sender, listener] = [await connect(first, a), await connect(second, b)];

@@ -25,18 +25,14 @@ export function isShownTo(viewerId: UserId): SQL {
   return sql`(not ${dogs.isHidden} and ${isVisibleTo(viewerId, dogs.ownerId)})`;
 }
 
-/**
- * Selects the `id` of each dog that is listed for others but not for this viewer: those that they
- * care for, and those of anyone with a block between them.
- */
-export function dogsKeptFromNearby(viewerId: UserId): SQL {
-  return sql`
-    select id from dogs where owner_id = any(array(
-      select ${viewerId}
-      union all select blocked_id from blocks where blocker_id = ${viewerId}
-      union all select blocker_id from blocks where blocked_id = ${viewerId}))
-    union all
-    select dog_id from carers where user_id = ${viewerId} and status = 'active'`;
+/** Arrays of ids: a viewer's Nearby leaves out these dogs, and every dog of these owners. */
+export function keptFromNearby(viewerId: UserId): Record<'ownerIds' | 'dogIds', SQL> {
+  return {
+    ownerIds: sql`array(
+      select blocked_id from blocks where blocker_id = ${viewerId}
+      union all select blocker_id from blocks where blocked_id = ${viewerId}) || ${viewerId}`,
+    dogIds: sql`array(select dog_id from carers where user_id = ${viewerId} and status = 'active')`,
+  };
 }
 
 export interface DogAccess {

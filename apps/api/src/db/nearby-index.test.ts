@@ -1,20 +1,21 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
 import { addDog, ok, startTestServer } from '../../test/harness';
-import { installNearbyIndex } from './nearby-index';
+import { breedCode, installNearbyIndex } from './nearby-index';
 
 const server = await startTestServer();
 afterAll(server.close);
 const { db } = server;
 
 async function expectIndexToMatchDogs() {
-  const stored = await db.execute(sql`select breed, cell, count from nearby.cells order by 1, 2`);
-  const counted = await db.execute(sql`
-    select coalesce(breed, '') collate "C" as breed, cell, count(*)::int
-    from dogs join users on users.id = dogs.owner_id where not is_hidden
-    group by cell, rollup (dogs.breed) order by 1, 2`);
-  expect(counted.rows).not.toEqual([]);
-  expect(stored.rows).toEqual(counted.rows);
+  const stored = await db.execute(
+    sql`select id, owner_id, cell, breed from nearby.dogs order by id`,
+  );
+  const listed = await db.execute(sql`
+    select dogs.id, owner_id, cell, breed from dogs join users on users.id = dogs.owner_id
+    where not is_hidden order by dogs.id`);
+  expect(listed.rows).not.toEqual([]);
+  expect(stored.rows).toEqual(listed.rows.map((dog) => ({ ...dog, breed: breedCode(dog.breed) })));
 }
 
 it('stays exact while owners swap places and change their dogs, all at once', async () => {
@@ -35,7 +36,7 @@ it('stays exact while owners swap places and change their dogs, all at once', as
 
 it('is rebuilt from the dogs when its definition has changed', async () => {
   await addDog(await server.signUp());
-  await db.execute(sql`delete from nearby.cells`);
+  await db.execute(sql`delete from nearby.dogs`);
   await db.execute(sql`comment on schema nearby is 'an older definition'`);
   await installNearbyIndex(db);
   await expectIndexToMatchDogs();

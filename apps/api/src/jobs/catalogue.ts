@@ -9,6 +9,7 @@ export interface JobData {
   'purge-accounts': object;
   'sweep-media': object;
   'forget-sign-ins': object;
+  'trim-nearby-changes': object;
 }
 
 export type JobName = keyof JobData;

@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import { buildExport, sweepExports } from '../services/account/exports';
+import { trimChanges } from '../services/nearby/changes';
 import { forgetOldSignIns } from '../services/sign-in';
 import type { JobData, JobName } from './catalogue';
 import { deliverAnnouncement } from './deliver-announcement';
@@ -22,4 +23,5 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
   'purge-accounts': { run: purgeAccounts },
   'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
   'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
+  'trim-nearby-changes': { run: ({ db }) => trimChanges(db), cron: '41 * * * *' },
 };

@@ -1,15 +1,15 @@
 import type { CaredDog, DogProfile, NeighbourDog } from '@dos/core/api/dogs';
-import type { FriendshipLink } from '@dos/core/api/friendships';
 import { cellDistance, distanceBand } from '@dos/core/location/distance';
 import type { Cell } from '@dos/core/location/grid';
 import { and, eq, exists, sql, type SQL } from 'drizzle-orm';
 import { isCaredForBy } from '../access/dogs';
-import { isActiveUser, isPair, personColumns, type UserId } from '../access/people';
+import { isActiveUser, personColumns, type UserId } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import type { Database } from '../db/database';
 import { jsonObject } from '../db/json';
 import { dogs } from '../db/schema/dogs';
 import { users } from '../db/schema/users';
+import { friendshipLinkWith } from './friendship-links';
 
 // The shapes in which dogs leave the server. Each selects from `dogs` joined to the owner's `users`.
 
@@ -58,27 +58,22 @@ export async function selectCaredDogs(
   }));
 }
 
-/** The viewer's live friendship or request with this user, or null. */
-export function friendshipLinkWith(viewerId: UserId, userId: UserId): SQL<FriendshipLink | null> {
-  return sql`(
-    select json_build_object(
-      'id', link.id,
-      'state', case when link.status = 'accepted' then 'friends'
-        when link.from_user_id = ${viewerId} then 'requested' else 'incoming' end,
-      'conversationId', case when link.status = 'accepted' then link.conversation_id end)
-    from friendships link
-    where ${isPair([sql`link.from_user_id`, sql`link.to_user_id`], viewerId, userId)}
-      and link.status in ('pending', 'accepted'))`;
-}
+/** The fields of a `NeighbourDog` that depend on who is looking. */
+type PersonalField = 'distanceKm' | 'isFavourite' | 'friendship';
+
+/** All the others. Nearby sends these as the database writes them, so this is their allow-list. */
+export const listedColumns = {
+  ...profileColumns,
+  approxLat: users.approxLat,
+  approxLng: users.approxLng,
+} satisfies Record<Exclude<keyof NeighbourDog, PersonalField>, unknown>;
 
 type NeighbourRow = Omit<NeighbourDog, 'distanceKm'> & { cell: Cell | null };
 
 export function neighbourRow(viewerId: UserId): SQL<NeighbourRow> {
   return jsonObject({
-    ...profileColumns,
+    ...listedColumns,
     cell: users.cell,
-    approxLat: users.approxLat,
-    approxLng: users.approxLng,
     isFavourite: exists(sql`(
       select from favourites favourite
       where favourite.user_id = ${viewerId} and favourite.dog_id = ${dogs.id})`),
@@ -86,7 +81,7 @@ export function neighbourRow(viewerId: UserId): SQL<NeighbourRow> {
   });
 }
 
-/** Completes the row in place: copying twenty of them shows in Nearby's profile. */
+/** Completes the row in place: copying a page of them shows in a CPU profile. */
 export function toNeighbourDog(viewer: Viewer, row: NeighbourRow): NeighbourDog {
   return Object.assign(
     row,

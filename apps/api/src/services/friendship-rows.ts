@@ -10,7 +10,7 @@ import { pastTimeCursor, toPage } from '../db/paging';
 import { dogs } from '../db/schema/dogs';
 import { friendships } from '../db/schema/friendships';
 import { users } from '../db/schema/users';
-import { friendshipLinkWith } from './dog-profiles';
+import { friendshipLinkWith } from './friendship-links';
 
 const { fromUserId, toUserId, status } = friendships;
 

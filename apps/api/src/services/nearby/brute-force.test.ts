@@ -106,7 +106,7 @@ function cellFor({ row, column }, home) {
   return cellAt(clampedRow, column + Math.round(home[1] / cellWidthKm));
 }
 
-/** Writes straight to the tables, as any feature might. Returns the viewer's id. */
+/** Writes straight to the tables, as any feature might, after the server has cached the dogs. */
 async function build({ anchor, homes, pack, changes }) {
   await db.delete(users);
   const ids = homes.map(() => randomUUID());
@@ -130,7 +130,10 @@ async function build({ anchor, homes, pack, changes }) {
     })),
   );
 
-  for (const { kind, owner, dog = 0, home, profile } of changes) {
+  const viewer = createClient(server.app, await startSession(db, viewerId, now));
+
+  for (const [step, { kind, owner, dog = 0, home, profile }] of changes.entries()) {
+    if (step % 5 === 0) await ok(viewer.get('/nearby/dogs?radiusKm=10&limit=50'));
     const [userId, dogId] = [ids[owner], pack[dog % pack.length].id];
     const setUser = (values) => db.update(users).set(values).where(eq(users.id, userId));
     const setDog = (values) => db.update(dogs).set(values).where(eq(dogs.id, dogId));
@@ -160,7 +163,7 @@ async function build({ anchor, homes, pack, changes }) {
       if (!isAboutARemovedRow) throw error;
     });
   }
-  return viewerId;
+  return { viewerId, viewer };
 }
 
 /** Every dog that the viewer may see, at any distance, worked out from the plain tables. */
@@ -206,13 +209,17 @@ async function readAllPages(client: Client, path: string) {
   return items;
 }
 
-const summary = (list) => list.map(({ id, distanceKm }) => `${id} ${distanceKm}`).sort();
+const summary = (list) =>
+  list
+    .map(({ id, ownerId, distanceKm, breed, photoUrls }) =>
+      [id, ownerId, distanceKm, breed, photoUrls].join(),
+    )
+    .sort();
 
 it('agrees with a brute-force search in the list, the counts and the map', async () => {
   let dogsCompared = 0;
   const property = fc.asyncProperty(world, async (plan) => {
-    const viewerId = await build(plan);
-    const viewer = createClient(server.app, await startSession(db, viewerId, now));
+    const { viewerId, viewer } = await build(plan);
     const visible = await visibleDogs(viewerId);
 
     for (const { filters, radiusKm, limit } of plan.searches) {

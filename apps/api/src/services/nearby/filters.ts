@@ -1,73 +1,74 @@
 import type { DogFilters } from '@dos/core/api/nearby';
 import { fromCalendarDate, toCalendarDate, type CalendarDate } from '@dos/core/calendar';
-import { AGE_BANDS, AGE_BAND_YEARS, SIZES } from '@dos/core/dogs/traits';
-import { addDays } from 'date-fns/addDays';
+import { AGE_BAND_YEARS, SIZES, type AgeBand } from '@dos/core/dogs/traits';
+import { millisecondsInDay } from 'date-fns/constants';
 import { subYears } from 'date-fns/subYears';
-import { and, sql, type SQL } from 'drizzle-orm';
-import { dogsKeptFromNearby } from '../../access/dogs';
-import { traitBits } from '../../db/nearby-index';
+import { BREED_CODE_LIMIT, breedCode, traitBits, type Trait } from '../../db/nearby-index';
 
-/** Which filters are in use. Each combination is a statement of its own, with its own plan. */
-export interface FilterShape {
-  byBreed: boolean;
-  byTraits: boolean;
-  byAge: boolean;
-}
-
-export function shapeOf({ breed, size, sex, temperament, ageBand }: DogFilters): FilterShape {
-  return {
-    byBreed: breed.length > 0,
-    byTraits: size.length > 0 || sex !== undefined || temperament.length > 0,
-    byAge: ageBand.length > 0,
-  };
-}
-
-export function parameter(name: string, type: string): SQL {
-  return sql`${sql.placeholder(name)}::${sql.raw(type)}`;
-}
-
-/**
- * For limits and lists, which would sway the planner. Unable to see them, PostgreSQL settles on one
- * plan instead of planning each request afresh, which takes longer than running it.
- */
-export function opaqueParameter(name: string, type: string): SQL {
-  return sql`(select ${parameter(name, type)})::${sql.raw(type)}`;
-}
-
-export const viewerId = parameter('viewerId', 'uuid');
-
-// These conditions are on a row of `nearby.dogs` called `entry`.
-
-export const keptOutIds = dogsKeptFromNearby(viewerId);
-export const isNotKeptOut = sql`entry.id not in (${keptOutIds})`;
-
-/** Every filter but the breed, which picks the index instead. */
-export function passesFilters({ byTraits, byAge }: FilterShape): SQL {
-  const hasTraits = sql`entry.traits & ${parameter('examined', 'bigint')} = ${parameter('required', 'bigint')}`;
-  const band = sql`width_bucket(entry.birth_date, ${parameter('bandStarts', 'date[]')})`;
-  const isInBand = sql`${band} = any(${opaqueParameter('bands', 'int[]')})`;
-  return and(byTraits ? hasTraits : undefined, byAge ? isInBand : undefined) ?? sql`true`;
-}
-
-const OLDEST_FIRST = AGE_BANDS.toReversed();
-
-/** The earliest birth date in each band but the oldest. */
-function bandStarts(today: CalendarDate): CalendarDate[] {
-  return OLDEST_FIRST.flatMap((band) => AGE_BAND_YEARS[band].below ?? []).map((years) =>
-    toCalendarDate(addDays(subYears(fromCalendarDate(today), years), 1)),
-  );
-}
-
-/** The values of the parameters above, and `breeds`. */
-export function filterValues(filters: DogFilters, now: Date): Record<string, unknown> {
-  const { breed, size, sex, temperament, ageBand, today } = filters;
-  const required = traitBits(sex ? [sex, ...temperament] : temperament);
+/** Of the `examined` trait bits, a matching dog has exactly the `required` ones. */
+export function traitMasks(
+  { size, sex, temperament }: DogFilters,
+  extra: Trait[] = [],
+): Record<'examined' | 'required', bigint> {
+  const required = traitBits([...(sex ? [sex] : []), ...temperament, ...extra]);
   const otherSizes = size.length > 0 ? SIZES.filter((other) => !size.includes(other)) : [];
-  return {
-    breeds: [...new Set(breed)],
-    required,
-    examined: required | traitBits(otherSizes),
-    bands: ageBand.map((band) => OLDEST_FIRST.indexOf(band)),
-    bandStarts: ageBand.length > 0 && bandStarts(today ?? now.toISOString().slice(0, 10)),
-  };
+  return { required, examined: required | traitBits(otherSizes) };
+}
+
+/** The latest birth date of a dog that is this many years old. */
+export function lastBirthDate(years: number, today: CalendarDate): CalendarDate {
+  return toCalendarDate(subYears(fromCalendarDate(today), years));
+}
+
+/** In days since 1970. */
+function birthDays(band: AgeBand, today: CalendarDate): Record<'after' | 'until', number> {
+  const { from, below } = AGE_BAND_YEARS[band];
+  const dayOf = (years: number): number =>
+    Date.parse(lastBirthDate(years, today)) / millisecondsInDay;
+  // A dog born on a day that is still tomorrow for the viewer is a puppy too.
+  return { after: below ? dayOf(below) : -Infinity, until: from > 0 ? dayOf(from) : Infinity };
+}
+
+const ANY_BREED = new Uint8Array(BREED_CODE_LIMIT).fill(1);
+
+const high = (bits: bigint): number => Number(BigInt.asIntN(32, bits >> 32n));
+const low = (bits: bigint): number => Number(BigInt.asIntN(32, bits));
+
+/** The filters, in a form that is quick to hold against every dog in a city. */
+export class Matcher {
+  readonly allowsAll: boolean;
+  /** The codes asked for. Empty allows any. */
+  readonly breeds: number[];
+  /** By code: 1 where the breed is allowed. */
+  readonly breedTable: Uint8Array;
+  private readonly examinedHigh: number;
+  private readonly examinedLow: number;
+  private readonly requiredHigh: number;
+  private readonly requiredLow: number;
+  private readonly births: ReturnType<typeof birthDays>[];
+
+  constructor(filters: DogFilters, now: Date, extraTraits?: Trait[]) {
+    this.breeds = [...new Set(filters.breed)].map(breedCode);
+    this.breedTable = this.breeds.length > 0 ? new Uint8Array(BREED_CODE_LIMIT) : ANY_BREED;
+    for (const code of this.breeds) this.breedTable[code] = 1;
+    const { examined, required } = traitMasks(filters, extraTraits);
+    [this.examinedHigh, this.examinedLow] = [high(examined), low(examined)];
+    [this.requiredHigh, this.requiredLow] = [high(required), low(required)];
+    this.births = [...new Set(filters.ageBand)].map((band) =>
+      birthDays(band, filters.today ?? now.toISOString().slice(0, 10)),
+    );
+    this.allowsAll = this.breeds.length === 0 && examined === 0n && this.births.length === 0;
+  }
+
+  allowsTraits(highBits: number, lowBits: number): boolean {
+    return (
+      (highBits & this.examinedHigh) === this.requiredHigh &&
+      (lowBits & this.examinedLow) === this.requiredLow
+    );
+  }
+
+  allowsBirthDay(day: number): boolean {
+    for (const { after, until } of this.births) if (after < day && day <= until) return true;
+    return this.births.length === 0;
+  }
 }

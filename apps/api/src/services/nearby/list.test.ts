@@ -1,5 +1,9 @@
+import { cellAt, cellCentre } from '@dos/core/location/grid';
 import { afterAll, expect, it } from 'vitest';
-import { addDog, ok, startTestServer } from '../../../test/harness';
+import { createClient } from '../../../test/client';
+import { DOG, addDog, ok, startTestServer } from '../../../test/harness';
+import { STRIP_CELLS } from '../../db/nearby-index';
+import { dogs } from '../../db/schema/dogs';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -46,15 +50,15 @@ it('reflects every change on the very next request', async () => {
   const cards = async () => (await ok(viewer.get('/nearby/dogs'))).items;
   expect(await cards()).toMatchObject([{ id, isFavourite: false, friendship: null }]);
 
-  await ok(owner.patch('/me', { displayName: 'Renamed' }));
-  await ok(owner.patch(`/dogs/${id}`, { notes: 'Says "hi"\n\\ 🐕' }));
+  await ok(owner.patch('/me', { displayName: 'Zoë 犬' }));
+  await ok(owner.patch(`/dogs/${id}`, { notes: 'Says "hi"\n\\ é 🐕' }));
   await ok(viewer.put(`/favourites/${id}`));
   await server.befriend(viewer, owner);
   expect(await cards()).toEqual([await ok(viewer.get(`/dogs/${id}`))]);
   expect(await cards()).toMatchObject([
     {
-      owner: { displayName: 'Renamed' },
-      notes: 'Says "hi"\n\\ 🐕',
+      owner: { displayName: 'Zoë 犬' },
+      notes: 'Says "hi"\n\\ é 🐕',
       isFavourite: true,
       friendship: { state: 'friends' },
     },
@@ -72,4 +76,47 @@ it('is empty for someone without an area, and refuses a made-up cursor', async (
   expect(idsOf(await ok((await server.signUp({ at: null })).get('/nearby/dogs')))).toEqual([]);
   const viewer = await server.signUp();
   expect((await viewer.get('/nearby/dogs?cursor=made-up')).body.fields).toHaveProperty('cursor');
+});
+
+it('finds a rare breed in each cell of a crowded strip, and across its edges', async () => {
+  const middle = 100 * STRIP_CELLS;
+  const ownersAt = [-2, -1, 0, 1].map((step) => cellCentre(cellAt(12_500, middle + step)));
+  const pugs: string[] = [];
+  for (const [index, at] of ownersAt.entries()) {
+    const owner = await server.signUp({ at });
+    const beagle = { ...DOG, ownerId: owner.id, createdAt: server.clock.now() };
+    await server.db.insert(dogs).values(Array.from({ length: 150 }, () => beagle));
+    if (index === 0) continue;
+    const [pug] = await server.db
+      .insert(dogs)
+      .values({ ...beagle, breed: 'pug' })
+      .returning();
+    pugs.push(pug.id);
+  }
+  const viewer = await server.signUp({ at: ownersAt[1] });
+
+  expect(idsOf(await ok(viewer.get('/nearby/dogs?breed=pug')))).toEqual(pugs);
+  const { items } = await ok(viewer.get('/nearby/cells?breed=pug,beagle'));
+  expect(items.map(({ count }) => count)).toEqual([150, 151, 151, 151]);
+});
+
+it('answers each of many requests that arrive together for its own viewer', async () => {
+  const at = { lat: -20, lng: 40 };
+  const owners = await Promise.all([0, 1, 2].map(() => server.signUp({ at })));
+  const [first, second, third] = await Promise.all(owners.map((owner) => addDog(owner)));
+  await server.block(owners[0], owners[1]);
+  await ok(owners[2].put(`/favourites/${first.id}`));
+  const clients = [owners[0], createClient(server.app, 'made-up'), owners[1], owners[2], owners[0]];
+
+  const lists = await Promise.all(clients.map((client) => client.get('/nearby/dogs')));
+  const hearts = ({ items }) => Object.fromEntries(items.map((dog) => [dog.id, dog.isFavourite]));
+  expect(lists.map(({ body }) => body.code ?? hearts(body))).toEqual([
+    { [third.id]: false },
+    'unauthenticated',
+    { [third.id]: false },
+    { [first.id]: true, [second.id]: false },
+    { [third.id]: false },
+  ]);
+  const accounts = await Promise.all(clients.map((client) => client.get('/me')));
+  expect(accounts.map(({ body }) => body.id)).toEqual(clients.map(({ id }) => id));
 });

@@ -1,34 +1,76 @@
-import type { Page } from '@dos/core/api/common';
+import { id, type Page } from '@dos/core/api/common';
 import type { NeighbourDog } from '@dos/core/api/dogs';
 import type { ParsedRequestOf } from '@dos/core/api/endpoint';
 import type { nearbyApi } from '@dos/core/api/nearby';
-import type { Viewer } from '../../access/viewer';
+import { cellDistance, distanceBand } from '@dos/core/location/distance';
+import type { Cell } from '@dos/core/location/grid';
+import { z } from 'zod';
 import type { Context } from '../../context';
-import { preparedVariants } from '../../db/database';
-import { readCursor } from '../../db/paging';
-import { cursorKey, prepareCards } from './cards';
-import { circleAround, narrowCircle } from './circle';
-import { filterValues, shapeOf, type FilterShape } from './filters';
-import { circleValues, pageOfEntries } from './statements';
+import { readCursor, toPage } from '../../db/paging';
+import { ReadyJson } from '../../ready-json';
+import type { ByteString } from './byte-ring';
+import type { Card } from './card-cache';
+import { circleAround } from './circle';
+import { Matcher } from './filters';
+import { findInCell, type FoundDog } from './search';
+import type { Seeker } from './seeker';
+import { DOG_IDS } from './strip';
+import type { Ties } from './ties';
 
-const cardReader = preparedVariants('nearby_page', (db, shape: FilterShape, name) =>
-  prepareCards(db, name, pageOfEntries(shape)),
-);
+type ListQuery = ParsedRequestOf<typeof nearbyApi.dogs>['query'];
+
+/** The last dog's cell and id. */
+export const cursorKey = z.tuple([z.int(), id]);
+
+function cellsToSearch(origin: Cell, query: ListQuery, firstCell: Cell | undefined): Cell[] {
+  const circle = circleAround(origin, query.radiusKm);
+  const first = firstCell === undefined ? 0 : circle.indexOf(firstCell);
+  // A cursor from outside the circle, left by a move, ends the list.
+  const unread = first < 0 ? [] : circle.slice(first);
+  const chosen = new Set(query.cell);
+  return chosen.size > 0 ? unread.filter((cell) => chosen.has(cell)) : unread;
+}
+
+/** Adds what depends on who is looking, which makes the JSON of a `NeighbourDog`. */
+function personalise(card: Card, dog: FoundDog, origin: Cell, ties: Ties): ByteString {
+  const distanceKm = distanceBand(cellDistance(origin, dog.cell));
+  const link = ties.friendshipWithOwner(dog);
+  return (
+    `${card.json.slice(0, -1)},"distanceKm":${distanceKm},"isFavourite":${ties.isFavourite(dog)},` +
+    `"friendship":${link ? JSON.stringify(link) : 'null'}}`
+  );
+}
 
 export async function listNearbyDogs(
-  { db, clock }: Context,
-  viewer: Viewer,
-  query: ParsedRequestOf<typeof nearbyApi.dogs>['query'],
-): Promise<Page<NeighbourDog>> {
-  if (viewer.cell === null) return { items: [], nextCursor: null };
-  const circle = circleAround(viewer.cell, query.radiusKm);
-  const [afterCell, afterId] = query.cursor ? readCursor(cursorKey, query.cursor) : [null, null];
+  { clock }: Context,
+  { cell: origin, ties, strips, cards }: Seeker,
+  query: ListQuery,
+): Promise<Page<NeighbourDog> | ReadyJson<Page<NeighbourDog>>> {
+  if (origin === null) return { items: [], nextCursor: null };
+  const [lastCell, lastId] = query.cursor ? readCursor(cursorKey, query.cursor) : [];
+  const search = { matcher: new Matcher(query, clock.now()), ties };
 
-  return cardReader(db, shapeOf(query))(viewer, query.limit, {
-    ...circleValues(query.cell.length > 0 ? narrowCircle(circle, query.cell) : circle),
-    ...filterValues(query, clock.now()),
-    // A cursor from outside the circle, left by a move, has no rank and so ends the list.
-    afterRank: afterCell === null ? -1 : (circle.rankOf(afterCell) ?? null),
-    afterId,
+  const found: FoundDog[] = [];
+  await strips.walk(
+    cellsToSearch(origin, query, lastCell),
+    search.matcher,
+    (strip, cell) => {
+      const room = query.limit + 1 - found.length;
+      found.push(...findInCell(strip, cell, search, room, cell === lastCell ? lastId : undefined));
+    },
+    () => found.length > query.limit,
+  );
+
+  const page = toPage(found, query.limit, ({ strip, index, cell }) => [
+    cell,
+    strip.idAt(DOG_IDS, index),
+  ]);
+  const read = await cards.read(page.items);
+  const items: ByteString[] = [];
+  page.items.forEach((dog, place) => {
+    const card = read[place];
+    if (card) items.push(personalise(card, dog, origin, ties));
   });
+  const json = `{"items":[${items.join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`;
+  return new ReadyJson(Buffer.from(json, 'latin1'));
 }

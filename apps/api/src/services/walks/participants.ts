@@ -7,7 +7,7 @@ import type { Database } from '../../db/database';
 import { dogs } from '../../db/schema/dogs';
 import { users } from '../../db/schema/users';
 import { walkCompanions, walkParticipants, walks } from '../../db/schema/walks';
-import { friendshipLinkWith } from '../dog-profiles';
+import { friendshipLinkWith } from '../friendship-links';
 
 /** For a viewer who is going. Only the organiser learns who was invited and who has left. */
 export async function selectParticipants(

@@ -1,0 +1,55 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { opaqueParameter, type Database } from '../../db/database';
+import { jsonObject } from '../../db/json';
+
+// Transactions commit out of order, so a reader's place in `nearby.changes` is a snapshot, which
+// says exactly which of them it has seen.
+
+/** A reader that is further behind than this forgets everything instead. */
+export const MOST_CHANGES = 5000;
+
+export interface Bookmark {
+  snapshot: string;
+  /** After a restart or a failover, the database may have lost commits that were seen. */
+  databaseStart: string;
+}
+
+export interface Changes {
+  bookmark: Bookmark;
+  /** The log reaches back to the bookmark that was given. */
+  isUnbroken: boolean;
+  strips: number[];
+}
+
+const seen = opaqueParameter('snapshot', 'pg_snapshot');
+const current = sql`pg_current_snapshot()`;
+
+/** Selects what has changed since the `snapshot` parameter. */
+export const changesSinceSnapshot: SQL<Changes> = jsonObject({
+  bookmark: { snapshot: current, databaseStart: sql`pg_postmaster_start_time()` },
+  isUnbroken: sql`coalesce(
+    (select xid from nearby.changes order by xid limit 1) < pg_snapshot_xmin(${seen}), false)`,
+  // The upper bound skips rows that a dump brought from a cluster with higher transaction ids.
+  strips: sql`array(
+    select strip from nearby.changes
+    where xid >= pg_snapshot_xmin(${seen}) and xid < pg_snapshot_xmax(${current})
+      and not pg_visible_in_snapshot(xid, ${seen})
+    order by xid limit ${sql.raw(String(MOST_CHANGES))})`,
+});
+
+/** The strips that changed since `since`, or null if that cannot be told. */
+export function changedStrips(
+  since: Bookmark | null,
+  { bookmark, isUnbroken, strips }: Changes,
+): number[] | null {
+  const isSameDatabase = since?.databaseStart === bookmark.databaseStart;
+  return isSameDatabase && isUnbroken && strips.length < MOST_CHANGES ? strips : null;
+}
+
+/** Cuts only below every open transaction, so the oldest row left shows how far the log reaches. */
+export async function trimChanges(db: Database): Promise<void> {
+  await db.execute(sql`
+    delete from nearby.changes where xid < (
+      select xid from nearby.changes where xid < pg_snapshot_xmin(${current})
+      order by xid desc offset ${MOST_CHANGES} limit 1)`);
+}

@@ -1,0 +1,45 @@
+import type { Cell } from '@dos/core/location/grid';
+import type { Matcher } from './filters';
+import type { Strip } from './strip';
+import type { Ties } from './ties';
+
+interface Search {
+  matcher: Matcher;
+  ties: Ties;
+}
+
+export interface FoundDog {
+  strip: Strip;
+  index: number;
+  cell: Cell;
+}
+
+/** Up to `most` of a cell's matching dogs that the viewer may see, in order of id. */
+export function findInCell(
+  strip: Strip,
+  cell: Cell,
+  { matcher, ties }: Search,
+  most: number,
+  afterId?: string,
+): FoundDog[] {
+  const found: FoundDog[] = [];
+  const end = strip.endOf(cell);
+  let index = afterId ? strip.indexAfter(cell, afterId) : strip.startOf(cell);
+  for (; found.length < most && (index = strip.nextMatch(matcher, index, end)) < end; index++) {
+    if (!ties.keepsOut(strip, index)) found.push({ strip, index, cell });
+  }
+  return found;
+}
+
+export function countInCell(strip: Strip, cell: Cell, { matcher, ties }: Search): number {
+  const end = strip.endOf(cell);
+  let count = 0;
+  for (
+    let index = strip.startOf(cell);
+    (index = strip.nextMatch(matcher, index, end)) < end;
+    index++
+  ) {
+    if (!ties.keepsOut(strip, index)) count++;
+  }
+  return count;
+}

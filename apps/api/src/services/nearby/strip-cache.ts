@@ -1,0 +1,105 @@
+import type { Cell } from '@dos/core/location/grid';
+import { sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { opaqueParameter, prepared, type Database } from '../../db/database';
+import { STRIP_CELLS } from '../../db/nearby-index';
+import type { Matcher } from './filters';
+import { Strip, packedStrip, stripOf } from './strip';
+
+const MAX_BYTES = 44_000_000;
+/** What keeping a strip costs beyond its own bytes. */
+const OVERHEAD_BYTES = 300;
+const EMPTY = new Strip(0, '');
+
+type Strips = Map<number, Strip>;
+
+const occupiedStrips = prepared((db) => {
+  const width = sql.raw(String(STRIP_CELLS));
+  return db
+    .select({ number: sql<number>`number`, count: sql<number>`count`, packed: sql<string>`packed` })
+    .from(
+      sql`unnest(${opaqueParameter('numbers', 'int[]')}) number, lateral (
+        select count(*)::int, ${packedStrip} as packed from (
+          select * from nearby.dogs
+          where cell >= number * ${width} and cell < (number + 1) * ${width} order by cell, id) dogs
+      ) strip`,
+    )
+    .where(sql`count > 0`)
+    .prepare('nearby_strips');
+});
+
+/** The strips that are in use, by number. */
+export class StripCache {
+  private readonly kept = new LRUCache<number, Strip>({
+    maxSize: MAX_BYTES,
+    sizeCalculation: (strip) => strip.byteLength + OVERHEAD_BYTES,
+  });
+  /** A load that was under way when its strip changed may be out of date, so it is not kept. */
+  private readonly loading = new Map<number, Promise<Strips>>();
+
+  constructor(private readonly db: Database) {}
+
+  forget(numbers: number[]): void {
+    for (const number of numbers) {
+      this.kept.delete(number);
+      this.loading.delete(number);
+    }
+  }
+
+  clear(): void {
+    this.kept.clear();
+    this.loading.clear();
+  }
+
+  /**
+   * Visits the cells that may have a match, in order, until `isDone` says so. The first strip that is
+   * missing is loaded with all the others that may yet be needed.
+   */
+  async walk(
+    cells: Cell[],
+    matcher: Matcher,
+    visit: (strip: Strip, cell: Cell) => void,
+    isDone: () => boolean = () => false,
+  ): Promise<void> {
+    let held: Strips = new Map();
+    for (let place = 0; place < cells.length && !isDone(); place++) {
+      const cell = cells[place] as Cell;
+      const number = stripOf(cell);
+      let strip = held.get(number) ?? this.kept.get(number);
+      if (strip) held.set(number, strip);
+      else {
+        held = await this.read(new Set(cells.slice(place).map(stripOf)));
+        strip = held.get(number) as Strip;
+      }
+      if (strip.mayHaveMatch(cell, matcher)) visit(strip, cell);
+    }
+  }
+
+  private async read(numbers: Set<number>): Promise<Strips> {
+    const missing = [...numbers].filter(
+      (number) => !this.kept.has(number) && !this.loading.has(number),
+    );
+    if (missing.length > 0) this.startLoading(missing);
+    const entries = [...numbers].map(async (number) => {
+      const strip = this.kept.get(number) ?? (await this.loading.get(number))?.get(number);
+      return [number, strip ?? EMPTY] as const;
+    });
+    return new Map(await Promise.all(entries));
+  }
+
+  private startLoading(numbers: number[]): void {
+    const stillWanted = (): number[] =>
+      numbers.filter((number) => this.loading.get(number) === load);
+    const load: Promise<Strips> = occupiedStrips(this.db)
+      .execute({ numbers })
+      .then((rows) => {
+        const strips = new Map(
+          rows.map(({ number, count, packed }) => [number, new Strip(count, packed)]),
+        );
+        for (const number of stillWanted()) this.kept.set(number, strips.get(number) ?? EMPTY);
+        return strips;
+      })
+      .finally(() => stillWanted().forEach((number) => this.loading.delete(number)));
+    for (const number of numbers) this.loading.set(number, load);
+  }
+}
