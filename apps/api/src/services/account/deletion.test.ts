@@ -47,6 +47,41 @@ it('deletes nothing without the word', async () => {
   expect((await user.delete('/me', { confirm: 'DELETE ' })).status).toBe(204);
 });
 
+it('tells the people in each of several walks about that walk alone', async () => {
+  const server = await startOwnServer();
+  const [user, first, second] = [
+    await server.signUp(),
+    await server.signUp(),
+    await server.signUp(),
+  ];
+  for (const friend of [first, second]) await server.befriend(user, friend);
+  const plan = async (...invitees) => {
+    const walk = await ok(
+      user.post('/walks', {
+        title: 'Loop',
+        startAt: new Date(Date.now() + 86_400_000).toISOString(),
+        durationMin: 30,
+        areaLat: 52.5,
+        areaLng: 13.4,
+        areaLabel: 'Gate',
+        isOpen: false,
+        inviteeIds: invitees.map(({ id }) => id),
+      }),
+    );
+    return walk.id;
+  };
+  const [forFirst, forBoth] = [await plan(first), await plan(first, second), await plan()];
+  await ok(user.delete('/me', CONFIRMED));
+
+  const cancelled = async (friend) =>
+    (await ok(friend.get('/notifications'))).items
+      .filter(({ title }) => title === 'A walk was cancelled')
+      .map(({ subjectId }) => subjectId)
+      .sort();
+  expect(await cancelled(first)).toEqual([forFirst, forBoth].sort());
+  expect(await cancelled(second)).toEqual([forBoth]);
+});
+
 it('hides everything, cancels walks and frees the number before the purge has run', async () => {
   const server = await startOwnServer();
   const { user, friend, carer, rival, dog, walk, ...rest } = await addFullAccount(server);

@@ -12,12 +12,12 @@ import type { Database } from '../../db/database';
 import { notifications } from '../../db/schema/notifications';
 import { users } from '../../db/schema/users';
 import { walkParticipants, walks } from '../../db/schema/walks';
-import { notify } from '../notify';
+import { eventSubjectId, notify, notifyOfEach } from '../notify';
 import { holdWalk, requirePlanned, setAttendance } from './attending';
 import { readWalk } from './reading';
 
 /** A condition on `users`: everyone who is going to the walk or is invited. */
-function everyoneIn(walkId: string): SQL {
+function everyoneIn(walkId: string | SQL): SQL {
   return sql`${users.id} in (
     select member.user_id from walk_participants member join walks on walks.id = member.walk_id
     where member.walk_id = ${walkId} and ${isInWalk(sql`member.user_id`)})`;
@@ -153,16 +153,20 @@ export async function cancelWalksUnsigned(
     .update(walks)
     .set({ cancelledAt: now })
     .where(and(which, isNull(walks.cancelledAt), isNotOver(now)))
-    .returning({ id: walks.id, areaName: walks.areaName, organizerId: walks.organizerId });
-  for (const { id, areaName, organizerId } of cancelled) {
-    await notify(tx, {
-      recipients: sql`${everyoneIn(id)} and ${ne(users.id, organizerId)}`,
+    .returning({ id: walks.id, areaName: walks.areaName });
+  const organiser = sql`(select organizer_id from walks where id = ${eventSubjectId})`;
+  await notifyOfEach(
+    tx,
+    {
+      recipients: sql`${everyoneIn(eventSubjectId)} and ${ne(users.id, organiser)}`,
       topic: 'walks',
       title: 'A walk was cancelled',
-      body: `The walk near ${areaName} is off, because ${reason}.`,
-      subject: { type: 'walk', id },
       actorId: null,
       at: now,
-    });
-  }
+    },
+    cancelled.map(({ id, areaName }) => ({
+      body: `The walk near ${areaName} is off, because ${reason}.`,
+      subject: { type: 'walk', id },
+    })),
+  );
 }
