@@ -287,6 +287,22 @@ test('the map shows the same dogs by area, and merges areas when zoomed out', as
   await expect(button(page, '1 dog, <1 km')).toBeVisible();
 });
 
+test('the map moves a tapped marker clear of its sheet', async ({ newUser, openApp, town }) => {
+  const south = await newUser('Owner B', { at: northOf(town, -2.2) });
+  for (const name of ['Pip', 'Rex', 'Dot', 'Ace']) await south.addDog({ name });
+  const page = await openApp(await newUser('Owner A'));
+  await button(page, 'Show map').click();
+  const marker = button(page, '4 dogs, ~3 km');
+  await marker.click();
+
+  const sheet = page.getByRole('dialog', { name: '4 dogs in this area' });
+  await sheet.waitFor();
+  await expect(async () => {
+    const { y, height } = await marker.boundingBox();
+    expect(y + height).toBeLessThan((await sheet.boundingBox()).y);
+  }).toPass({ timeout: 15_000 });
+});
+
 test('the town in the header opens "Your area"', async ({ newUser, openApp }) => {
   const viewer = await newUser('Owner A');
   const { areaName } = await viewer.call('GET', '/me');

@@ -7,7 +7,13 @@ import { MarkerSlot, type MarkerAppearance } from './MarkerSlot';
 import { PickedPin } from './PickedPin';
 import type { MapBodyProps, MapOverlay } from './body-props';
 import { DrawnMap } from './drawn/DrawnMap';
-import { cameraPlacing, middleOf, type MapFocus, type Size } from './geometry/camera';
+import {
+  cameraPlacing,
+  middleOf,
+  type KeptInView,
+  type MapFocus,
+  type Size,
+} from './geometry/camera';
 import { groupMarkers, groupingZoom, type MapMarker } from './geometry/groups';
 import { distanceRings } from './geometry/shapes';
 import { loadMapboxMap } from './mapbox/load-mapbox-map';
@@ -26,6 +32,7 @@ interface Props<Marker extends MapMarker> extends MarkerAppearance<Marker> {
   onPick?: (position: Position) => void;
   /** The height of whatever floats over the lower edge, such as the tab bar. */
   coveredBottom?: number;
+  keptInView?: KeptInView;
   /** The map fills its parent unless this gives it a size. */
   style?: StyleProp<ViewStyle>;
 }
@@ -48,8 +55,9 @@ function SizedMap<Marker extends MapMarker>({
   picked,
   onPick,
   coveredBottom = 0,
+  keptInView,
 }: Props<Marker> & { size: Size }): ReactNode {
-  const { view, moveTo, zoomBy, recentre } = useCamera(focus, size, coveredBottom);
+  const { view, moveTo, zoomBy, recentre } = useCamera(focus, size, coveredBottom, keptInView);
   const [hasMapboxFailed, setHasMapboxFailed] = useState(false);
 
   const zoom = groupingZoom(view.zoom);

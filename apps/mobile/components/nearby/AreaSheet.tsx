@@ -26,11 +26,12 @@ const ROWS_IN_VIEW = 3.5;
 
 interface Props {
   cells: OccupiedCell[];
+  onHeight: (height: number) => void;
   onClose: () => void;
 }
 
 /** A marker's dogs. It is no modal, so the map stays usable and it is still there after a profile. */
-export function AreaSheet({ cells, onClose }: Props): ReactNode {
+export function AreaSheet({ cells, onHeight, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -42,7 +43,12 @@ export function AreaSheet({ cells, onClose }: Props): ReactNode {
   useAndroidBack(onClose, useIsFocused());
 
   return (
-    <View role="dialog" aria-label={title} style={styles.sheet}>
+    <View
+      role="dialog"
+      aria-label={title}
+      style={styles.sheet}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+    >
       <Inline style={styles.header}>
         <View style={styles.words}>
           <Text role="heading" aria-level={2} aria-live="polite" variant="heading">

@@ -26,6 +26,7 @@ export function NearbyMap(): ReactNode {
   const query = useOccupiedCells();
   const coveredBottom = useBottomClearance() - space.md;
   const [chosenCells, setChosenCells] = useState<Cell[]>([]);
+  const [sheetHeight, setSheetHeight] = useState(0);
   const cells = query.data?.items ?? [];
 
   if (!home) return null;
@@ -45,7 +46,7 @@ export function NearbyMap(): ReactNode {
     .sort(
       (a, b) => greatCircleKm(circle.centre, a.position) - greatCircleKm(circle.centre, b.position),
     );
-  const chosen = cells.filter(({ cell }) => chosenCells.includes(cell));
+  const chosen = markers.filter(({ cell }) => chosenCells.includes(cell));
 
   return (
     <View style={styles.frame}>
@@ -63,6 +64,7 @@ export function NearbyMap(): ReactNode {
         groupLabel={(group) => t('nearby.map.marker', { ...summariseArea(group.markers) })}
         onGroupPress={(group) => setChosenCells(group.markers.map(({ cell }) => cell))}
         coveredBottom={coveredBottom}
+        keptInView={chosen[0] && { position: chosen[0].position, coveredBottom: sheetHeight }}
       />
       <View style={styles.note}>
         {query.isPending && (
@@ -71,7 +73,12 @@ export function NearbyMap(): ReactNode {
         <StaleNote query={query} />
       </View>
       {chosen.length > 0 && (
-        <AreaSheet key={chosenCells.join()} cells={chosen} onClose={() => setChosenCells([])} />
+        <AreaSheet
+          key={chosenCells.join()}
+          cells={chosen}
+          onHeight={setSheetHeight}
+          onClose={() => setChosenCells([])}
+        />
       )}
     </View>
   );

@@ -33,6 +33,7 @@ export const WHOLE_WORLD: MapFocus = { centre: { lat: 28, lng: 5 }, radiusKm: 20
 
 const WORLD_POINTS = 512;
 const FOCUS_MARGIN = 0.88;
+const MARKER_ROOM = 48;
 
 function clamp(value: number, lowest: number, highest: number): number {
   return Math.max(lowest, Math.min(highest, value));
@@ -102,4 +103,21 @@ export function cameraOn({ centre, radiusKm }: MapFocus, size: Size, coveredBott
   const diameter = Math.min(clear.width, clear.height) * FOCUS_MARGIN;
   const zoom = Math.log2(diameter / (2 * radiusKm * pointsPerKm(centre.lat, 0)));
   return cameraPlacing(centre, middleOf(clear), zoom, size);
+}
+
+/** A position, and the height of a sheet that must not hide it. */
+export interface KeptInView {
+  position: Position;
+  coveredBottom: number;
+}
+
+/** The least move up that shows the position above the sheet, or null if it shows already. */
+export function cameraUncovering(
+  { position, coveredBottom }: KeptInView,
+  view: Viewport,
+): Camera | null {
+  const clearHeight = view.height - coveredBottom;
+  const lowestY = Math.max(clearHeight / 2, clearHeight - MARKER_ROOM);
+  const { x, y } = toScreen(position, view);
+  return y > lowestY ? cameraPlacing(position, { x, y: lowestY }, view.zoom, view) : null;
 }
