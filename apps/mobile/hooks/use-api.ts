@@ -58,8 +58,10 @@ function withQuery<E extends Endpoint>(input: RequestOf<E>, more?: object): Requ
   return { ...input, query: { ...(input as { query?: object }).query, ...more } };
 }
 
+/** A record that moves between two requests, such as a dog whose owner did, can be on two pages. */
 function allItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
-  return pages.flatMap((page) => page.items);
+  const items = pages.flatMap((page) => page.items);
+  return [...new Map(items.map((item) => [(item as { id?: string }).id ?? item, item])).values()];
 }
 
 export function useApiQuery<E extends Endpoint>(
