@@ -1,6 +1,5 @@
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
-import { build } from 'esbuild';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { build, type OutputFile } from 'esbuild';
 import manifest from '../package.json';
 
 /** Writes `cli.js` and its chunks. `outdir` must be as deep as the source, so `paths.ts` holds. */
@@ -22,15 +21,12 @@ export async function bundleServer(entry: string, outdir: string): Promise<void>
     },
   });
 
-  // Another server may be starting from this folder, so each file changes in one step.
+  // Other servers may be running from this folder, and load some chunks late. So old chunks stay,
+  // each file changes in one step, and the entry comes last.
   await mkdir(outdir, { recursive: true });
-  for (const { path, contents } of outputFiles) {
+  const isEntry = ({ path }: OutputFile): number => Number(path.endsWith('cli.js'));
+  for (const { path, contents } of outputFiles.toSorted((a, b) => isEntry(a) - isEntry(b))) {
     await writeFile(`${path}.${process.pid}`, contents, { mode: 0o755 });
     await rename(`${path}.${process.pid}`, path);
-  }
-  const written = outputFiles.map(({ path }) => basename(path));
-  for (const name of await readdir(outdir)) {
-    if (name.endsWith('.js') && !written.includes(name))
-      await rm(join(outdir, name), { force: true });
   }
 }
