@@ -16,6 +16,7 @@ export const limits = {
   photos: 10,
   dogsPerAccount: 20,
   coCarers: 5,
+  favourites: 1000,
   pendingFriendRequests: 20,
   defaultPageSize: 20,
   pageSize: 50,

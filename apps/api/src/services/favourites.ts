@@ -1,10 +1,14 @@
 import type { Page, PageQuery } from '@dos/core/api/common';
 import type { NeighbourDog } from '@dos/core/api/dogs';
-import { and, desc, eq } from 'drizzle-orm';
+import { Refusal } from '@dos/core/api/errors';
+import { limits } from '@dos/core/limits';
+import { and, desc, eq, ne } from 'drizzle-orm';
 import { isShownTo } from '../access/dogs';
 import { found } from '../access/found';
 import type { Viewer } from '../access/viewer';
 import type { Context } from '../context';
+import type { Database } from '../db/database';
+import { lock } from '../db/locks';
 import { mapPage, pastTimeCursor, toPage } from '../db/paging';
 import { dogs, favourites } from '../db/schema/dogs';
 import { users } from '../db/schema/users';
@@ -33,8 +37,21 @@ export async function listFavourites(
   return mapPage(page, ({ dog }) => toNeighbourDog(viewer, dog));
 }
 
+/** Nearby reads all of a viewer's favourites for each page, so there is a limit. */
+async function requireRoomForFavourite(tx: Database, userId: string, dogId: string): Promise<void> {
+  await lock(tx, 'favourites-of', userId);
+  const isAnother = and(eq(favourites.userId, userId), ne(favourites.dogId, dogId));
+  if ((await tx.$count(favourites, isAnother)) >= limits.favourites) {
+    throw new Refusal(
+      'limit_reached',
+      `You can keep ${limits.favourites} favourites at most. Remove one first.`,
+    );
+  }
+}
+
 export function addFavourite({ db, clock }: Context, viewer: Viewer, dogId: string): Promise<void> {
   return db.transaction(async (tx) => {
+    await requireRoomForFavourite(tx, viewer.id, dogId);
     const shown = await tx
       .select({ id: dogs.id })
       .from(dogs)
