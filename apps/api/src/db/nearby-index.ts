@@ -30,20 +30,23 @@ export const BREED_CODE_LIMIT = BREED_IDS.length + 1;
 export const STRIP_CELLS = 32;
 
 const TABLES = `
+  -- Outside the schema, so that a rebuild goes on counting.
+  create sequence if not exists public.nearby_revisions;
+
   -- Each dog that is listed: not hidden, with an active owner who has an area.
   create table nearby.dogs (
     id uuid primary key,
     owner_id uuid not null,
     traits bigint not null,
     -- Names one version of one dog's card, and is never used again.
-    revision bigint generated always as identity,
+    revision bigint not null default nextval('public.nearby_revisions'),
     cell integer not null,
     birth_date date not null,
     breed smallint not null
   ) with (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
   create index on nearby.dogs (cell, id) include (birth_date, traits, revision, owner_id, breed);
 
-  -- The strips that each transaction changed. It names no dog, which would be a trail of moves.
+  -- The strips that each recent transaction changed.
   create table nearby.changes (
     xid xid8 not null default pg_current_xact_id(),
     strip integer not null
@@ -81,7 +84,7 @@ const REFRESH = `
     select cell / ${STRIP_CELLS} from unnest(former_cells) cell;
   end $$;`;
 
-/** The rows that each kind of statement changed. Any column might be on a card. */
+/** Any column might be on a card, so whole rows are compared: `jsonb` would do, but not `json`. */
 const CHANGED_ROWS = {
   insert: 'table new_rows',
   delete: 'table old_rows',
@@ -133,26 +136,42 @@ function onUsers(change: Change): string {
   );
 }
 
+/** An empty log makes every server forget its copy. */
+const ON_TRUNCATE = `
+  create function nearby.empty() returns trigger language plpgsql as $$
+  begin
+    delete from nearby.dogs;
+    delete from nearby.changes;
+    return null;
+  end $$;
+  create trigger nearby_dogs_truncate after truncate on public.dogs execute function nearby.empty();`;
+
 const DEFINITION = [
   TABLES,
   REFRESH,
+  ON_TRUNCATE,
   ...[onDogs('insert'), onDogs('update'), onDogs('delete')],
   ...[onUsers('insert'), onUsers('update')],
 ].join('\n');
 
+const VERSION = createHash('sha256').update(DEFINITION).digest('hex');
+const IS_OURS = `obj_description(to_regnamespace('nearby'), 'pg_namespace') = '${VERSION}'`;
+
+/** False once another release has rebuilt the index, whose codes may then mean other things. */
+export const isIndexOurs = sql.raw(`(select ${IS_OURS})`);
+
 /** Builds the index from the dogs, unless this very definition of it is there already. */
 export async function installNearbyIndex(db: Database): Promise<void> {
-  const version = createHash('sha256').update(DEFINITION).digest('hex');
   // A DO block is one statement, so it takes effect whole or not at all.
   await db.execute(
     sql.raw(`
     do $install$ begin
-      if obj_description(to_regnamespace('nearby'), 'pg_namespace') = '${version}' then return; end if;
+      if ${IS_OURS} then return; end if;
       drop schema if exists nearby cascade;
       create schema nearby;
       ${DEFINITION}
       perform nearby.refresh(array(select id from public.dogs));
-      comment on schema nearby is '${version}';
+      comment on schema nearby is '${VERSION}';
     end $install$`),
   );
 }

@@ -9,7 +9,13 @@ const MOST_KEYS_PER_TRIP = 100;
 export function inSharedTrips<Key, Value>(
   readAll: (keys: readonly Key[]) => Promise<Value[]>,
 ): (key: Key) => Promise<Value> {
-  const loader = new DataLoader(readAll, {
+  async function readEachOnce(keys: readonly Key[]): Promise<Value[]> {
+    const distinct = [...new Set(keys)];
+    const values = await readAll(distinct);
+    return keys.map((key) => values[distinct.indexOf(key)] as Value);
+  }
+
+  const loader = new DataLoader(readEachOnce, {
     cache: false,
     maxBatchSize: MOST_KEYS_PER_TRIP,
     batchScheduleFn: (depart) => setImmediate(depart),

@@ -23,5 +23,5 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
   'purge-accounts': { run: purgeAccounts },
   'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
   'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
-  'trim-nearby-changes': { run: ({ db }) => trimChanges(db), cron: '41 * * * *' },
+  'trim-nearby-changes': { run: ({ db }) => trimChanges(db), cron: '*/10 * * * *' },
 };

@@ -6,7 +6,7 @@ import { isCaredForBy } from '../access/dogs';
 import { isActiveUser, personColumns, type UserId } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import type { Database } from '../db/database';
-import { jsonObject } from '../db/json';
+import { jsonObject, type JsonFields } from '../db/json';
 import { dogs } from '../db/schema/dogs';
 import { users } from '../db/schema/users';
 import { friendshipLinkWith } from './friendship-links';
@@ -70,23 +70,23 @@ export const listedColumns = {
 
 type NeighbourRow = Omit<NeighbourDog, 'distanceKm'> & { cell: Cell | null };
 
-export function neighbourRow(viewerId: UserId): SQL<NeighbourRow> {
-  return jsonObject({
+/** All but the distance, which is worked out from the owner's cell. */
+export function neighbourColumns(viewerId: UserId): JsonFields {
+  return {
     ...listedColumns,
-    cell: users.cell,
     isFavourite: exists(sql`(
       select from favourites favourite
       where favourite.user_id = ${viewerId} and favourite.dog_id = ${dogs.id})`),
     friendship: friendshipLinkWith(viewerId, dogs.ownerId),
-  });
+  };
 }
 
-/** Completes the row in place: copying a page of them shows in a CPU profile. */
-export function toNeighbourDog(viewer: Viewer, row: NeighbourRow): NeighbourDog {
-  return Object.assign(
-    row,
-    viewer.cell === null || row.cell === null
-      ? { distanceKm: null, approxLat: null, approxLng: null }
-      : { distanceKm: distanceBand(cellDistance(viewer.cell, row.cell)) },
-  );
+export function neighbourRow(viewerId: UserId): SQL<NeighbourRow> {
+  return jsonObject({ ...neighbourColumns(viewerId), cell: users.cell });
+}
+
+export function toNeighbourDog(viewer: Viewer, { cell, ...dog }: NeighbourRow): NeighbourDog {
+  return viewer.cell === null || cell === null
+    ? { ...dog, distanceKm: null, approxLat: null, approxLng: null }
+    : { ...dog, distanceKm: distanceBand(cellDistance(viewer.cell, cell)) };
 }

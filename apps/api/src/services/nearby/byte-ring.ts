@@ -33,9 +33,10 @@ export class ByteRing {
     return bytes.toString('latin1', start, start + bytes.readUInt32LE(start - LENGTH_BYTES));
   }
 
-  /** A key keeps its first text. */
-  add(key: number, text: string): void {
-    if (this.positions.has(key)) return;
+  /** Returns the text as `get` does. A key keeps its first text. */
+  add(key: number, text: string): ByteString {
+    const earlier = this.get(key);
+    if (earlier !== undefined) return earlier;
     const length = Buffer.byteLength(text);
     if (this.used + LENGTH_BYTES + length > this.segmentBytes) this.emptyNextSegment();
 
@@ -48,6 +49,7 @@ export class ByteRing {
     segment.keys.push(key);
     this.positions.set(key, this.current * this.segmentBytes + this.used);
     this.used += LENGTH_BYTES + length;
+    return segment.bytes.toString('latin1', this.used - length, this.used);
   }
 
   private emptyNextSegment(): void {

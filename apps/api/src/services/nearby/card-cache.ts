@@ -14,6 +14,7 @@ const SEGMENT_BYTES = 1_000_000;
 
 /** A listed dog as every neighbour sees it. */
 export interface Card {
+  dog: FoundDog;
   cover: string | null;
   json: ByteString;
 }
@@ -21,31 +22,34 @@ export interface Card {
 /** Neither a photo's URL nor JSON holds a tab or a line break. */
 const cardLine = sql`concat(${dogs.photoUrls}[1], E'\t', ${jsonObject(listedColumns)})`;
 
-function toCard(line: ByteString): Card {
+function toCard(dog: FoundDog, line: ByteString): Card {
   const tab = line.indexOf('\t');
-  return { cover: line.slice(0, tab) || null, json: line.slice(tab + 1) };
+  return { dog, cover: line.slice(0, tab) || null, json: line.slice(tab + 1) };
 }
 
-/** A line for each dog, which is empty if it was unlisted, moved or handed over once found. */
-const linesOn = prepared((db) => {
-  const isAsFound = and(
-    eq(dogs.id, sql`found.id`),
-    eq(dogs.ownerId, sql`found.owner_id`),
-    eq(users.cell, sql`found.cell`),
-    not(dogs.isHidden),
-    isActive,
-  );
-  const statement = db
-    .select({
-      lines: sql<string>`array_to_string(array(
-      select (select ${cardLine} from ${dogs} join ${users} on ${eq(users.id, dogs.ownerId)} where ${isAsFound})
-      from unnest(${opaqueParameter('ids', 'uuid[]')}, ${opaqueParameter('ownerIds', 'uuid[]')}, ${opaqueParameter('cells', 'int[]')})
-        with ordinality found (id, owner_id, cell, place)
-      order by place), E'\n', '')`,
-    })
-    .from(ONE_ROW)
-    .prepare('nearby_cards');
+const isAsFound = and(
+  eq(dogs.id, sql`found.id`),
+  eq(dogs.ownerId, sql`found.owner_id`),
+  eq(users.cell, sql`found.cell`),
+  not(dogs.isHidden),
+  isActive,
+);
 
+/** One text, which Node reads faster than a row for each. */
+const cardLines = sql<string>`array_to_string(array(
+  select (
+    select ${cardLine} from ${dogs} join ${users} on ${eq(users.id, dogs.ownerId)}
+    where ${isAsFound})
+  from unnest(
+    ${opaqueParameter('ids', 'uuid[]')},
+    ${opaqueParameter('ownerIds', 'uuid[]')},
+    ${opaqueParameter('cells', 'int[]')}
+  ) with ordinality found (id, owner_id, cell, place)
+  order by place), E'\n', '')`;
+
+/** A line for each dog, which is empty if it was unlisted, moved or handed over once found. */
+const lineReader = prepared((db) => {
+  const statement = db.select({ lines: cardLines }).from(ONE_ROW).prepare('nearby_cards');
   return async (found: FoundDog[]): Promise<string[]> => {
     const rows = await statement.execute({
       ids: found.map(({ strip, index }) => strip.idAt(DOG_IDS, index)),
@@ -55,6 +59,8 @@ const linesOn = prepared((db) => {
     return onlyRow(rows).lines.split('\n');
   };
 });
+
+const revisionOf = ({ strip, index }: FoundDog): number => strip.revisionAt(index);
 
 /** Cards by revision, so a changed dog's old card is simply never asked for again. */
 export class CardCache {
@@ -66,20 +72,20 @@ export class CardCache {
     this.kept = new ByteRing(SEGMENTS, SEGMENT_BYTES);
   }
 
-  /** A card for each dog that is still as it was found. */
-  async read(found: FoundDog[]): Promise<(Card | undefined)[]> {
+  /** In order, for each dog that is still as it was found. */
+  async read(found: FoundDog[]): Promise<Card[]> {
     const { kept } = this;
-    const lines = found.map(({ strip, index }) => kept.get(strip.revisionAt(index)));
-    const missing = found.filter((_, place) => !lines[place]);
+    const entries = found.map((dog) => ({ dog, line: kept.get(revisionOf(dog)) }));
+    const missing = entries.filter(({ line }) => !line);
     if (missing.length > 0) {
-      const loaded = await linesOn(this.db)(missing);
-      found.forEach(({ strip, index }, place) => {
-        const line = lines[place] ? undefined : loaded.shift();
-        if (!line) return;
-        kept.add(strip.revisionAt(index), line);
-        lines[place] = kept.get(strip.revisionAt(index));
-      });
+      const lines = await lineReader(this.db)(missing.map(({ dog }) => dog));
+      for (const [place, entry] of missing.entries()) {
+        const line = lines[place];
+        if (line) entry.line = kept.add(revisionOf(entry.dog), line);
+      }
     }
-    return lines.map((line) => (line ? toCard(line) : undefined));
+    const cards: Card[] = [];
+    for (const { dog, line } of entries) if (line) cards.push(toCard(dog, line));
+    return cards;
   }
 }

@@ -24,17 +24,19 @@ export interface Changes {
 const seen = opaqueParameter('snapshot', 'pg_snapshot');
 const current = sql`pg_current_snapshot()`;
 
+// The upper bound skips rows that a dump brought from a cluster with higher transaction ids.
+const begunSince = sql`
+  select strip from nearby.changes
+  where xid >= pg_snapshot_xmax(${seen}) and xid < pg_snapshot_xmax(${current})`;
+const openAtTheTime = sql`
+  select strip from nearby.changes where xid = any(array(select pg_snapshot_xip(${seen})))`;
+
 /** Selects what has changed since the `snapshot` parameter. */
 export const changesSinceSnapshot: SQL<Changes> = jsonObject({
   bookmark: { snapshot: current, databaseStart: sql`pg_postmaster_start_time()` },
   isUnbroken: sql`coalesce(
     (select xid from nearby.changes order by xid limit 1) < pg_snapshot_xmin(${seen}), false)`,
-  // The upper bound skips rows that a dump brought from a cluster with higher transaction ids.
-  strips: sql`array(
-    select strip from nearby.changes
-    where xid >= pg_snapshot_xmin(${seen}) and xid < pg_snapshot_xmax(${current})
-      and not pg_visible_in_snapshot(xid, ${seen})
-    order by xid limit ${sql.raw(String(MOST_CHANGES))})`,
+  strips: sql`array(${begunSince} union all ${openAtTheTime} limit ${sql.raw(String(MOST_CHANGES))})`,
 });
 
 /** The strips that changed since `since`, or null if that cannot be told. */
@@ -46,10 +48,17 @@ export function changedStrips(
   return isSameDatabase && isUnbroken && strips.length < MOST_CHANGES ? strips : null;
 }
 
-/** Cuts only below every open transaction, so the oldest row left shows how far the log reaches. */
+/** No strip has this number. */
+const MARK = -1;
+
+/**
+ * Deletes what is older than the last call, since the log is also a trace of who moved. It cuts only
+ * below every open transaction, so the oldest row left shows how far the log reaches.
+ */
 export async function trimChanges(db: Database): Promise<void> {
   await db.execute(sql`
     delete from nearby.changes where xid < (
-      select xid from nearby.changes where xid < pg_snapshot_xmin(${current})
-      order by xid desc offset ${MOST_CHANGES} limit 1)`);
+      select xid from nearby.changes where strip = ${MARK} and xid < pg_snapshot_xmin(${current})
+      order by xid desc limit 1)`);
+  await db.execute(sql`insert into nearby.changes (strip) values (${MARK})`);
 }

@@ -46,7 +46,7 @@ export async function listOccupiedCells(
   };
   const pictured = counted.flatMap(({ strip, cell }) => findInCell(strip, cell, withPhoto, 1));
   const cards = await seeker.cards.read(pictured);
-  const covers = new Map(pictured.map(({ cell }, place) => [cell, cards[place]?.cover]));
+  const covers = new Map(cards.map(({ dog, cover }) => [dog.cell, cover]));
 
   const items = counted.map(({ cell, distanceKm, count }) => ({
     cell,

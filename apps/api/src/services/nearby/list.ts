@@ -12,7 +12,7 @@ import type { ByteString } from './byte-ring';
 import type { Card } from './card-cache';
 import { circleAround } from './circle';
 import { Matcher } from './filters';
-import { findInCell, type FoundDog } from './search';
+import { findInCell, withoutRepeats, type FoundDog } from './search';
 import type { Seeker } from './seeker';
 import { DOG_IDS } from './strip';
 import type { Ties } from './ties';
@@ -32,11 +32,11 @@ function cellsToSearch(origin: Cell, query: ListQuery, firstCell: Cell | undefin
 }
 
 /** Adds what depends on who is looking, which makes the JSON of a `NeighbourDog`. */
-function personalise(card: Card, dog: FoundDog, origin: Cell, ties: Ties): ByteString {
+function personalise({ dog, json }: Card, origin: Cell, ties: Ties): ByteString {
   const distanceKm = distanceBand(cellDistance(origin, dog.cell));
   const link = ties.friendshipWithOwner(dog);
   return (
-    `${card.json.slice(0, -1)},"distanceKm":${distanceKm},"isFavourite":${ties.isFavourite(dog)},` +
+    `${json.slice(0, -1)},"distanceKm":${distanceKm},"isFavourite":${ties.isFavourite(dog)},` +
     `"friendship":${link ? JSON.stringify(link) : 'null'}}`
   );
 }
@@ -65,12 +65,9 @@ export async function listNearbyDogs(
     cell,
     strip.idAt(DOG_IDS, index),
   ]);
-  const read = await cards.read(page.items);
-  const items: ByteString[] = [];
-  page.items.forEach((dog, place) => {
-    const card = read[place];
-    if (card) items.push(personalise(card, dog, origin, ties));
-  });
+  const items = (await cards.read(withoutRepeats(page.items))).map((card) =>
+    personalise(card, origin, ties),
+  );
   const json = `{"items":[${items.join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`;
   return new ReadyJson(Buffer.from(json, 'latin1'));
 }

@@ -1,6 +1,6 @@
 import type { Cell } from '@dos/core/location/grid';
 import type { Matcher } from './filters';
-import type { Strip } from './strip';
+import { DOG_IDS, type DogInStrip, type Strip } from './strip';
 import type { Ties } from './ties';
 
 interface Search {
@@ -8,9 +8,7 @@ interface Search {
   ties: Ties;
 }
 
-export interface FoundDog {
-  strip: Strip;
-  index: number;
+export interface FoundDog extends DogInStrip {
   cell: Cell;
 }
 
@@ -29,6 +27,14 @@ export function findInCell(
     if (!ties.keepsOut(strip, index)) found.push({ strip, index, cell });
   }
   return found;
+}
+
+/** Two strips can be of different ages, so a dog whose owner is moving just now may be in both. */
+export function withoutRepeats(found: FoundDog[]): FoundDog[] {
+  const prefixes = new Set(found.map(({ strip, index }) => strip.idPrefixAt(DOG_IDS, index)));
+  if (prefixes.size === found.length) return found;
+  const ids = found.map(({ strip, index }) => strip.idAt(DOG_IDS, index));
+  return found.filter((_, place) => ids.indexOf(ids[place] as string) === place);
 }
 
 export function countInCell(strip: Strip, cell: Cell, { matcher, ties }: Search): number {

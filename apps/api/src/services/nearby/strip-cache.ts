@@ -1,8 +1,9 @@
+import { Refusal } from '@dos/core/api/errors';
 import type { Cell } from '@dos/core/location/grid';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { opaqueParameter, prepared, type Database } from '../../db/database';
-import { STRIP_CELLS } from '../../db/nearby-index';
+import { STRIP_CELLS, isIndexOurs } from '../../db/nearby-index';
 import type { Matcher } from './filters';
 import { Strip, packedStrip, stripOf } from './strip';
 
@@ -16,7 +17,12 @@ type Strips = Map<number, Strip>;
 const occupiedStrips = prepared((db) => {
   const width = sql.raw(String(STRIP_CELLS));
   return db
-    .select({ number: sql<number>`number`, count: sql<number>`count`, packed: sql<string>`packed` })
+    .select({
+      number: sql<number>`number`,
+      count: sql<number>`count`,
+      packed: sql<string>`packed`,
+      isReadable: sql<boolean>`${isIndexOurs}`,
+    })
     .from(
       sql`unnest(${opaqueParameter('numbers', 'int[]')}) number, lateral (
         select count(*)::int, ${packedStrip} as packed from (
@@ -52,8 +58,8 @@ export class StripCache {
   }
 
   /**
-   * Visits the cells that may have a match, in order, until `isDone` says so. The first strip that is
-   * missing is loaded with all the others that may yet be needed.
+   * Visits the cells that may have a match, in order, until `isDone` says so. The first strip that
+   * is missing is loaded with all the others that may yet be needed.
    */
   async walk(
     cells: Cell[],
@@ -93,6 +99,9 @@ export class StripCache {
     const load: Promise<Strips> = occupiedStrips(this.db)
       .execute({ numbers })
       .then((rows) => {
+        if (rows.some(({ isReadable }) => !isReadable)) {
+          throw new Refusal('unavailable', 'Nearby is being upgraded. Try again in a moment.');
+        }
         const strips = new Map(
           rows.map(({ number, count, packed }) => [number, new Strip(count, packed)]),
         );

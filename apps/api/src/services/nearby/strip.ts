@@ -3,19 +3,36 @@ import { sql } from 'drizzle-orm';
 import { BREED_CODE_LIMIT, STRIP_CELLS } from '../../db/nearby-index';
 import type { Matcher } from './filters';
 
-const COLUMNS = [
-  sql`int2send((cell % ${sql.raw(String(STRIP_CELLS))})::smallint)`,
-  sql`int2send(breed)`,
-  sql`int8send(traits)`,
-  sql`int4send(birth_date - '1970-01-01'::date)`,
-  sql`float8send(revision)`,
-  sql`uuid_send(id)`,
-  sql`uuid_send(owner_id)`,
-];
-/** The bytes that one dog takes in the columns before each, and in all. */
-const [BREEDS, TRAITS, BIRTH_DAYS, REVISIONS, DOG_BYTES] = [2, 4, 12, 16, 56];
-export const [DOG_IDS, OWNER_IDS] = [24, 40] as const;
-export type IdColumn = typeof DOG_IDS | typeof OWNER_IDS;
+/** Each column holds one value for every dog in turn. */
+const COLUMNS = {
+  places: { width: 2, value: sql`int2send((cell % ${sql.raw(String(STRIP_CELLS))})::smallint)` },
+  breeds: { width: 2, value: sql`int2send(breed)` },
+  traits: { width: 8, value: sql`int8send(traits)` },
+  birthDays: { width: 4, value: sql`int4send(birth_date - '1970-01-01'::date)` },
+  revisions: { width: 8, value: sql`float8send(revision)` },
+  dogIds: { width: 16, value: sql`uuid_send(id)` },
+  ownerIds: { width: 16, value: sql`uuid_send(owner_id)` },
+};
+
+/** The bytes that one dog takes in the columns before this one, or in all of them. */
+function widthBefore(name?: keyof typeof COLUMNS): number {
+  const columns = Object.values(COLUMNS);
+  const before = name ? columns.slice(0, columns.indexOf(COLUMNS[name])) : columns;
+  return before.reduce((sum, { width }) => sum + width, 0);
+}
+
+const PLACES = widthBefore('places');
+const BREEDS = widthBefore('breeds');
+const TRAITS = widthBefore('traits');
+const BIRTH_DAYS = widthBefore('birthDays');
+const REVISIONS = widthBefore('revisions');
+export const DOG_IDS = widthBefore('dogIds');
+export const OWNER_IDS = widthBefore('ownerIds');
+const DOG_BYTES = widthBefore();
+
+/** `DOG_IDS` or `OWNER_IDS`. */
+export type IdColumn = number;
+
 /** The index of each cell's first dog, and one for the end, come before the columns. */
 const DIRECTORY_BYTES = 4 * (STRIP_CELLS + 1);
 /** With this many dogs, it pays to know which cells have which breeds. */
@@ -23,7 +40,7 @@ const CROWD = 200;
 
 /** Aggregates a strip's rows of `nearby.dogs`, taken in order of cell and id, column by column. */
 export const packedStrip = sql`encode(${sql.join(
-  COLUMNS.map((column) => sql`string_agg(${column}, '')`),
+  Object.values(COLUMNS).map(({ value }) => sql`string_agg(${value}, '')`),
   sql` || `,
 )}, 'base64')`;
 
@@ -31,6 +48,12 @@ export const stripOf = (cell: Cell): number => Math.floor(cell / STRIP_CELLS);
 
 /** Tells most ids apart without spelling them out. */
 export const idPrefix = (id: string): number => Number.parseInt(id.slice(0, 7), 16);
+
+/** One dog, as the place where its values are. */
+export interface DogInStrip {
+  strip: Strip;
+  index: number;
+}
 
 /** The listed dogs in a strip of cells, packed so that a city takes a few megabytes. */
 export class Strip {
@@ -45,7 +68,7 @@ export class Strip {
     this.view = new DataView(new ArrayBuffer(DIRECTORY_BYTES + count * DOG_BYTES));
     Buffer.from(this.view.buffer).write(packed, DIRECTORY_BYTES, 'base64');
     for (let place = 0, index = 0; place <= STRIP_CELLS; place++) {
-      while (index < count && this.view.getUint16(DIRECTORY_BYTES + 2 * index) < place) index++;
+      while (index < count && this.placeAt(index) < place) index++;
       this.view.setInt32(4 * place, index);
     }
     this.cellsWithBreed = count < CROWD ? null : this.mapBreeds();
@@ -55,7 +78,7 @@ export class Strip {
     const cells = new Int32Array(BREED_CODE_LIMIT);
     for (let index = 0; index < this.count; index++) {
       const code = this.view.getUint16(this.column(BREEDS) + 2 * index);
-      cells[code] = (cells[code] ?? 0) | (1 << this.view.getUint16(DIRECTORY_BYTES + 2 * index));
+      cells[code] = (cells[code] ?? 0) | (1 << this.placeAt(index));
     }
     return cells;
   }
@@ -85,6 +108,11 @@ export class Strip {
 
   private column(bytesBefore: number): number {
     return DIRECTORY_BYTES + bytesBefore * this.count;
+  }
+
+  /** Which of the strip's cells the dog is in. */
+  private placeAt(index: number): number {
+    return this.view.getUint16(this.column(PLACES) + 2 * index);
   }
 
   revisionAt(index: number): number {

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { keptFromNearby } from '../../access/dogs';
 import { users } from '../../db/schema/users';
 import { friendshipLinksOf } from '../friendship-links';
-import { DOG_IDS, OWNER_IDS, idPrefix, type IdColumn, type Strip } from './strip';
+import { DOG_IDS, OWNER_IDS, idPrefix, type DogInStrip, type IdColumn, type Strip } from './strip';
 
 export interface TiesRow {
   keptOutOwners: string[];
@@ -44,11 +44,6 @@ class IdList {
     const isLikely = this.bitmap & (1 << (prefix % 32)) && this.prefixes.has(prefix);
     return isLikely ? this.ids.indexOf(strip.idAt(this.column, index)) : -1;
   }
-}
-
-interface DogInStrip {
-  strip: Strip;
-  index: number;
 }
 
 /** What makes one viewer's Nearby differ from their neighbour's. It is read for each request. */
