@@ -51,10 +51,11 @@ const cardLines = sql<string>`array_to_string(array(
 const lineReader = prepared((db) => {
   const statement = db.select({ lines: cardLines }).from(ONE_ROW).prepare('nearby_cards');
   return async (found: FoundDog[]): Promise<string[]> => {
+    // Written out here, since the driver would quote and escape each element.
     const rows = await statement.execute({
-      ids: found.map(({ strip, index }) => strip.idAt(DOG_IDS, index)),
-      ownerIds: found.map(({ strip, index }) => strip.idAt(OWNER_IDS, index)),
-      cells: found.map(({ cell }) => cell),
+      ids: `{${found.map(({ strip, index }) => strip.hexAt(DOG_IDS, index)).join()}}`,
+      ownerIds: `{${found.map(({ strip, index }) => strip.hexAt(OWNER_IDS, index)).join()}}`,
+      cells: `{${found.map(({ cell }) => cell).join()}}`,
     });
     return onlyRow(rows).lines.split('\n');
   };

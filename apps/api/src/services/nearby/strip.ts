@@ -123,8 +123,13 @@ export class Strip {
     return this.view.getUint32(this.column(ids) + 16 * index) >>> 4;
   }
 
+  /** The id without its dashes, which PostgreSQL reads as well. */
+  hexAt(ids: IdColumn, index: number): string {
+    return Buffer.from(this.view.buffer, this.column(ids) + 16 * index, 16).toString('hex');
+  }
+
   idAt(ids: IdColumn, index: number): string {
-    const hex = Buffer.from(this.view.buffer, this.column(ids) + 16 * index, 16).toString('hex');
+    const hex = this.hexAt(ids, index);
     return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
   }
 
