@@ -1,9 +1,10 @@
-import type { CaredDog, DogProfile, NeighbourDog } from '@dos/core/api/dogs';
+import type { CaredDog, NeighbourDog } from '@dos/core/api/dogs';
 import { cellDistance, distanceBand } from '@dos/core/location/distance';
 import type { Cell } from '@dos/core/location/grid';
 import { and, eq, exists, sql, type SQL } from 'drizzle-orm';
+import { listedColumns, profileColumns } from '../access/dog-fields';
 import { isCaredForBy } from '../access/dogs';
-import { isActiveUser, personColumns, type UserId } from '../access/people';
+import { isActiveUser, type UserId } from '../access/people';
 import type { Viewer } from '../access/viewer';
 import type { Database } from '../db/database';
 import { jsonObject, type JsonFields } from '../db/json';
@@ -12,24 +13,6 @@ import { users } from '../db/schema/users';
 import { friendshipLinkWith } from './friendship-links';
 
 // The shapes in which dogs leave the server. Each selects from `dogs` joined to the owner's `users`.
-
-const profileColumns = {
-  id: dogs.id,
-  ownerId: dogs.ownerId,
-  owner: personColumns,
-  name: dogs.name,
-  breed: dogs.breed,
-  breedOther: dogs.breedOther,
-  isMix: dogs.isMix,
-  birthDate: dogs.birthDate,
-  isBirthDateEstimated: dogs.isBirthDateEstimated,
-  sex: dogs.sex,
-  size: dogs.size,
-  temperament: dogs.temperament,
-  notes: dogs.notes,
-  photoUrls: dogs.photoUrls,
-  coverFocus: { x: dogs.coverFocusX, y: dogs.coverFocusY },
-} satisfies Record<keyof DogProfile, unknown>;
 
 /** The dogs that the viewer cares for, oldest profile first. */
 export async function selectCaredDogs(
@@ -57,16 +40,6 @@ export async function selectCaredDogs(
     createdAt: row.createdAt.toISOString(),
   }));
 }
-
-/** The fields of a `NeighbourDog` that depend on who is looking. */
-type PersonalField = 'distanceKm' | 'isFavourite' | 'friendship';
-
-/** All the others. Nearby sends these as the database writes them, so this is their allow-list. */
-export const listedColumns = {
-  ...profileColumns,
-  approxLat: users.approxLat,
-  approxLng: users.approxLng,
-} satisfies Record<Exclude<keyof NeighbourDog, PersonalField>, unknown>;
 
 type NeighbourRow = Omit<NeighbourDog, 'distanceKm'> & { cell: Cell | null };
 

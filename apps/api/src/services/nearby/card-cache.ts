@@ -1,10 +1,5 @@
-import { and, eq, not, sql } from 'drizzle-orm';
-import { isActive } from '../../access/people';
+import { sql } from 'drizzle-orm';
 import { ONE_ROW, onlyRow, opaqueParameter, prepared, type Database } from '../../db/database';
-import { jsonObject } from '../../db/json';
-import { dogs } from '../../db/schema/dogs';
-import { users } from '../../db/schema/users';
-import { listedColumns } from '../dog-profiles';
 import { ByteRing, type ByteString } from './byte-ring';
 import type { FoundDog } from './search';
 import { DOG_IDS, OWNER_IDS } from './strip';
@@ -19,27 +14,16 @@ export interface Card {
   json: ByteString;
 }
 
-/** Neither a photo's URL nor JSON holds a tab or a line break. */
-const cardLine = sql`concat(${dogs.photoUrls}[1], E'\t', ${jsonObject(listedColumns)})`;
-
 function toCard(dog: FoundDog, line: ByteString): Card {
   const tab = line.indexOf('\t');
   return { dog, cover: line.slice(0, tab) || null, json: line.slice(tab + 1) };
 }
 
-const isAsFound = and(
-  eq(dogs.id, sql`found.id`),
-  eq(dogs.ownerId, sql`found.owner_id`),
-  eq(users.cell, sql`found.cell`),
-  not(dogs.isHidden),
-  isActive,
-);
-
-/** One text, which Node reads faster than a row for each. */
+/** One text, which Node reads faster than a row for each. No card holds a line break. */
 const cardLines = sql<string>`array_to_string(array(
   select (
-    select ${cardLine} from ${dogs} join ${users} on ${eq(users.id, dogs.ownerId)}
-    where ${isAsFound})
+    select card from nearby.dogs
+    where id = found.id and owner_id = found.owner_id and cell = found.cell)
   from unnest(
     ${opaqueParameter('ids', 'uuid[]')},
     ${opaqueParameter('ownerIds', 'uuid[]')},
