@@ -47,6 +47,20 @@ it('shows a card with reasons and cautions, and names the own dog among several'
   expect(await button('Friend request, Owner 1')).toBeOnTheScreen();
 });
 
+it('shows a dog once when a later page repeats it', async () => {
+  server.on(nearbyApi.dogs, ({ query }) =>
+    query.cursor
+      ? pageOf({ ...rex, distanceKm: 3 }, neighbour(2, 'Pip'))
+      : { items: [rex], nextCursor: 'more' },
+  );
+  renderScreen(NearbyScreen);
+  await button(/^Rex, /);
+  fireEvent(screen.getByTestId('nearby-list'), 'endReached');
+
+  await button(/^Pip, /);
+  expect(screen.getAllByRole('button', { name: /^Rex, / })).toHaveLength(1);
+});
+
 it('fills the heart before the server answers, and empties it with a toast if refused', async () => {
   let answer;
   server.on(nearbyApi.dogs, pageOf(rex));
