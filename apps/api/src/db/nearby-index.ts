@@ -9,7 +9,7 @@ import { drizzleOptions, type Database } from './database';
 import { jsonObject } from './json';
 
 // The `nearby` schema is an index over `dogs` and `users`. Triggers keep it right in the same
-// transaction as any change, so no other code writes to it, and backups leave it out.
+// transaction as any change, so other code only trims its log, and backups leave it out.
 
 /** One bit each in `nearby.dogs.traits`. */
 const TRAITS = ['has-photo', ...SEXES, ...SIZES, ...TEMPERAMENTS] as const;
