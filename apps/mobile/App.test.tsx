@@ -1,5 +1,5 @@
-import { authApi } from '@dos/core/api/auth';
-import { meApi } from '@dos/core/api/me';
+import { profileApi } from '@dos/core/api/account/profile';
+import { signInApi } from '@dos/core/api/account/sign-in';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
@@ -7,15 +7,15 @@ import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { BackHandler, Platform } from 'react-native';
 import { App } from './App';
 import { refresh } from './lib/api/cache';
-import { navigationRef } from './navigation/navigation-ref';
-import { useSession } from './stores/session';
+import { navigationRef } from './lib/navigation-ref';
+import { useSession } from './stores/account/session';
 import { FakeRefusal } from './test/fake-server';
 import { account, server, signIn } from './test/phone';
 
 async function enterNumberAndCode(code) {
-  server.on(authApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });
-  server.on(authApi.verifyCode, { token: 'secret', user: account });
-  server.on(meApi.read, account);
+  server.on(signInApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });
+  server.on(signInApi.verifyCode, { token: 'secret', user: account });
+  server.on(profileApi.read, account);
   fireEvent.changeText(await screen.findByLabelText('Phone number'), '+44 7700 900001');
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
@@ -26,16 +26,16 @@ it('signs in with a pasted text and keeps the token in the keychain', async () =
   render(<App />);
   await enterNumberAndCode('Valid for 10 minutes: 123456 is your code');
 
-  expect(server.requestsTo(authApi.verifyCode)[0].body.code).toBe('123456');
+  expect(server.requestsTo(signInApi.verifyCode)[0].body.code).toBe('123456');
   expect(setItemAsync).toHaveBeenCalledWith('session', expect.stringContaining('secret'), {
     keychainAccessible: 'this-device-only',
   });
 });
 
 it('says that a code has expired, and not that it is wrong', async () => {
-  server.on(authApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });
+  server.on(signInApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });
   server.on(
-    authApi.verifyCode,
+    signInApi.verifyCode,
     new FakeRefusal('code_expired', 'Ask for a new one.', { attemptsLeft: 5 }),
   );
   render(<App />);
@@ -49,7 +49,7 @@ it('says that a code has expired, and not that it is wrong', async () => {
 
 it("returns from the code to the number on Android's Back", async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
-  server.on(authApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });
+  server.on(signInApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });
   render(<App />);
   fireEvent.changeText(await screen.findByLabelText('Phone number'), account.phone);
   fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
@@ -90,8 +90,8 @@ it('returns to sign-in on a 401', async () => {
   await signIn();
   render(<App />);
   await screen.findByRole('tab', { name: 'Nearby' });
-  server.on(meApi.read, new FakeRefusal('unauthenticated'));
-  await act(() => refresh(meApi.read));
+  server.on(profileApi.read, new FakeRefusal('unauthenticated'));
+  await act(() => refresh(profileApi.read));
 
   expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
 });

@@ -7,14 +7,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardProvider } from '@/components/layout/keyboard';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
-import { ConfirmHost } from '@/components/ui/confirm';
+import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { Toasts } from '@/components/ui/Toasts';
 import { queryClient } from '@/lib/api/query-client';
 import '@/lib/i18n/setup';
-import { resumeSession } from '@/lib/session-lifecycle';
 import { SignedInApp } from '@/navigation/SignedInApp';
-import { SignInScreen } from '@/screens/sign-in/SignInScreen';
-import { useSession } from '@/stores/session';
+import { SignInScreen } from '@/screens/account/SignInScreen';
+import { useSession } from '@/stores/account/session';
+import { resumeSession } from '@/stores/account/session-lifecycle';
 import { fontAssets } from '@/theme/fonts';
 
 export function App(): ReactNode {

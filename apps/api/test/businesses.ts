@@ -1,5 +1,5 @@
-import { KM_PER_DEGREE } from '@dos/core/location/distance';
-import type { Position } from '@dos/core/location/grid';
+import { KM_PER_DEGREE } from '@dos/core/places/distance';
+import type { Position } from '@dos/core/places/grid';
 import { ok, type Client } from './client';
 
 export const LISTING = {

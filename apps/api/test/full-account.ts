@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { carers } from '../src/db/schema/carers';
 import { messages } from '../src/db/schema/chat';
 import { healthEntries } from '../src/db/schema/health';
-import { setPhotos } from '../src/services/photos';
+import { setPhotos } from '../src/services/photos/attachments';
 import { BERLIN, addDog, ok, uploadPhoto, type TestServer, type TestUser } from './harness';
 import { addWalk } from './walks';
 

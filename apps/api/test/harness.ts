@@ -1,10 +1,10 @@
-import type { Position } from '@dos/core/location/grid';
+import type { Position } from '@dos/core/places/grid';
 import { add, type Duration } from 'date-fns';
 import sharp from 'sharp';
 import { onlyRow } from '../src/db/database';
 import { carers } from '../src/db/schema/carers';
 import { conversations } from '../src/db/schema/chat';
-import { friendships } from '../src/db/schema/friendships';
+import { friendships } from '../src/db/schema/friends';
 import { blocks } from '../src/db/schema/safety';
 import { startServer, type ServerOverrides } from '../src/server';
 import { readSettings, type Settings } from '../src/settings';

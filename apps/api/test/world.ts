@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { authenticate } from '../src/access/viewer';
-import { sendMessage } from '../src/services/messages';
+import { sendMessage } from '../src/services/chat/messages';
 import { LISTING, addListing, reportSubscription } from './businesses';
 import { BERLIN, DOG, addDog, newPhone, ok } from './harness';
 import { addWalk, walkFields } from './walks';

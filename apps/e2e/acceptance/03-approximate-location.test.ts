@@ -1,4 +1,4 @@
-import { greatCircleKm } from '@dos/core/location/distance';
+import { greatCircleKm } from '@dos/core/places/distance';
 import { signInOnScreen } from '../support/app';
 import { deviceAt, setUpProfile } from '../support/area';
 import { expect, test } from '../support/fixtures';

@@ -1,4 +1,4 @@
-import { KM_PER_DEGREE } from '@dos/core/location/distance';
+import { KM_PER_DEGREE } from '@dos/core/places/distance';
 import sharp from 'sharp';
 
 let phonesIssued = 0;

@@ -1,16 +1,16 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
-import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Alert, BackHandler, Linking, Modal, Platform } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
 import { App } from '@/App';
-import { PlaceMap } from '@/components/map/PlaceMap';
+import { PlaceMap } from '@/components/places/map/PlaceMap';
 import { queryClient } from '@/lib/api/query-client';
+import { navigationRef } from '@/lib/navigation-ref';
 import { luna, ownDog, serveBusyAccount } from '@/test/busy-account';
 import '@/test/fake-photos';
 import { layOut } from '@/test/map';
 import { signIn } from '@/test/phone';
 import { PUSHED_PATHS } from './links';
-import { navigationRef } from './navigation-ref';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-file-system', () => require('@/test/fake-photos').fileSystem);
@@ -24,7 +24,7 @@ const kennels = { businessId: 'kennels' };
 const VISITS = [
   ['Tabs', { screen: 'Nearby' }, 'Luna'],
   ['Tabs', { screen: 'Walks' }, 'River loop'],
-  ['Tabs', { screen: 'Services' }, /Suds & Snouts/],
+  ['Tabs', { screen: 'Businesses' }, /Suds & Snouts/],
   ['Tabs', { screen: 'Chats' }, 'Owner 1'],
   ['Tabs', { screen: 'Me' }, /^Rex/],
   ['Dog', { dogId }, 'Health record'],

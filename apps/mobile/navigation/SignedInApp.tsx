@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Loaded } from '@/components/layout/Loaded';
-import { AccountContext, useAccountQuery } from '@/hooks/use-account';
+import { AccountContext, useAccountQuery } from '@/hooks/account/use-account';
 import { space } from '@/theme/tokens';
 import { laterScreen } from './later-screen';
 import { RootStack } from './RootStack';

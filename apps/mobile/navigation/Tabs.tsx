@@ -9,7 +9,7 @@ import type { TabParams } from './params';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const LATER_TABS = (['Walks', 'Services', 'Chats', 'Me'] as const).map((name) => (
+const LATER_TABS = (['Walks', 'Businesses', 'Chats', 'Me'] as const).map((name) => (
   <Tab.Screen key={name} name={name} component={laterScreen(name)} />
 ));
 

@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { serverUrl } from '@/lib/api/server-url';
-import { openingLink } from '@/lib/opening-link';
+import { openingLink } from '@/lib/device/opening-link';
 import type { StackParams } from './params';
 
 export type PushedRoute = Exclude<keyof StackParams, 'Tabs'>;
@@ -48,7 +48,7 @@ export const linking: LinkingOptions<StackParams> = {
         screens: {
           Nearby: 'nearby',
           Walks: 'walks',
-          Services: 'services',
+          Businesses: 'services',
           Chats: 'chats',
           Me: 'me',
         },

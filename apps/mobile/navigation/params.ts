@@ -5,7 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParams = {
   Nearby: undefined;
   Walks: undefined;
-  Services: undefined;
+  Businesses: undefined;
   Chats: undefined;
   Me: undefined;
 };

@@ -1,19 +1,19 @@
-import { accountApi } from '@dos/core/api/account';
-import { announcementsApi } from '@dos/core/api/announcements';
-import { billingApi } from '@dos/core/api/billing';
-import { businessesApi } from '@dos/core/api/businesses';
+import { accountDataApi } from '@dos/core/api/account/data';
+import { announcementsApi } from '@dos/core/api/businesses/announcements';
+import { billingApi } from '@dos/core/api/businesses/billing';
+import { businessesApi } from '@dos/core/api/businesses/listings';
+import { reviewsApi } from '@dos/core/api/businesses/reviews';
 import { carersApi, invitesApi } from '@dos/core/api/carers';
 import { chatApi } from '@dos/core/api/chat';
 import { dogsApi } from '@dos/core/api/dogs';
-import { friendshipsApi } from '@dos/core/api/friendships';
+import { friendsApi } from '@dos/core/api/friends';
+import { inboxApi } from '@dos/core/api/inbox';
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
-import { notificationsApi } from '@dos/core/api/notifications';
 import { placesApi } from '@dos/core/api/places';
-import { reviewsApi } from '@dos/core/api/reviews';
 import { safetyApi } from '@dos/core/api/safety';
 import { walksApi } from '@dos/core/api/walks';
-import { cellOf } from '@dos/core/location/grid';
 import { photoUrl } from '@dos/core/photos';
+import { cellOf } from '@dos/core/places/grid';
 import { entryOf, rex, serveRecord } from './health';
 import { neighbour, pageOf } from './neighbours';
 import { account, server } from './phone';
@@ -143,7 +143,7 @@ const ANSWERS = [
   [nearbyApi.cells, pageOf({ cell, distanceKm: 2, count: 2, photoUrl: null })],
   [favouritesApi.list, pageOf({ ...milo, isFavourite: true })],
   [placesApi.tile, { towns: [], settled: [] }],
-  [friendshipsApi.list, pageOf(friendship)],
+  [friendsApi.list, pageOf(friendship)],
   [chatApi.list, pageOf(conversation)],
   [chatApi.read, conversation],
   [chatApi.messages, pageOf(...messages)],
@@ -188,7 +188,7 @@ const ANSWERS = [
     }),
   ],
   [
-    notificationsApi.list,
+    inboxApi.list,
     pageOf({
       id: 'item',
       topic: 'walks',
@@ -202,10 +202,10 @@ const ANSWERS = [
   ],
   [safetyApi.blocked, pageOf(neighbour(3).owner)],
   [
-    accountApi.latestExport,
+    accountDataApi.latestExport,
     { id: 'export', status: 'ready', requestedAt: THEN, expiresAt: SOON, url: '/exports/1' },
   ],
-  [accountApi.dogsAtStake, pageOf({ id: rex.id, name: rex.name, coCarers: [friend] })],
+  [accountDataApi.dogsAtStake, pageOf({ id: rex.id, name: rex.name, coCarers: [friend] })],
 ];
 
 /** Serves an account that has at least one of everything. */

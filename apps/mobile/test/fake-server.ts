@@ -1,5 +1,5 @@
 import { ERROR_STATUS } from '@dos/core/api/errors';
-import { notificationsApi } from '@dos/core/api/notifications';
+import { inboxApi } from '@dos/core/api/inbox';
 
 export class FakeRefusal {
   constructor(code, message = code, details = {}) {
@@ -48,7 +48,7 @@ export function installFakeServer() {
       : reply(route.endpoint.response ? 200 : 204, route.endpoint.response?.parse(result));
   };
 
-  server.on(notificationsApi.unread, { messages: 0, friendRequests: 0, inbox: 0 });
+  server.on(inboxApi.unread, { messages: 0, friendRequests: 0, inbox: 0 });
 
   // It opens only when a test calls `accept`, and no test reaches a real one.
   globalThis.WebSocket = class {

@@ -1,10 +1,10 @@
 import { dogsApi } from '@dos/core/api/dogs';
 import { BLANK_DETAILS, healthApi } from '@dos/core/api/health';
 import { renderHook, waitFor } from '@testing-library/react-native';
-import { useHealthRecord } from '@/hooks/use-health-record';
-import { useHealthAlertCount } from '@/hooks/use-health-reminders';
-import { useHealthUpkeep } from '@/hooks/use-health-upkeep';
-import { usePushUpkeep } from '@/hooks/use-push';
+import { useHealthRecord } from '@/hooks/health/use-health-record';
+import { useHealthAlertCount } from '@/hooks/health/use-health-reminders';
+import { useHealthUpkeep } from '@/hooks/health/use-health-upkeep';
+import { usePushUpkeep } from '@/hooks/inbox/use-push';
 import { FakeRefusal } from './fake-server';
 import { Providers, account, server } from './phone';
 

@@ -1,5 +1,5 @@
 import { placesApi } from '@dos/core/api/places';
-import { toWorld } from '@dos/core/location/mercator';
+import { toWorld } from '@dos/core/places/mercator';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { server } from './phone';

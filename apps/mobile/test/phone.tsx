@@ -1,4 +1,4 @@
-import { meApi } from '@dos/core/api/me';
+import { profileApi } from '@dos/core/api/account/profile';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -6,11 +6,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Toasts } from '@/components/ui/Toasts';
-import { AccountContext } from '@/hooks/use-account';
+import { AccountContext } from '@/hooks/account/use-account';
 import { noteReachability } from '@/lib/api/connection';
 import { queryClient } from '@/lib/api/query-client';
-import { serverSocket } from '@/lib/realtime/socket';
-import { beginSession, expireSession } from '@/lib/session-lifecycle';
+import { serverSocket } from '@/lib/socket/socket';
+import { beginSession, expireSession } from '@/stores/account/session-lifecycle';
 import { resetDevice } from './fake-notifications';
 import { installFakeServer } from './fake-server';
 
@@ -47,7 +47,7 @@ afterEach(async () => {
 
 export async function signIn(changes = {}) {
   const user = { ...account, ...changes };
-  server.on(meApi.read, user);
+  server.on(profileApi.read, user);
   await beginSession(`token-${user.id}`, user);
   return user;
 }

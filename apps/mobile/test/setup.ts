@@ -1,5 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
 import '@/lib/i18n/setup';
+import { lendSessionToClient } from '@/stores/account/session-lifecycle';
+
+lendSessionToClient();
 
 // Node has these, and Hermes does not.
 for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])

@@ -1,4 +1,4 @@
-import type { Subscription } from '@dos/core/api/billing';
+import type { Subscription } from '@dos/core/api/businesses/billing';
 import { Refusal } from '@dos/core/api/errors';
 import { limits } from '@dos/core/limits';
 import { addHours } from 'date-fns/addHours';

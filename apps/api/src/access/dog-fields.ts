@@ -1,6 +1,6 @@
 import type { DogProfile, NeighbourDog } from '@dos/core/api/dogs';
+import { users } from '../db/schema/account/users';
 import { dogs } from '../db/schema/dogs';
-import { users } from '../db/schema/users';
 import { personColumns } from './people';
 
 // What may be shown of a dog. These select from `dogs` joined to the owner's `users`.

@@ -1,6 +1,6 @@
 import { exists, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { users } from '../db/schema/users';
+import { users } from '../db/schema/account/users';
 
 // Subqueries here name their own aliases, so they are safe inside a query on the same table.
 

@@ -1,7 +1,7 @@
 import type { PhotoRef } from '@dos/core/photos';
 import { and, eq, exists, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Database } from '../db/database';
-import { media } from '../db/schema/media';
+import { media } from '../db/schema/photos';
 import { isActiveUser } from './people';
 
 /** A photo belongs to the record that shows it, and so to that record's owner. */

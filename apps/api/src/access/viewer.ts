@@ -1,11 +1,11 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@dos/core/api/errors';
-import type { Cell } from '@dos/core/location/grid';
+import type { Cell } from '@dos/core/places/grid';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { ONE_ROW, onlyRow, opaqueParameter, prepared, type Database } from '../db/database';
 import { jsonObject, type JsonFields } from '../db/json';
-import { sessions } from '../db/schema/sign-in';
-import { users } from '../db/schema/users';
+import { sessions } from '../db/schema/account/sign-in';
+import { users } from '../db/schema/account/users';
 import { inSharedTrips } from '../db/shared-trips';
 import { isActive, nameInNotices } from './people';
 

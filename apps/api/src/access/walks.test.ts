@@ -4,7 +4,7 @@ import { afterAll, beforeEach, expect, it } from 'vitest';
 import { BERLIN, ok, startTestServer } from '../../test/harness';
 import { connect } from '../../test/socket';
 import { MEETING, addWalk } from '../../test/walks';
-import { friendships } from '../db/schema/friendships';
+import { friendships } from '../db/schema/friends';
 
 const server = await startTestServer();
 afterAll(server.close);

@@ -1,5 +1,5 @@
 import { limits } from '@dos/core/limits';
-import { cellsWithin } from '@dos/core/location/distance';
+import { cellsWithin } from '@dos/core/places/distance';
 import { subMinutes } from 'date-fns/subMinutes';
 import { exists, gt, sql, type SQL } from 'drizzle-orm';
 import { walks, type walkParticipants } from '../db/schema/walks';

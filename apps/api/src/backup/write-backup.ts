@@ -8,7 +8,7 @@ import { ZipFile } from 'yazl';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { lock } from '../db/locks';
-import { media } from '../db/schema/media';
+import { media } from '../db/schema/photos';
 import { OperatorError } from '../operator-error';
 import {
   MANIFEST_ENTRY,

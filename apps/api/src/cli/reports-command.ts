@@ -8,9 +8,9 @@ import {
   listOpenReports,
   resolveReports,
   type OpenReport,
-} from '../services/moderation/open-reports';
-import { removeReportedContent } from '../services/moderation/remove-content';
-import { reinstateAccount, suspendAccount } from '../services/moderation/suspension';
+} from '../services/safety/moderation/open-reports';
+import { removeReportedContent } from '../services/safety/moderation/remove-content';
+import { reinstateAccount, suspendAccount } from '../services/safety/moderation/suspension';
 import { withContext } from './with-context';
 
 function parseId(typed: string): string {

@@ -4,8 +4,8 @@ import { afterAll, expect, it } from 'vitest';
 import { startTestServer } from '../../test/harness';
 import { postgresUrl } from '../../test/storage';
 import { toRefusal } from '../http/errors';
-import { registerDevice } from '../services/inbox';
-import { users } from './schema/users';
+import { registerDevice } from '../services/inbox/inbox';
+import { users } from './schema/account/users';
 
 const server = await startTestServer();
 afterAll(server.close);

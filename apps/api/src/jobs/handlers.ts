@@ -1,11 +1,11 @@
 import type { Context } from '../context';
 import { buildExport, sweepExports } from '../services/account/exports';
+import { purgeAccounts } from '../services/account/purge';
+import { forgetOldSignIns } from '../services/account/sign-in';
+import { deliverAnnouncement } from '../services/businesses/deliver-announcement';
 import { trimChanges } from '../services/nearby/changes';
-import { forgetOldSignIns } from '../services/sign-in';
+import { sweepMedia } from '../services/photos/sweep';
 import type { JobData, JobName } from './catalogue';
-import { deliverAnnouncement } from './deliver-announcement';
-import { purgeAccounts } from './purge-accounts';
-import { sweepMedia } from './sweep-media';
 
 interface JobHandler<Data> {
   /** Retried until it succeeds, so it must be safe to run twice. */

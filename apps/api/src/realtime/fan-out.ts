@@ -1,8 +1,8 @@
 import { CLOSE_CODES } from '@dos/core/api/socket';
 import type { Context } from '../context';
-import { readFriendshipLink } from '../services/friendship-rows';
-import { readEventItems } from '../services/inbox';
-import { loadMessage } from '../services/messages';
+import { loadMessage } from '../services/chat/messages';
+import { readFriendshipLink } from '../services/friends/rows';
+import { readEventItems } from '../services/inbox/inbox';
 import type { Member, Roster } from './roster';
 import type { Signal } from './signals';
 

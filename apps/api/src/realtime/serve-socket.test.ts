@@ -3,7 +3,7 @@ import { CLOSE_CODES } from '@dos/core/api/socket';
 import { afterAll, afterEach, expect, it, vi } from 'vitest';
 import { ok, startTestServer } from '../../test/harness';
 import { connect, openSocket } from '../../test/socket';
-import { endAllSessions } from '../services/sessions';
+import { endAllSessions } from '../services/account/sessions';
 import { HEARTBEAT_MS } from './connection';
 import { FRAMES_PER_WINDOW } from './frames';
 import { SOCKETS_PER_USER } from './roster';

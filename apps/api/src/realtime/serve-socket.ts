@@ -3,7 +3,7 @@ import { CLOSE_CODES, type ClientFrame } from '@dos/core/api/socket';
 import { authenticate } from '../access/viewer';
 import type { Context } from '../context';
 import { toRefusal } from '../http/errors';
-import { loadMessage, markMessagesRead, sendMessage } from '../services/messages';
+import { loadMessage, markMessagesRead, sendMessage } from '../services/chat/messages';
 import type { Connection } from './connection';
 import { createFrameLimit, readFrame } from './frames';
 import type { Roster } from './roster';

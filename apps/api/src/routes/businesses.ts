@@ -1,7 +1,7 @@
-import { announcementsApi } from '@dos/core/api/announcements';
-import { billingApi } from '@dos/core/api/billing';
-import { businessesApi } from '@dos/core/api/businesses';
-import { reviewsApi } from '@dos/core/api/reviews';
+import { announcementsApi } from '@dos/core/api/businesses/announcements';
+import { billingApi } from '@dos/core/api/businesses/billing';
+import { businessesApi } from '@dos/core/api/businesses/listings';
+import { reviewsApi } from '@dos/core/api/businesses/reviews';
 import { handle, type Routes } from '../http/handle';
 import { listAnnouncements, sendAnnouncement } from '../services/businesses/announcements';
 import {

@@ -1,7 +1,12 @@
 import { carersApi, invitesApi } from '@dos/core/api/carers';
 import { handle, type Routes } from '../http/handle';
-import { listCarers, removeCarer, transferDog } from '../services/carers';
-import { acceptInvite, declineInvite, inviteCarer, listMyInvites } from '../services/invites';
+import { listCarers, removeCarer, transferDog } from '../services/carers/carers';
+import {
+  acceptInvite,
+  declineInvite,
+  inviteCarer,
+  listMyInvites,
+} from '../services/carers/invites';
 
 export const carerRoutes: Routes = (app, context) => {
   handle(app, carersApi.list, ({ viewer, params }) => listCarers(context, viewer, params.id));

@@ -1,7 +1,7 @@
 import { chatApi } from '@dos/core/api/chat';
 import { handle, type Routes } from '../http/handle';
-import { listConversations, readConversation } from '../services/conversations';
-import { listMessages } from '../services/messages';
+import { listConversations, readConversation } from '../services/chat/conversations';
+import { listMessages } from '../services/chat/messages';
 
 export const chatRoutes: Routes = (app, context) => {
   handle(app, chatApi.list, ({ viewer, query }) => listConversations(context, viewer, query));

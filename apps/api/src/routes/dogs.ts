@@ -1,6 +1,6 @@
 import { dogsApi } from '@dos/core/api/dogs';
 import { handle, type Routes } from '../http/handle';
-import { createDog, deleteDog, listMyDogs, readDog, updateDog } from '../services/dogs';
+import { createDog, deleteDog, listMyDogs, readDog, updateDog } from '../services/dogs/dogs';
 
 export const dogRoutes: Routes = (app, context) => {
   handle(app, dogsApi.mine, ({ viewer }) => listMyDogs(context, viewer));

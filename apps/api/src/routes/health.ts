@@ -1,6 +1,6 @@
 import { healthApi } from '@dos/core/api/health';
 import { handle, type Routes } from '../http/handle';
-import { addEntry, deleteEntry, listEntries, updateEntry } from '../services/health';
+import { addEntry, deleteEntry, listEntries, updateEntry } from '../services/health/entries';
 
 export const healthRoutes: Routes = (app, context) => {
   handle(app, healthApi.list, ({ viewer, params, query }) =>

@@ -1,17 +1,14 @@
 import type { Routes } from '../http/handle';
 import { accountRoutes } from './account';
-import { authRoutes } from './auth';
 import { businessRoutes } from './businesses';
 import { carerRoutes } from './carers';
 import { chatRoutes } from './chat';
 import { dogRoutes } from './dogs';
-import { favouriteRoutes } from './favourites';
-import { friendshipRoutes } from './friendships';
+import { friendRoutes } from './friends';
 import { healthRoutes } from './health';
-import { meRoutes } from './me';
-import { mediaRoutes } from './media';
+import { inboxRoutes } from './inbox';
 import { nearbyRoutes } from './nearby';
-import { notificationRoutes } from './notifications';
+import { photoRoutes } from './photos';
 import { placeRoutes } from './places';
 import { safetyRoutes } from './safety';
 import { socketRoutes } from './socket';
@@ -21,18 +18,15 @@ import { webAppRoutes } from './web-app';
 
 export const allRoutes: Routes[] = [
   accountRoutes,
-  authRoutes,
   businessRoutes,
   carerRoutes,
   chatRoutes,
   dogRoutes,
-  favouriteRoutes,
-  friendshipRoutes,
+  friendRoutes,
   healthRoutes,
-  meRoutes,
-  mediaRoutes,
+  inboxRoutes,
   nearbyRoutes,
-  notificationRoutes,
+  photoRoutes,
   placeRoutes,
   safetyRoutes,
   socketRoutes,

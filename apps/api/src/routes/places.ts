@@ -1,7 +1,7 @@
 import { placesApi } from '@dos/core/api/places';
-import { cellCentre } from '@dos/core/location/grid';
+import { cellCentre } from '@dos/core/places/grid';
 import { handle, type Routes } from '../http/handle';
-import { locateAddress } from '../services/places';
+import { locateAddress } from '../services/places/places';
 
 export const placeRoutes: Routes = (app, context) => {
   const { gazetteer } = context;

@@ -1,7 +1,7 @@
 import { safetyApi } from '@dos/core/api/safety';
 import { handle, type Routes } from '../http/handle';
-import { blockUser, listBlocked, unblockUser } from '../services/blocks';
-import { fileReport } from '../services/reports';
+import { blockUser, listBlocked, unblockUser } from '../services/safety/blocks';
+import { fileReport } from '../services/safety/reports';
 
 export const safetyRoutes: Routes = (app, context) => {
   handle(app, safetyApi.blocked, ({ viewer, query }) => listBlocked(context, viewer, query));

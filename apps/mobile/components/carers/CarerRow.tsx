@@ -3,12 +3,12 @@ import type { CaredDog } from '@dos/core/api/dogs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
-import { confirm } from '@/components/ui/confirm';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Row } from '@/components/ui/Row';
-import { useAccount } from '@/hooks/use-account';
-import { useCarerRemoval, useOwnershipTransfer } from '@/hooks/use-carers';
+import { useAccount } from '@/hooks/account/use-account';
+import { useCarerRemoval, useOwnershipTransfer } from '@/hooks/carers/use-carers';
+import { confirm } from '@/lib/device/confirm/confirm';
 
 interface Props {
   dog: Pick<CaredDog, 'id' | 'name'>;

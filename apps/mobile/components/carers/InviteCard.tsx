@@ -9,8 +9,8 @@ import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useInviteAcceptance, useInviteDeclining } from '@/hooks/use-carers';
-import { formatMoment } from '@/lib/dates';
+import { useInviteAcceptance, useInviteDeclining } from '@/hooks/carers/use-carers';
+import { formatMoment } from '@/lib/i18n/dates';
 
 interface Props {
   invite: Invite;

@@ -6,8 +6,8 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { useCarerInvitation } from '@/hooks/use-carers';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useCarerInvitation } from '@/hooks/carers/use-carers';
+import { useSchemaForm } from '@/hooks/forms/use-schema-form';
 import { showToast } from '@/lib/toast';
 
 interface Props {
@@ -40,7 +40,7 @@ export function InviteForm({ dogId }: Props): ReactNode {
           name="phone"
           label={t('carers.phone')}
           hint={t('carers.phoneHint', { days: limits.inviteDays, max: limits.coCarers })}
-          placeholder={t('signIn.phonePlaceholder')}
+          placeholder={t('account.signIn.phonePlaceholder')}
           inputMode="tel"
           autoComplete="off"
           onSubmitEditing={() => send()}

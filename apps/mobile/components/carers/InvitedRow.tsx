@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { useCarerRemoval } from '@/hooks/use-carers';
-import { formatMoment } from '@/lib/dates';
+import { useCarerRemoval } from '@/hooks/carers/use-carers';
+import { formatMoment } from '@/lib/i18n/dates';
 
 interface Props {
   dogId: string;

@@ -2,10 +2,10 @@ import type { CaredDog } from '@dos/core/api/dogs';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useLeaving } from '@/hooks/use-carers';
+import { useLeaving } from '@/hooks/carers/use-carers';
+import { confirm } from '@/lib/device/confirm/confirm';
 
 interface Props {
   dog: Pick<CaredDog, 'id' | 'name'>;

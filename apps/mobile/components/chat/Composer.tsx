@@ -12,7 +12,7 @@ import { Inline } from '@/components/ui/Inline';
 import { Photo } from '@/components/ui/Photo';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useComposer } from '@/hooks/use-composer';
+import { useComposer } from '@/hooks/chat/use-composer';
 import { paletteStyles, usePalette } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
 

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { formatRecency } from '@/lib/relative-time';
+import { formatRecency } from '@/lib/i18n/relative-time';
 import { space } from '@/theme/tokens';
 
 interface Props {

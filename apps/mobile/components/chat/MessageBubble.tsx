@@ -7,7 +7,7 @@ import { Inline } from '@/components/ui/Inline';
 import { Photo } from '@/components/ui/Photo';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { formatTime } from '@/lib/dates';
+import { formatTime } from '@/lib/i18n/dates';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 

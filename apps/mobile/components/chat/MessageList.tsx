@@ -8,8 +8,8 @@ import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import type { PagedQuery } from '@/hooks/use-api';
-import { formatPastDay } from '@/lib/relative-time';
+import type { PagedQuery } from '@/hooks/api/use-api';
+import { formatPastDay } from '@/lib/i18n/relative-time';
 import { space } from '@/theme/tokens';
 import { MessageBubble } from './MessageBubble';
 

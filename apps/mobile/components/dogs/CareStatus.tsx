@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Inline } from '@/components/ui/Inline';
 import { Tag } from '@/components/ui/Tag';
-import type { CareMark } from '@/hooks/use-care-marks';
+import type { CareMark } from '@/hooks/dogs/use-care-marks';
 
 interface Props {
   marks: CareMark[];

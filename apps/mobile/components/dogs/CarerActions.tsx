@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
-import { useCareMarks } from '@/hooks/use-care-marks';
+import { useCareMarks } from '@/hooks/dogs/use-care-marks';
 import { CareRows } from './CareRows';
 import { CareStatus } from './CareStatus';
 

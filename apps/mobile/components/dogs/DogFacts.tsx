@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { formatDay } from '@/lib/dates';
+import { formatDay } from '@/lib/i18n/dates';
 import { TemperamentTags } from './TemperamentTags';
 
 interface Props {

@@ -10,7 +10,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { temperamentLabel } from '@/lib/dogs/wording';
+import { temperamentLabel } from '@/hooks/dogs/wording';
 
 interface Props {
   value: readonly Temperament[];

@@ -2,7 +2,7 @@ import { CARE_TAGS, type Temperament } from '@dos/core/dogs/temperament';
 import type { ReactNode } from 'react';
 import { Inline } from '@/components/ui/Inline';
 import { Tag } from '@/components/ui/Tag';
-import { temperamentLabel } from '@/lib/dogs/wording';
+import { temperamentLabel } from '@/hooks/dogs/wording';
 
 interface Props {
   tags: readonly Temperament[];

@@ -3,7 +3,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { formatDay, formatTime, today } from '@/lib/dates';
+import { formatDay, formatTime, today } from '@/lib/i18n/dates';
 import type { DateFieldProps } from './date-field-props';
 import { PickerField } from './PickerField';
 

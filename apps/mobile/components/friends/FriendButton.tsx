@@ -1,10 +1,10 @@
 import type { Person } from '@dos/core/api/common';
-import type { FriendshipLink } from '@dos/core/api/friendships';
+import type { FriendshipLink } from '@dos/core/api/friends';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useFriendshipActions, type Via } from '@/hooks/use-friendships';
+import { useFriendshipActions, type Via } from '@/hooks/friends/use-friendships';
 
 type ButtonProps = ComponentProps<typeof Button>;
 

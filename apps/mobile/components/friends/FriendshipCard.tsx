@@ -1,4 +1,4 @@
-import { linkOf, type Friendship } from '@dos/core/api/friendships';
+import { linkOf, type Friendship } from '@dos/core/api/friends';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
-import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
+import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Row } from '@/components/ui/Row';
-import { useFriendshipActions } from '@/hooks/use-friendships';
-import { useSafetyMenu } from '@/hooks/use-safety';
+import { useFriendshipActions } from '@/hooks/friends/use-friendships';
+import { useSafetyMenu } from '@/hooks/safety/use-safety';
+import type { MenuItem } from '@/hooks/ui/menu-item';
 import { space } from '@/theme/tokens';
 
 interface Props {

@@ -10,9 +10,9 @@ import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useNextReminderAt } from '@/hooks/use-health-reminders';
-import { formatDay, formatTime } from '@/lib/dates';
-import { detailLines } from '@/lib/health/fields';
+import { detailLines } from '@/hooks/health/fields';
+import { useNextReminderAt } from '@/hooks/health/use-health-reminders';
+import { formatDay, formatTime } from '@/lib/i18n/dates';
 
 interface Props {
   entry: LocalEntry;

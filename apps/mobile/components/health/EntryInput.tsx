@@ -5,7 +5,7 @@ import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { fieldLabel, isDateField } from '@/lib/health/fields';
+import { fieldLabel, isDateField } from '@/hooks/health/fields';
 
 interface Props {
   control: Control<EntryFields>;

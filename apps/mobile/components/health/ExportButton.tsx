@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import type { HealthRecord } from '@/hooks/use-health-record';
-import { today } from '@/lib/dates';
-import { healthDocument } from '@/lib/health/document';
-import { sharePdf } from '@/lib/pdf/share-pdf';
+import { healthDocument } from '@/hooks/health/document';
+import type { HealthRecord } from '@/hooks/health/use-health-record';
+import { sharePdf } from '@/lib/device/pdf/share-pdf';
+import { today } from '@/lib/i18n/dates';
 import { showFailure } from '@/lib/toast';
 
 interface Props {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import type { HealthAlerts } from '@/hooks/use-health-reminders';
-import { reminderWords } from '@/lib/health/reminding';
-import { markRemindersSeen } from '@/stores/reminder-log';
+import { reminderWords } from '@/hooks/health/reminding';
+import type { HealthAlerts } from '@/hooks/health/use-health-reminders';
+import { markRemindersSeen } from '@/stores/health/reminder-log';
 
 /** Entries that need attention, and reminders that have gone off, which then count as seen. */
 export function HealthAlertRows({ reminders, refused }: HealthAlerts): ReactNode {

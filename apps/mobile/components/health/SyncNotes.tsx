@@ -2,8 +2,8 @@ import type { LocalEntry } from '@dos/core/health/queue';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import type { HealthRecord } from '@/hooks/use-health-record';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsOnline } from '@/hooks/api/use-is-online';
+import type { HealthRecord } from '@/hooks/health/use-health-record';
 
 interface Props {
   record: HealthRecord;

@@ -1,12 +1,12 @@
-import type { InboxItem, NotificationTopic } from '@dos/core/api/notifications';
+import type { InboxItem, NotificationTopic } from '@dos/core/api/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
-import { formatRecency } from '@/lib/relative-time';
-import { openSubject } from '@/navigation/open-subject';
+import { openSubject } from '@/hooks/inbox/open-subject';
+import { formatRecency } from '@/lib/i18n/relative-time';
+import type { IconName } from '@/theme/icons';
 
 interface Props {
   item: InboxItem;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
-import { askForNotifications, usePushPermission } from '@/hooks/use-push';
+import { askForNotifications, usePushPermission } from '@/hooks/inbox/use-push';
 
 /** Offers notifications where the user can see what they would be about. */
 export function PermissionNote(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Skeleton } from '@/components/ui/Skeleton';
+import type { Loadable } from '@/hooks/api/loadable';
 import { LoadFailure } from './LoadFailure';
-import type { Loadable } from './StaleNote';
 
 interface Props<Data> {
   query: Loadable<Data>;

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
-import type { PagedQuery } from '@/hooks/use-api';
+import type { Loadable } from '@/hooks/api/loadable';
+import type { PagedQuery } from '@/hooks/api/use-api';
 import { space } from '@/theme/tokens';
 import { ListCell } from './ListCell';
 import { Loaded } from './Loaded';
-import { StaleNote, type Loadable } from './StaleNote';
+import { StaleNote } from './StaleNote';
 import { useBottomClearance } from './use-bottom-clearance';
 
 type Paging = Pick<

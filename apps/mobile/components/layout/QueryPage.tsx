@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import type { Loadable } from '@/hooks/api/loadable';
 import { Loaded } from './Loaded';
 import { Page } from './Page';
-import { StaleNote, type Loadable } from './StaleNote';
+import { StaleNote } from './StaleNote';
 
 interface Props<Data> {
   query: Loadable<Data>;

@@ -1,13 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import { useIsOnline } from '@/hooks/use-is-online';
+import type { Loadable } from '@/hooks/api/loadable';
+import { useIsOnline } from '@/hooks/api/use-is-online';
 import { OfflineError, failureMessage } from '@/lib/api/failures';
-
-export type Loadable<Data> = Pick<UseQueryResult<Data>, 'data' | 'error'> & {
-  refetch: () => Promise<unknown>;
-};
 
 interface Props {
   query: Loadable<unknown>;

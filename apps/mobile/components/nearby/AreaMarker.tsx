@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
-import type { AreaSummary } from '@/lib/nearby/areas';
+import type { AreaSummary } from '@/hooks/nearby/areas';
 import { paletteStyles } from '@/theme/styles';
 import { radius, shadow } from '@/theme/tokens';
 

@@ -8,7 +8,8 @@ import { Inline } from '@/components/ui/Inline';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { ageBandWithYears, breedName, toggled, type Filters } from '@/lib/nearby/filters';
+import { ageBandWithYears, breedName, toggled } from '@/hooks/nearby/filters';
+import type { Filters } from '@/stores/nearby/filters';
 import { RemovableChip } from './RemovableChip';
 
 interface Props {

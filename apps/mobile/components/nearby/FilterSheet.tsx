@@ -5,9 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useMatches } from '@/hooks/use-nearby';
-import { NO_FILTERS, activeFilters } from '@/lib/nearby/filters';
-import { setFilters, useNearbySearch } from '@/stores/nearby-search';
+import { activeFilters } from '@/hooks/nearby/filters';
+import { useMatches } from '@/hooks/nearby/use-nearby';
+import { NO_FILTERS } from '@/stores/nearby/filters';
+import { setFilters, useNearbySearch } from '@/stores/nearby/search';
 import { FilterFields } from './FilterFields';
 
 interface Props {

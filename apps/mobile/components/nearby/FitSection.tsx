@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useMyDogs } from '@/hooks/use-dogs';
-import { today } from '@/lib/dates';
+import { useMyDogs } from '@/hooks/dogs/use-dogs';
+import { today } from '@/lib/i18n/dates';
 import { FitLines } from './FitLines';
 
 interface Props {

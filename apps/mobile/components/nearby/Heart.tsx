@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { useIsFavourite } from '@/hooks/use-favourites';
-import { setFavourite } from '@/lib/nearby/favourites';
+import { setFavourite } from '@/hooks/nearby/favourites';
+import { useIsFavourite } from '@/hooks/nearby/use-favourites';
 import { showToast } from '@/lib/toast';
 
 const COLOURS = {

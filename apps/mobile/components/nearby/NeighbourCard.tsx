@@ -7,7 +7,7 @@ import { DogCard } from '@/components/dogs/DogCard';
 import { FriendButton } from '@/components/friends/FriendButton';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { today } from '@/lib/dates';
+import { today } from '@/lib/i18n/dates';
 import { FitLines } from './FitLines';
 import { Heart } from './Heart';
 

@@ -4,9 +4,10 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useMatches } from '@/hooks/use-nearby';
-import { NO_FILTERS, activeFilters } from '@/lib/nearby/filters';
-import { setFilters, setRadius, useNearbySearch } from '@/stores/nearby-search';
+import { activeFilters } from '@/hooks/nearby/filters';
+import { useMatches } from '@/hooks/nearby/use-nearby';
+import { NO_FILTERS } from '@/stores/nearby/filters';
+import { setFilters, setRadius, useNearbySearch } from '@/stores/nearby/search';
 
 type Step = ComponentProps<typeof Notice>['action'];
 

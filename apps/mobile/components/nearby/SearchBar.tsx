@@ -5,8 +5,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { Segments } from '@/components/ui/Segments';
-import { activeFilters } from '@/lib/nearby/filters';
-import { setFilters, setRadius, useNearbySearch } from '@/stores/nearby-search';
+import { activeFilters } from '@/hooks/nearby/filters';
+import { setFilters, setRadius, useNearbySearch } from '@/stores/nearby/search';
 import { space } from '@/theme/tokens';
 import { RemovableChip } from './RemovableChip';
 

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useSinglePhoto } from '@/hooks/use-single-photo';
+import { useSinglePhoto } from '@/hooks/photos/use-single-photo';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 import { PhotoSourceSheet } from './PhotoSourceSheet';

@@ -7,7 +7,7 @@ import { Inline } from '@/components/ui/Inline';
 import { Photo } from '@/components/ui/Photo';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { clampFraction } from '@/lib/photos/geometry';
+import { clampFraction } from '@/lib/device/images/geometry';
 import { paletteStyles } from '@/theme/styles';
 import { radius, shadow } from '@/theme/tokens';
 

@@ -7,9 +7,9 @@ import { Photo } from '@/components/ui/Photo';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import type { PhotoList } from '@/hooks/use-photo-list';
-import { usePhotoUrl } from '@/hooks/use-photo-state';
-import type { PhotoKey } from '@/lib/photos/keys';
+import type { PhotoList } from '@/hooks/photos/use-photo-list';
+import { usePhotoUrl } from '@/hooks/photos/use-photo-state';
+import type { PhotoKey } from '@/stores/photos/keys';
 import { FocusPicker } from './FocusPicker';
 
 export interface CoverFocusControl {

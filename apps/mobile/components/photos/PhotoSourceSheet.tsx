@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
-import type { PhotoSource } from '@/lib/photos/types';
+import { MenuSheet } from '@/components/ui/MenuSheet';
+import type { MenuItem } from '@/hooks/ui/menu-item';
+import type { PhotoSource } from '@/lib/device/images/types';
 
 interface Props {
   title: string;

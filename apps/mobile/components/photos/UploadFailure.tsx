@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import { usePhotoState } from '@/hooks/use-photo-state';
-import type { PhotoKey } from '@/lib/photos/keys';
+import { usePhotoState } from '@/hooks/photos/use-photo-state';
+import type { PhotoKey } from '@/stores/photos/keys';
 
 interface Props {
   photoKey: PhotoKey;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HeaderOptions } from '@/components/layout/HeaderOptions';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import { useSafetyMenu, type SafetySubject } from '@/hooks/use-safety';
+import { useSafetyMenu, type SafetySubject } from '@/hooks/safety/use-safety';
 
 interface Props extends Pick<SafetySubject, 'target'> {
   person: Person;

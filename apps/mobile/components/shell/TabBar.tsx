@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useTabBadges } from '@/hooks/use-tab-badges';
+import { useTabBadges } from '@/hooks/shell/use-tab-badges';
 import type { TabParams } from '@/navigation/params';
 import { paletteStyles } from '@/theme/styles';
 import { radius, shadow, size, space } from '@/theme/tokens';
@@ -15,7 +15,7 @@ import { radius, shadow, size, space } from '@/theme/tokens';
 const ICONS = {
   Nearby: 'paw',
   Walks: 'footsteps',
-  Services: 'map',
+  Businesses: 'map',
   Chats: 'chatbubbles',
   Me: 'person',
 } as const;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import { usePalette } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface Props {

@@ -1,9 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import type { IconName } from '@/theme/icons';
 import { usePalette } from '@/theme/styles';
 import type { Colour } from '@/theme/tokens';
-
-export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
   name: IconName;

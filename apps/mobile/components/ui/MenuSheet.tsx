@@ -1,16 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import type { IconName } from './Icon';
+import type { MenuItem } from '@/hooks/ui/menu-item';
 import { Row } from './Row';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
-
-export interface MenuItem {
-  label: string;
-  icon: IconName;
-  danger?: boolean;
-  onPress: () => void;
-}
 
 interface Props {
   title: string;

@@ -2,7 +2,7 @@ import { parsePhotoUrl, photoUrlAtSize, type PhotoSize } from '@dos/core/photos'
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { serverUrl } from '@/lib/api/server-url';
-import { cropPosition } from '@/lib/photos/geometry';
+import { cropPosition } from '@/lib/device/images/geometry';
 
 interface Props extends Pick<ImageProps, 'style' | 'contentFit' | 'priority' | 'onLoad'> {
   /** A photo on the server, or a file on this device. */

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import { paletteStyles } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
 import { Badge } from './Badge';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, Switch } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import { usePalette } from '@/theme/styles';
-import type { IconName } from './Icon';
 import { Row } from './Row';
 
 interface Props {

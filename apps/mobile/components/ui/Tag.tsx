@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import { usePalette } from '@/theme/styles';
 import { radius, space, type Colour } from '@/theme/tokens';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TONES = {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/forms/Field';
-import type { CompanionChoice } from '@/hooks/use-walk-changes';
+import type { CompanionChoice } from '@/hooks/walks/use-walk-changes';
 import { NameChips } from './NameChips';
 
 export function CompanionField({ dogs, dogIds, setDogIds }: CompanionChoice): ReactNode {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/forms/Field';
 import { Loaded } from '@/components/layout/Loaded';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useAllFriends } from '@/hooks/use-friendships';
+import { useAllFriends } from '@/hooks/friends/use-friendships';
 import { size } from '@/theme/tokens';
 import { NameChips } from './NameChips';
 

@@ -1,10 +1,10 @@
-import type { Position } from '@dos/core/location/grid';
+import type { Position } from '@dos/core/places/grid';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { PickerField } from '@/components/forms/PickerField';
-import { PlacePickerSheet } from '@/components/map/PlacePickerSheet';
-import { useNearestTown } from '@/hooks/use-places';
+import { PlacePickerSheet } from '@/components/places/map/PlacePickerSheet';
+import { useNearestTown } from '@/hooks/places/use-places';
 
 interface Props {
   value: Position | null;

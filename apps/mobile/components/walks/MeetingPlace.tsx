@@ -1,13 +1,13 @@
 import { hasJoined, type Walk } from '@dos/core/api/walks';
-import { cellCentre, cellOf } from '@dos/core/location/grid';
+import { cellCentre, cellOf } from '@dos/core/places/grid';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PlaceMap } from '@/components/map/PlaceMap';
+import { PlaceMap } from '@/components/places/map/PlaceMap';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { describeArea } from '@/lib/walks/wording';
+import { describeArea } from '@/hooks/walks/wording';
 
 interface Props {
   walk: Walk;

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { useOpenWalks } from '@/hooks/use-walks';
-import { formatMoment } from '@/lib/dates';
-import { distanceLabel } from '@/lib/distance-label';
+import { useOpenWalks } from '@/hooks/walks/use-walks';
+import { formatMoment } from '@/lib/i18n/dates';
+import { distanceLabel } from '@/lib/i18n/distance-label';
 import { space } from '@/theme/tokens';
 
 /** A strip for the header of a list that has the usual gutters. Nothing while there are no walks. */

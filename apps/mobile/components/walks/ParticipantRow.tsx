@@ -9,8 +9,8 @@ import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Inline';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
-import { useAccount } from '@/hooks/use-account';
-import { STANDING_TONES } from '@/lib/walks/wording';
+import { useAccount } from '@/hooks/account/use-account';
+import { STANDING_TONES } from '@/hooks/walks/wording';
 import { space } from '@/theme/tokens';
 
 interface Props {

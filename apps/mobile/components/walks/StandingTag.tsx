@@ -2,8 +2,8 @@ import type { WalkPreview } from '@dos/core/api/walks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/ui/Tag';
-import { useAccount } from '@/hooks/use-account';
-import { STANDING_TONES, standingOf } from '@/lib/walks/wording';
+import { useAccount } from '@/hooks/account/use-account';
+import { STANDING_TONES, standingOf } from '@/hooks/walks/wording';
 
 interface Props {
   walk: WalkPreview;

@@ -2,10 +2,10 @@ import type { Walk } from '@dos/core/api/walks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
 import { Stack } from '@/components/ui/Stack';
-import { useAccount } from '@/hooks/use-account';
-import { useCompanionChoice, useWalkChanges } from '@/hooks/use-walk-changes';
+import { useAccount } from '@/hooks/account/use-account';
+import { useCompanionChoice, useWalkChanges } from '@/hooks/walks/use-walk-changes';
+import { confirm } from '@/lib/device/confirm/confirm';
 import { CompanionField } from './CompanionField';
 
 interface Props {

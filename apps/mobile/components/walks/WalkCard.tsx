@@ -9,7 +9,7 @@ import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { describeArea, describeTime } from '@/lib/walks/wording';
+import { describeArea, describeTime } from '@/hooks/walks/wording';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 import { StandingTag } from './StandingTag';

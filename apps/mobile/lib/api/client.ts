@@ -2,9 +2,8 @@ import type { Endpoint, RequestOf, ResponseOf } from '@dos/core/api/endpoint';
 import { Refusal, errorBody } from '@dos/core/api/errors';
 import { onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { expireSession } from '@/lib/session-lifecycle';
-import { useSession } from '@/stores/session';
 import { noteReachability } from './connection';
+import { credentials } from './credentials';
 import { OfflineError } from './failures';
 import { serverUrl } from './server-url';
 
@@ -46,8 +45,8 @@ function refusalFrom({ text }: Reply): Refusal {
 }
 
 export function sessionHeaders(): Record<string, string> {
-  const { session } = useSession.getState();
-  return session ? { authorization: `Bearer ${session.token}` } : {};
+  const token = credentials.token();
+  return token ? { authorization: `Bearer ${token}` } : {};
 }
 
 /**
@@ -57,7 +56,7 @@ export function sessionHeaders(): Record<string, string> {
 export async function exchange<Result>(
   send: (headers: Record<string, string>) => Promise<Reply>,
 ): Promise<Result> {
-  const { session } = useSession.getState();
+  const token = credentials.token();
   const reply = await send(sessionHeaders()).catch(() => {
     noteReachability(false);
     throw new OfflineError();
@@ -66,11 +65,11 @@ export async function exchange<Result>(
 
   // A late reply must not reach the cache of whoever signed in since. An empty one that finds nobody
   // is let through: deleting an account ends its session, and that news can arrive first.
-  const current = useSession.getState().session;
-  if (current !== session && (current || reply.status !== 204)) {
+  const current = credentials.token();
+  if (current !== token && (current || reply.status !== 204)) {
     throw new Refusal('unauthenticated', t('common.signedOut'));
   }
-  if (reply.status === 401) await expireSession();
+  if (reply.status === 401) await credentials.onRefused();
   if (reply.status >= 400) throw refusalFrom(reply);
   return (reply.text ? JSON.parse(reply.text) : undefined) as Result;
 }

@@ -1,5 +1,8 @@
-import area from './area.json';
-import business from './business.json';
+import me from './account/me.json';
+import settings from './account/settings.json';
+import signIn from './account/sign-in.json';
+import businessConsole from './businesses/console.json';
+import directory from './businesses/directory.json';
 import carers from './carers.json';
 import chat from './chat.json';
 import common from './common.json';
@@ -7,35 +10,28 @@ import dogs from './dogs.json';
 import friends from './friends.json';
 import health from './health.json';
 import inbox from './inbox.json';
-import map from './map.json';
-import me from './me.json';
 import navigation from './navigation.json';
 import nearby from './nearby.json';
 import photos from './photos.json';
+import area from './places/area.json';
+import map from './places/map.json';
 import safety from './safety.json';
-import services from './services.json';
-import settings from './settings.json';
-import signIn from './sign-in.json';
 import walks from './walks.json';
 
 export const en = {
-  area,
-  business,
+  common,
+  navigation,
+  account: { me, settings, signIn },
+  businesses: { console: businessConsole, directory },
   carers,
   chat,
-  common,
   dogs,
   friends,
   health,
   inbox,
-  map,
-  me,
-  navigation,
   nearby,
   photos,
+  places: { area, map },
   safety,
-  services,
-  settings,
-  signIn,
   walks,
 };

@@ -8,9 +8,9 @@ import { LeaveRow } from '@/components/carers/LeaveRow';
 import { QueryPage } from '@/components/layout/QueryPage';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useAccount } from '@/hooks/use-account';
-import { useCarers } from '@/hooks/use-carers';
-import { useMyDogs } from '@/hooks/use-dogs';
+import { useAccount } from '@/hooks/account/use-account';
+import { useCarers } from '@/hooks/carers/use-carers';
+import { useMyDogs } from '@/hooks/dogs/use-dogs';
 import type { ScreenProps } from '@/navigation/params';
 
 export function CarersScreen({ route }: ScreenProps<'Carers'>): ReactNode {

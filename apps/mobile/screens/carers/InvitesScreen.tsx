@@ -5,8 +5,8 @@ import { InviteCard } from '@/components/carers/InviteCard';
 import { QueryPage } from '@/components/layout/QueryPage';
 import { Banner } from '@/components/ui/Banner';
 import { Notice } from '@/components/ui/Notice';
-import { useAccount } from '@/hooks/use-account';
-import { useMyInvites } from '@/hooks/use-carers';
+import { useAccount } from '@/hooks/account/use-account';
+import { useMyInvites } from '@/hooks/carers/use-carers';
 import { showToast } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/params';
 

@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useConversations } from '@/hooks/use-chat';
-import { useUnreadCounts } from '@/hooks/use-inbox';
+import { useConversations } from '@/hooks/chat/use-chat';
+import { useUnreadCounts } from '@/hooks/inbox/use-inbox';
 
 export function ChatsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
+import { profileApi } from '@dos/core/api/account/profile';
 import { chatApi } from '@dos/core/api/chat';
-import { meApi } from '@dos/core/api/me';
 import { CLOSE_CODES } from '@dos/core/api/socket';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useAccountQuery } from '@/hooks/use-account';
-import { useLiveUpdates } from '@/hooks/use-live-updates';
-import { serverSocket } from '@/lib/realtime/socket';
-import { useSession } from '@/stores/session';
+import { useAccountQuery } from '@/hooks/account/use-account';
+import { useLiveUpdates } from '@/hooks/shell/use-live-updates';
+import { serverSocket } from '@/lib/socket/socket';
+import { useSession } from '@/stores/account/session';
 import { FakeRefusal } from '@/test/fake-server';
 import { acceptSocket, account, renderScreen, server, signIn } from '@/test/phone';
 import { ThreadScreen } from './ThreadScreen';
@@ -109,7 +109,7 @@ it('counts text past the limit and neither cuts nor sends it', async () => {
 
 it('returns to sign-in when the session has ended elsewhere', async () => {
   await openThread();
-  server.on(meApi.read, new FakeRefusal('unauthenticated'));
+  server.on(profileApi.read, new FakeRefusal('unauthenticated'));
   await act(async () => socket().drop(CLOSE_CODES.unauthenticated));
   expect(useSession.getState().session).not.toBeNull();
 

@@ -12,7 +12,7 @@ import { StaleNote } from '@/components/layout/StaleNote';
 import { SafetyHeader } from '@/components/safety/SafetyHeader';
 import { Banner } from '@/components/ui/Banner';
 import { Notice } from '@/components/ui/Notice';
-import { useConversation, useMessages } from '@/hooks/use-chat';
+import { useConversation, useMessages } from '@/hooks/chat/use-chat';
 import { isRefusal } from '@/lib/api/failures';
 import type { ScreenProps } from '@/navigation/params';
 import { space } from '@/theme/tokens';

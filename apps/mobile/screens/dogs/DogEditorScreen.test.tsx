@@ -2,11 +2,11 @@
 import { dogsApi } from '@dos/core/api/dogs';
 import { photoUrl } from '@dos/core/photos';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { forgetAccount } from '@/hooks/account/forget-account';
 import { refresh } from '@/lib/api/cache';
-import { forgetAccount } from '@/lib/forget-account';
-import { sweepPhotos } from '@/lib/photos/cleanup';
-import { expireSession } from '@/lib/session-lifecycle';
-import { useTransfers } from '@/stores/photo-uploads';
+import { expireSession } from '@/stores/account/session-lifecycle';
+import { sweepPhotos } from '@/stores/photos/cleanup';
+import { useTransfers } from '@/stores/photos/uploads';
 import { device, documentFiles, imagePicker, picturesAt, willPick } from '@/test/fake-photos';
 import { FakeRefusal } from '@/test/fake-server';
 import { account, renderScreen, server, signIn } from '@/test/phone';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { NewDogEditor } from '@/components/dog-editor/NewDogEditor';
-import { SavedDogEditor } from '@/components/dog-editor/SavedDogEditor';
+import { NewDogEditor } from '@/components/dogs/editor/NewDogEditor';
+import { SavedDogEditor } from '@/components/dogs/editor/SavedDogEditor';
 import type { ScreenProps } from '@/navigation/params';
 
 export function DogEditorScreen({ route, navigation }: ScreenProps<'DogEditor'>): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DogProfilePage } from '@/components/dogs/DogProfilePage';
 import { QueryPage } from '@/components/layout/QueryPage';
 import { StaleNote } from '@/components/layout/StaleNote';
-import { useDogProfile } from '@/hooks/use-dogs';
+import { useDogProfile } from '@/hooks/dogs/use-dogs';
 import type { ScreenProps } from '@/navigation/params';
 
 export function DogProfileScreen({ route }: ScreenProps<'Dog'>): ReactNode {

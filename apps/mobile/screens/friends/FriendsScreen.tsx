@@ -1,12 +1,12 @@
-import type { FriendshipLink } from '@dos/core/api/friendships';
+import type { FriendshipLink } from '@dos/core/api/friends';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FriendshipCard } from '@/components/friends/FriendshipCard';
 import { PagedList } from '@/components/layout/PagedList';
 import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
-import { useFriendships } from '@/hooks/use-friendships';
-import { useUnreadCounts } from '@/hooks/use-inbox';
+import { useFriendships } from '@/hooks/friends/use-friendships';
+import { useUnreadCounts } from '@/hooks/inbox/use-inbox';
 import type { ScreenProps } from '@/navigation/params';
 
 type State = FriendshipLink['state'];

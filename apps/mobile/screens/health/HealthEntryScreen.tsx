@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EntryForm } from '@/components/health/EntryForm';
 import { QueryPage } from '@/components/layout/QueryPage';
 import { Notice } from '@/components/ui/Notice';
-import { useHealthRecord } from '@/hooks/use-health-record';
+import { useHealthRecord } from '@/hooks/health/use-health-record';
 import type { ScreenProps } from '@/navigation/params';
 
 export function HealthEntryScreen({ route: { params } }: ScreenProps<'HealthEntry'>): ReactNode {

@@ -12,8 +12,8 @@ import { Inline } from '@/components/ui/Inline';
 import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { useHealthRecord } from '@/hooks/use-health-record';
-import { inDateOrder } from '@/lib/health/fields';
+import { inDateOrder } from '@/hooks/health/fields';
+import { useHealthRecord } from '@/hooks/health/use-health-record';
 import type { ScreenProps } from '@/navigation/params';
 
 export function HealthRecordScreen({ route, navigation }: ScreenProps<'Health'>): ReactNode {

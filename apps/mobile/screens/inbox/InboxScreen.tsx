@@ -5,8 +5,8 @@ import { InboxCard } from '@/components/inbox/InboxCard';
 import { PermissionNote } from '@/components/inbox/PermissionNote';
 import { PagedList } from '@/components/layout/PagedList';
 import { Notice } from '@/components/ui/Notice';
-import { useHealthAlerts } from '@/hooks/use-health-reminders';
-import { useInbox } from '@/hooks/use-inbox';
+import { useHealthAlerts } from '@/hooks/health/use-health-reminders';
+import { useInbox } from '@/hooks/inbox/use-inbox';
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { PagedList } from '@/components/layout/PagedList';
 import { CardSkeleton } from '@/components/nearby/CardSkeleton';
 import { NeighbourCard } from '@/components/nearby/NeighbourCard';
 import { Notice } from '@/components/ui/Notice';
-import { useMyDogs } from '@/hooks/use-dogs';
-import { useFavourites } from '@/hooks/use-favourites';
-import { useSavedCovers } from '@/hooks/use-saved-covers';
+import { useMyDogs } from '@/hooks/dogs/use-dogs';
+import { useFavourites } from '@/hooks/nearby/use-favourites';
+import { useSavedCovers } from '@/hooks/nearby/use-saved-covers';
 import type { ScreenProps } from '@/navigation/params';
 
 export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): ReactNode {

@@ -8,11 +8,11 @@ import { NearbyList } from '@/components/nearby/NearbyList';
 import { SearchBar } from '@/components/nearby/SearchBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
-import { useHomePosition } from '@/hooks/use-home-area';
-import { refreshNearby } from '@/hooks/use-nearby';
+import { refreshNearby } from '@/hooks/nearby/use-nearby';
+import { useHomePosition } from '@/hooks/places/use-home-area';
 import { laterScreen } from '@/navigation/later-screen';
 import type { TabParams } from '@/navigation/params';
-import { useNearbySearch } from '@/stores/nearby-search';
+import { useNearbySearch } from '@/stores/nearby/search';
 import { size } from '@/theme/tokens';
 
 const FilterSheet = laterScreen<{ onClose: () => void }>('FilterSheet');

@@ -12,13 +12,13 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { CompanionField } from '@/components/walks/CompanionField';
 import { InviteeField } from '@/components/walks/InviteeField';
 import { MeetingAreaField } from '@/components/walks/MeetingAreaField';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useCompanionChoice, useWalkCreation } from '@/hooks/use-walk-changes';
-import { today } from '@/lib/dates';
+import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
+import { useSchemaForm } from '@/hooks/forms/use-schema-form';
+import { BLANK_WALK, walkForm } from '@/hooks/walks/form';
+import { useCompanionChoice, useWalkCreation } from '@/hooks/walks/use-walk-changes';
+import { today } from '@/lib/i18n/dates';
 import { newClientId } from '@/lib/ids';
 import { showToast } from '@/lib/toast';
-import { BLANK_WALK, walkForm } from '@/lib/walks/form';
 import type { ScreenProps } from '@/navigation/params';
 
 export function NewWalkScreen({ navigation }: ScreenProps<'NewWalk'>): ReactNode {

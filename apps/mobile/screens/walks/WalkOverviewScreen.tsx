@@ -12,9 +12,9 @@ import { MeetingPlace } from '@/components/walks/MeetingPlace';
 import { ParticipantRow } from '@/components/walks/ParticipantRow';
 import { StandingTag } from '@/components/walks/StandingTag';
 import { WalkActions } from '@/components/walks/WalkActions';
-import { useAccount } from '@/hooks/use-account';
-import { useWalkQuery } from '@/hooks/use-walks';
-import { describeTime } from '@/lib/walks/wording';
+import { useAccount } from '@/hooks/account/use-account';
+import { useWalkQuery } from '@/hooks/walks/use-walks';
+import { describeTime } from '@/hooks/walks/wording';
 import type { ScreenProps } from '@/navigation/params';
 
 export function WalkOverviewScreen({ route }: ScreenProps<'Walk'>): ReactNode {

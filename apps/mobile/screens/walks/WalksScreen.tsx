@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { WalkCard } from '@/components/walks/WalkCard';
-import { useMyWalkList } from '@/hooks/use-walks';
+import { useMyWalkList } from '@/hooks/walks/use-walks';
 
 export function WalksScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { GRID_COLUMNS, GRID_ROWS, MAX_LATITUDE } from '../location/grid';
 import { parsePhotoUrl } from '../photos';
+import { GRID_COLUMNS, GRID_ROWS, MAX_LATITUDE } from '../places/grid';
 import { requiredText } from '../text';
 
 export const id = z.uuid('That is not a valid id.').toLowerCase();

@@ -7,7 +7,7 @@ import { limits } from '../limits';
 import { requiredText, text } from '../text';
 import { id, idParams, page, person, uploadedPhotoUrls } from './common';
 import { endpoint } from './endpoint';
-import { friendshipLink } from './friendships';
+import { friendshipLink } from './friends';
 
 export const breedId = z
   .string('Choose a breed.')

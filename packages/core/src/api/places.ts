@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { MAX_TILE_ZOOM } from '../location/mercator';
+import { MAX_TILE_ZOOM } from '../places/mercator';
 import { requiredText, text } from '../text';
 import { cell, latitude, longitude, page } from './common';
 import { endpoint } from './endpoint';

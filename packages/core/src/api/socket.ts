@@ -4,8 +4,8 @@ import { text } from '../text';
 import type { Message } from './chat';
 import { id, uploadedPhotoUrl } from './common';
 import type { ErrorBody } from './errors';
-import type { FriendshipLink } from './friendships';
-import type { InboxItem } from './notifications';
+import type { FriendshipLink } from './friends';
+import type { InboxItem } from './inbox';
 
 export const SOCKET_PATH = '/ws';
 

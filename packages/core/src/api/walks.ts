@@ -3,7 +3,7 @@ import { limits } from '../limits';
 import { requiredText } from '../text';
 import { id, idParams, latitude, longitude, page, pageQuery, person } from './common';
 import { endpoint } from './endpoint';
-import { friendshipLink } from './friendships';
+import { friendshipLink } from './friends';
 
 const attendance = z.enum(['invited', 'going', 'left']);
 

@@ -1,6 +1,6 @@
 import type { Place, TileContent } from '@dos/core/api/places';
-import type { Position } from '@dos/core/location/grid';
-import type { Tile } from '@dos/core/location/mercator';
+import type { Position } from '@dos/core/places/grid';
+import type { Tile } from '@dos/core/places/mercator';
 import { LRUCache } from 'lru-cache';
 import { loadTables } from './load-tables';
 import { nearestPlace } from './nearest';

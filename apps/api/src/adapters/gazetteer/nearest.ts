@@ -1,6 +1,6 @@
 import type { Place } from '@dos/core/api/places';
-import { KM_PER_DEGREE, greatCircleKm } from '@dos/core/location/distance';
-import { cellCentre, cellOf, type Position } from '@dos/core/location/grid';
+import { KM_PER_DEGREE, greatCircleKm } from '@dos/core/places/distance';
+import { cellCentre, cellOf, type Position } from '@dos/core/places/grid';
 import type { PlaceIndex } from './place-index';
 
 /** A city's name reaches further than a village's: London's about seven times as far. */

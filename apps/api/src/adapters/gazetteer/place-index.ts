@@ -1,5 +1,5 @@
 import type { Place } from '@dos/core/api/places';
-import type { Position } from '@dos/core/location/grid';
+import type { Position } from '@dos/core/places/grid';
 import { countryName, parseArea, territoryKeys, type Area } from './areas';
 import { COORDINATE_SCALE, type PlaceTables } from './build-tables';
 import { bucketOf } from './name-keys';

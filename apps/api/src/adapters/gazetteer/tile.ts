@@ -1,5 +1,5 @@
 import type { TileContent, Town } from '@dos/core/api/places';
-import { TILE_SQUARES, fromWorld, toWorld, type Tile } from '@dos/core/location/mercator';
+import { TILE_SQUARES, fromWorld, toWorld, type Tile } from '@dos/core/places/mercator';
 import type { PlaceIndex } from './place-index';
 
 const TOWNS_PER_TILE = 60;

@@ -1,5 +1,5 @@
 import type { Geocoded } from '@dos/core/api/places';
-import type { Position } from '@dos/core/location/grid';
+import type { Position } from '@dos/core/places/grid';
 
 export interface Geocoder {
   /** Null when the address is unknown or ambiguous. `near` settles places that share a name. */

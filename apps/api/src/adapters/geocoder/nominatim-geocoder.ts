@@ -1,7 +1,7 @@
 import { Refusal } from '@dos/core/api/errors';
 import type { Geocoded } from '@dos/core/api/places';
-import { greatCircleKm } from '@dos/core/location/distance';
-import { MAX_LATITUDE, type Position } from '@dos/core/location/grid';
+import { greatCircleKm } from '@dos/core/places/distance';
+import { MAX_LATITUDE, type Position } from '@dos/core/places/grid';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { NEAR_KM, SAME_PLACE_KM, type Geocoder } from './geocoder';

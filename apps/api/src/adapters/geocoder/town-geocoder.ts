@@ -1,6 +1,6 @@
 import { placeLabel } from '@dos/core/api/places';
-import { greatCircleKm } from '@dos/core/location/distance';
-import type { Position } from '@dos/core/location/grid';
+import { greatCircleKm } from '@dos/core/places/distance';
+import type { Position } from '@dos/core/places/grid';
 import { describesArea } from '../gazetteer/areas';
 import { placeIndex } from '../gazetteer/gazetteer';
 import { keyOfWords } from '../gazetteer/name-keys';

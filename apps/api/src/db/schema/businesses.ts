@@ -1,6 +1,6 @@
-import { SUBSCRIPTION_STATUSES } from '@dos/core/api/billing';
-import { CATEGORIES } from '@dos/core/api/businesses';
-import type { Stars } from '@dos/core/api/reviews';
+import { SUBSCRIPTION_STATUSES } from '@dos/core/api/businesses/billing';
+import { CATEGORIES } from '@dos/core/api/businesses/listings';
+import type { Stars } from '@dos/core/api/businesses/reviews';
 import {
   date,
   doublePrecision,
@@ -12,8 +12,8 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { userRef } from './account/users';
 import { instant, primaryId, textList } from './columns';
-import { userRef } from './users';
 
 export const businesses = pgTable(
   'businesses',

@@ -1,7 +1,7 @@
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { userRef } from './account/users';
 import { instant, primaryId } from './columns';
 import { dogRef } from './dogs';
-import { userRef } from './users';
 
 /** Co-carers and their invites. The owner is `dogs.ownerId` and has no row here. */
 export const carers = pgTable(

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { userRef } from './account/users';
 import { instant, primaryId } from './columns';
-import { userRef } from './users';
 
 export const conversations = pgTable(
   'conversations',

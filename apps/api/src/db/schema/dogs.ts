@@ -10,8 +10,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { userRef } from './account/users';
 import { instant, primaryId, textList } from './columns';
-import { userRef } from './users';
 
 export const dogs = pgTable(
   'dogs',

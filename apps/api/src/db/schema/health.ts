@@ -1,8 +1,8 @@
 import { HEALTH_TYPES } from '@dos/core/api/health';
 import { date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from './account/users';
 import { instant, primaryId } from './columns';
 import { dogRef } from './dogs';
-import { users } from './users';
 
 export const healthEntries = pgTable(
   'health_entries',

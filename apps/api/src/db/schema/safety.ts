@@ -1,7 +1,7 @@
 import { REPORT_TARGETS } from '@dos/core/api/safety';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { userRef } from './account/users';
 import { instant, primaryId } from './columns';
-import { userRef } from './users';
 
 export const blocks = pgTable(
   'blocks',

@@ -8,9 +8,9 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { userRef } from './account/users';
 import { instant, primaryId } from './columns';
 import { dogRef } from './dogs';
-import { userRef } from './users';
 
 /** A walk's status follows from `cancelledAt` and the clock. */
 export const walks = pgTable(

@@ -1,13 +1,13 @@
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { users } from '../../db/schema/account/users';
 import { reviews } from '../../db/schema/businesses';
-import { friendships } from '../../db/schema/friendships';
-import { users } from '../../db/schema/users';
+import { friendships } from '../../db/schema/friends';
 import { walks } from '../../db/schema/walks';
 import { sendSignal, type Signal } from '../../realtime/signals';
 import { recalculateRatings } from '../businesses/ratings';
-import { endAllSessions } from '../sessions';
 import { cancelWalksUnsigned } from '../walks/organising';
+import { endAllSessions } from './sessions';
 
 type Closure = { suspendedAt: Date } | { deletedAt: Date; phone: null };
 

@@ -1,13 +1,13 @@
-import type { SharedDog } from '@dos/core/api/account';
+import type { SharedDog } from '@dos/core/api/account/data';
 import type { Page } from '@dos/core/api/common';
 import { and, eq } from 'drizzle-orm';
 import { isVisibleTo, personColumns } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
+import { dataExports } from '../../db/schema/account/exports';
+import { users } from '../../db/schema/account/users';
 import { carers } from '../../db/schema/carers';
 import { dogs } from '../../db/schema/dogs';
-import { dataExports } from '../../db/schema/exports';
-import { users } from '../../db/schema/users';
 import { closeAccount } from './closing';
 
 export async function listDogsAtStake({ db }: Context, viewer: Viewer): Promise<Page<SharedDog>> {

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { hasMember, isReadableBy, otherMemberOf } from '../../access/conversations';
+import { hasMember, isReadableBy, otherMemberOf } from '../../access/chat';
 import type { ArchiveEntry } from '../../adapters/export-store';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { users } from '../../db/schema/account/users';
 import { conversations, messages } from '../../db/schema/chat';
-import { users } from '../../db/schema/users';
 import { RECORD_FILES } from './export-records';
 
 const MESSAGES_PER_BATCH = 500;

@@ -4,16 +4,16 @@ import { isCaredForBy, isShownTo } from '../../access/dogs';
 import { isActive, isUnblocked, isVisibleTo } from '../../access/people';
 import { isInWalk } from '../../access/walks';
 import type { Database } from '../../db/database';
+import { users } from '../../db/schema/account/users';
 import { announcements, businesses, reviews } from '../../db/schema/businesses';
 import { dogs, favourites } from '../../db/schema/dogs';
-import { friendships } from '../../db/schema/friendships';
+import { friendships } from '../../db/schema/friends';
 import { healthEntries } from '../../db/schema/health';
 import { blocks, reports } from '../../db/schema/safety';
-import { users } from '../../db/schema/users';
 import { walkParticipants, walks } from '../../db/schema/walks';
-import { selectCaredDogs } from '../dog-profiles';
-import { readAccount } from '../me';
+import { selectCaredDogs } from '../dogs/profiles';
 import { statusOf } from '../walks/reading';
+import { readAccount } from './profile';
 
 type ReadRecords = (db: Database, userId: string, now: Date) => Promise<object>;
 

@@ -1,5 +1,5 @@
 import { open, type FileHandle } from 'node:fs/promises';
-import type { DataExport } from '@dos/core/api/account';
+import type { DataExport } from '@dos/core/api/account/data';
 import { limits } from '@dos/core/limits';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -10,8 +10,8 @@ import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
 import { onlyRow } from '../../db/database';
 import { lock } from '../../db/locks';
-import { dataExports } from '../../db/schema/exports';
-import { notify } from '../notify';
+import { dataExports } from '../../db/schema/account/exports';
+import { notify } from '../inbox/notify';
 import { exportContents } from './export-contents';
 
 const { id: exportId, userId, readyAt, expiresAt } = dataExports;

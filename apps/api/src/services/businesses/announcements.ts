@@ -3,7 +3,7 @@ import {
   nextAnnouncementAt,
   type Announcement,
   type NewAnnouncement,
-} from '@dos/core/api/announcements';
+} from '@dos/core/api/businesses/announcements';
 import type { Page, PageQuery } from '@dos/core/api/common';
 import { Refusal } from '@dos/core/api/errors';
 import { and, desc, eq, type SQL } from 'drizzle-orm';

@@ -1,5 +1,5 @@
-import type { Category } from '@dos/core/api/businesses';
-import type { Cell } from '@dos/core/location/grid';
+import type { Category } from '@dos/core/api/businesses/listings';
+import type { Cell } from '@dos/core/places/grid';
 import { and, count, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { isListedFor, type Business } from '../../access/businesses';
 import { onlyRow, preparedVariants, type Database } from '../../db/database';

@@ -1,4 +1,4 @@
-import { KM_PER_DEGREE } from '@dos/core/location/distance';
+import { KM_PER_DEGREE } from '@dos/core/places/distance';
 import {
   CELL_DEGREES,
   GRID_COLUMNS,
@@ -8,7 +8,7 @@ import {
   cellColumn,
   cellRow,
   type Cell,
-} from '@dos/core/location/grid';
+} from '@dos/core/places/grid';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

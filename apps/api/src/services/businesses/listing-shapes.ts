@@ -1,6 +1,6 @@
-import type { Listing, OwnListing } from '@dos/core/api/businesses';
-import { cellDistance, distanceBand } from '@dos/core/location/distance';
+import type { Listing, OwnListing } from '@dos/core/api/businesses/listings';
 import { spacedPhone } from '@dos/core/phone';
+import { cellDistance, distanceBand } from '@dos/core/places/distance';
 import { subscriptionAt, type Business } from '../../access/businesses';
 import type { Viewer } from '../../access/viewer';
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { greatCircleKm } from '@dos/core/location/distance';
+import { greatCircleKm } from '@dos/core/places/distance';
 import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import { LISTING, addListing } from '../../../test/businesses';
 import { ok, startTestServer, uploadPhoto } from '../../../test/harness';
-import { users } from '../../db/schema/users';
+import { users } from '../../db/schema/account/users';
 
 const server = await startTestServer();
 afterAll(server.close);

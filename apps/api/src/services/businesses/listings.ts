@@ -4,11 +4,11 @@ import type {
   NewListing,
   OwnListing,
   VisitedListing,
-} from '@dos/core/api/businesses';
+} from '@dos/core/api/businesses/listings';
 import type { Page, PageQuery } from '@dos/core/api/common';
 import { fieldRefusal } from '@dos/core/api/errors';
-import { cellOf, wrapLongitude, type Position } from '@dos/core/location/grid';
 import { readPhone } from '@dos/core/phone';
+import { cellOf, wrapLongitude, type Position } from '@dos/core/places/grid';
 import { and, eq } from 'drizzle-orm';
 import { requireListing, requireOwnListing, type Business } from '../../access/businesses';
 import type { Viewer } from '../../access/viewer';
@@ -17,8 +17,8 @@ import { isRepeatedCreate } from '../../db/client-ids';
 import { onlyRow, type Database } from '../../db/database';
 import { mapPage, pastTimeCursor, toPage } from '../../db/paging';
 import { businesses } from '../../db/schema/businesses';
-import { setPhotos } from '../photos';
-import { locateAddress } from '../places';
+import { setPhotos } from '../photos/attachments';
+import { locateAddress } from '../places/places';
 import { toListing, toOwnListing } from './listing-shapes';
 import { findOwnReview } from './reviews';
 

@@ -2,9 +2,9 @@ import { eq } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
 import { addListing } from '../../../test/businesses';
 import { ok, startTestServer } from '../../../test/harness';
+import { users } from '../../db/schema/account/users';
 import { reviews } from '../../db/schema/businesses';
-import { notifications } from '../../db/schema/notifications';
-import { users } from '../../db/schema/users';
+import { notifications } from '../../db/schema/inbox';
 import { recalculateRatings } from './ratings';
 
 const server = await startTestServer();

@@ -1,6 +1,6 @@
+import type { Review, ReviewFields } from '@dos/core/api/businesses/reviews';
 import type { Page, PageQuery } from '@dos/core/api/common';
 import { Refusal } from '@dos/core/api/errors';
-import type { Review, ReviewFields } from '@dos/core/api/reviews';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { requireListing, requireOwnListing } from '../../access/businesses';
 import { found } from '../../access/found';
@@ -9,9 +9,9 @@ import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
 import { onlyRow, type Database } from '../../db/database';
 import { pastTimeCursor, toPage } from '../../db/paging';
+import { users } from '../../db/schema/account/users';
 import { reviews } from '../../db/schema/businesses';
-import { users } from '../../db/schema/users';
-import { notify } from '../notify';
+import { notify } from '../inbox/notify';
 import { recalculateRatings } from './ratings';
 
 /** The reviews that match and whose authors the viewer may see, newest first. */

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { CATEGORIES } from '@dos/core/api/businesses';
+import { CATEGORIES } from '@dos/core/api/businesses/listings';
 import { limits } from '@dos/core/limits';
-import { cellDistance, distanceBand } from '@dos/core/location/distance';
-import { cellOf, wrapLongitude } from '@dos/core/location/grid';
+import { cellDistance, distanceBand } from '@dos/core/places/distance';
+import { cellOf, wrapLongitude } from '@dos/core/places/grid';
 import fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
 import { LISTING } from '../../../test/businesses';

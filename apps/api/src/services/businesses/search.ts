@@ -1,8 +1,8 @@
-import type { Listing, ListingSearch } from '@dos/core/api/businesses';
+import type { Listing, ListingSearch } from '@dos/core/api/businesses/listings';
 import { cell as cellNumber, id, type Page } from '@dos/core/api/common';
 import { limits } from '@dos/core/limits';
-import { cellDistance, type CellInRange } from '@dos/core/location/distance';
-import type { Cell } from '@dos/core/location/grid';
+import { cellDistance, type CellInRange } from '@dos/core/places/distance';
+import type { Cell } from '@dos/core/places/grid';
 import { z } from 'zod';
 import type { Business } from '../../access/businesses';
 import type { Viewer } from '../../access/viewer';

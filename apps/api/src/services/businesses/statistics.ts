@@ -1,4 +1,4 @@
-import type { DayCounts, ListingTap } from '@dos/core/api/businesses';
+import type { DayCounts, ListingTap } from '@dos/core/api/businesses/listings';
 import type { Page } from '@dos/core/api/common';
 import type { CalendarDate } from '@dos/core/calendar';
 import { limits } from '@dos/core/limits';

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { cellOf } from '@dos/core/location/grid';
+import { cellOf } from '@dos/core/places/grid';
 import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 import { addListing, northOf, reportSubscription } from '../../../test/businesses';
 import { ok, startTestServer } from '../../../test/harness';
-import { notifications } from '../../db/schema/notifications';
-import { users } from '../../db/schema/users';
-import { deliverAnnouncement } from '../../jobs/deliver-announcement';
+import { users } from '../../db/schema/account/users';
+import { notifications } from '../../db/schema/inbox';
+import { deliverAnnouncement } from './deliver-announcement';
 
 const server = await startTestServer();
 afterAll(server.close);

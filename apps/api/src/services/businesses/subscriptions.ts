@@ -1,4 +1,4 @@
-import type { Subscription, SubscriptionChange } from '@dos/core/api/billing';
+import type { Subscription, SubscriptionChange } from '@dos/core/api/businesses/billing';
 import { Refusal } from '@dos/core/api/errors';
 import { eq } from 'drizzle-orm';
 import { requireOwnListing, subscriptionAt } from '../../access/businesses';

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { RADII_KM } from '@dos/core/api/nearby';
 import { AGE_BANDS, AGE_BAND_YEARS, SEXES, SIZES } from '@dos/core/dogs/traits';
-import { cellDistance, distanceBand } from '@dos/core/location/distance';
-import { GRID_ROWS, cellAt, cellCentre } from '@dos/core/location/grid';
+import { cellDistance, distanceBand } from '@dos/core/places/distance';
+import { GRID_ROWS, cellAt, cellCentre } from '@dos/core/places/grid';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
 import { createClient, type Client } from '../../../test/client';
 import { ok, startTestServer } from '../../../test/harness';
+import { users } from '../../db/schema/account/users';
 import { carers } from '../../db/schema/carers';
 import { dogs } from '../../db/schema/dogs';
 import { blocks } from '../../db/schema/safety';
-import { users } from '../../db/schema/users';
-import { startSession } from '../sessions';
+import { startSession } from '../account/sessions';
 
 const server = await startTestServer();
 afterAll(server.close);

@@ -1,4 +1,4 @@
-import { cellsWithin, greatCircleKm } from '@dos/core/location/distance';
+import { cellsWithin, greatCircleKm } from '@dos/core/places/distance';
 import {
   GRID_COLUMNS,
   cellAt,
@@ -6,7 +6,7 @@ import {
   cellColumn,
   cellRow,
   type Cell,
-} from '@dos/core/location/grid';
+} from '@dos/core/places/grid';
 import { LRUCache } from 'lru-cache';
 
 /** A circle's shape depends only on its row, so it is drawn once, clear of the date line. */

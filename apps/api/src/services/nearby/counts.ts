@@ -1,7 +1,7 @@
 import type { Page } from '@dos/core/api/common';
 import { RADII_KM, type DogFilters, type OccupiedCell, type RadiusKm } from '@dos/core/api/nearby';
-import { cellDistance, distanceBand } from '@dos/core/location/distance';
-import type { Cell } from '@dos/core/location/grid';
+import { cellDistance, distanceBand } from '@dos/core/places/distance';
+import type { Cell } from '@dos/core/places/grid';
 import type { Context } from '../../context';
 import { circleAround } from './circle';
 import { Matcher } from './filters';

@@ -1,12 +1,12 @@
 import { nearbyApi } from '@dos/core/api/nearby';
-import { cellOf } from '@dos/core/location/grid';
+import { cellOf } from '@dos/core/places/grid';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, it, vi } from 'vitest';
 import { addDog, ok, startTestServer } from '../../../test/harness';
 import { postgresUrl } from '../../../test/storage';
 import { installNearbyIndex } from '../../db/nearby-index';
+import { users } from '../../db/schema/account/users';
 import { dogs } from '../../db/schema/dogs';
-import { users } from '../../db/schema/users';
 import { MOST_CHANGES, changedStrips, trimChanges } from './changes';
 import { Matcher } from './filters';
 import { listNearbyDogs } from './list';

@@ -1,4 +1,4 @@
-import { cellAt, cellCentre } from '@dos/core/location/grid';
+import { cellAt, cellCentre } from '@dos/core/places/grid';
 import { afterAll, expect, it } from 'vitest';
 import { createClient } from '../../../test/client';
 import { DOG, addDog, ok, startTestServer } from '../../../test/harness';

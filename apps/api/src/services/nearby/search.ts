@@ -1,4 +1,4 @@
-import type { Cell } from '@dos/core/location/grid';
+import type { Cell } from '@dos/core/places/grid';
 import type { Matcher } from './filters';
 import { DOG_IDS, type DogInStrip, type Strip } from './strip';
 import type { Ties } from './ties';

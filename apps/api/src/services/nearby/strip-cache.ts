@@ -1,5 +1,5 @@
 import { Refusal } from '@dos/core/api/errors';
-import type { Cell } from '@dos/core/location/grid';
+import type { Cell } from '@dos/core/places/grid';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { opaqueParameter, prepared, type Database } from '../../db/database';

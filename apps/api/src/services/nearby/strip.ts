@@ -1,4 +1,4 @@
-import type { Cell } from '@dos/core/location/grid';
+import type { Cell } from '@dos/core/places/grid';
 import { sql } from 'drizzle-orm';
 import { BREED_CODE_LIMIT, STRIP_CELLS } from '../../db/nearby-index';
 import type { Matcher } from './filters';

@@ -1,8 +1,8 @@
-import type { FriendshipLink } from '@dos/core/api/friendships';
+import type { FriendshipLink } from '@dos/core/api/friends';
 import { sql } from 'drizzle-orm';
 import { keptFromNearby } from '../../access/dogs';
-import { users } from '../../db/schema/users';
-import { friendshipLinksOf } from '../friendship-links';
+import { users } from '../../db/schema/account/users';
+import { friendshipLinksOf } from '../friends/links';
 import { DOG_IDS, OWNER_IDS, idPrefix, type DogInStrip, type IdColumn, type Strip } from './strip';
 
 export interface TiesRow {

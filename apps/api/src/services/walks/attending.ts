@@ -10,7 +10,7 @@ import type { Database } from '../../db/database';
 import { lock } from '../../db/locks';
 import { dogs } from '../../db/schema/dogs';
 import { walkCompanions, walkParticipants, walks } from '../../db/schema/walks';
-import { notify } from '../notify';
+import { notify } from '../inbox/notify';
 import { readWalk, statusOf } from './reading';
 
 type HeldWalk = typeof walks.$inferSelect & Pick<Walk, 'status' | 'myStatus'>;

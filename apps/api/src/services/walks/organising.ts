@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
 import { startProblem, type NewWalk, type Walk } from '@dos/core/api/walks';
-import { cellOf, wrapLongitude } from '@dos/core/location/grid';
+import { cellOf, wrapLongitude } from '@dos/core/places/grid';
 import { and, eq, inArray, isNull, ne, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { areFriends } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
@@ -9,10 +9,10 @@ import { isInWalk, isNotOver } from '../../access/walks';
 import type { Context } from '../../context';
 import { isRepeatedCreate } from '../../db/client-ids';
 import type { Database } from '../../db/database';
-import { notifications } from '../../db/schema/notifications';
-import { users } from '../../db/schema/users';
+import { users } from '../../db/schema/account/users';
+import { notifications } from '../../db/schema/inbox';
 import { walkParticipants, walks } from '../../db/schema/walks';
-import { eventSubjectId, notify, notifyOfEach } from '../notify';
+import { eventSubjectId, notify, notifyOfEach } from '../inbox/notify';
 import { holdWalk, requirePlanned, setAttendance } from './attending';
 import { readWalk } from './reading';
 

@@ -4,10 +4,10 @@ import { isCaredForBy, isShownTo } from '../../access/dogs';
 import { personColumns } from '../../access/people';
 import { isFellowWalker } from '../../access/walks';
 import type { Database } from '../../db/database';
+import { users } from '../../db/schema/account/users';
 import { dogs } from '../../db/schema/dogs';
-import { users } from '../../db/schema/users';
 import { walkCompanions, walkParticipants, walks } from '../../db/schema/walks';
-import { friendshipLinkWith } from '../friendship-links';
+import { friendshipLinkWith } from '../friends/links';
 
 /** For a viewer who is going. Only the organiser learns who was invited and who has left. */
 export async function selectParticipants(

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@dos/core/api/common';
 import type { Walk, WalkPeriod, WalkPreview } from '@dos/core/api/walks';
-import { cellDistance, distanceBand } from '@dos/core/location/distance';
-import { approximate, cellCentre, type Position } from '@dos/core/location/grid';
+import { cellDistance, distanceBand } from '@dos/core/places/distance';
+import { approximate, cellCentre, type Position } from '@dos/core/places/grid';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, asc, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import { found } from '../../access/found';
@@ -18,7 +18,7 @@ import {
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { mapPage, pastTimeCursor, toPage } from '../../db/paging';
-import { users } from '../../db/schema/users';
+import { users } from '../../db/schema/account/users';
 import { walkParticipants, walks } from '../../db/schema/walks';
 import { selectParticipants } from './participants';
 

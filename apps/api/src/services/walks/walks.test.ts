@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
 import { addDog, ok, startTestServer } from '../../../test/harness';
 import { MEETING, addWalk, walkFields } from '../../../test/walks';
-import { notifications } from '../../db/schema/notifications';
+import { notifications } from '../../db/schema/inbox';
 
 const server = await startTestServer();
 afterAll(server.close);

@@ -1,0 +1,18 @@
+import { friendsApi } from '@dos/core/api/friends';
+import { handle, type Routes } from '../http/handle';
+import { decideFriendship, requestFriendship } from '../services/friends/friendships';
+import { listFriendships } from '../services/friends/rows';
+
+export const friendRoutes: Routes = (app, context) => {
+  handle(app, friendsApi.list, ({ viewer, query }) => listFriendships(context, viewer, query));
+  handle(app, friendsApi.request, ({ viewer, body }) => requestFriendship(context, viewer, body));
+  handle(app, friendsApi.accept, ({ viewer, params }) =>
+    decideFriendship(context, viewer, params.id, 'accepted'),
+  );
+  handle(app, friendsApi.decline, ({ viewer, params }) =>
+    decideFriendship(context, viewer, params.id, 'declined'),
+  );
+  handle(app, friendsApi.cancel, ({ viewer, params }) =>
+    decideFriendship(context, viewer, params.id, 'cancelled'),
+  );
+};

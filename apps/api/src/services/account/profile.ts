@@ -1,0 +1,90 @@
+import { randomInt } from 'node:crypto';
+import type { Account, AccountChanges } from '@dos/core/api/account/profile';
+import { Refusal } from '@dos/core/api/errors';
+import { approximate, cellOf, drawOffset, type Position } from '@dos/core/places/grid';
+import { eq } from 'drizzle-orm';
+import { found } from '../../access/found';
+import type { Viewer } from '../../access/viewer';
+import type { Context } from '../../context';
+import { onlyRow, type Database } from '../../db/database';
+import { users } from '../../db/schema/account/users';
+import { setPhotos } from '../photos/attachments';
+
+type User = typeof users.$inferSelect;
+type Area = Pick<User, 'approxLat' | 'approxLng' | 'cell' | 'areaName'>;
+
+function toAccount(user: User): Account {
+  return {
+    id: user.id,
+    phone: user.phone ?? '',
+    displayName: user.displayName,
+    avatarUrl: user.avatarUrl,
+    approxLat: user.approxLat,
+    approxLng: user.approxLng,
+    areaName: user.areaName,
+    locationOffset: { lat: user.offsetLat, lng: user.offsetLng },
+    mutedTopics: user.mutedTopics,
+    createdAt: user.createdAt.toISOString(),
+  };
+}
+
+export async function findOrCreateAccount(
+  tx: Database,
+  phone: string,
+  now: Date,
+): Promise<Account> {
+  const [existing] = await tx.select().from(users).where(eq(users.phone, phone));
+  if (existing?.suspendedAt) throw new Refusal('forbidden', 'This account has been suspended.');
+  if (existing) return toAccount(existing);
+
+  const offset = drawOffset(() => randomInt(2 ** 32) / 2 ** 32);
+  const created = await tx
+    .insert(users)
+    .values({ phone, offsetLat: offset.lat, offsetLng: offset.lng, createdAt: now })
+    .returning();
+  return toAccount(onlyRow(created));
+}
+
+export async function readAccount(db: Database, userId: string): Promise<Account> {
+  return toAccount(found(await db.select().from(users).where(eq(users.id, userId)), 'account'));
+}
+
+/** The phone has already blurred the position. Doing it again keeps a faulty client's out too. */
+async function areaAround(
+  { db, gazetteer }: Context,
+  userId: string,
+  position: Position,
+): Promise<Area> {
+  const { locationOffset } = await readAccount(db, userId);
+  const { lat, lng } = approximate(position, locationOffset);
+  const town = await gazetteer.nearest(position);
+  return { approxLat: lat, approxLng: lng, cell: cellOf(position), areaName: town.name };
+}
+
+export async function updateAccount(
+  context: Context,
+  viewer: Viewer,
+  { displayName, avatarUrl, approxLat: lat, approxLng: lng, mutedTopics }: AccountChanges,
+): Promise<Account> {
+  const area =
+    lat !== undefined && lng !== undefined
+      ? await areaAround(context, viewer.id, { lat, lng })
+      : null;
+  return context.db.transaction(async (tx) => {
+    if (displayName || mutedTopics || area) {
+      await tx
+        .update(users)
+        .set({ displayName, mutedTopics, ...area })
+        .where(eq(users.id, viewer.id));
+    }
+    if (avatarUrl !== undefined) {
+      await setPhotos(
+        tx,
+        viewer.id,
+        { type: 'avatar', id: viewer.id },
+        avatarUrl ? [avatarUrl] : [],
+      );
+    }
+    return readAccount(tx, viewer.id);
+  });
+}

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@dos/core/api/common';
+import type { CaredDog, CoverFocus, Dog, DogChanges, NewDog } from '@dos/core/api/dogs';
+import { Refusal, fieldRefusal } from '@dos/core/api/errors';
+import { latestToday } from '@dos/core/calendar';
+import { limits } from '@dos/core/limits';
+import { and, eq } from 'drizzle-orm';
+import { isShownTo, requireCarer, requireOwnerRole } from '../../access/dogs';
+import { found } from '../../access/found';
+import type { Viewer } from '../../access/viewer';
+import type { Context } from '../../context';
+import { isRepeatedCreate } from '../../db/client-ids';
+import type { Database } from '../../db/database';
+import { lock } from '../../db/locks';
+import { users } from '../../db/schema/account/users';
+import { dogs } from '../../db/schema/dogs';
+import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
+import { neighbourRow, selectCaredDogs, toNeighbourDog } from './profiles';
+
+const CENTRE: CoverFocus = { x: 0.5, y: 0.5 };
+
+export async function listMyDogs({ db }: Context, viewer: Viewer): Promise<Page<CaredDog>> {
+  return { items: await selectCaredDogs(db, viewer.id), nextCursor: null };
+}
+
+export async function readDog({ db }: Context, viewer: Viewer, dogId: string): Promise<Dog> {
+  const [cared] = await selectCaredDogs(db, viewer.id, eq(dogs.id, dogId));
+  if (cared) return cared;
+  const rows = await db
+    .select({ dog: neighbourRow(viewer.id) })
+    .from(dogs)
+    .innerJoin(users, eq(users.id, dogs.ownerId))
+    .where(and(eq(dogs.id, dogId), isShownTo(viewer.id)));
+  return toNeighbourDog(viewer, found(rows, 'dog').dog);
+}
+
+/** Holds the owner's count until the transaction ends. Call it before a dog becomes theirs. */
+export async function requireRoomForDog(tx: Database, ownerId: string): Promise<void> {
+  await lock(tx, 'dogs-of', ownerId);
+  if ((await tx.$count(dogs, eq(dogs.ownerId, ownerId))) >= limits.dogsPerAccount) {
+    throw new Refusal(
+      'limit_reached',
+      `An account can have ${limits.dogsPerAccount} dogs at most.`,
+    );
+  }
+}
+
+/** The photos after an edit, and the focal point if it changes. A focal point belongs to one cover. */
+function editPhotos(
+  current: string[],
+  { photoUrls, basePhotoUrls, coverFocus }: DogChanges,
+): { urls: string[]; focus: CoverFocus | undefined } {
+  const base = plainPhotoUrls(basePhotoUrls ?? current);
+  const edited = plainPhotoUrls(photoUrls ?? base);
+  const urls = mergePhotos(base, edited, current);
+  if (urls.length > limits.photos) {
+    throw fieldRefusal(
+      'photoUrls',
+      `Another carer added photos too, and a dog can have ${limits.photos}. Remove ${urls.length - limits.photos}.`,
+    );
+  }
+  if (coverFocus && urls[0] === edited[0]) return { urls, focus: coverFocus };
+  return { urls, focus: urls[0] === current[0] ? undefined : CENTRE };
+}
+
+async function applyChanges(
+  tx: Database,
+  viewer: Viewer,
+  dogId: string,
+  changes: DogChanges,
+): Promise<CaredDog> {
+  const access = await requireCarer(tx, viewer.id, dogId, { forUpdate: true });
+  const { dog } = access;
+  const { photoUrls, basePhotoUrls, coverFocus, ...fields } = changes;
+  if ((fields.isHidden ?? dog.isHidden) !== dog.isHidden) {
+    requireOwnerRole(access, 'show or hide this dog');
+  }
+
+  const { urls, focus } = editPhotos(dog.photoUrls, { photoUrls, basePhotoUrls, coverFocus });
+  const isOtherBreed = (fields.breed ?? dog.breed) === 'other';
+  await tx
+    .update(dogs)
+    .set({
+      ...fields,
+      breedOther: isOtherBreed ? (fields.breedOther ?? dog.breedOther) : '',
+      coverFocusX: focus?.x,
+      coverFocusY: focus?.y,
+    })
+    .where(eq(dogs.id, dogId));
+  if (photoUrls) await setPhotos(tx, viewer.id, { type: 'dog', id: dogId }, urls);
+  return found(await selectCaredDogs(tx, viewer.id, eq(dogs.id, dogId)), 'dog');
+}
+
+function checkBirthDate({ clock }: Context, birthDate: string | undefined): void {
+  if (birthDate && birthDate > latestToday(clock.now())) {
+    throw fieldRefusal('birthDate', 'The birth date cannot be in the future.');
+  }
+}
+
+/** A repeat applies its fields to the same dog, since the user may have edited before retrying. */
+export async function createDog(
+  context: Context,
+  viewer: Viewer,
+  { id = randomUUID(), ...fields }: NewDog,
+): Promise<CaredDog> {
+  checkBirthDate(context, fields.birthDate);
+  return context.db.transaction(async (tx) => {
+    if (!(await isRepeatedCreate(tx, dogs.id, id, eq(dogs.ownerId, viewer.id)))) {
+      await requireRoomForDog(tx, viewer.id);
+      const { name, breed, birthDate, sex, size } = fields;
+      const createdAt = context.clock.now();
+      await tx
+        .insert(dogs)
+        .values({ id, ownerId: viewer.id, name, breed, birthDate, sex, size, createdAt });
+    }
+    return applyChanges(tx, viewer, id, fields);
+  });
+}
+
+export async function updateDog(
+  context: Context,
+  viewer: Viewer,
+  dogId: string,
+  changes: DogChanges,
+): Promise<CaredDog> {
+  checkBirthDate(context, changes.birthDate);
+  return context.db.transaction((tx) => applyChanges(tx, viewer, dogId, changes));
+}
+
+export function deleteDog({ db }: Context, viewer: Viewer, dogId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    requireOwnerRole(
+      await requireCarer(tx, viewer.id, dogId, { forUpdate: true }),
+      'delete this dog',
+    );
+    await tx.delete(dogs).where(eq(dogs.id, dogId));
+  });
+}

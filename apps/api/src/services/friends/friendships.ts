@@ -1,0 +1,228 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@dos/core/api/errors';
+import type { Friendship, NewFriendRequest } from '@dos/core/api/friends';
+import { limits } from '@dos/core/limits';
+import { addHours, formatDistanceStrict } from 'date-fns';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { isShownTo } from '../../access/dogs';
+import { found, notFound } from '../../access/found';
+import { holds, isActiveUser, isPair, isVisibleTo } from '../../access/people';
+import type { Viewer } from '../../access/viewer';
+import type { Context } from '../../context';
+import { isRepeatedCreate } from '../../db/client-ids';
+import { onlyRow, type Database } from '../../db/database';
+import { lock } from '../../db/locks';
+import { conversations } from '../../db/schema/chat';
+import { dogs } from '../../db/schema/dogs';
+import { friendships } from '../../db/schema/friends';
+import { notifications } from '../../db/schema/inbox';
+import { walkParticipants } from '../../db/schema/walks';
+import { sendSignal } from '../../realtime/signals';
+import { notify } from '../inbox/notify';
+import { isLive, readFriendship } from './rows';
+
+type Parties = Pick<Friendship, 'id' | 'fromUserId' | 'toUserId'>;
+
+function isBetween(a: string, b: string): SQL {
+  return isPair([friendships.fromUserId, friendships.toUserId], a, b);
+}
+
+/** Requests, answers and blocks between two users take turns. */
+export function lockPair(tx: Database, a: string, b: string): Promise<void> {
+  return lock(tx, 'pair', a, b);
+}
+
+function signalChange(tx: Database, { fromUserId, toUserId }: Parties): Promise<void> {
+  const pair: [string, string] = [fromUserId, toUserId];
+  return sendSignal(tx, { kind: 'friendship', userIds: pair, pair });
+}
+
+/** Any change of status also takes back the unread notice about the one before. */
+async function changeStatus(
+  tx: Database,
+  friendship: Parties,
+  changes: Pick<Friendship, 'status' | 'conversationId'> & { updatedAt: Date },
+): Promise<void> {
+  const { id, fromUserId, toUserId } = friendship;
+  await tx.update(friendships).set(changes).where(eq(friendships.id, id));
+  await tx
+    .delete(notifications)
+    .where(
+      and(
+        sql`${notifications.userId} in (${fromUserId}, ${toUserId})`,
+        eq(notifications.subjectId, id),
+        isNull(notifications.readAt),
+      ),
+    );
+  await signalChange(tx, friendship);
+}
+
+/** Two people have one conversation, which opens again if they become friends again. */
+async function makeFriends(
+  tx: Database,
+  viewer: Viewer,
+  request: Parties,
+  now: Date,
+): Promise<void> {
+  const { fromUserId, toUserId } = request;
+  const [firstUserId, secondUserId] =
+    fromUserId < toUserId ? [fromUserId, toUserId] : [toUserId, fromUserId];
+  const { id: conversationId } = onlyRow(
+    await tx
+      .insert(conversations)
+      .values({ firstUserId, secondUserId, createdAt: now })
+      .onConflictDoUpdate({
+        target: [conversations.firstUserId, conversations.secondUserId],
+        set: { firstUserId },
+      })
+      .returning({ id: conversations.id }),
+  );
+  await changeStatus(tx, request, { status: 'accepted', conversationId, updatedAt: now });
+  await notify(tx, {
+    recipients: [fromUserId],
+    topic: 'friends',
+    title: 'New friend',
+    body: `${viewer.displayName} accepted your friend request.`,
+    subject: { type: 'friendship', id: request.id },
+    actorId: viewer.id,
+    at: now,
+  });
+}
+
+/** Ends a request or friendship between the two, if there is one. A decline keeps its wait. */
+export async function endFriendship(tx: Database, a: string, b: string, now: Date): Promise<void> {
+  const [live] = await tx
+    .select()
+    .from(friendships)
+    .where(and(isBetween(a, b), isLive));
+  if (!live) return;
+  await changeStatus(tx, live, { status: 'cancelled', conversationId: null, updatedAt: now });
+}
+
+interface Recipient {
+  userId: string;
+  dog: { id: string; name: string } | null;
+}
+
+async function findRecipient(
+  tx: Database,
+  viewerId: string,
+  input: NewFriendRequest,
+): Promise<Recipient> {
+  if ('viaDogId' in input) {
+    const shown = await tx
+      .select({ userId: dogs.ownerId, dog: { id: dogs.id, name: dogs.name } })
+      .from(dogs)
+      .where(and(eq(dogs.id, input.viaDogId), isShownTo(viewerId)))
+      .for('key share');
+    return found(shown, 'dog');
+  }
+  const onWalk = await tx
+    .select({ userId: walkParticipants.userId })
+    .from(walkParticipants)
+    .where(and(eq(walkParticipants.walkId, input.viaWalkId), eq(walkParticipants.status, 'going')));
+  const isGoing = (id: string): boolean => onWalk.some(({ userId }) => userId === id);
+  if (!isGoing(viewerId) || !isGoing(input.toUserId)) throw notFound('person');
+  return { userId: input.toUserId, dog: null };
+}
+
+function requireWaitIsOver(declinedAt: Date, now: Date): void {
+  const allowedAt = addHours(declinedAt, 24 * limits.declinedRequestDays);
+  if (now >= allowedAt) return;
+  const wait = formatDistanceStrict(allowedAt, now, { roundingMethod: 'ceil' });
+  throw new Refusal('conflict', `You can send this person another request in ${wait}.`);
+}
+
+async function requireRoomForRequest(tx: Database, viewerId: string): Promise<void> {
+  const pending = await tx.$count(
+    friendships,
+    and(
+      eq(friendships.fromUserId, viewerId),
+      eq(friendships.status, 'pending'),
+      isActiveUser(friendships.toUserId),
+    ),
+  );
+  if (pending < limits.pendingFriendRequests) return;
+  throw new Refusal(
+    'limit_reached',
+    `You can have ${limits.pendingFriendRequests} requests waiting at once. Cancel one first.`,
+  );
+}
+
+export function requestFriendship(
+  { db, clock }: Context,
+  viewer: Viewer,
+  input: NewFriendRequest,
+): Promise<Friendship> {
+  const { id = randomUUID() } = input;
+  const now = clock.now();
+  return db.transaction(async (tx) => {
+    if (await isRepeatedCreate(tx, friendships.id, id, eq(friendships.fromUserId, viewer.id))) {
+      return readFriendship(tx, viewer.id, id);
+    }
+    const { userId, dog } = await findRecipient(tx, viewer.id, input);
+    if (userId === viewer.id) throw new Refusal('invalid', 'You cannot send yourself a request.');
+    await lock(tx, 'friend-requests', viewer.id);
+    await lockPair(tx, viewer.id, userId);
+    if (!(await holds(tx, isVisibleTo(viewer.id, userId)))) throw notFound('person');
+
+    const [last] = await tx.select().from(friendships).where(isBetween(viewer.id, userId));
+    const wasMine = last?.fromUserId === viewer.id;
+    if (last?.status === 'pending' && !wasMine) await makeFriends(tx, viewer, last, now);
+    if (last?.status === 'pending' || last?.status === 'accepted') {
+      return readFriendship(tx, viewer.id, last.id);
+    }
+    if (last?.status === 'declined' && wasMine) requireWaitIsOver(last.updatedAt, now);
+    await requireRoomForRequest(tx, viewer.id);
+
+    const request = { id, fromUserId: viewer.id, toUserId: userId };
+    if (last) await tx.delete(friendships).where(eq(friendships.id, last.id));
+    await tx
+      .insert(friendships)
+      .values({ ...request, viaDogId: dog?.id, status: 'pending', updatedAt: now });
+    await signalChange(tx, request);
+    await notify(tx, {
+      recipients: [userId],
+      topic: 'friends',
+      title: 'Friend request',
+      body: dog
+        ? `${viewer.displayName} would like to be friends with you and ${dog.name}.`
+        : `${viewer.displayName}, from your walk, would like to be friends.`,
+      subject: { type: 'friendship', id },
+      actorId: viewer.id,
+      at: now,
+    });
+    return readFriendship(tx, viewer.id, id);
+  });
+}
+
+/** Repeating a decision changes nothing, so a retry is safe. */
+export function decideFriendship(
+  { db, clock }: Context,
+  viewer: Viewer,
+  id: string,
+  status: 'accepted' | 'declined' | 'cancelled',
+): Promise<Friendship> {
+  const now = clock.now();
+  return db.transaction(async (tx) => {
+    const { person } = await readFriendship(tx, viewer.id, id);
+    await lockPair(tx, viewer.id, person.id);
+    const current = await readFriendship(tx, viewer.id, id);
+    if (current.status === status) return current;
+
+    const isUnfriending = current.status === 'accepted' && status === 'cancelled';
+    if (!isUnfriending) {
+      if (current.status !== 'pending')
+        throw new Refusal('conflict', 'That request is no longer open.');
+      if ((current.fromUserId === viewer.id) !== (status === 'cancelled')) {
+        throw new Refusal(
+          'forbidden',
+          'The sender can cancel a request, and its recipient can answer it.',
+        );
+      }
+    }
+    if (status === 'accepted') await makeFriends(tx, viewer, current, now);
+    else await changeStatus(tx, current, { status, conversationId: null, updatedAt: now });
+    return readFriendship(tx, viewer.id, id);
+  });
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '@/components/layout/Loaded';
+import { StaleNote } from '@/components/layout/StaleNote';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useUnfinishedDog } from '@/hooks/dogs/use-dog-drafts';
+import { useMyDogs } from '@/hooks/dogs/use-dogs';
+import { usePhotoUrl } from '@/hooks/photos/use-photo-state';
+import { DogRow } from './DogRow';
+import { SavedDogRow } from './SavedDogRow';
+
+export function MyDogs(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useMyDogs();
+  const unfinished = useUnfinishedDog();
+  const unfinishedCover = usePhotoUrl(unfinished?.values.photoKeys[0]);
+  const openEditor = (): void => navigation.navigate('DogEditor');
+
+  const invitation = (
+    <Card flush>
+      <Notice
+        icon="paw"
+        title={t('account.me.noDogs')}
+        message={t('account.me.noDogsHint')}
+        action={{ label: t('account.me.addFirstDog'), onPress: openEditor }}
+      />
+    </Card>
+  );
+
+  return (
+    <Section title={t('account.me.myDogs')}>
+      <StaleNote query={query} />
+      <Loaded query={query} skeleton={<Skeleton count={2} height={80} />}>
+        {({ items }) =>
+          items.length === 0 && !unfinished
+            ? invitation
+            : items.map((dog) => <SavedDogRow key={dog.id} dog={dog} />)
+        }
+      </Loaded>
+      {unfinished && (
+        <DogRow
+          dog={{
+            id: unfinished.id,
+            name: unfinished.values.name.trim() || t('dogs.editor.unnamed'),
+            photoUrls: unfinishedCover ? [unfinishedCover] : [],
+          }}
+          summary={t('account.me.finishDraft')}
+          marks={[{ label: t('dogs.mark.draft'), icon: 'create', tone: 'amber' }]}
+          onPress={openEditor}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,90 @@
+import type { CaredDog } from '@dos/core/api/dogs';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { CareRows } from '@/components/dogs/CareRows';
+import { HeaderOptions } from '@/components/layout/HeaderOptions';
+import { Page } from '@/components/layout/Page';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useIsOnline } from '@/hooks/api/use-is-online';
+import { useDogEditor } from '@/hooks/dogs/use-dog-editor';
+import type { ErrorField } from '@/hooks/dogs/validation';
+import { confirmDiscard } from '@/hooks/forms/use-discard-guard';
+import { useScrollAnchors } from '@/hooks/forms/use-scroll-anchors';
+import { space } from '@/theme/tokens';
+import { CardPreview } from './CardPreview';
+import { DeleteDogButton } from './DeleteDogButton';
+import { ProfileFields } from './ProfileFields';
+
+interface Props {
+  id: string;
+  /** Undefined while adding a dog. */
+  dog?: CaredDog;
+  onSaved: (dog: CaredDog) => void;
+  onDiscarded: () => void;
+}
+
+export function DogEditorPage({ id, dog, onSaved, onDiscarded }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { pageRef, contentRef, anchor, scrollTo } = useScrollAnchors<ErrorField>();
+  const editor = useDogEditor({
+    id,
+    dog,
+    onSaved,
+    onInvalid: (field) => scrollTo(field === 'breedOther' ? 'breed' : field),
+  });
+  const [isResumed] = useState(editor.hasDraft);
+  const isOwner = dog?.role !== 'cocarer';
+
+  function save(): void {
+    Keyboard.dismiss();
+    editor.save();
+  }
+
+  async function askAndDiscard(): Promise<void> {
+    if (!(await confirmDiscard())) return;
+    editor.discard();
+    onDiscarded();
+  }
+
+  return (
+    <Page ref={pageRef}>
+      <HeaderOptions title={dog && t('dogs.editor.title', { name: dog.name })}>
+        <Button variant="plain" label={t('common.save')} busy={editor.isSaving} onPress={save} />
+      </HeaderOptions>
+      <View ref={contentRef} style={styles.content}>
+        {isResumed && editor.hasDraft && (
+          <Banner
+            icon="create-outline"
+            message={t('dogs.editor.resumed')}
+            action={{ label: t('common.discard'), onPress: () => void askAndDiscard() }}
+          />
+        )}
+        {!isOnline && (
+          <Banner icon="cloud-offline-outline" tone="amber" message={t('dogs.editor.offline')} />
+        )}
+        <ProfileFields editor={editor} anchor={anchor} />
+        <CardPreview id={id} editor={editor} mayHide={isOwner} />
+        {dog && <CareRows dogId={id} />}
+        <Button
+          label={t(dog ? 'dogs.editor.saveChanges' : 'dogs.editor.saveNew')}
+          busy={editor.isSaving}
+          onPress={save}
+        />
+        {editor.hasDraft && (
+          <Button
+            variant="plain"
+            label={t('dogs.editor.discard')}
+            disabled={editor.isSaving}
+            onPress={() => void askAndDiscard()}
+          />
+        )}
+        {dog && isOwner && <DeleteDogButton dog={dog} />}
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.xxl } });

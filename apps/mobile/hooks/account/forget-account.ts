@@ -1,0 +1,23 @@
+import { Image } from 'expo-image';
+import { push } from '@/hooks/inbox/push/local-push';
+import { eraseArchive } from '@/lib/device/archive';
+import { forgetOpeningLink } from '@/lib/device/opening-link';
+import { eraseSharedPdf } from '@/lib/device/pdf/share-pdf';
+import { eraseShelf, shelfPrefix } from '@/lib/storage/account-rows';
+import { expireSession } from '@/stores/account/session-lifecycle';
+import { eraseAccountPhotos } from '@/stores/photos/cleanup';
+
+/** Ends the session and erases all that the account left on this phone. */
+export async function forgetAccount(userId: string): Promise<void> {
+  await expireSession();
+  forgetOpeningLink();
+  await Promise.all([
+    eraseShelf(shelfPrefix(userId, 'store')),
+    eraseAccountPhotos(userId),
+    eraseSharedPdf(),
+    // Chat photos are among them.
+    Image.clearDiskCache(),
+    push.clear(),
+  ]);
+  eraseArchive();
+}

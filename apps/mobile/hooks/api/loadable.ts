@@ -1,0 +1,5 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+export type Loadable<Data> = Pick<UseQueryResult<Data>, 'data' | 'error'> & {
+  refetch: () => Promise<unknown>;
+};

@@ -1,0 +1,22 @@
+import type { CaredDog } from '@dos/core/api/dogs';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '@/theme/icons';
+import { useHasUnsavedChanges } from './use-dog-drafts';
+
+export interface CareMark {
+  label: string;
+  icon: IconName;
+  tone: 'neutral' | 'blue' | 'amber';
+}
+
+/** What a carer should know at a glance: shared, hidden, or changed and not saved. */
+export function useCareMarks(dog: CaredDog): CareMark[] {
+  const { t } = useTranslation();
+  const hasUnsavedChanges = useHasUnsavedChanges(dog);
+  const marks: (CareMark | false)[] = [
+    dog.isShared && { label: t('dogs.mark.shared'), icon: 'people', tone: 'blue' },
+    dog.isHidden && { label: t('dogs.mark.hidden'), icon: 'eye-off', tone: 'neutral' },
+    hasUnsavedChanges && { label: t('dogs.mark.unsaved'), icon: 'create', tone: 'amber' },
+  ];
+  return marks.filter((mark) => mark !== false);
+}

@@ -1,0 +1,15 @@
+import { dogsApi } from '@dos/core/api/dogs';
+import { useApiMutation, type ApiMutation } from '@/hooks/api/use-api';
+import { editCachedPages } from '@/lib/api/cache';
+import { discardDraft } from '@/stores/dogs/drafts';
+
+export function useDogRemoval(onRemoved: () => void): ApiMutation<typeof dogsApi.remove> {
+  return useApiMutation(dogsApi.remove, {
+    refreshes: [dogsApi.mine, dogsApi.read],
+    onSuccess: (_, { params: { id } }) => {
+      onRemoved();
+      editCachedPages(dogsApi.mine, (dogs) => dogs.filter((dog) => dog.id !== id));
+      discardDraft(id);
+    },
+  });
+}

@@ -1,0 +1,22 @@
+import type { PushSubject } from '@/hooks/inbox/push/push';
+import { navigationRef } from '@/lib/navigation-ref';
+
+const OPENERS: Record<PushSubject['type'], (id: string) => void> = {
+  conversation: (conversationId) => navigationRef.navigate('Thread', { conversationId }),
+  friendship: () => navigationRef.navigate('Friends'),
+  walk: (walkId) => navigationRef.navigate('Walk', { walkId }),
+  invite: (inviteId) => navigationRef.navigate('Invites', { inviteId }),
+  dog: (dogId) => navigationRef.navigate('Dog', { dogId }),
+  health: (dogId) => navigationRef.navigate('Health', { dogId }),
+  business: (businessId) => navigationRef.navigate('Listing', { businessId }),
+  export: () => navigationRef.navigate('DataExport'),
+};
+
+/** Opens what a notification is about. At a cold start it waits for the navigator. */
+export function openSubject({ type, id }: PushSubject): void {
+  if (navigationRef.isReady()) return OPENERS[type](id);
+  const stopWaiting = navigationRef.addListener('ready', () => {
+    stopWaiting();
+    OPENERS[type](id);
+  });
+}

@@ -1,0 +1,25 @@
+import type { Person } from '@dos/core/api/common';
+import { safetyApi } from '@dos/core/api/safety';
+import {
+  useApiMutation,
+  useApiPages,
+  type ApiMutation,
+  type PagedQuery,
+} from '@/hooks/api/use-api';
+import { refreshPeople } from '@/hooks/friends/people-cache';
+import { editCachedPages } from '@/lib/api/cache';
+
+export function useBlockedPeople(): PagedQuery<Person> {
+  return useApiPages(safetyApi.blocked, { query: {} });
+}
+
+export function useUnblock(): ApiMutation<typeof safetyApi.unblock> {
+  return useApiMutation(safetyApi.unblock, {
+    onSuccess: (_reply, { params }) => {
+      editCachedPages(safetyApi.blocked, (people) =>
+        people.filter(({ id }) => id !== params.userId),
+      );
+      void refreshPeople();
+    },
+  });
+}

@@ -1,0 +1,41 @@
+import { newWalk, startProblem } from '@dos/core/api/walks';
+import { calendarDate } from '@dos/core/calendar';
+import type { Position } from '@dos/core/places/grid';
+import { format } from 'date-fns/format';
+import { t } from 'i18next';
+import { z } from 'zod';
+
+/** The API's rules, on a walk as it is typed: a local date and time, and a point on the map. */
+export const walkForm = newWalk
+  .pick({ title: true, areaLabel: true, isOpen: true, inviteeIds: true })
+  .extend({
+    date: z
+      .string()
+      .min(1, { error: () => t('walks.form.dateMissing') })
+      .pipe(calendarDate),
+    time: z.string().min(1, { error: () => t('walks.form.timeMissing') }),
+    durationMin: z.string().transform(Number).pipe(newWalk.shape.durationMin),
+    area: z
+      .custom<Position | null>()
+      .pipe(z.custom<Position>(Boolean, { error: () => t('walks.form.areaMissing') })),
+  })
+  .transform(({ date, time, area, ...rest }, context) => {
+    const start = new Date(`${date}T${time}`);
+    const message =
+      format(start, 'HH:mm') === time
+        ? startProblem(start, new Date())
+        : t('walks.form.timeSkipped');
+    if (message) context.addIssue({ code: 'custom', path: ['time'], message });
+    return { ...rest, startAt: start.toISOString(), areaLat: area.lat, areaLng: area.lng };
+  });
+
+export const BLANK_WALK: z.input<typeof walkForm> = {
+  title: '',
+  date: '',
+  time: '',
+  durationMin: '60',
+  area: null,
+  areaLabel: '',
+  inviteeIds: [],
+  isOpen: false,
+};

@@ -1,0 +1,27 @@
+import { t } from 'i18next';
+import { Alert } from 'react-native';
+import type { Question } from './question';
+
+export function confirm({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  destructive = true,
+}: Question): Promise<boolean> {
+  return new Promise((answer) =>
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => answer(false) },
+        {
+          text: confirmLabel,
+          style: destructive ? 'destructive' : 'default',
+          onPress: () => answer(true),
+        },
+      ],
+      { cancelable: true, onDismiss: () => answer(false) },
+    ),
+  );
+}

@@ -1,0 +1,80 @@
+import { displayName } from '@dos/core/api/account/profile';
+import { limits } from '@dos/core/limits';
+import type { Position } from '@dos/core/places/grid';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Field } from '@/components/forms/Field';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Page } from '@/components/layout/Page';
+import { TabPage } from '@/components/layout/TabPage';
+import { AvatarField } from '@/components/photos/AvatarField';
+import { AreaChooser } from '@/components/places/AreaChooser';
+import { AreaPreview } from '@/components/places/AreaPreview';
+import { Button } from '@/components/ui/Button';
+import { useAccount } from '@/hooks/account/use-account';
+import { useSchemaForm } from '@/hooks/forms/use-schema-form';
+import { useAreaUpdate, useHomePosition } from '@/hooks/places/use-home-area';
+import { useNearestTown } from '@/hooks/places/use-places';
+import { showToast } from '@/lib/toast';
+
+export function ProfileSetupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const home = useHomePosition();
+  const update = useAreaUpdate();
+  const [avatarUrl, setAvatarUrl] = useState(account.avatarUrl);
+  const [isAvatarPending, setIsAvatarPending] = useState(false);
+  const form = useSchemaForm(
+    z.object({ displayName, area: z.custom<Position>(Boolean, t('places.area.missing')) }),
+    { displayName: account.displayName, area: home ?? undefined },
+  );
+  const { field: area, fieldState } = useController({ control: form.control, name: 'area' });
+  const position = area.value as Position | undefined;
+  const town = useNearestTown(position ?? null);
+
+  const save = form.handleSubmit(({ area: { lat, lng }, ...profile }) => {
+    if (isAvatarPending) return showToast(t('places.area.avatarPending'));
+    update.mutate({ body: { ...profile, avatarUrl, approxLat: lat, approxLng: lng } });
+  });
+
+  return (
+    <TabPage title={t('navigation.ProfileSetup')}>
+      <Page>
+        <AvatarField
+          value={avatarUrl}
+          onChange={setAvatarUrl}
+          onPendingChange={setIsAvatarPending}
+        />
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          label={t('places.area.displayName')}
+          hint={t('places.area.displayNameHint')}
+          limit={limits.name}
+          autoComplete="given-name"
+          autoCapitalize="words"
+        />
+        <Field
+          label={t('navigation.HomeArea')}
+          hint={position ? undefined : t('places.area.why')}
+          error={fieldState.error?.message}
+        >
+          {position && <AreaPreview position={position} name={town?.name} />}
+          <AreaChooser
+            onChoose={(chosen, done) => {
+              area.onChange(chosen);
+              done();
+            }}
+          />
+        </Field>
+        <Button
+          label={t('places.area.continue')}
+          busy={update.isPending}
+          onPress={() => void save()}
+        />
+      </Page>
+    </TabPage>
+  );
+}

@@ -1,0 +1,98 @@
+import type { CaredDog, CoverFocus } from '@dos/core/api/dogs';
+import { OTHER_BREED, MIXED_BREED, findBreed } from '@dos/core/breeds/catalogue';
+import { ESTIMATE_UNITS, ageOn } from '@dos/core/dogs/age';
+import { TEMPERAMENTS } from '@dos/core/dogs/temperament';
+import { SEXES, SIZES } from '@dos/core/dogs/traits';
+import { z } from 'zod';
+import { today } from '@/lib/i18n/dates';
+
+/** What the editor holds. Drafts store it, so it takes anything that can be typed, valid or not. */
+export const dogValues = z.object({
+  name: z.string(),
+  breed: z.string(),
+  breedOther: z.string(),
+  isMix: z.boolean(),
+  isBirthDateEstimated: z.boolean(),
+  exactBirthDate: z.string(),
+  /** The age as typed, and the birth date that it implied on that day. */
+  estimate: z.object({ amount: z.string(), unit: z.enum(ESTIMATE_UNITS), birthDate: z.string() }),
+  sex: z.enum(SEXES).nullable(),
+  /** Null until the owner chooses. Until then the breed's typical size stands in. */
+  chosenSize: z.enum(SIZES).nullable(),
+  temperament: z.array(z.enum(TEMPERAMENTS)),
+  notes: z.string(),
+  photoKeys: z.array(z.string()),
+  /** By photo key, so that a focal point follows its photo through reordering and undo. */
+  focalPoints: z.record(z.string(), z.object({ x: z.number(), y: z.number() })),
+  isHidden: z.boolean(),
+});
+export type DogValues = z.output<typeof dogValues>;
+
+const CENTRE: CoverFocus = { x: 0.5, y: 0.5 };
+
+const BLANK: DogValues = {
+  name: '',
+  breed: '',
+  breedOther: '',
+  isMix: false,
+  isBirthDateEstimated: false,
+  exactBirthDate: '',
+  estimate: { amount: '', unit: 'years', birthDate: '' },
+  sex: null,
+  chosenSize: null,
+  temperament: [],
+  notes: '',
+  photoKeys: [],
+  focalPoints: {},
+  isHidden: false,
+};
+
+function estimateOf(dog: CaredDog): DogValues['estimate'] {
+  const { count, unit } = ageOn(today(), dog);
+  const { birthDate } = dog;
+  return unit === 'days'
+    ? { amount: '1', unit: 'weeks', birthDate }
+    : { amount: String(count), unit, birthDate };
+}
+
+export function savedValues(dog: CaredDog | undefined): DogValues {
+  if (!dog) return BLANK;
+  const [cover] = dog.photoUrls;
+  return {
+    name: dog.name,
+    breed: dog.breed,
+    breedOther: dog.breedOther,
+    isMix: dog.isMix,
+    isBirthDateEstimated: dog.isBirthDateEstimated,
+    exactBirthDate: dog.isBirthDateEstimated ? '' : dog.birthDate,
+    estimate: dog.isBirthDateEstimated ? estimateOf(dog) : BLANK.estimate,
+    sex: dog.sex,
+    chosenSize: dog.size,
+    temperament: dog.temperament,
+    notes: dog.notes,
+    photoKeys: dog.photoUrls,
+    focalPoints: cover ? { [cover]: dog.coverFocus } : {},
+    isHidden: dog.isHidden,
+  };
+}
+
+export type DogFields = Omit<
+  DogValues,
+  'exactBirthDate' | 'estimate' | 'chosenSize' | 'photoKeys' | 'focalPoints'
+> & { birthDate: string; size: DogValues['chosenSize']; coverFocus: CoverFocus };
+
+/** The form as the API's fields, photos aside, and not yet checked. */
+export function toFields(values: DogValues): DogFields {
+  const { exactBirthDate, estimate, chosenSize, photoKeys, focalPoints, ...rest } = values;
+  return {
+    ...rest,
+    name: rest.name.trim(),
+    notes: rest.notes.trim(),
+    breedOther: rest.breed === OTHER_BREED ? rest.breedOther.trim() : '',
+    isMix: rest.isMix && rest.breed !== MIXED_BREED,
+    birthDate: rest.isBirthDateEstimated ? estimate.birthDate : exactBirthDate,
+    size: chosenSize ?? findBreed(rest.breed)?.size ?? null,
+    temperament: TEMPERAMENTS.filter((tag) => rest.temperament.includes(tag)),
+    coverFocus: focalPoints[photoKeys[0] ?? ''] ?? CENTRE,
+  };
+}
