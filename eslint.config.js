@@ -1,17 +1,9 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { importZones } from './lint/layers.js';
 
-const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'apps/e2e/**'];
-
-/** Keeps data flowing one way by naming what a layer may not import. */
-function forbidImports(files, group, message) {
-  return {
-    files,
-    ignores: tests,
-    rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
-  };
-}
+const tests = ['**/*.test.{js,ts,tsx}', '**/test/**', 'apps/e2e/**'];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'data-demo/', '**/test-results/']),
@@ -64,15 +56,23 @@ export default defineConfig(
       ],
     },
   },
-  forbidImports(['packages/core/src/**'], ['node:*', '@dos/*'], 'Core is pure: no I/O, no apps.'),
-  forbidImports(
-    ['apps/api/src/routes/**'],
-    ['drizzle-orm', '**/db/schema/*'],
-    'Routes reach the database through services.',
-  ),
-  forbidImports(
-    ['apps/mobile/{screens,components}/**'],
-    ['@/lib/api/client'],
-    'Screens and components reach the server through hooks.',
-  ),
+  {
+    ignores: tests,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importZones },
+      ],
+    },
+  },
+  {
+    files: ['packages/core/src/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['node:*'], message: 'Core is pure: it does no I/O.' }] },
+      ],
+    },
+  },
 );

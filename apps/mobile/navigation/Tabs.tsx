@@ -9,6 +9,9 @@ import type { TabParams } from './params';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+const FilterSheet = laterScreen<{ onClose: () => void }>('FilterSheet');
+const NearbyMap = laterScreen('NearbyMap');
+
 const LATER_TABS = (['Walks', 'Businesses', 'Chats', 'Me'] as const).map((name) => (
   <Tab.Screen key={name} name={name} component={laterScreen(name)} />
 ));
@@ -21,7 +24,9 @@ export function Tabs(): ReactNode {
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={({ route }) => ({ headerShown: false, title: t(`navigation.${route.name}`) })}
     >
-      <Tab.Screen name="Nearby" component={NearbyScreen} />
+      <Tab.Screen name="Nearby">
+        {(props) => <NearbyScreen {...props} FilterSheet={FilterSheet} NearbyMap={NearbyMap} />}
+      </Tab.Screen>
       {LATER_TABS}
     </Tab.Navigator>
   );

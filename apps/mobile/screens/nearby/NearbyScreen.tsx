@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { TabPage } from '@/components/layout/TabPage';
@@ -10,15 +10,17 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { refreshNearby } from '@/hooks/nearby/use-nearby';
 import { useHomePosition } from '@/hooks/places/use-home-area';
-import { laterScreen } from '@/navigation/later-screen';
 import type { TabParams } from '@/navigation/params';
 import { useNearbySearch } from '@/stores/nearby/search';
 import { size } from '@/theme/tokens';
 
-const FilterSheet = laterScreen<{ onClose: () => void }>('FilterSheet');
-const NearbyMap = laterScreen('NearbyMap');
+interface Props extends BottomTabScreenProps<TabParams, 'Nearby'> {
+  /** These two are handed in because a browser downloads them after the first paint. */
+  FilterSheet: ComponentType<{ onClose: () => void }>;
+  NearbyMap: ComponentType;
+}
 
-export function NearbyScreen({ navigation }: BottomTabScreenProps<TabParams, 'Nearby'>): ReactNode {
+export function NearbyScreen({ navigation, FilterSheet, NearbyMap }: Props): ReactNode {
   const { t } = useTranslation();
   const [showsMap, setShowsMap] = useState(false);
   const [isFiltering, setIsFiltering] = useState(false);
