@@ -4,6 +4,8 @@ import { placesApi } from '@dos/core/api/places';
 import { cellOf } from '@dos/core/places/grid';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { FilterSheet } from '@/components/nearby/FilterSheet';
+import { NearbyMap } from '@/components/nearby/NearbyMap';
 import { PlaceMap } from '@/components/places/map/PlaceMap';
 import { today } from '@/lib/i18n/dates';
 import { expireSession } from '@/stores/account/session-lifecycle';
@@ -14,6 +16,7 @@ import { neighbour, pageOf } from '@/test/neighbours';
 import { renderScreen, server, signIn } from '@/test/phone';
 import { NearbyScreen } from './NearbyScreen';
 
+const Nearby = (props) => <NearbyScreen {...props} {...{ FilterSheet, NearbyMap }} />;
 const rex = neighbour(1, 'Rex', { temperament: ['calm', 'prefers-calm-dogs', 'sniff'] });
 const button = (name) => screen.findByRole('button', { name });
 const press = async (name) => fireEvent.press(await button(name));
@@ -38,7 +41,7 @@ it('shows a card with reasons and cautions, and names the own dog among several'
     dogsApi.mine,
     pageOf(ownDog(8, 'Ace', ['wrestle']), ownDog(9, 'Bolt', ['energetic', 'sniff'])),
   );
-  renderScreen(NearbyScreen);
+  renderScreen(Nearby);
 
   expect(await button(/^Rex, Beagle · \d+ years, ~2 km/)).toBeOnTheScreen();
   expect(await screen.findByText('With Bolt')).toBeOnTheScreen();
@@ -53,7 +56,7 @@ it('shows a dog once when a later page repeats it', async () => {
       ? pageOf({ ...rex, distanceKm: 3 }, neighbour(2, 'Pip'))
       : { items: [rex], nextCursor: 'more' },
   );
-  renderScreen(NearbyScreen);
+  renderScreen(Nearby);
   await button(/^Rex, /);
   fireEvent(screen.getByTestId('nearby-list'), 'endReached');
 
@@ -65,7 +68,7 @@ it('fills the heart before the server answers, and empties it with a toast if re
   let answer;
   server.on(nearbyApi.dogs, pageOf(rex));
   server.on(favouritesApi.add, () => new Promise((resolve) => (answer = resolve)));
-  renderScreen(NearbyScreen);
+  renderScreen(Nearby);
 
   await press('Add Rex to favourites');
   expect(screen.getByRole('button', { name: 'Remove Rex from favourites' })).toBeOnTheScreen();
@@ -79,7 +82,7 @@ it('counts matches before the filters apply, and remembers them for the account'
   server.on(nearbyApi.counts, ({ query }) =>
     query.size ? countsOf(0, 2, 2, 2) : countsOf(1, 7, 7, 7),
   );
-  renderScreen(NearbyScreen);
+  renderScreen(Nearby);
   await press('Filters');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Small' }));
   await button('Show 2 dogs');
@@ -97,7 +100,7 @@ it('counts matches before the filters apply, and remembers them for the account'
   screen.unmount();
   await expireSession();
   await signIn();
-  renderScreen(NearbyScreen);
+  renderScreen(Nearby);
   expect(await button('Remove filter: Small')).toBeOnTheScreen();
 });
 
@@ -107,7 +110,7 @@ it.each([
 ])('offers %s', async (_, counts, label, radiusKm) => {
   setRadius(1);
   server.on(nearbyApi.counts, counts);
-  renderScreen(NearbyScreen);
+  renderScreen(Nearby);
 
   expect(await screen.findByText('No dogs nearby yet – widen radius')).toBeOnTheScreen();
   await press(label);
@@ -119,7 +122,7 @@ it.each([
 it('does not blame the filters where there are no dogs at all', async () => {
   setFilters({ ...NO_FILTERS, sex: 'female' });
   server.on(nearbyApi.counts, countsOf(0, 0, 0, 0));
-  renderScreen(NearbyScreen);
+  renderScreen(Nearby);
 
   expect(await button('Change your area')).toBeOnTheScreen();
   expect(screen.getByText('No dogs nearby yet – widen radius')).toBeOnTheScreen();
@@ -128,7 +131,7 @@ it('does not blame the filters where there are no dogs at all', async () => {
 it('refreshes the list and its count on a pull', async () => {
   server.on(nearbyApi.dogs, pageOf(rex));
   server.on(nearbyApi.counts, countsOf(0, 1, 1, 1));
-  renderScreen(NearbyScreen);
+  renderScreen(Nearby);
   await screen.findByText('1 dog within 3 km');
 
   server.on(nearbyApi.dogs, pageOf(rex, neighbour(2, 'Bella')));
@@ -145,7 +148,7 @@ it('saves the covers of cards that are not yet on screen', async () => {
     neighbour(n, `Dog ${n}`, { photoUrls: [photo(n)] }),
   );
   server.on(nearbyApi.dogs, pageOf(...dogs));
-  renderScreen(NearbyScreen);
+  renderScreen(Nearby);
 
   await button(/^Dog 0,/);
   expect(Image.prefetch).toHaveBeenCalledTimes(20);
@@ -160,7 +163,7 @@ it("lists a marker's dogs by asking for its cells", async () => {
   server.on(placesApi.tile, { towns: [], settled: [] });
   server.on(nearbyApi.cells, pageOf({ cell, distanceKm: 2, count: 1, photoUrl: null }));
   server.on(nearbyApi.dogs, ({ query }) => (query.cell === String(cell) ? pageOf(rex) : pageOf()));
-  renderScreen(NearbyScreen);
+  renderScreen(Nearby);
   await press('Show map');
   fireEvent(screen.UNSAFE_getByType(PlaceMap).children[0], 'layout', {
     nativeEvent: { layout: { width: 390, height: 700 } },
