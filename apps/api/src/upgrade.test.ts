@@ -1,0 +1,111 @@
+import { readFile } from 'node:fs/promises';
+import { sql } from 'drizzle-orm';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createClient } from '../test/client';
+import { startTestServer } from '../test/harness';
+import {
+  RELEASED_FORMATS,
+  createReleasedStorage,
+  readRecording,
+  releasedFile,
+  storedRows,
+} from '../test/released/formats';
+import { lostValues } from '../test/released/lost-values';
+import { restoreBackup } from './backup/restore-backup';
+
+const PHOTO_URL = /\/media\/([\w-]{36})\/[\w-]+\/full\.webp[^"]*/g;
+
+async function start(format, env = {}) {
+  const server = await startTestServer({ env });
+  onTestFinished(server.close);
+  server.clock.set(readRecording(format).now);
+  return server;
+}
+
+async function releasedStorage(format) {
+  const storage = await createReleasedStorage(format);
+  onTestFinished(storage.remove);
+  return storage;
+}
+
+function rowsOf({ db }) {
+  return db.transaction((tx) => storedRows((text) => tx.execute(sql.raw(text))));
+}
+
+/** Links are signed with a secret that a backup leaves out. */
+function unsigned(reply) {
+  return JSON.parse(JSON.stringify(reply).replace(/signature=[\w-]+/g, ''));
+}
+
+/** Later releases may add fields, and must keep each one that was there. */
+async function expectSameReplies(server, format, leftOut = []) {
+  for (const { token, replies } of readRecording(format).accounts) {
+    const client = createClient(server.app, token);
+    const photos = new Map();
+    for (const [url, released] of Object.entries(replies)) {
+      if (leftOut.includes(url)) continue;
+      const { body } = await client.get(url);
+      expect.soft({ [url]: unsigned(body) }).toMatchObject({ [url]: unsigned(released) });
+      for (const [link, id] of JSON.stringify(body).matchAll(PHOTO_URL)) photos.set(link, id);
+    }
+
+    expect(photos.size).toBeGreaterThan(0);
+    for (const [link, id] of photos) {
+      for (const name of ['full.webp', 'card.webp', 'thumb.webp']) {
+        const { bytes } = await client.get(link.replace('full.webp', name));
+        expect(bytes).toEqual(
+          await readFile(releasedFile(format, 'media', id.slice(0, 2), id, name)),
+        );
+      }
+    }
+  }
+}
+
+describe.each(RELEASED_FORMATS)('%s', (format) => {
+  it('opens its database whole, answers as it did and runs its queued jobs', async () => {
+    const { env, rows, queuedJobIds } = await releasedStorage(format);
+    const server = await start(format, env);
+
+    expect(lostValues(rows, await rowsOf(server))).toEqual([]);
+    await expectSameReplies(server, format);
+
+    await server.runJobs();
+    const done = await server.db.execute(sql`select id from pgboss.job where state = 'completed'`);
+    expect(queuedJobIds).not.toEqual([]);
+    expect(done.rows.map(({ id }) => id)).toEqual(expect.arrayContaining(queuedJobIds));
+  });
+
+  it('restores its backup whole, and answers as it did', async () => {
+    const { rows } = await releasedStorage(format);
+    const { 'public.data_exports': _exports, 'server.secret': _secret, ...backedUp } = rows;
+    const server = await start(format);
+    await restoreBackup(server.context, releasedFile(format, 'backup.zip'), () => {});
+
+    expect(lostValues(backedUp, await rowsOf(server))).toEqual([]);
+    await expectSameReplies(server, format, ['/me/export']);
+  });
+});
+
+describe('the comparison of rows', () => {
+  const before = {
+    dogs: [
+      { id: 1, name: 'Rex', notes: 'Shy' },
+      { id: 2, name: 'Pip', notes: null },
+    ],
+  };
+  const [rex, pip] = before.dogs;
+  const withoutNotes = before.dogs.map(({ id, name }) => ({ id, name }));
+
+  it.each([
+    ['a new column', { dogs: before.dogs.map((dog) => ({ ...dog, age: 1 })) }],
+    ['a renamed table', { pets: before.dogs }],
+    ['a moved column', { dogs: withoutNotes, notes: [{ dogId: 1, text: 'Shy' }] }],
+  ])('allows %s', (_, after) => expect(lostValues(before, after)).toEqual([]));
+
+  it.each([
+    ['a lost row', { dogs: [rex] }],
+    ['a changed value', { dogs: [{ ...rex, name: 'Pip' }, pip] }],
+    ['a dropped column', { dogs: withoutNotes }],
+    ['a dropped table', {}],
+  ])('reports %s', (_, after) => expect(lostValues(before, after)).not.toEqual([]));
+});
