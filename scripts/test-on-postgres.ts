@@ -1,7 +1,7 @@
 // Runs the API tests on a throwaway PostgreSQL, with those that only a real server can pass.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { startPostgres } from '../bench/support/postgres';
+import { startPostgres } from './throwaway-postgres';
 
 const postgres = await startPostgres();
 const tests = spawn('npm', ['run', 'test:api', '--', ...process.argv.slice(2)], {

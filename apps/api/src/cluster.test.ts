@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { startPostgres } from '../../../bench/support/postgres';
+import { startPostgres } from '../../../scripts/throwaway-postgres';
 import { DOG } from '../test/harness';
 import { serveInProcess } from '../test/process';
 import { connect } from '../test/socket';
