@@ -1,0 +1,5 @@
+import { runSideBySide, suites } from './side-by-side';
+
+const check = { name: 'check', command: 'npm run --silent check' };
+
+await runSideBySide(suites().toSpliced(2, 0, check));
