@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './support/chromium';
 
 export default defineConfig({
+  globalSetup: './support/build.ts',
   fullyParallel: true,
   forbidOnly: true,
   retries: 0,

@@ -1,11 +1,20 @@
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   // The app ships compiled, and the compiler changes what a render sees of a mutable object.
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      {
+        caller: {
+          name: 'metro',
+          bundler: 'jest',
+          engine: 'hermes',
+          platform,
+          supportsReactCompiler: true,
+        },
+      },
     ],
   },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

@@ -1,3 +1,4 @@
+import { copyEmptyCluster } from '../../api/test/empty-cluster';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -8,12 +9,13 @@ import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
-const CLI = fileURLToPath(new URL('../../api/src/cli/main.ts', import.meta.url));
+const CLI = fileURLToPath(new URL('../../api/dist/cli.js', import.meta.url));
 
 /** Runs the real command line on a fresh data folder, until it prints its address. */
 export async function launchServer(argsFor, env, onLine) {
   const dataDir = await mkdtemp(join(tmpdir(), 'dos-e2e-'));
-  const server = spawn(process.execPath, ['--import', 'tsx', CLI, ...argsFor(dataDir)], {
+  await copyEmptyCluster(dataDir);
+  const server = spawn(process.execPath, [CLI, ...argsFor(dataDir)], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       PATH: process.env.PATH,
