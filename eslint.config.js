@@ -6,7 +6,7 @@ import { importZones } from './lint/layers.js';
 const tests = ['**/*.test.{js,ts,tsx}', '**/test/**', 'apps/e2e/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', 'data/', 'data-demo/', '**/test-results/']),
+  globalIgnores(['**/dist/', '**/.dev/', '**/.expo/', 'data/', 'data-demo/', '**/test-results/']),
   expo,
   {
     settings: {
