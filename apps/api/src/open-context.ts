@@ -8,15 +8,17 @@ import { townGeocoder } from './adapters/geocoder/town-geocoder';
 import { createMediaStore } from './adapters/media-store';
 import { createSms } from './adapters/sms';
 import type { Context } from './context';
-import { installNearbyIndex } from './db/nearby-index';
 import { openDatabase } from './db/open';
 import { loadSecret } from './db/secret';
 import { openJobQueue, type JobQueue } from './jobs/queue';
 import { createLog } from './log';
 import { listenForSignals } from './realtime/signals';
+import { nearbyTables, startRebuilding } from './services/nearby/dog-index';
 import type { Settings } from './settings';
 
-export type ContextOverrides = Partial<Pick<Context, 'clock' | 'log' | 'sms' | 'mediaStore'>>;
+export type ContextOverrides = Partial<Pick<Context, 'clock' | 'log' | 'sms' | 'mediaStore'>> & {
+  migrationsDir?: string;
+};
 
 export interface OpenContext {
   context: Context;
@@ -31,9 +33,11 @@ export async function openContext(
 ): Promise<OpenContext> {
   const log = overrides.log ?? createLog(settings.logLevel);
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const driver = await openDatabase(settings, log);
+  const driver = await openDatabase(settings, log, {
+    derived: nearbyTables,
+    folder: overrides.migrationsDir,
+  });
   try {
-    await driver.inTurn(() => installNearbyIndex(driver.db));
     const secret = await loadSecret(driver.db);
     const signals = await listenForSignals(driver, log);
     const jobQueue = await driver.inTurn(() => openJobQueue(driver, log));
@@ -51,7 +55,9 @@ export async function openContext(
       signals,
       secret,
     };
-    return { context, jobQueue, close: () => jobQueue.stop().finally(driver.close) };
+    const stopRebuilding = await startRebuilding(driver.db, log);
+    const close = (): Promise<void> => stopRebuilding().then(jobQueue.stop).finally(driver.close);
+    return { context, jobQueue, close };
   } catch (error) {
     await driver.close();
     throw error;

@@ -2,11 +2,11 @@ import { hash } from 'node:crypto';
 import { Refusal } from '@dos/core/api/errors';
 import type { Cell } from '@dos/core/places/grid';
 import { eq, sql, type SQL } from 'drizzle-orm';
+import { inBatches } from '../db/batched-reads';
 import { ONE_ROW, onlyRow, opaqueParameter, prepared, type Database } from '../db/database';
 import { jsonObject, type JsonFields } from '../db/json';
 import { sessions } from '../db/schema/account/sign-in';
 import { users } from '../db/schema/account/users';
-import { inSharedTrips } from '../db/shared-trips';
 import { isActive, nameInNotices } from './people';
 
 /** The signed-in user, as of this request. */
@@ -48,11 +48,11 @@ export type Authenticator<Found extends Viewer = Viewer> = (
   token: string | undefined,
 ) => Promise<Found>;
 
-/** Checks sessions with a reader of `viewersOfHashes`. Requests that come together share a trip. */
+/** Checks sessions with a reader of `viewersOfHashes`. Requests that come together share a query. */
 export function authenticator<Found extends Viewer>(
   createReader: (db: Database) => (hashes: readonly string[]) => Promise<(Found | null)[]>,
 ): Authenticator<Found> {
-  const readerOn = prepared((db) => inSharedTrips(createReader(db)));
+  const readerOn = prepared((db) => inBatches(createReader(db)));
   return async (db, token) => {
     const viewer = token && (await readerOn(db)(hashToken(token)));
     if (!viewer) throw new Refusal('unauthenticated', 'Sign in to continue.');

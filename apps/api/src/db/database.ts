@@ -18,7 +18,6 @@ export interface ChannelListener {
   onReconnect: () => void;
 }
 
-/** A migrated database. */
 export interface Driver {
   db: Database;
   /** Runs SQL without parameters, which may hold several statements. */
@@ -31,7 +30,10 @@ export interface Driver {
 
 export const drizzleOptions = { casing: 'snake_case' } as const;
 
-/** Runs SQL text that a library wrote, with `$1` parameters. */
+/**
+ * Runs SQL text that a library wrote, with `$1` parameters. Drizzle has no public way to, so
+ * database.test.ts pins this one.
+ */
 export function runSql(
   db: Database,
   text: string,

@@ -21,6 +21,10 @@ export function isDeadlock(error: Error): boolean {
   return unwrapQueryError(error).code === '40P01';
 }
 
+export function isUnknownColumn(error: Error): boolean {
+  return unwrapQueryError(error).code === '42703';
+}
+
 /** A row that the write refers to was deleted after its access check. */
 export function isDanglingReference(error: Error): boolean {
   return unwrapQueryError(error).code === '23503';

@@ -1,10 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error';
-import { MIGRATIONS_DIR } from '../paths';
 import { drizzleOptions, type ChannelListener, type Database, type Driver } from './database';
 import { isDeadlock } from './errors';
 
@@ -22,14 +20,14 @@ async function connectClient(config: pg.ClientConfig): Promise<pg.Client> {
 /** Servers that start together take turns. The lock ends with the connection. */
 async function inTurn<Result>(
   config: pg.ClientConfig,
-  work: (client: pg.Client) => Promise<Result>,
+  work: () => Promise<Result>,
 ): Promise<Result> {
   const client = await connectClient(config).catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
   });
   try {
     await client.query("select pg_advisory_lock(hashtextextended('set-up', 0))");
-    return await work(client);
+    return await work();
   } finally {
     await client.end();
   }
@@ -90,14 +88,13 @@ function pooledDatabase(pool: pg.Pool): Database {
   return db;
 }
 
-export async function openPostgres(connectionString: string, log: Logger): Promise<Driver> {
+export function openPostgres(connectionString: string, log: Logger): Driver {
   const config = {
     connectionString,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  await inTurn(config, (client) => migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR }));
 
   const pool = new pg.Pool({ ...config, idleTimeoutMillis: 5 * 60_000 });
   pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));

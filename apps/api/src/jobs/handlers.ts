@@ -3,7 +3,7 @@ import { buildExport, sweepExports } from '../services/account/exports';
 import { purgeAccounts } from '../services/account/purge';
 import { forgetOldSignIns } from '../services/account/sign-in';
 import { deliverAnnouncement } from '../services/businesses/deliver-announcement';
-import { trimChanges } from '../services/nearby/changes';
+import { trimChanges } from '../services/nearby/dog-index';
 import { sweepMedia } from '../services/photos/sweep';
 import type { JobData, JobName } from './catalogue';
 

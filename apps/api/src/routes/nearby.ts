@@ -1,9 +1,7 @@
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
 import { handle, type Routes } from '../http/handle';
-import { countNearbyDogs, listOccupiedCells } from '../services/nearby/counts';
+import { authenticateNearbyViewer } from '../services/nearby/dog-index';
 import { addFavourite, listFavourites, removeFavourite } from '../services/nearby/favourites';
-import { listNearbyDogs } from '../services/nearby/list';
-import { authenticateSeeker } from '../services/nearby/seeker';
 
 export const nearbyRoutes: Routes = (app, context) => {
   handle(app, favouritesApi.list, ({ viewer, query }) => listFavourites(context, viewer, query));
@@ -15,8 +13,9 @@ export const nearbyRoutes: Routes = (app, context) => {
   );
 
   const { dogs, counts, cells } = nearbyApi;
-  const asSeeker = { authenticate: authenticateSeeker };
-  handle(app, dogs, ({ viewer, query }) => listNearbyDogs(context, viewer, query), asSeeker);
-  handle(app, counts, ({ viewer, query }) => countNearbyDogs(context, viewer, query), asSeeker);
-  handle(app, cells, ({ viewer, query }) => listOccupiedCells(context, viewer, query), asSeeker);
+  const { clock } = context;
+  const withIndex = { authenticate: authenticateNearbyViewer };
+  handle(app, dogs, ({ viewer, query }) => viewer.nearby.page(query, clock.now()), withIndex);
+  handle(app, counts, ({ viewer, query }) => viewer.nearby.counts(query, clock.now()), withIndex);
+  handle(app, cells, ({ viewer, query }) => viewer.nearby.cells(query, clock.now()), withIndex);
 };

@@ -1,12 +1,14 @@
 import type { Cell } from '@dos/core/places/grid';
 import { sql } from 'drizzle-orm';
-import { BREED_CODE_LIMIT, STRIP_CELLS } from '../../db/nearby-index';
+import { BREED_SLOTS, slotOfBreedCode } from './codes';
 import type { Matcher } from './filters';
+import { STRIP_CELLS } from './rows';
 
 /** Each column holds one value for every dog in turn. */
 const COLUMNS = {
   places: { width: 2, value: sql`int2send((cell % ${sql.raw(String(STRIP_CELLS))})::smallint)` },
-  breeds: { width: 2, value: sql`int2send(breed)` },
+  /** Arrives as codes, and is kept as slots. */
+  breeds: { width: 4, value: sql`int4send(breed)` },
   traits: { width: 8, value: sql`int8send(traits)` },
   birthDays: { width: 4, value: sql`int4send(birth_date - '1970-01-01'::date)` },
   revisions: { width: 8, value: sql`float8send(revision)` },
@@ -38,7 +40,7 @@ const DIRECTORY_BYTES = 4 * (STRIP_CELLS + 1);
 /** With this many dogs, it pays to know which cells have which breeds. */
 const CROWD = 200;
 
-/** Aggregates a strip's rows of `nearby.dogs`, taken in order of cell and id, column by column. */
+/** Aggregates a strip's rows, taken in order of cell and id, column by column. */
 export const packedStrip = sql`encode(${sql.join(
   Object.values(COLUMNS).map(({ value }) => sql`string_agg(${value}, '')`),
   sql` || `,
@@ -58,7 +60,7 @@ export interface DogInStrip {
 /** The listed dogs in a strip of cells, packed so that a city takes a few megabytes. */
 export class Strip {
   private readonly view: DataView;
-  /** By breed code: a bit for each of the 32 cells that has one. */
+  /** By breed slot: a bit for each of the 32 cells that has one. */
   private readonly cellsWithBreed: Int32Array | null;
 
   constructor(
@@ -71,14 +73,17 @@ export class Strip {
       while (index < count && this.placeAt(index) < place) index++;
       this.view.setInt32(4 * place, index);
     }
+    for (let at = this.column(BREEDS), end = at + 4 * count; at < end; at += 4) {
+      this.view.setInt32(at, slotOfBreedCode(this.view.getInt32(at)));
+    }
     this.cellsWithBreed = count < CROWD ? null : this.mapBreeds();
   }
 
   private mapBreeds(): Int32Array {
-    const cells = new Int32Array(BREED_CODE_LIMIT);
+    const cells = new Int32Array(BREED_SLOTS);
     for (let index = 0; index < this.count; index++) {
-      const code = this.view.getUint16(this.column(BREEDS) + 2 * index);
-      cells[code] = (cells[code] ?? 0) | (1 << this.placeAt(index));
+      const slot = this.view.getInt32(this.column(BREEDS) + 4 * index);
+      cells[slot] = (cells[slot] ?? 0) | (1 << this.placeAt(index));
     }
     return cells;
   }
@@ -100,8 +105,8 @@ export class Strip {
   mayHaveMatch(cell: Cell, { breeds }: Matcher): boolean {
     const { cellsWithBreed } = this;
     if (!cellsWithBreed || breeds.length === 0) return this.startOf(cell) < this.endOf(cell);
-    for (const code of breeds) {
-      if ((cellsWithBreed[code] ?? 0) & (1 << (cell % STRIP_CELLS))) return true;
+    for (const slot of breeds) {
+      if ((cellsWithBreed[slot] ?? 0) & (1 << (cell % STRIP_CELLS))) return true;
     }
     return false;
   }
@@ -154,7 +159,7 @@ export class Strip {
     const birthDays = this.column(BIRTH_DAYS);
     for (let index = from; index < end; index++) {
       if (
-        breedTable[view.getUint16(breeds + 2 * index)] === 1 &&
+        breedTable[view.getInt32(breeds + 4 * index)] === 1 &&
         matcher.allowsTraits(
           view.getInt32(traits + 8 * index),
           view.getInt32(traits + 8 * index + 4),

@@ -1,38 +1,39 @@
-import { Refusal } from '@dos/core/api/errors';
 import type { Cell } from '@dos/core/places/grid';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { opaqueParameter, prepared, type Database } from '../../db/database';
-import { STRIP_CELLS, isIndexOurs } from '../../db/nearby-index';
+import { opaqueParameter } from '../../../db/database';
 import type { Matcher } from './filters';
+import { STRIP_CELLS } from './rows';
+import type { Source } from './source';
 import { Strip, packedStrip, stripOf } from './strip';
 
-const MAX_BYTES = 44_000_000;
+const MAX_BYTES = 46_000_000;
 /** What keeping a strip costs beyond its own bytes. */
 const OVERHEAD_BYTES = 300;
 const EMPTY = new Strip(0, '');
 
 type Strips = Map<number, Strip>;
 
-const occupiedStrips = prepared((db) => {
-  const width = sql.raw(String(STRIP_CELLS));
-  return db
-    .select({
-      number: sql<number>`number`,
-      count: sql<number>`count`,
-      packed: sql<string>`packed`,
-      isReadable: sql<boolean>`${isIndexOurs}`,
-    })
-    .from(
-      sql`unnest(${opaqueParameter('numbers', 'int[]')}) number, lateral (
-        select count(*)::int, ${packedStrip} as packed from (
-          select * from nearby.dogs
-          where cell >= number * ${width} and cell < (number + 1) * ${width} order by cell, id) dogs
-      ) strip`,
-    )
-    .where(sql`count > 0`)
-    .prepare('nearby_strips');
-});
+const WIDTH = sql.raw(String(STRIP_CELLS));
+
+/** Each strip that has dogs as its number, its count and its bytes, with commas between strips. */
+const occupiedStrips = (rows: SQL): SQL<string | null> => sql`(
+  select string_agg(concat_ws(' ', number, count, packed), ',')
+  from unnest(${opaqueParameter('numbers', 'int[]')}) number, lateral (
+    select count(*), ${packedStrip} as packed from (
+      select * from ${rows} listed
+      where cell >= number * ${WIDTH} and cell < (number + 1) * ${WIDTH} order by cell, id) dogs
+  ) strip
+  where count > 0)`;
+
+function unpack(text: string | null): Strips {
+  const strips: Strips = new Map();
+  for (const entry of text?.split(',') ?? []) {
+    const [number, count, packed = ''] = entry.split(' ');
+    strips.set(Number(number), new Strip(Number(count), packed));
+  }
+  return strips;
+}
 
 /** The strips that are in use, by number. */
 export class StripCache {
@@ -42,8 +43,11 @@ export class StripCache {
   });
   /** A load that was under way when its strip changed may be out of date, so it is not kept. */
   private readonly loading = new Map<number, Promise<Strips>>();
+  private readonly readStrips: (parameters: { numbers: number[] }) => Promise<string | null>;
 
-  constructor(private readonly db: Database) {}
+  constructor(source: Source) {
+    this.readStrips = source.prepare('nearby_strips', occupiedStrips);
+  }
 
   forget(numbers: number[]): void {
     for (const number of numbers) {
@@ -96,15 +100,9 @@ export class StripCache {
   private startLoading(numbers: number[]): void {
     const stillWanted = (): number[] =>
       numbers.filter((number) => this.loading.get(number) === load);
-    const load: Promise<Strips> = occupiedStrips(this.db)
-      .execute({ numbers })
-      .then((rows) => {
-        if (rows.some(({ isReadable }) => !isReadable)) {
-          throw new Refusal('unavailable', 'Nearby is being upgraded. Try again in a moment.');
-        }
-        const strips = new Map(
-          rows.map(({ number, count, packed }) => [number, new Strip(count, packed)]),
-        );
+    const load: Promise<Strips> = this.readStrips({ numbers })
+      .then((text) => {
+        const strips = unpack(text);
         for (const number of stillWanted()) this.kept.set(number, strips.get(number) ?? EMPTY);
         return strips;
       })

@@ -1,11 +1,11 @@
 import type { Cell } from '@dos/core/places/grid';
 import type { Matcher } from './filters';
 import { DOG_IDS, type DogInStrip, type Strip } from './strip';
-import type { Ties } from './ties';
+import type { Relations } from './relations';
 
 interface Search {
   matcher: Matcher;
-  ties: Ties;
+  relations: Relations;
 }
 
 export interface FoundDog extends DogInStrip {
@@ -16,7 +16,7 @@ export interface FoundDog extends DogInStrip {
 export function findInCell(
   strip: Strip,
   cell: Cell,
-  { matcher, ties }: Search,
+  { matcher, relations }: Search,
   most: number,
   afterId?: string,
 ): FoundDog[] {
@@ -24,7 +24,7 @@ export function findInCell(
   const end = strip.endOf(cell);
   let index = afterId ? strip.indexAfter(cell, afterId) : strip.startOf(cell);
   for (; found.length < most && (index = strip.nextMatch(matcher, index, end)) < end; index++) {
-    if (!ties.keepsOut(strip, index)) found.push({ strip, index, cell });
+    if (!relations.keepsOut(strip, index)) found.push({ strip, index, cell });
   }
   return found;
 }
@@ -37,7 +37,7 @@ export function withoutRepeats(found: FoundDog[]): FoundDog[] {
   return found.filter((_, place) => ids.indexOf(ids[place] as string) === place);
 }
 
-export function countInCell(strip: Strip, cell: Cell, { matcher, ties }: Search): number {
+export function countInCell(strip: Strip, cell: Cell, { matcher, relations }: Search): number {
   const end = strip.endOf(cell);
   let count = 0;
   for (
@@ -45,7 +45,7 @@ export function countInCell(strip: Strip, cell: Cell, { matcher, ties }: Search)
     (index = strip.nextMatch(matcher, index, end)) < end;
     index++
   ) {
-    if (!ties.keepsOut(strip, index)) count++;
+    if (!relations.keepsOut(strip, index)) count++;
   }
   return count;
 }

@@ -1,12 +1,12 @@
 import DataLoader from 'dataloader';
 
-const MOST_KEYS_PER_TRIP = 100;
+const MOST_KEYS_PER_QUERY = 100;
 
 /**
- * Answers the calls of one turn of the event loop with one round trip, which costs Node more than
- * most queries do. Nothing is remembered, and a trip starts after each of its calls was made.
+ * Answers the calls of one turn of the event loop with one query, since a round trip costs Node more
+ * than most queries do. Nothing is remembered, and a query starts after each of its calls was made.
  */
-export function inSharedTrips<Key, Value>(
+export function inBatches<Key, Value>(
   readAll: (keys: readonly Key[]) => Promise<Value[]>,
 ): (key: Key) => Promise<Value> {
   async function readEachOnce(keys: readonly Key[]): Promise<Value[]> {
@@ -17,8 +17,8 @@ export function inSharedTrips<Key, Value>(
 
   const loader = new DataLoader(readEachOnce, {
     cache: false,
-    maxBatchSize: MOST_KEYS_PER_TRIP,
-    batchScheduleFn: (depart) => setImmediate(depart),
+    maxBatchSize: MOST_KEYS_PER_QUERY,
+    batchScheduleFn: (send) => setImmediate(send),
   });
   return (key) => loader.load(key);
 }

@@ -2,17 +2,17 @@ import { nearbyApi } from '@dos/core/api/nearby';
 import { cellOf } from '@dos/core/places/grid';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, it, vi } from 'vitest';
-import { addDog, ok, startTestServer } from '../../../test/harness';
-import { postgresUrl } from '../../../test/storage';
-import { installNearbyIndex } from '../../db/nearby-index';
-import { users } from '../../db/schema/account/users';
-import { dogs } from '../../db/schema/dogs';
+import { addDog, ok, startTestServer } from '../../../../test/harness';
+import { postgresUrl } from '../../../../test/storage';
+import { users } from '../../../db/schema/account/users';
+import { dogs } from '../../../db/schema/dogs';
 import { MOST_CHANGES, changedStrips, trimChanges } from './changes';
 import { Matcher } from './filters';
-import { listNearbyDogs } from './list';
+import { readPage } from './page';
+import { nearbyTables } from './rebuild';
 import { countInCell, findInCell } from './search';
-import { authenticateSeeker } from './seeker';
 import { stripOf } from './strip';
+import { authenticateWithView } from './view';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -37,11 +37,11 @@ const editUser = ({ id }, changes) => db.update(users).set(changes).where(eq(use
 const logChangesElsewhere = (count: number) =>
   db.execute(sql`insert into nearby.changes (strip) select generate_series(1, ${count}::int)`);
 
-async function find({ strips, ties }, cell) {
+async function find({ strips, relations }, cell) {
   const found = [];
   await strips.walk([cell], anyDog, (strip) => {
-    found.push(...findInCell(strip, cell, { matcher: anyDog, ties }, 50));
-    expect(countInCell(strip, cell, { matcher: anyDog, ties })).toBe(found.length);
+    found.push(...findInCell(strip, cell, { matcher: anyDog, relations }, 50));
+    expect(countInCell(strip, cell, { matcher: anyDog, relations })).toBe(found.length);
   });
   return found;
 }
@@ -94,15 +94,16 @@ it('forgets the dogs of a table that was truncated', async () => {
   expect(await names()).toEqual([]);
 });
 
-it('refuses an index that another release built, and mixes up no cards after a rebuild', async () => {
+it('reads past an index that another release built, and mixes up no cards after a rebuild', async () => {
   const [{ cell, viewer, names, edit }] = [await street(), await street()];
-  const seeker = await authenticateSeeker(db, viewer.token);
-  const [{ strip, index }] = await find(seeker, cell);
+  const { view } = await authenticateWithView(db, viewer.token);
+  const [{ strip, index }] = await find(view, cell);
   await db.execute(sql`comment on schema nearby is 'another release'`);
   await edit({ name: 'Max' });
-  expect((await viewer.get('/nearby/dogs')).status).toBe(503);
+  await db.execute(sql`update nearby.dogs set card = 'unreadable'`);
+  expect(await names()).toEqual(['Max']);
 
-  await installNearbyIndex(db);
+  await db.transaction(nearbyTables.attach);
   expect(await names()).toEqual(['Max']);
   const reused = sql`select from nearby.dogs where revision <= ${strip.revisionAt(index)}`;
   expect((await db.execute(reused)).rows).toEqual([]);
@@ -110,10 +111,10 @@ it('refuses an index that another release built, and mixes up no cards after a r
 
 it('lists a dog once when its owner moves in the middle of a request', async () => {
   const { at, owner, viewer } = await street();
-  const seeker = await authenticateSeeker(db, viewer.token);
+  const { view } = await authenticateWithView(db, viewer.token);
   await ok(owner.patch('/me', { approxLat: at.lat + 0.06, approxLng: at.lng }));
   const query = nearbyApi.dogs.query.parse({ radiusKm: 10 });
-  const { bytes } = await listNearbyDogs(server.context, seeker, query);
+  const { bytes } = await readPage(view, query, new Date());
   expect(JSON.parse(bytes).items).toMatchObject([{ name: 'Rex' }]);
 });
 
@@ -126,23 +127,23 @@ it('trusts nothing from before the database restarted', () => {
 
 it.each(['forget', 'clear'])('does not keep a strip that was loading at a %s', async (drop) => {
   const { cell, viewer, edit } = await street();
-  const seeker = await authenticateSeeker(db, viewer.token);
-  seeker.strips.clear();
-  const whileLoading = find(seeker, cell);
-  seeker.strips[drop]([stripOf(cell)]);
+  const { view } = await authenticateWithView(db, viewer.token);
+  view.strips.clear();
+  const whileLoading = find(view, cell);
+  view.strips[drop]([stripOf(cell)]);
   expect(await whileLoading).toHaveLength(1);
 
   await edit({ isHidden: true });
-  expect(await find(seeker, cell)).toEqual([]);
+  expect(await find(view, cell)).toEqual([]);
 });
 
 it('keeps out a dog that a blocked owner adds in the middle of a request', async () => {
   const { cell, owner, viewer } = await street();
   await server.block(owner, viewer);
-  const seeker = await authenticateSeeker(db, viewer.token);
+  const { view } = await authenticateWithView(db, viewer.token);
   await addDog(owner);
-  seeker.strips.clear();
-  expect(await find(seeker, cell)).toEqual([]);
+  view.strips.clear();
+  expect(await find(view, cell)).toEqual([]);
 });
 
 it.each([
@@ -157,11 +158,11 @@ it.each([
 ])('gives no card for a dog that is $how once found', async ({ change, left }) => {
   const here = await street();
   await addDog(here.owner, { name: 'Max' });
-  const seeker = await authenticateSeeker(db, here.viewer.token);
-  const found = await find(seeker, here.cell);
-  seeker.cards.clear();
+  const { view } = await authenticateWithView(db, here.viewer.token);
+  const found = await find(view, here.cell);
+  view.cards.clear();
 
   await change(here);
-  const cards = await seeker.cards.read(found);
+  const cards = await view.cards.read(found);
   expect(cards.map(({ json }) => JSON.parse(json).name)).toEqual(left);
 });

@@ -3,7 +3,7 @@ import { fromCalendarDate, toCalendarDate, type CalendarDate } from '@dos/core/c
 import { AGE_BAND_YEARS, SIZES, type AgeBand } from '@dos/core/dogs/traits';
 import { millisecondsInDay } from 'date-fns/constants';
 import { subYears } from 'date-fns/subYears';
-import { BREED_CODE_LIMIT, breedCode, traitBits, type Trait } from '../../db/nearby-index';
+import { BREED_SLOTS, slotOfBreed, traitBits, type Trait } from './codes';
 
 /** Of the `examined` trait bits, a matching dog has exactly the `required` ones. */
 export function traitMasks(
@@ -29,7 +29,7 @@ function birthDays(band: AgeBand, today: CalendarDate): Record<'after' | 'until'
   return { after: below ? dayOf(below) : -Infinity, until: from > 0 ? dayOf(from) : Infinity };
 }
 
-const ANY_BREED = new Uint8Array(BREED_CODE_LIMIT).fill(1);
+const ANY_BREED = new Uint8Array(BREED_SLOTS).fill(1);
 
 const high = (bits: bigint): number => Number(BigInt.asIntN(32, bits >> 32n));
 const low = (bits: bigint): number => Number(BigInt.asIntN(32, bits));
@@ -37,9 +37,9 @@ const low = (bits: bigint): number => Number(BigInt.asIntN(32, bits));
 /** The filters, in a form that is quick to hold against every dog in a city. */
 export class Matcher {
   readonly allowsAll: boolean;
-  /** The codes asked for. Empty allows any. */
+  /** The slots asked for. Empty allows any. */
   readonly breeds: number[];
-  /** By code: 1 where the breed is allowed. */
+  /** By slot: 1 where the breed is allowed. */
   readonly breedTable: Uint8Array;
   private readonly examinedHigh: number;
   private readonly examinedLow: number;
@@ -48,9 +48,9 @@ export class Matcher {
   private readonly births: ReturnType<typeof birthDays>[];
 
   constructor(filters: DogFilters, now: Date, extraTraits?: Trait[]) {
-    this.breeds = [...new Set(filters.breed)].map(breedCode);
-    this.breedTable = this.breeds.length > 0 ? new Uint8Array(BREED_CODE_LIMIT) : ANY_BREED;
-    for (const code of this.breeds) this.breedTable[code] = 1;
+    this.breeds = [...new Set(filters.breed)].map(slotOfBreed);
+    this.breedTable = this.breeds.length > 0 ? new Uint8Array(BREED_SLOTS) : ANY_BREED;
+    for (const slot of this.breeds) this.breedTable[slot] = 1;
     const { examined, required } = traitMasks(filters, extraTraits);
     [this.examinedHigh, this.examinedLow] = [high(examined), low(examined)];
     [this.requiredHigh, this.requiredLow] = [high(required), low(required)];

@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { opaqueParameter, type Database } from '../../db/database';
-import { jsonObject } from '../../db/json';
+import { opaqueParameter, type Database } from '../../../db/database';
+import { jsonObject } from '../../../db/json';
 
 // Transactions commit out of order, so a reader's place in `nearby.changes` is a snapshot, which
 // says exactly which of them it has seen.
@@ -51,6 +51,10 @@ export function changedStrips(
 /** No strip has this number. */
 const MARK = -1;
 
+async function addMark(db: Database): Promise<void> {
+  await db.execute(sql`insert into nearby.changes (strip) values (${MARK})`);
+}
+
 /**
  * Deletes what is older than the last call, since the log is also a trace of who moved. It cuts only
  * below every open transaction, so the oldest row left shows how far the log reaches.
@@ -60,5 +64,11 @@ export async function trimChanges(db: Database): Promise<void> {
     delete from nearby.changes where xid < (
       select xid from nearby.changes where strip = ${MARK} and xid < pg_snapshot_xmin(${current})
       order by xid desc limit 1)`);
-  await db.execute(sql`insert into nearby.changes (strip) values (${MARK})`);
+  await addMark(db);
+}
+
+/** Breaks the log, which makes every server forget its copy once. */
+export async function restartChanges(db: Database): Promise<void> {
+  await db.execute(sql`delete from nearby.changes`);
+  await addMark(db);
 }

@@ -5,24 +5,22 @@ import type { nearbyApi } from '@dos/core/api/nearby';
 import { cellDistance, distanceBand } from '@dos/core/places/distance';
 import type { Cell } from '@dos/core/places/grid';
 import { z } from 'zod';
-import type { Context } from '../../context';
-import { readCursor, toPage } from '../../db/paging';
-import { ReadyJson } from '../../ready-json';
-import type { ByteString } from './byte-ring';
-import type { Card } from './card-cache';
+import { readCursor, toPage } from '../../../db/paging';
+import { ReadyJson } from '../../../ready-json';
+import type { ByteString, Card } from './card-cache';
 import { circleAround } from './circle';
 import { Matcher } from './filters';
+import type { Relations } from './relations';
 import { findInCell, withoutRepeats, type FoundDog } from './search';
-import type { Seeker } from './seeker';
 import { DOG_IDS } from './strip';
-import type { Ties } from './ties';
+import type { View } from './view';
 
-type ListQuery = ParsedRequestOf<typeof nearbyApi.dogs>['query'];
+export type PageQuery = ParsedRequestOf<typeof nearbyApi.dogs>['query'];
 
 /** The last dog's cell and id. */
 export const cursorKey = z.tuple([z.int(), id]);
 
-function cellsToSearch(origin: Cell, query: ListQuery, firstCell: Cell | undefined): Cell[] {
+function cellsToSearch(origin: Cell, query: PageQuery, firstCell: Cell | undefined): Cell[] {
   const circle = circleAround(origin, query.radiusKm);
   const first = firstCell === undefined ? 0 : circle.indexOf(firstCell);
   // A cursor from outside the circle, left by a move, ends the list.
@@ -32,23 +30,28 @@ function cellsToSearch(origin: Cell, query: ListQuery, firstCell: Cell | undefin
 }
 
 /** Adds what depends on who is looking, which makes the JSON of a `NeighbourDog`. */
-function personalise({ dog, json }: Card, origin: Cell, ties: Ties): ByteString {
+function personalise({ dog, json }: Card, origin: Cell, relations: Relations): ByteString {
   const distanceKm = distanceBand(cellDistance(origin, dog.cell));
-  const link = ties.friendshipWithOwner(dog);
+  const link = relations.friendshipWithOwner(dog);
   return (
-    `${json.slice(0, -1)},"distanceKm":${distanceKm},"isFavourite":${ties.isFavourite(dog)},` +
+    `${json.slice(0, -1)},"distanceKm":${distanceKm},"isFavourite":${relations.isFavourite(dog)},` +
     `"friendship":${link ? JSON.stringify(link) : 'null'}}`
   );
 }
 
-export async function listNearbyDogs(
-  { clock }: Context,
-  { cell: origin, ties, strips, cards }: Seeker,
-  query: ListQuery,
-): Promise<Page<NeighbourDog> | ReadyJson<Page<NeighbourDog>>> {
-  if (origin === null) return { items: [], nextCursor: null };
+function toJson(items: ByteString[], nextCursor: string | null): ReadyJson<Page<NeighbourDog>> {
+  const json = `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  return new ReadyJson(Buffer.from(json, 'latin1'));
+}
+
+export async function readPage(
+  { origin, relations, strips, cards }: View,
+  query: PageQuery,
+  now: Date,
+): Promise<ReadyJson<Page<NeighbourDog>>> {
+  if (origin === null) return toJson([], null);
   const [lastCell, lastId] = query.cursor ? readCursor(cursorKey, query.cursor) : [];
-  const search = { matcher: new Matcher(query, clock.now()), ties };
+  const search = { matcher: new Matcher(query, now), relations };
 
   const found: FoundDog[] = [];
   await strips.walk(
@@ -66,8 +69,7 @@ export async function listNearbyDogs(
     strip.idAt(DOG_IDS, index),
   ]);
   const items = (await cards.read(withoutRepeats(page.items))).map((card) =>
-    personalise(card, origin, ties),
+    personalise(card, origin, relations),
   );
-  const json = `{"items":[${items.join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`;
-  return new ReadyJson(Buffer.from(json, 'latin1'));
+  return toJson(items, page.nextCursor);
 }

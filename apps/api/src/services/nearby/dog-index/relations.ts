@@ -1,11 +1,11 @@
 import type { FriendshipLink } from '@dos/core/api/friends';
 import { sql } from 'drizzle-orm';
-import { keptFromNearby } from '../../access/dogs';
-import { users } from '../../db/schema/account/users';
-import { friendshipLinksOf } from '../friends/links';
+import { keptFromNearby } from '../../../access/dogs';
+import { users } from '../../../db/schema/account/users';
+import { friendshipLinksOf } from '../../friends/links';
 import { DOG_IDS, OWNER_IDS, idPrefix, type DogInStrip, type IdColumn, type Strip } from './strip';
 
-export interface TiesRow {
+export interface RelationsRow {
   keptOutOwners: string[];
   keptOutDogs: string[];
   favourites: string[];
@@ -14,13 +14,13 @@ export interface TiesRow {
 
 const { ownerIds, dogIds } = keptFromNearby(users.id);
 
-/** Selects a `TiesRow` for a joined `users`. */
-export const tiesOfUser = {
+/** Selects a `RelationsRow` for a joined `users`. */
+export const relationsOfUser = {
   keptOutOwners: ownerIds,
   keptOutDogs: dogIds,
   favourites: sql`array(select dog_id from favourites where user_id = ${users.id})`,
   links: friendshipLinksOf(users.id),
-} satisfies Record<keyof TiesRow, unknown>;
+} satisfies Record<keyof RelationsRow, unknown>;
 
 /** Ids to hold against every dog in a city, so two cheap tests come before the exact one. */
 class IdList {
@@ -47,13 +47,13 @@ class IdList {
 }
 
 /** What makes one viewer's Nearby differ from their neighbour's. It is read for each request. */
-export class Ties {
+export class Relations {
   private readonly keptOutOwners: IdList;
   private readonly keptOutDogs: IdList;
   private readonly favourites: IdList;
   private readonly linkedOwners: IdList;
 
-  constructor(private readonly row: TiesRow) {
+  constructor(private readonly row: RelationsRow) {
     this.keptOutOwners = new IdList(OWNER_IDS, row.keptOutOwners);
     this.keptOutDogs = new IdList(DOG_IDS, row.keptOutDogs);
     this.favourites = new IdList(DOG_IDS, row.favourites);

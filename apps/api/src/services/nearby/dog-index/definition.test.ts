@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
-import { addDog, ok, startTestServer } from '../../test/harness';
-import { breedCode, installNearbyIndex } from './nearby-index';
+import { addDog, ok, startTestServer } from '../../../../test/harness';
+import { breedCode } from './codes';
+import { nearbyTables } from './rebuild';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -38,6 +39,6 @@ it('is rebuilt from the dogs when its definition has changed', async () => {
   await addDog(await server.signUp());
   await db.execute(sql`delete from nearby.dogs`);
   await db.execute(sql`comment on schema nearby is 'an older definition'`);
-  await installNearbyIndex(db);
+  await db.transaction(nearbyTables.attach);
   await expectIndexToMatchDogs();
 });

@@ -1,9 +1,9 @@
 import { cellAt, cellCentre } from '@dos/core/places/grid';
 import { afterAll, expect, it } from 'vitest';
-import { createClient } from '../../../test/client';
-import { DOG, addDog, ok, startTestServer } from '../../../test/harness';
-import { STRIP_CELLS } from '../../db/nearby-index';
-import { dogs } from '../../db/schema/dogs';
+import { createClient } from '../../../../test/client';
+import { DOG, addDog, ok, startTestServer } from '../../../../test/harness';
+import { dogs } from '../../../db/schema/dogs';
+import { STRIP_CELLS } from './rows';
 
 const server = await startTestServer();
 afterAll(server.close);

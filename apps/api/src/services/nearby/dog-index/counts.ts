@@ -2,14 +2,16 @@ import type { Page } from '@dos/core/api/common';
 import { RADII_KM, type DogFilters, type OccupiedCell, type RadiusKm } from '@dos/core/api/nearby';
 import { cellDistance, distanceBand } from '@dos/core/places/distance';
 import type { Cell } from '@dos/core/places/grid';
-import type { Context } from '../../context';
 import { circleAround } from './circle';
 import { Matcher } from './filters';
 import { countInCell, findInCell } from './search';
-import type { Seeker } from './seeker';
 import type { Strip } from './strip';
+import type { View } from './view';
 
 const WIDEST_RADIUS_KM = Math.max(...RADII_KM);
+
+export type CellsQuery = DogFilters & { radiusKm: RadiusKm };
+export type RadiusCounts = Page<{ radiusKm: RadiusKm; count: number }>;
 
 interface CountedCell {
   strip: Strip;
@@ -19,14 +21,14 @@ interface CountedCell {
 }
 
 async function countByCell(
-  { cell: origin, strips, ties }: Seeker,
+  { origin, strips, relations }: View,
   radiusKm: number,
   matcher: Matcher,
 ): Promise<CountedCell[]> {
   if (origin === null) return [];
   const counted: CountedCell[] = [];
   await strips.walk(circleAround(origin, radiusKm), matcher, (strip, cell) => {
-    const count = countInCell(strip, cell, { matcher, ties });
+    const count = countInCell(strip, cell, { matcher, relations });
     if (count === 0) return;
     counted.push({ strip, cell, count, distanceKm: distanceBand(cellDistance(origin, cell)) });
   });
@@ -34,18 +36,18 @@ async function countByCell(
 }
 
 export async function listOccupiedCells(
-  { clock }: Context,
-  seeker: Seeker,
-  { radiusKm, ...filters }: DogFilters & { radiusKm: RadiusKm },
+  view: View,
+  { radiusKm, ...filters }: CellsQuery,
+  now: Date,
 ): Promise<Page<OccupiedCell>> {
-  const counted = await countByCell(seeker, radiusKm, new Matcher(filters, clock.now()));
+  const counted = await countByCell(view, radiusKm, new Matcher(filters, now));
 
   const withPhoto = {
-    matcher: new Matcher(filters, clock.now(), ['has-photo']),
-    ties: seeker.ties,
+    matcher: new Matcher(filters, now, ['has-photo']),
+    relations: view.relations,
   };
   const pictured = counted.flatMap(({ strip, cell }) => findInCell(strip, cell, withPhoto, 1));
-  const cards = await seeker.cards.read(pictured);
+  const cards = await view.cards.read(pictured);
   const covers = new Map(cards.map(({ dog, cover }) => [dog.cell, cover]));
 
   const items = counted.map(({ cell, distanceKm, count }) => ({
@@ -57,12 +59,12 @@ export async function listOccupiedCells(
   return { items: items.sort((a, b) => a.cell - b.cell), nextCursor: null };
 }
 
-export async function countNearbyDogs(
-  { clock }: Context,
-  seeker: Seeker,
+export async function countByRadius(
+  view: View,
   filters: DogFilters,
-): Promise<Page<{ radiusKm: RadiusKm; count: number }>> {
-  const cells = await countByCell(seeker, WIDEST_RADIUS_KM, new Matcher(filters, clock.now()));
+  now: Date,
+): Promise<RadiusCounts> {
+  const cells = await countByCell(view, WIDEST_RADIUS_KM, new Matcher(filters, now));
   const items = RADII_KM.map((radiusKm) => ({
     radiusKm,
     count: cells.reduce(

@@ -1,0 +1,24 @@
+import { BREEDS } from '@dos/core/breeds/catalogue';
+import { TEMPERAMENTS } from '@dos/core/dogs/temperament';
+import { SEXES, SIZES } from '@dos/core/dogs/traits';
+import { expect, it } from 'vitest';
+import { TRAITS, breedCode } from './codes';
+
+it('gives every breed a code of its own', () => {
+  expect(new Set(BREEDS.map(({ id }) => breedCode(id))).size).toBe(BREEDS.length);
+});
+
+it('gives every tag, sex and size a bit of its own', () => {
+  expect(TRAITS).toEqual(expect.arrayContaining([...TEMPERAMENTS, ...SEXES, ...SIZES]));
+  expect(new Set(TRAITS).size).toBe(TRAITS.length);
+  expect(TRAITS.length).toBeLessThanOrEqual(64);
+});
+
+it('keeps the bits that databases already hold', () => {
+  const released =
+    `has-photo male female S M L XL calm easygoing energetic playful chase wrestle fetch
+    swim sniff gentle-play rather-watch friendly selective prefers-calm-dogs prefers-small-dogs
+    good-with-puppies prefers-own-company loves-people shy good-with-children prefers-adults
+    say-hello ask-first needs-space on-lead-only off-lead in-training`.split(/\s+/);
+  expect(TRAITS.slice(0, released.length)).toEqual(released);
+});

@@ -1,0 +1,36 @@
+// Nearby's index: tables that triggers derive from `dogs` and `users`, a log of their changes, and
+// each server's copy in memory. The rest of the server imports this file alone.
+
+import type { Page } from '@dos/core/api/common';
+import type { NeighbourDog } from '@dos/core/api/dogs';
+import type { DogFilters, OccupiedCell } from '@dos/core/api/nearby';
+import type { Authenticator, Viewer } from '../../../access/viewer';
+import type { ReadyJson } from '../../../ready-json';
+import { countByRadius, listOccupiedCells, type CellsQuery, type RadiusCounts } from './counts';
+import { readPage, type PageQuery } from './page';
+import { authenticateWithView } from './view';
+
+export { trimChanges } from './changes';
+export { nearbyTables, startRebuilding } from './rebuild';
+
+/** The dogs around one viewer, as of one request. Ages count from `now`, unless the query says. */
+export interface NearbyIndex {
+  page: (query: PageQuery, now: Date) => Promise<ReadyJson<Page<NeighbourDog>>>;
+  counts: (query: DogFilters, now: Date) => Promise<RadiusCounts>;
+  cells: (query: CellsQuery, now: Date) => Promise<Page<OccupiedCell>>;
+}
+
+/** The only way to the index, because the query that checks the session also brings it up to date. */
+export const authenticateNearbyViewer: Authenticator<Viewer & { nearby: NearbyIndex }> = async (
+  db,
+  token,
+) => {
+  const viewer = await authenticateWithView(db, token);
+  const { view } = viewer;
+  const nearby: NearbyIndex = {
+    page: (query, now) => readPage(view, query, now),
+    counts: (query, now) => countByRadius(view, query, now),
+    cells: (query, now) => listOccupiedCells(view, query, now),
+  };
+  return Object.assign(viewer, { nearby });
+};
