@@ -69,6 +69,20 @@ export const importZones = [
     from: [`${SERVER}/db`, 'node_modules/drizzle-orm'],
     message: 'Routes reach the database through services.',
   },
+  {
+    // Every server file outside the folder itself.
+    target: inside(SERVER, [
+      '*',
+      '!(services)/**',
+      'services/*',
+      'services/!(nearby)/**',
+      'services/nearby/*',
+      'services/nearby/!(dog-index)/**',
+    ]),
+    from: `${SERVER}/services/nearby/dog-index`,
+    except: ['./index.ts'],
+    message: "Nearby's index is used through its entry file alone.",
+  },
   { target: APP, from: 'apps/api', message: 'The app and the server share only core.' },
   { target: 'apps/api', from: APP, message: 'The app and the server share only core.' },
   { target: 'packages/core', from: 'apps', message: 'Core knows no app.' },

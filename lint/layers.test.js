@@ -36,6 +36,10 @@ const REFUSED = [
   ['apps/api/src/services/dogs', '../../jobs/handlers'],
   ['apps/api/src/routes', '../db/schema/dogs'],
   ['apps/api/src/routes', 'drizzle-orm'],
+  ['apps/api/src', './services/nearby/dog-index/rebuild'],
+  ['apps/api/src/jobs', '../services/nearby/dog-index/changes'],
+  ['apps/api/src/services/dogs', '../nearby/dog-index/codes'],
+  ['apps/api/src/services/nearby', './dog-index/strip'],
   ['packages/core/src', '@dos/api/settings'],
   ['scripts', '../bench/main'],
 ];
@@ -45,6 +49,8 @@ const ALLOWED = [
   ['apps/mobile/hooks/dogs', '@/lib/api/client'],
   ['apps/mobile/lib/api', '@dos/core/api/errors'],
   ['apps/api/src/services/dogs', '../../access/dogs'],
+  ['apps/api/src/routes', '../services/nearby/dog-index'],
+  ['apps/api/src/services/nearby/dog-index', './strip'],
 ];
 
 for (const [folder, source] of REFUSED) {
