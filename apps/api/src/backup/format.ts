@@ -1,7 +1,7 @@
 import type { PhotoSize } from '@dos/core/photos';
 import { z } from 'zod';
 
-// A backup is a ZIP file. Rows are JSON, so it restores into either database at any version.
+// A backup is a ZIP file. Rows are JSON, so it restores into either database.
 
 export const MANIFEST_ENTRY = 'manifest.json';
 export const ROWS_PER_ENTRY = 2000;
@@ -9,6 +9,8 @@ export const ROWS_PER_ENTRY = 2000;
 export const manifestSchema = z.object({
   format: z.literal(1),
   createdAt: z.string(),
+  /** How many migrations had shaped these tables. The first release had one, and did not say. */
+  migrations: z.int().positive().default(1),
   tables: z.array(z.object({ name: z.string(), columns: z.array(z.string()), rows: z.int() })),
   photoIds: z.array(z.uuid()),
 });

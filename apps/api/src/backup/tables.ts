@@ -1,10 +1,11 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { onlyRow, type Database } from '../db/database';
+import { ROWS_PER_ENTRY, type Manifest } from './format';
 
 /** Exports expire, and their files stay behind. Derived tables are outside the `public` schema. */
 const LEFT_OUT = new Set(['data_exports']);
 
-export interface Table {
+interface Table {
   name: string;
   columns: string[];
 }
@@ -32,9 +33,46 @@ export async function backedUpTables(db: Database): Promise<Table[]> {
   return [...ordered.values()];
 }
 
-export async function countRows(db: Database, { name }: Table): Promise<number> {
-  const { rows } = await db.execute<{ count: number }>(
-    sql`select count(*)::int from ${sql.identifier(name)}`,
-  );
+async function countRows(db: Database, table: SQLWrapper): Promise<number> {
+  const { rows } = await db.execute<{ count: number }>(sql`select count(*)::int from ${table}`);
   return onlyRow(rows).count;
+}
+
+export function countMigrations(db: Database): Promise<number> {
+  return countRows(db, sql`drizzle.__drizzle_migrations`);
+}
+
+export async function describeTables(db: Database): Promise<Manifest['tables']> {
+  const tables: Manifest['tables'] = [];
+  for (const table of await backedUpTables(db))
+    tables.push({ ...table, rows: await countRows(db, sql.identifier(table.name)) });
+  return tables;
+}
+
+/** A table's next rows, as a JSON array. */
+export async function fetchRows(tx: Database, table: string, isFirst: boolean): Promise<Buffer> {
+  const cursor = sql.identifier(`backup_${table}`);
+  if (isFirst) {
+    await tx.execute(sql`declare ${cursor} no scroll cursor for
+      select to_jsonb(stored)::text as json from ${sql.identifier(table)} stored`);
+  }
+  const { rows } = await tx.execute<{ json: string }>(
+    sql`fetch ${sql.raw(String(ROWS_PER_ENTRY))} from ${cursor}`,
+  );
+  return Buffer.from(`[${rows.map(({ json }) => json).join(',\n')}]`);
+}
+
+export async function insertRows(
+  tx: Database,
+  { name, columns }: Table,
+  json: Buffer,
+): Promise<void> {
+  const table = sql.identifier(name);
+  const list = sql.join(
+    columns.map((column) => sql.identifier(column)),
+    sql`, `,
+  );
+  await tx.execute(sql`
+    insert into ${table} (${list})
+    select ${list} from jsonb_populate_recordset(null::${table}, ${String(json)}::text::jsonb)`);
 }

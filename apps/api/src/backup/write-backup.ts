@@ -3,7 +3,6 @@ import { readFile, rename, rm } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { PHOTO_SIZES } from '@dos/core/photos';
-import { sql } from 'drizzle-orm';
 import { ZipFile } from 'yazl';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -18,29 +17,16 @@ import {
   type Manifest,
   type ReportProgress,
 } from './format';
-import { backedUpTables, countRows } from './tables';
+import { countMigrations, describeTables, fetchRows } from './tables';
 
 async function describeContents(tx: Database, { clock, mediaStore }: Context): Promise<Manifest> {
-  const tables: Manifest['tables'] = [];
-  for (const table of await backedUpTables(tx))
-    tables.push({ ...table, rows: await countRows(tx, table) });
+  const migrations = await countMigrations(tx);
+  const tables = await describeTables(tx);
   const photoIds = (await tx.select({ id: media.id }).from(media))
     .map(({ id }) => id)
     // An upload in flight, or a photo that is being swept, has a row and no files.
     .filter((id) => existsSync(mediaStore.pathOf(id, 'full')));
-  return { format: 1, createdAt: clock.now().toISOString(), tables, photoIds };
-}
-
-async function fetchRows(tx: Database, table: string, isFirst: boolean): Promise<Buffer> {
-  const cursor = sql.identifier(`backup_${table}`);
-  if (isFirst) {
-    await tx.execute(sql`declare ${cursor} no scroll cursor for
-      select to_jsonb(stored)::text as json from ${sql.identifier(table)} stored`);
-  }
-  const { rows } = await tx.execute<{ json: string }>(
-    sql`fetch ${sql.raw(String(ROWS_PER_ENTRY))} from ${cursor}`,
-  );
-  return Buffer.from(`[${rows.map(({ json }) => json).join(',\n')}]`);
+  return { format: 1, createdAt: clock.now().toISOString(), migrations, tables, photoIds };
 }
 
 /** Each entry is read only when the archive reaches it, so memory stays flat. */
