@@ -1,20 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { t } from 'i18next';
-import type { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { showToast } from '@/lib/toast';
 import { readShelf, shelfPrefix } from './account-rows';
 import { onWriteFromOtherTab } from './other-tabs';
-
-interface Definition<State> {
-  name: string;
-  /**
-   * Reads what any release wrote. Give the state a `version` literal, and when its shape changes
-   * add the old shape to the schema with a transform to the new one.
-   */
-  schema: z.ZodType<State>;
-  initial: State;
-}
+import { readState, type StoredShape, type Versioned } from './stored-state';
 
 /** The signed-in account's rows as they were at sign-in. */
 const useShelf = create<{ prefix: string | null; rows: Map<string, string> }>(() => ({
@@ -41,21 +31,20 @@ function write(key: string, json: string): void {
  * A zustand store of plain data that belongs to whoever is signed in. It is loaded before any
  * screen shows, saved on every change, kept through a 401 and erased at sign-out.
  */
-export function createAccountStore<State extends object>({
+export function createAccountStore<State extends Versioned>({
   name,
-  schema,
-  initial,
-}: Definition<State>): UseBoundStore<StoreApi<State>> {
-  const useStore = create<State>(() => initial);
+  ...shape
+}: StoredShape<State> & { name: string }): UseBoundStore<StoreApi<State>> {
+  const useStore = create<State>(() => shape.initial);
   let key: string | null = null;
 
   function load({ prefix, rows }: ReturnType<typeof useShelf.getState>): void {
     key = null;
     const json = rows.get(`${prefix}${name}`);
-    const stored = json === undefined ? undefined : schema.safeParse(JSON.parse(json)).data;
-    // Written by a later release: set it aside rather than save over it.
-    if (json !== undefined && !stored) write(`${prefix}${name}.unreadable`, json);
-    useStore.setState(stored ?? initial, true);
+    const stored = json === undefined ? undefined : readState(shape, json);
+    // Damaged, or written by a later release: keep a copy rather than save over it.
+    if (json !== undefined && !stored?.isWhole) write(`${prefix}${name}.unreadable`, json);
+    useStore.setState(stored?.state ?? shape.initial, true);
     key = prefix && prefix + name;
   }
 

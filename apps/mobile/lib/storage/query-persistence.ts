@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { InfiniteData, Query } from '@tanstack/react-query';
+import { hashKey, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { queryClient } from '@/lib/api/query-client';
 import { readShelf, shelfPrefix } from './account-rows';
+import { parseStored } from './json';
 
 // Android allows about 2 MB a row and 6 MB in all. So each query has its own row, and the cache
 // leaves room for what cannot be fetched again.
@@ -10,7 +11,9 @@ const BUDGET_CHARS = 2_000_000;
 const ROW_BYTES = 1_900_000;
 const STORED_PAGES = 5;
 
-/** Raise `version` when a reply changes shape: older rows are dropped and fetched again. */
+/** By path. A reply whose path is not here comes back unchecked. */
+export type ReplyShapes = ReadonlyMap<unknown, z.ZodType | undefined>;
+
 const cachedQuery = z.object({
   version: z.literal(1),
   queryKey: z.array(z.unknown()).readonly(),
@@ -20,8 +23,27 @@ const cachedQuery = z.object({
 });
 type CachedQuery = z.output<typeof cachedQuery>;
 
+const storedPages = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
+
+function isPaged(queryKey: QueryKey): boolean {
+  return queryKey.at(-1) === 'pages';
+}
+
+/** Undefined for a row that is damaged, or that today's screens could not show. */
+function readRow(queryHash: string, json: string, shapes: ReplyShapes): CachedQuery | undefined {
+  const row = cachedQuery.safeParse(parseStored(json)).data;
+  if (!row || hashKey(row.queryKey) !== queryHash) return undefined;
+  const reply = shapes.get(row.queryKey[0]) ?? cachedQuery.shape.data;
+  const paged = isPaged(row.queryKey) ? storedPages.safeParse(row.data).data : undefined;
+  const replies = (isPaged(row.queryKey) ? paged?.pages : [row.data])?.map(
+    (one) => reply.safeParse(one).data,
+  );
+  if (!replies || replies.includes(undefined)) return undefined;
+  return { ...row, data: paged ? { ...paged, pages: replies } : replies[0] };
+}
+
 function rowOf({ queryKey, state, meta }: Query): CachedQuery {
-  const paged = queryKey.at(-1) === 'pages' ? (state.data as InfiniteData<unknown>) : null;
+  const paged = isPaged(queryKey) ? (state.data as InfiniteData<unknown>) : null;
   const isPinned = meta?.retention === 'always';
   return {
     version: 1,
@@ -39,7 +61,7 @@ function rowOf({ queryKey, state, meta }: Query): CachedQuery {
 }
 
 /** Loads an account's cached replies and mirrors later ones to disk, until the result is called. */
-export async function persistQueries(userId: string): Promise<() => void> {
+export async function persistQueries(userId: string, shapes: ReplyShapes): Promise<() => void> {
   const prefix = shelfPrefix(userId, 'cache');
   const cache = queryClient.getQueryCache();
   /** Sizes of the rows that may be evicted, oldest first. */
@@ -63,7 +85,7 @@ export async function persistQueries(userId: string): Promise<() => void> {
   }
 
   const restored = [...(await readShelf(prefix))].flatMap(([key, json]) => {
-    const row = cachedQuery.safeParse(JSON.parse(json)).data;
+    const row = readRow(key.slice(prefix.length), json, shapes);
     if (!row) remove(key);
     return row ? [{ key, row, size: json.length }] : [];
   });
@@ -80,9 +102,12 @@ export async function persistQueries(userId: string): Promise<() => void> {
   return cache.subscribe((event) => {
     const query = event.query as Query;
     const data = event.type === 'removed' ? undefined : query.state.data;
-    if (query.meta?.retention === 'never' || data === lastWritten.get(query)) return;
-    lastWritten.set(query, data);
     const key = prefix + query.queryHash;
+    const retention = query.meta?.retention;
+    // A reply can be cached before the screen that pins it has asked for it.
+    const isNewlyPinned = retention === 'always' && evictable.has(key);
+    if (retention === 'never' || (data === lastWritten.get(query) && !isNewlyPinned)) return;
+    lastWritten.set(query, data);
     if (data === undefined) return remove(key);
     const row = rowOf(query);
     const json = JSON.stringify(row);

@@ -1,5 +1,4 @@
 import { profileApi } from '@dos/core/api/account/profile';
-import { dogsApi } from '@dos/core/api/dogs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { z } from 'zod';
@@ -16,12 +15,14 @@ const useNote = createAccountStore({
   schema: z.object({ version: z.literal(1), text: z.string() }),
   initial: { version: 1, text: '' },
 });
+/** Outside the contract, so that any reply may be stored for it. */
+const readDog = { path: '/any-dog/:id' };
 const dogInput = (id) => ({ params: { id } });
-const cachedDog = (id) => queryClient.getQueryData(keyOf(dogsApi.read, dogInput(id)));
+const cachedDog = (id) => queryClient.getQueryData(keyOf(readDog, dogInput(id)));
 
 it('brings back cached replies and stores after a restart', async () => {
   await signIn();
-  cacheReply(dogsApi.read, dogInput('rex'), { name: 'Rex' });
+  cacheReply(readDog, dogInput('rex'), { name: 'Rex' });
   useNote.setState({ text: 'draft' });
   await resumeSession();
 
@@ -31,7 +32,7 @@ it('brings back cached replies and stores after a restart', async () => {
 
 it("keeps an account's work through a 401, and from the next account", async () => {
   await signIn();
-  cacheReply(dogsApi.read, dogInput('rex'), { name: 'Rex' });
+  cacheReply(readDog, dogInput('rex'), { name: 'Rex' });
   useNote.setState({ text: 'draft' });
   await expireSession();
 
@@ -56,15 +57,25 @@ it('leaves nothing on the phone after sign-out', async () => {
 
 it('evicts the oldest replies when the cache is full', async () => {
   await signIn();
-  for (const id of ['a', 'b', 'c']) cacheReply(dogsApi.read, dogInput(id), 'x'.repeat(900_000));
+  for (const id of ['a', 'b', 'c']) cacheReply(readDog, dogInput(id), 'x'.repeat(900_000));
   await resumeSession();
 
   expect(['a', 'b', 'c'].filter(cachedDog)).toEqual(['b', 'c']);
 });
 
+it('never evicts the account that sign-in cached, once a screen has pinned it', async () => {
+  await signIn();
+  const queryKey = keyOf(profileApi.read);
+  await queryClient.fetchQuery({ queryKey, queryFn: () => account, meta: { retention: 'always' } });
+  for (const id of ['a', 'b', 'c']) cacheReply(readDog, dogInput(id), 'x'.repeat(900_000));
+  await resumeSession();
+
+  expect(queryClient.getQueryData(queryKey)).toEqual(account);
+});
+
 it('stores no reply that Android could not read back', async () => {
   await signIn();
-  cacheReply(dogsApi.read, dogInput('huge'), '犬'.repeat(700_000));
+  cacheReply(readDog, dogInput('huge'), '犬'.repeat(700_000));
   await resumeSession();
 
   expect(cachedDog('huge')).toBeUndefined();

@@ -4,9 +4,11 @@ import { provideCredentials } from '@/lib/api/credentials';
 import { queryClient } from '@/lib/api/query-client';
 import { eraseShelf, shelfPrefix } from '@/lib/storage/account-rows';
 import { closeAccountStores, openAccountStores } from '@/lib/storage/account-store';
+import { parseStored } from '@/lib/storage/json';
 import { persistQueries } from '@/lib/storage/query-persistence';
 import { eraseSecret, readSecret, writeSecret } from '@/lib/storage/secrets';
 import { storedSession, useSession, type Session } from './session';
+import { storedReplies } from './stored-replies';
 
 const SESSION_KEY = 'session';
 
@@ -15,15 +17,17 @@ let stopPersisting: (() => void) | undefined;
 async function loadAccountData({ userId }: Session): Promise<void> {
   stopPersisting?.();
   queryClient.clear();
-  [stopPersisting] = await Promise.all([persistQueries(userId), openAccountStores(userId)]);
+  [stopPersisting] = await Promise.all([
+    persistQueries(userId, storedReplies),
+    openAccountStores(userId),
+  ]);
 }
 
 /** Opens the last session from the phone alone, so the app starts offline. */
 export async function resumeSession(): Promise<void> {
   try {
-    const json = await readSecret(SESSION_KEY);
-    if (json === null) return;
-    const session = storedSession.parse(JSON.parse(json));
+    const session = storedSession.safeParse(parseStored(await readSecret(SESSION_KEY))).data;
+    if (!session) return;
     await loadAccountData(session);
     useSession.setState({ session });
   } finally {

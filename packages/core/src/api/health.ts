@@ -24,7 +24,7 @@ export const entryContent = z.object({
 });
 export type EntryContent = z.output<typeof entryContent>;
 
-const healthEntry = entryContent.extend({
+export const healthEntry = entryContent.extend({
   dogId: z.string(),
   /** Null once the author's account is deleted. */
   createdBy: z.string().nullable(),

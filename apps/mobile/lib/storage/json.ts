@@ -1,0 +1,8 @@
+/** Undefined for a row that is missing, cut off or garbled. */
+export function parseStored(json: string | null): unknown {
+  try {
+    return JSON.parse(json ?? '');
+  } catch {
+    return undefined;
+  }
+}
