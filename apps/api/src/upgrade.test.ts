@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createClient } from '../test/client';
 import { startTestServer } from '../test/harness';
 import {
@@ -20,12 +20,6 @@ async function start(format, env = {}) {
   onTestFinished(server.close);
   server.clock.set(readRecording(format).now);
   return server;
-}
-
-async function releasedStorage(format) {
-  const storage = await createReleasedStorage(format);
-  onTestFinished(storage.remove);
-  return storage;
 }
 
 function rowsOf({ db }) {
@@ -62,8 +56,14 @@ async function expectSameReplies(server, format, leftOut = []) {
 }
 
 describe.each(RELEASED_FORMATS)('%s', (format) => {
+  let released;
+  beforeAll(async () => {
+    released = await createReleasedStorage(format);
+    return released.remove;
+  });
+
   it('opens its database whole, answers as it did and runs its queued jobs', async () => {
-    const { env, rows, queuedJobIds } = await releasedStorage(format);
+    const { env, rows, queuedJobIds } = released;
     const server = await start(format, env);
 
     expect(lostValues(rows, await rowsOf(server))).toEqual([]);
@@ -76,7 +76,7 @@ describe.each(RELEASED_FORMATS)('%s', (format) => {
   });
 
   it('restores its backup whole, and answers as it did', async () => {
-    const { rows } = await releasedStorage(format);
+    const { rows } = released;
     const { 'public.data_exports': _exports, 'server.secret': _secret, ...backedUp } = rows;
     const server = await start(format);
     await restoreBackup(server.context, releasedFile(format, 'backup.zip'), () => {});

@@ -5,7 +5,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
-import { App } from '@/App';
 import { queryClient } from '@/lib/api/query-client';
 import { queueAdd, queueChange, queueDelete } from '@/hooks/health/edits';
 import { photoFiles } from '@/lib/device/images/files';
@@ -37,6 +36,8 @@ async function browse(replies) {
   const firstOf = (url) => replies[url].items[0].id;
   const dogId = replies['/me/deletion'].items[0].id;
   const businessId = firstOf('/me/businesses');
+  // Loaded here, so that a run which skips this test does not pay for the whole app.
+  const { App } = require('@/App');
   const { unmount } = render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 20_000 });
   for (const route of [
