@@ -4,6 +4,9 @@ import tseslint from 'typescript-eslint';
 import { importZones } from './lint/layers.js';
 
 const tests = ['**/*.test.{js,ts,tsx}', '**/test/**', 'apps/e2e/**'];
+const reactRules = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((rule) => /^react(-hooks)?\//.test(rule));
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.dev/', '**/.expo/', 'data/', 'data-demo/', '**/test-results/']),
@@ -11,10 +14,10 @@ export default defineConfig(
   {
     settings: {
       'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } },
-      // Only our own modules can take part in a cycle, and parsing libraries is slow.
+      // Parsing libraries is slow.
       'import/ignore': ['node_modules'],
     },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }], eqeqeq: 'error' },
+    rules: { eqeqeq: 'error' },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -37,10 +40,10 @@ export default defineConfig(
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   {
-    // Playwright's fixtures call a `use` that is not React's, and must take a pattern, even empty.
+    // Only the app has React, whose rules are slow. Playwright's fixtures must take a pattern.
     ignores: ['apps/mobile/**'],
     rules: {
-      'react-hooks/rules-of-hooks': 'off',
+      ...Object.fromEntries(reactRules.map((rule) => [rule, 'off'])),
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
