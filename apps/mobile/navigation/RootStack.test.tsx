@@ -81,7 +81,7 @@ const pressBack = () => act(async () => [...backListeners].reverse().some((liste
 let errors;
 
 beforeEach(async () => {
-  errors = jest.spyOn(console, 'error').mockImplementation(() => {});
+  errors = jest.spyOn(console, 'error');
   jest.spyOn(Alert, 'alert').mockImplementation(() => {});
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
     backListeners.add(listener);
@@ -109,7 +109,7 @@ it.each(VISITS)('shows %s %j with no error', async (name, params, shown) => {
     expect([...screen.queryAllByText(shown), ...screen.queryAllByLabelText(shown)]).not.toEqual([]),
   );
   expect(textOutsideText(screen.toJSON())).toEqual([]);
-  // Timers of the lists and the cache end between a test's steps, which says nothing of the app.
+  // The setup judges these itself.
   expect(errors.mock.calls.filter(([text]) => !/not wrapped in act/.test(text))).toEqual([]);
 });
 

@@ -151,6 +151,7 @@ const ANSWERS = [
   [walksApi.nearby, pageOf({ ...walk, myStatus: null })],
   [walksApi.read, walk],
   [businessesApi.search, pageOf(salon)],
+  [businessesApi.countTap, undefined],
   [businessesApi.mine, pageOf(ownListing)],
   [businessesApi.read, byId(salon, ownListing)],
   [

@@ -1,5 +1,6 @@
 import { ERROR_STATUS } from '@dos/core/api/errors';
 import { inboxApi } from '@dos/core/api/inbox';
+import { failTest } from './faults';
 
 export class FakeRefusal {
   constructor(code, message = code, details = {}) {
@@ -9,7 +10,8 @@ export class FakeRefusal {
 
 /**
  * Stands in for the network. `on` answers an endpoint with a value, a `FakeRefusal` or a function
- * of the request. Replies must fit the endpoint's schema. Other lists answer empty.
+ * of the request. Replies must fit the endpoint's schema. Other lists answer empty, and any
+ * other write fails the test.
  */
 export function installFakeServer() {
   const routes = [];
@@ -41,7 +43,9 @@ export function installFakeServer() {
     };
     server.requests.push(request);
     const route = routes.find(({ endpoint }) => matches(endpoint, request));
-    if (!route) return method === 'GET' ? reply(200, { items: [], nextCursor: null }) : reply(204);
+    if (!route && method === 'GET') return reply(200, { items: [], nextCursor: null });
+    if (!route)
+      throw failTest(`The test did not expect ${method} ${path}. Answer it with server.on.`);
     const result = typeof route.answer === 'function' ? await route.answer(request) : route.answer;
     return result instanceof FakeRefusal
       ? reply(ERROR_STATUS[result.body.code], result.body)

@@ -1,8 +1,12 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
+import './act';
 import '@/lib/i18n/setup';
 import { lendSessionToClient } from '@/stores/account/session-lifecycle';
+import { throwFaults } from './faults';
 
 lendSessionToClient();
+afterEach(throwFaults);
+afterAll(throwFaults);
 
 // Node has these, and Hermes does not.
 for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])

@@ -1,4 +1,5 @@
 import { dogsApi } from '@dos/core/api/dogs';
+import { inboxApi } from '@dos/core/api/inbox';
 import { toCalendarDate } from '@dos/core/calendar';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
@@ -10,7 +11,7 @@ import { refresh } from '@/lib/api/cache';
 import { expireSession, resumeSession } from '@/stores/account/session-lifecycle';
 import { device } from '@/test/fake-notifications';
 import { entryOf, launchApp, serveRecord } from '@/test/health';
-import { Providers, account, signIn } from '@/test/phone';
+import { Providers, account, server, signIn } from '@/test/phone';
 import { queueAdd, queueChange, queueDelete } from './edits';
 import { useHealthDues } from './use-health-reminders';
 
@@ -31,6 +32,7 @@ function expectScheduled(days) {
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 2, 1, 18) });
   device.permission = 'granted';
+  server.on(inboxApi.registerDevice);
   await signIn();
 });
 afterEach(() => jest.useRealTimers());

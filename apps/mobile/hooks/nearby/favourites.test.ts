@@ -43,6 +43,7 @@ it.each([
   const reply = gate();
   server.on(nearbyApi.dogs, pageOf(rex));
   server.on(favouritesApi.add, () => reply.passed);
+  server.on(favouritesApi.remove);
   const result = await watchRex();
 
   for (let count = 0; count < taps; count++) {
@@ -74,6 +75,7 @@ it('falls back to what the server last accepted', async () => {
 });
 
 it('keeps a heart that was tapped while the next page was loading', async () => {
+  server.on(favouritesApi.add);
   const nextPage = gate();
   server.on(nearbyApi.dogs, ({ query }) =>
     query.cursor ? nextPage.passed : { items: [rex], nextCursor: 'next' },

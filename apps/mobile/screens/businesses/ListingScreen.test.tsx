@@ -26,6 +26,7 @@ const listing = {
 async function openListing() {
   await signIn();
   server.on(businessesApi.read, listing);
+  server.on(businessesApi.countTap);
   renderScreen(ListingScreen, { businessId: listing.id });
   return screen.findByRole('button', { name: 'Call +44 20 7946 0000' });
 }

@@ -18,6 +18,7 @@ const tomorrow = new Date(Date.now() + 86_400_000);
 const isAndroid = Platform.OS === 'android';
 
 async function launch() {
+  server.on(inboxApi.registerDevice);
   await signIn();
   render(createElement(App));
   // The first render also loads the native components.
