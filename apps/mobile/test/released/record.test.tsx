@@ -41,7 +41,7 @@ async function browse(replies) {
   const { unmount } = render(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 20_000 });
   for (const route of [
-    ...['Walks', 'Services', 'Chats', 'Me'].map((screen) => ['Tabs', { screen }]),
+    ...['Walks', 'Businesses', 'Chats', 'Me'].map((screen) => ['Tabs', { screen }]),
     ...['Favourites', 'Friends', 'Inbox', 'BlockedUsers', 'BusinessConsole'].map((name) => [name]),
     ...['Dog', 'Health', 'Carers'].map((name) => [name, { dogId }]),
     ...['Listing', 'ListingConsole', 'Announcements'].map((name) => [name, { businessId }]),
