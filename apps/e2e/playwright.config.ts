@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './support/chromium';
+import { lightChromiumPath } from './support/chromium';
 
 export default defineConfig({
   globalSetup: './support/build.ts',
@@ -9,5 +9,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { actionTimeout: 20_000, launchOptions: { executablePath: chromiumPath() } },
+  use: { actionTimeout: 20_000, launchOptions: { executablePath: lightChromiumPath() } },
 });

@@ -1,6 +1,9 @@
 import { openTab } from '../support/app';
 import { bubbles, say, watchNotifications } from '../support/chat';
+import { fullBrowser } from '../support/chromium';
 import { expect, test } from '../support/fixtures';
+
+test.use(fullBrowser());
 
 test('check 4: Message appears once a request is accepted, and a message arrives with a notification', async ({
   openApp,
