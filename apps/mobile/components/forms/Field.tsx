@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactNode, RefObject } from 'react';
+import { StyleSheet, View, type TextInput, type ViewProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useFieldRef } from '@/hooks/forms/first-error';
 import { space } from '@/theme/tokens';
 
 export interface FieldWording {
@@ -12,13 +13,24 @@ export interface FieldWording {
 interface Props extends FieldWording, Pick<ViewProps, 'onLayout'> {
   /** At the right of the label, such as a counter. */
   aside?: ReactNode;
+  /** Takes the focus when this is the form's first error. */
+  inputRef?: RefObject<TextInput | null>;
   children: ReactNode;
 }
 
 /** The label above any input, and the hint or error under it. */
-export function Field({ label, hint, error, aside, onLayout, children }: Props): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  aside,
+  inputRef,
+  onLayout,
+  children,
+}: Props): ReactNode {
+  const ref = useFieldRef(Boolean(error), inputRef);
   return (
-    <View style={styles.field} onLayout={onLayout}>
+    <View ref={ref} collapsable={false} style={styles.field} onLayout={onLayout}>
       <View style={[styles.heading, styles.inset]}>
         <Text variant="label" colour="secondary" style={styles.label}>
           {label}

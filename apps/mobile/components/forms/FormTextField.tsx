@@ -16,12 +16,11 @@ export function FormTextField<Values extends FieldValues, Output>({
   ...rest
 }: Props<Values, Output>): ReactNode {
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
   return (
     <TextField
-      ref={ref}
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}

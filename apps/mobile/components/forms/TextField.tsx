@@ -1,5 +1,5 @@
 import { textLength } from '@dos/core/text';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,6 @@ export interface TextFieldProps extends FieldWording, Omit<TextInputProps, 'maxL
   value: string;
   /** Shows a counter: always for long text, otherwise near the limit. Nothing is ever cut. */
   limit?: number;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -28,6 +27,7 @@ export function TextField({
   const { t } = useTranslation();
   const palette = usePalette();
   const inputStyles = useInputStyles();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const length = textLength(input.value.trim());
   const isOver = limit !== undefined && length > limit;
@@ -37,8 +37,9 @@ export function TextField({
     </Text>
   );
   return (
-    <Field label={label} hint={hint} error={error} aside={counter}>
+    <Field label={label} hint={hint} error={error} aside={counter} inputRef={inputRef}>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         placeholderTextColor={palette.secondary}
         maxFontSizeMultiplier={2}

@@ -16,7 +16,6 @@ import { confirm } from '@/lib/device/confirm/confirm';
 import type { Question } from '@/lib/device/confirm/question';
 import { today } from '@/lib/i18n/dates';
 import { newClientId } from '@/lib/ids';
-import { showToast } from '@/lib/toast';
 import { EntryInput } from './EntryInput';
 
 interface Props {
@@ -47,15 +46,12 @@ export function EntryForm({ dogId, type, entry, problem }: Props): ReactNode {
     navigation.goBack();
   }
 
-  const save = handleSubmit(
-    (fields) =>
-      finish(() => {
-        if (entry) queueChange(dogId, start, fields);
-        else queueAdd(dogId, { ...start, ...fields });
-        if (fields.nextDueDate) void askForNotifications();
-      }),
-    // The field at fault may be scrolled out of sight.
-    () => showToast(t('health.checkFields'), { tone: 'error' }),
+  const save = handleSubmit((fields) =>
+    finish(() => {
+      if (entry) queueChange(dogId, start, fields);
+      else queueAdd(dogId, { ...start, ...fields });
+      if (fields.nextDueDate) void askForNotifications();
+    }),
   );
 
   async function finishIfSure(question: Question, change: () => void): Promise<void> {

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '@/components/layout/keyboard';
+import { ScrollerContext } from '@/hooks/forms/first-error';
 import { paletteStyles } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
 import { IconButton } from './IconButton';
@@ -35,6 +36,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollerRef = useRef<ScrollView>(null);
   return (
     <Overlay
       aria-label={title}
@@ -67,12 +69,13 @@ export function Sheet({
             <View style={styles.grow}>{children}</View>
           ) : (
             <ScrollView
+              ref={scrollerRef}
               // On iOS a bounce would take over a drag in the content, such as placing a focal point.
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              {children}
+              <ScrollerContext value={scrollerRef}>{children}</ScrollerContext>
             </ScrollView>
           )}
           {footer && <View style={styles.footer}>{footer}</View>}

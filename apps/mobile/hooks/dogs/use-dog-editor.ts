@@ -2,6 +2,7 @@ import type { CaredDog } from '@dos/core/api/dogs';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { revealFirstError } from '@/hooks/forms/first-error';
 import { usePhotoList, type PhotoList } from '@/hooks/photos/use-photo-list';
 import { isRefusal } from '@/lib/api/failures';
 import { showFailure } from '@/lib/toast';
@@ -9,7 +10,7 @@ import { draftValues } from '@/stores/dogs/draft';
 import { discardDraft, editDraft, useDogDrafts } from '@/stores/dogs/drafts';
 import { toFields, type DogFields, type DogValues } from '@/stores/dogs/form-values';
 import { FailedUploadError, saveDraft } from './save';
-import { findErrors, firstErrorField, type DogErrors, type ErrorField } from './validation';
+import { findErrors, firstErrorField, type DogErrors } from './validation';
 
 export interface DogEditor {
   values: DogValues;
@@ -29,7 +30,6 @@ interface Options {
   /** Undefined while adding a dog. */
   dog: CaredDog | undefined;
   onSaved: (dog: CaredDog) => void;
-  onInvalid: (firstField: ErrorField) => void;
 }
 
 /** Until Save is tried, only text that is already wrong gets an error, not what is yet to come. */
@@ -42,7 +42,7 @@ function errorsSoFar(fields: DogFields): DogErrors {
   };
 }
 
-export function useDogEditor({ id, dog, onSaved, onInvalid }: Options): DogEditor {
+export function useDogEditor({ id, dog, onSaved }: Options): DogEditor {
   const { t } = useTranslation();
   const draft = useDogDrafts(({ drafts }) => drafts[id]);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
@@ -52,13 +52,12 @@ export function useDogEditor({ id, dog, onSaved, onInvalid }: Options): DogEdito
     mutationFn: () => saveDraft(id, dog),
     onSuccess: () => setHasTriedSaving(false),
     onError: (error) => {
-      if (error instanceof FailedUploadError) return onInvalid('photoUrls');
+      if (error instanceof FailedUploadError) return revealFirstError();
       const atFields = (isRefusal(error) && error.details.fields) || {};
-      const first = firstErrorField(atFields);
-      if (!first) return showFailure(error);
+      if (!firstErrorField(atFields)) return showFailure(error);
       setHasTriedSaving(true);
       setRefusals(atFields);
-      onInvalid(first);
+      revealFirstError();
     },
   });
 

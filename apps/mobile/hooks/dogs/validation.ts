@@ -17,7 +17,7 @@ const ERROR_FIELDS = [
   'temperament',
   'notes',
 ] as const;
-export type ErrorField = (typeof ERROR_FIELDS)[number];
+type ErrorField = (typeof ERROR_FIELDS)[number];
 export type DogErrors = Partial<Record<ErrorField, string>>;
 
 const withoutPhotos = dogFields.omit({ photoUrls: true });

@@ -10,6 +10,7 @@ import {
 import type { z } from 'zod';
 import { isRefusal } from '@/lib/api/failures';
 import { showFailure } from '@/lib/toast';
+import { revealFirstError } from './first-error';
 
 export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
   Input,
@@ -27,17 +28,25 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
 ): SchemaForm<Input, Output> {
   // `useForm` changes one object in place, so a memoised copy would keep the first `formState`.
   'use no memo';
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    shouldFocusError: false,
+  });
   return {
     ...form,
+    handleSubmit: (onValid, onInvalid) =>
+      form.handleSubmit(onValid, (errors, event) => {
+        revealFirstError();
+        return onInvalid?.(errors, event);
+      }),
     showFailure: (error) => {
       const complaints = Object.entries((isRefusal(error) && error.details.fields) || {}).filter(
         ([name]) => get(form.getValues(), name) !== undefined,
       );
-      complaints.forEach(([name, message], index) =>
-        form.setError(name as Path<Input>, { message }, { shouldFocus: index === 0 }),
-      );
-      if (complaints.length === 0) showFailure(error);
+      if (complaints.length === 0) return showFailure(error);
+      for (const [name, message] of complaints) form.setError(name as Path<Input>, { message });
+      revealFirstError();
     },
   };
 }

@@ -18,7 +18,6 @@ import { BLANK_WALK, walkForm } from '@/hooks/walks/form';
 import { useCompanionChoice, useWalkCreation } from '@/hooks/walks/use-walk-changes';
 import { today } from '@/lib/i18n/dates';
 import { newClientId } from '@/lib/ids';
-import { showToast } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/params';
 
 export function NewWalkScreen({ navigation }: ScreenProps<'NewWalk'>): ReactNode {
@@ -34,14 +33,11 @@ export function NewWalkScreen({ navigation }: ScreenProps<'NewWalk'>): ReactNode
     navigation.replace('Walk', { walkId: id });
   }
 
-  const submit = handleSubmit(
-    (walk) =>
-      creation.mutate(
-        { body: { ...walk, id, dogIds: companions.dogIds } },
-        { onSuccess: openCreated },
-      ),
-    // Pickers cannot take the focus, so their errors may be out of view.
-    () => showToast(t('walks.form.incomplete'), { tone: 'error' }),
+  const submit = handleSubmit((walk) =>
+    creation.mutate(
+      { body: { ...walk, id, dogIds: companions.dogIds } },
+      { onSuccess: openCreated },
+    ),
   );
 
   return (

@@ -9,9 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useIsOnline } from '@/hooks/api/use-is-online';
 import { useDogEditor } from '@/hooks/dogs/use-dog-editor';
-import type { ErrorField } from '@/hooks/dogs/validation';
 import { confirmDiscard } from '@/hooks/forms/use-discard-guard';
-import { useScrollAnchors } from '@/hooks/forms/use-scroll-anchors';
 import { space } from '@/theme/tokens';
 import { CardPreview } from './CardPreview';
 import { DeleteDogButton } from './DeleteDogButton';
@@ -28,13 +26,7 @@ interface Props {
 export function DogEditorPage({ id, dog, onSaved, onDiscarded }: Props): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { pageRef, contentRef, anchor, scrollTo } = useScrollAnchors<ErrorField>();
-  const editor = useDogEditor({
-    id,
-    dog,
-    onSaved,
-    onInvalid: (field) => scrollTo(field === 'breedOther' ? 'breed' : field),
-  });
+  const editor = useDogEditor({ id, dog, onSaved });
   const [isResumed] = useState(editor.hasDraft);
   const isOwner = dog?.role !== 'cocarer';
 
@@ -50,11 +42,11 @@ export function DogEditorPage({ id, dog, onSaved, onDiscarded }: Props): ReactNo
   }
 
   return (
-    <Page ref={pageRef}>
+    <Page>
       <HeaderOptions title={dog && t('dogs.editor.title', { name: dog.name })}>
         <Button variant="plain" label={t('common.save')} busy={editor.isSaving} onPress={save} />
       </HeaderOptions>
-      <View ref={contentRef} style={styles.content}>
+      <View style={styles.content}>
         {isResumed && editor.hasDraft && (
           <Banner
             icon="create-outline"
@@ -65,7 +57,7 @@ export function DogEditorPage({ id, dog, onSaved, onDiscarded }: Props): ReactNo
         {!isOnline && (
           <Banner icon="cloud-offline-outline" tone="amber" message={t('dogs.editor.offline')} />
         )}
-        <ProfileFields editor={editor} anchor={anchor} />
+        <ProfileFields editor={editor} />
         <CardPreview id={id} editor={editor} mayHide={isOwner} />
         {dog && <CareRows dogId={id} />}
         <Button
