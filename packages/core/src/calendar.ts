@@ -4,6 +4,7 @@ import { z } from 'zod';
 export type CalendarDate = string;
 
 const LATEST_ZONE_OFFSET_MS = 14 * 60 * 60 * 1000;
+const EARLIEST_ZONE_OFFSET_MS = -12 * 60 * 60 * 1000;
 
 export const calendarDate = z.iso
   .date('Enter a real date.')
@@ -23,4 +24,9 @@ export function fromCalendarDate(date: CalendarDate): Date {
 /** The latest day that is "today" anywhere, for a server that does not know the user's zone. */
 export function latestToday(now: Date): CalendarDate {
   return new Date(now.getTime() + LATEST_ZONE_OFFSET_MS).toISOString().slice(0, 10);
+}
+
+/** The earliest day that is still "today" anywhere. */
+export function earliestToday(now: Date): CalendarDate {
+  return new Date(now.getTime() + EARLIEST_ZONE_OFFSET_MS).toISOString().slice(0, 10);
 }

@@ -20,9 +20,12 @@ export function isCaredForBy(viewerId: UserId): SQL {
     and ${isVisibleTo(viewerId, dogs.ownerId)})`;
 }
 
+/** Its owner lets others see it. */
+export const isOnShow = sql`(not ${dogs.isHidden} and not ${dogs.hasDied})`;
+
 /** The viewer may see the dog's public profile. */
 export function isShownTo(viewerId: UserId): SQL {
-  return sql`(not ${dogs.isHidden} and ${isVisibleTo(viewerId, dogs.ownerId)})`;
+  return sql`(${isOnShow} and ${isVisibleTo(viewerId, dogs.ownerId)})`;
 }
 
 /** Arrays of ids: a viewer's Nearby leaves out these dogs, and every dog of these owners. */

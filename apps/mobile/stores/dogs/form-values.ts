@@ -1,6 +1,8 @@
 import type { CaredDog, CoverFocus } from '@dos/core/api/dogs';
 import { OTHER_BREED, MIXED_BREED, findBreed } from '@dos/core/breeds/catalogue';
 import { ESTIMATE_UNITS, ageOn } from '@dos/core/dogs/age';
+import { canBeInSeason, isInSeason, isReadyToMeet } from '@dos/core/dogs/readiness';
+import { PACES, WALK_TIMES } from '@dos/core/dogs/routine';
 import { TEMPERAMENTS } from '@dos/core/dogs/temperament';
 import { SEXES, SIZES } from '@dos/core/dogs/traits';
 import { z } from 'zod';
@@ -12,6 +14,7 @@ export const dogValues = z.object({
   breed: z.string(),
   breedOther: z.string(),
   isMix: z.boolean(),
+  secondBreed: z.string().nullable(),
   isBirthDateEstimated: z.boolean(),
   exactBirthDate: z.string(),
   /** The age as typed, and the birth date that it implied on that day. */
@@ -19,7 +22,12 @@ export const dogValues = z.object({
   sex: z.enum(SEXES).nullable(),
   /** Null until the owner chooses. Until then the breed's typical size stands in. */
   chosenSize: z.enum(SIZES).nullable(),
+  isNeutered: z.boolean().nullable(),
+  inSeasonUntil: z.string().nullable(),
+  meetsDogsFrom: z.string().nullable(),
   temperament: z.array(z.enum(TEMPERAMENTS)),
+  walkTimes: z.array(z.enum(WALK_TIMES)),
+  pace: z.enum(PACES).nullable(),
   notes: z.string(),
   photoKeys: z.array(z.string()),
   /** By photo key, so that a focal point follows its photo through reordering and undo. */
@@ -35,12 +43,18 @@ const BLANK: DogValues = {
   breed: '',
   breedOther: '',
   isMix: false,
+  secondBreed: null,
   isBirthDateEstimated: false,
   exactBirthDate: '',
   estimate: { amount: '', unit: 'years', birthDate: '' },
   sex: null,
   chosenSize: null,
+  isNeutered: null,
+  inSeasonUntil: null,
+  meetsDogsFrom: null,
   temperament: [],
+  walkTimes: [],
+  pace: null,
   notes: '',
   photoKeys: [],
   focalPoints: {},
@@ -63,12 +77,18 @@ export function savedValues(dog: CaredDog | undefined): DogValues {
     breed: dog.breed,
     breedOther: dog.breedOther,
     isMix: dog.isMix,
+    secondBreed: dog.secondBreed,
     isBirthDateEstimated: dog.isBirthDateEstimated,
     exactBirthDate: dog.isBirthDateEstimated ? '' : dog.birthDate,
     estimate: dog.isBirthDateEstimated ? estimateOf(dog) : BLANK.estimate,
     sex: dog.sex,
     chosenSize: dog.size,
+    isNeutered: dog.isNeutered,
+    inSeasonUntil: isInSeason(dog, today()) ? dog.inSeasonUntil : null,
+    meetsDogsFrom: isReadyToMeet(dog, today()) ? null : dog.meetsDogsFrom,
     temperament: dog.temperament,
+    walkTimes: dog.walkTimes,
+    pace: dog.pace,
     notes: dog.notes,
     photoKeys: dog.photoUrls,
     focalPoints: cover ? { [cover]: dog.coverFocus } : {},
@@ -84,15 +104,19 @@ export type DogFields = Omit<
 /** The form as the API's fields, photos aside, and not yet checked. */
 export function toFields(values: DogValues): DogFields {
   const { exactBirthDate, estimate, chosenSize, photoKeys, focalPoints, ...rest } = values;
+  const isMix = rest.isMix && rest.breed !== MIXED_BREED;
   return {
     ...rest,
     name: rest.name.trim(),
     notes: rest.notes.trim(),
     breedOther: rest.breed === OTHER_BREED ? rest.breedOther.trim() : '',
-    isMix: rest.isMix && rest.breed !== MIXED_BREED,
+    isMix,
+    secondBreed: isMix && rest.secondBreed !== rest.breed ? rest.secondBreed : null,
     birthDate: rest.isBirthDateEstimated ? estimate.birthDate : exactBirthDate,
     size: chosenSize ?? findBreed(rest.breed)?.size ?? null,
     temperament: TEMPERAMENTS.filter((tag) => rest.temperament.includes(tag)),
+    inSeasonUntil: canBeInSeason(rest) ? rest.inSeasonUntil : null,
+    walkTimes: WALK_TIMES.filter((time) => rest.walkTimes.includes(time)),
     coverFocus: focalPoints[photoKeys[0] ?? ''] ?? CENTRE,
   };
 }

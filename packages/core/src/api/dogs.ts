@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { findBreed } from '../breeds/catalogue';
+import { MIXED_BREED, OTHER_BREED, findBreed } from '../breeds/catalogue';
 import { calendarDate } from '../calendar';
+import { PACES, WALK_TIMES } from '../dogs/routine';
 import { TEMPERAMENTS, contradicts } from '../dogs/temperament';
 import { SEXES, SIZES } from '../dogs/traits';
 import { limits } from '../limits';
@@ -26,11 +27,18 @@ const dogProfile = z.object({
   /** The owner's own words when `breed` is `other`. */
   breedOther: z.string(),
   isMix: z.boolean(),
+  secondBreed: z.string().nullable().default(null),
   birthDate: z.string(),
   isBirthDateEstimated: z.boolean(),
   sex: z.enum(SEXES),
   size: z.enum(SIZES),
+  /** Null when the owner has not said. */
+  isNeutered: z.boolean().nullable().default(null),
+  inSeasonUntil: z.string().nullable().default(null),
+  meetsDogsFrom: z.string().nullable().default(null),
   temperament: z.array(z.enum(TEMPERAMENTS)),
+  walkTimes: z.array(z.enum(WALK_TIMES)).default([]),
+  pace: z.enum(PACES).nullable().default(null),
   notes: z.string(),
   /** The first is the cover. */
   photoUrls: z.array(z.string()),
@@ -42,6 +50,7 @@ export type DogProfile = z.output<typeof dogProfile>;
 const caredDog = dogProfile.extend({
   role: z.enum(['owner', 'cocarer']),
   isHidden: z.boolean(),
+  hasDied: z.boolean().default(false),
   isShared: z.boolean(),
   createdAt: z.string(),
 });
@@ -68,10 +77,16 @@ export const dogFields = z.object({
   breed: breedId,
   breedOther: text(limits.name),
   isMix: z.boolean(),
+  secondBreed: breedId
+    .refine((value) => value !== OTHER_BREED && value !== MIXED_BREED, 'Choose a named breed.')
+    .nullable(),
   birthDate: calendarDate,
   isBirthDateEstimated: z.boolean(),
   sex: z.enum(SEXES, 'Choose male or female.'),
   size: z.enum(SIZES, 'Choose a size.'),
+  isNeutered: z.boolean().nullable(),
+  inSeasonUntil: calendarDate.nullable(),
+  meetsDogsFrom: calendarDate.nullable(),
   temperament: z
     .array(z.enum(TEMPERAMENTS))
     .overwrite((tags) => [...new Set(tags)])
@@ -79,6 +94,10 @@ export const dogFields = z.object({
       (tags) => !tags.some((a) => tags.some((b) => contradicts(a, b))),
       'Two of these tags contradict each other.',
     ),
+  walkTimes: z
+    .array(z.enum(WALK_TIMES))
+    .overwrite((times) => WALK_TIMES.filter((time) => times.includes(time))),
+  pace: z.enum(PACES).nullable(),
   notes: text(limits.notes),
   photoUrls: uploadedPhotoUrls,
   coverFocus,
@@ -92,6 +111,8 @@ const newDog = dogFields
 export type NewDog = z.output<typeof newDog>;
 
 const dogChanges = dogFields.partial().extend({
+  /** Only the owner may set it, or take it back. */
+  hasDied: z.boolean().optional(),
   /** The photos that the editor started from. With it, another carer's photo changes are merged. */
   basePhotoUrls: uploadedPhotoUrls.optional(),
 });

@@ -6,10 +6,12 @@ interface BreedChoice {
   breed: string;
   breedOther: string;
   isMix: boolean;
+  secondBreed?: string | null;
 }
 
-/** "Beagle", "Border Collie mix", or the owner's own words for a breed that is not listed. */
-export function breedLabel({ breed, breedOther, isMix }: BreedChoice): string {
+/** "Beagle", "Border Collie mix", "Pug × Beagle", or the owner's words for an unlisted breed. */
+export function breedLabel({ breed, breedOther, isMix, secondBreed }: BreedChoice): string {
   const name = (breed === OTHER_BREED && breedOther) || (findBreed(breed)?.name ?? breed);
+  if (secondBreed) return `${name} × ${findBreed(secondBreed)?.name ?? secondBreed}`;
   return isMix && breed !== MIXED_BREED && !SAYS_MIX.test(name) ? `${name} mix` : name;
 }

@@ -4,6 +4,7 @@ export const TEMPERAMENT_GROUPS = {
   dogs: [
     'friendly',
     'selective',
+    'reactive',
     'prefers-calm-dogs',
     'prefers-small-dogs',
     'good-with-puppies',
@@ -27,11 +28,13 @@ const EXCLUSIVE_SETS: readonly (readonly Temperament[])[] = [
   ['chase', 'rather-watch'],
   ['wrestle', 'gentle-play', 'rather-watch'],
   ['friendly', 'selective', 'prefers-own-company'],
+  ['friendly', 'reactive'],
   ['good-with-puppies', 'prefers-own-company'],
   ['loves-people', 'shy'],
   ['good-with-children', 'prefers-adults'],
   ['say-hello', 'ask-first'],
   ['say-hello', 'needs-space'],
+  ['say-hello', 'reactive'],
   ['on-lead-only', 'off-lead'],
 ];
 
@@ -61,6 +64,7 @@ export function tagsInGroup(tags: readonly Temperament[], group: TemperamentGrou
 
 /** Tags that ask something of others, which a crowded card must never leave out. */
 export const CARE_TAGS: readonly Temperament[] = [
+  'reactive',
   'needs-space',
   'ask-first',
   'on-lead-only',

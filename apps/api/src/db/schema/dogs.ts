@@ -1,3 +1,4 @@
+import { PACES, type WalkTime } from '@dos/core/dogs/routine';
 import type { Temperament } from '@dos/core/dogs/temperament';
 import { SEXES, SIZES } from '@dos/core/dogs/traits';
 import {
@@ -22,16 +23,23 @@ export const dogs = pgTable(
     breed: text().notNull(),
     breedOther: text().notNull().default(''),
     isMix: boolean().notNull().default(false),
+    secondBreed: text(),
     birthDate: date().notNull(),
     isBirthDateEstimated: boolean().notNull().default(false),
     sex: text({ enum: SEXES }).notNull(),
     size: text({ enum: SIZES }).notNull(),
+    isNeutered: boolean(),
+    inSeasonUntil: date(),
+    meetsDogsFrom: date(),
     temperament: textList<Temperament>(),
+    walkTimes: textList<WalkTime>(),
+    pace: text({ enum: PACES }),
     notes: text().notNull().default(''),
     photoUrls: textList(),
     coverFocusX: doublePrecision().notNull().default(0.5),
     coverFocusY: doublePrecision().notNull().default(0.5),
     isHidden: boolean().notNull().default(false),
+    hasDied: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.ownerId)],

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@dos/core/api/common';
 import type { CaredDog, CoverFocus, Dog, DogChanges, NewDog } from '@dos/core/api/dogs';
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
-import { latestToday } from '@dos/core/calendar';
+import { earliestToday, latestToday } from '@dos/core/calendar';
 import { limits } from '@dos/core/limits';
 import { and, eq } from 'drizzle-orm';
 import { isShownTo, requireCarer, requireOwnerRole } from '../../access/dogs';
@@ -15,6 +15,7 @@ import { lock } from '../../db/locks';
 import { users } from '../../db/schema/account/users';
 import { dogs } from '../../db/schema/dogs';
 import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
+import { settleBreeds, settleDates } from './dependent-fields';
 import { neighbourRow, selectCaredDogs, toNeighbourDog } from './profiles';
 
 const CENTRE: CoverFocus = { x: 0.5, y: 0.5 };
@@ -68,6 +69,7 @@ async function applyChanges(
   viewer: Viewer,
   dogId: string,
   changes: DogChanges,
+  now: Date,
 ): Promise<CaredDog> {
   const access = await requireCarer(tx, viewer.id, dogId, { forUpdate: true });
   const { dog } = access;
@@ -75,14 +77,17 @@ async function applyChanges(
   if ((fields.isHidden ?? dog.isHidden) !== dog.isHidden) {
     requireOwnerRole(access, 'show or hide this dog');
   }
+  if ((fields.hasDied ?? dog.hasDied) !== dog.hasDied) {
+    requireOwnerRole(access, 'say that this dog has died');
+  }
 
   const { urls, focus } = editPhotos(dog.photoUrls, { photoUrls, basePhotoUrls, coverFocus });
-  const isOtherBreed = (fields.breed ?? dog.breed) === 'other';
   await tx
     .update(dogs)
     .set({
       ...fields,
-      breedOther: isOtherBreed ? (fields.breedOther ?? dog.breedOther) : '',
+      ...settleBreeds(dog, fields),
+      ...settleDates(dog, fields, earliestToday(now)),
       coverFocusX: focus?.x,
       coverFocusY: focus?.y,
     })
@@ -113,7 +118,7 @@ export async function createDog(
         .insert(dogs)
         .values({ id, ownerId: viewer.id, name, breed, birthDate, sex, size, createdAt });
     }
-    return applyChanges(tx, viewer, id, fields);
+    return applyChanges(tx, viewer, id, fields, context.clock.now());
   });
 }
 
@@ -124,7 +129,9 @@ export async function updateDog(
   changes: DogChanges,
 ): Promise<CaredDog> {
   checkBirthDate(context, changes.birthDate);
-  return context.db.transaction((tx) => applyChanges(tx, viewer, dogId, changes));
+  return context.db.transaction((tx) =>
+    applyChanges(tx, viewer, dogId, changes, context.clock.now()),
+  );
 }
 
 export function deleteDog({ db }: Context, viewer: Viewer, dogId: string): Promise<void> {

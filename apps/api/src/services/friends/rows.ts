@@ -2,6 +2,7 @@ import type { Page } from '@dos/core/api/common';
 import type { Friendship, FriendshipLink, FriendshipsQuery } from '@dos/core/api/friends';
 import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { found } from '../../access/found';
+import { isOnShow } from '../../access/dogs';
 import { isActive, isUnblocked, isVisibleTo, personColumns } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
@@ -43,7 +44,7 @@ function selectFriendships(
       and(
         eq(dogs.id, friendships.viaDogId),
         eq(dogs.ownerId, toUserId),
-        or(eq(dogs.isHidden, false), eq(dogs.ownerId, viewerId)),
+        or(isOnShow, eq(dogs.ownerId, viewerId)),
       ),
     )
     .where(

@@ -39,6 +39,7 @@ export const TRAITS = [
   'on-lead-only',
   'off-lead',
   'in-training',
+  'reactive',
 ] as const;
 
 export type Trait = (typeof TRAITS)[number];

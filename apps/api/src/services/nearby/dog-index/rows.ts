@@ -1,6 +1,7 @@
 import { sql, type SQLWrapper } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import { listedColumns } from '../../../access/dog-fields';
+import { isOnShow } from '../../../access/dogs';
 import { drizzleOptions } from '../../../db/database';
 import { jsonObject } from '../../../db/json';
 import { users } from '../../../db/schema/account/users';
@@ -16,7 +17,7 @@ export const STRIP_CELLS = 32;
 const dialect = new PgDialect(drizzleOptions);
 const text = (value: SQLWrapper): string => dialect.sqlToQuery(sql`${value}`).sql;
 
-export const IS_LISTED = text(sql`not ${dogs.isHidden} and ${users.cell} is not null
+export const IS_LISTED = text(sql`${isOnShow} and ${users.cell} is not null
   and ${users.deletedAt} is null and ${users.suspendedAt} is null`);
 
 const TRAITS_OF_DOG = text(sql`${dogs.temperament} || array[
