@@ -22,6 +22,7 @@ export const account = {
   approxLat: 51.501,
   approxLng: -0.119,
   areaName: 'London',
+  visiting: null,
   locationOffset: { lat: 0.001, lng: 0.001 },
   mutedTopics: [],
   createdAt: '2027-01-01T00:00:00.000Z',

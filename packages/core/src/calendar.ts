@@ -21,6 +21,10 @@ export function fromCalendarDate(date: CalendarDate): Date {
   return new Date(`${date}T12:00:00`);
 }
 
+export function utcToday(now: Date): CalendarDate {
+  return now.toISOString().slice(0, 10);
+}
+
 /** The latest day that is "today" anywhere, for a server that does not know the user's zone. */
 export function latestToday(now: Date): CalendarDate {
   return new Date(now.getTime() + LATEST_ZONE_OFFSET_MS).toISOString().slice(0, 10);

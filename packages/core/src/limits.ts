@@ -17,6 +17,7 @@ export const limits = {
   dogsPerAccount: 20,
   coCarers: 5,
   favourites: 1000,
+  passes: 1000,
   pendingFriendRequests: 20,
   defaultPageSize: 20,
   pageSize: 50,
@@ -40,6 +41,8 @@ export const limits = {
   subscriptionGraceDays: 7,
   statisticsDays: 30,
   exportDays: 7,
+  newDogDays: 14,
+  unusedAccountDays: 90,
 
   // Walks and businesses
   walkMinMinutes: 15,

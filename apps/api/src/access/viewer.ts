@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@dos/core/api/errors';
+import type { CalendarDate } from '@dos/core/calendar';
 import type { Cell } from '@dos/core/places/grid';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { inBatches } from '../db/batched-reads';
@@ -17,6 +18,7 @@ export interface Viewer {
   displayName: string;
   /** Null until an area is chosen. */
   cell: Cell | null;
+  lastUsedOn: CalendarDate;
 }
 
 export function hashToken(token: string): string {
@@ -33,6 +35,7 @@ export function viewersOfHashes<Extra>(extra: JsonFields): SQL<((Viewer & Extra)
     sessionId: sessions.id,
     displayName: nameInNotices,
     cell: users.cell,
+    lastUsedOn: users.lastUsedOn,
     ...extra,
   });
   return sql`to_json(array(

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 import { authenticate } from '../access/viewer';
 import type { Context } from '../context';
+import { noteUse } from '../services/account/last-use';
 
 const DEV_SERVER_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 /** For each address, photos included. Many phones can share one. */
@@ -59,5 +60,6 @@ export async function addProtection(app: FastifyInstance, context: Context): Pro
     if (request.is404 || config.access === 'public') return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     request.viewer = await (config.authenticate ?? authenticate)(context.db, token);
+    await noteUse(context, request.viewer);
   });
 }

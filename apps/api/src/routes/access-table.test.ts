@@ -43,11 +43,13 @@ const TABLE = {
     'PUT /blocks/{userId}',
     'DELETE /blocks/{userId}',
     'DELETE /favourites/{dogId}',
+    ...['GET /passes', 'DELETE /passes/{dogId}', 'PUT /me/visiting', 'DELETE /me/visiting'],
     'POST /notifications/read',
   ],
   '401 ok 404 ok ok ok': [
     'GET /dogs/{id}',
     'PUT /favourites/{dogId}',
+    'PUT /passes/{dogId}',
     'POST /reports',
     'POST /walks/{id}/join',
     'GET /businesses/{id}',

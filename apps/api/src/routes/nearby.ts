@@ -1,16 +1,31 @@
-import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
+import { favouritesApi, nearbyApi, passesApi, visitingApi } from '@dos/core/api/nearby';
 import { handle, type Routes } from '../http/handle';
 import { authenticateNearbyViewer } from '../services/nearby/dog-index';
-import { addFavourite, listFavourites, removeFavourite } from '../services/nearby/favourites';
+import {
+  FAVOURITES,
+  PASSES,
+  addToDogList,
+  readDogList,
+  removeFromDogList,
+} from '../services/nearby/dog-lists';
+import { setVisiting } from '../services/nearby/visiting';
 
 export const nearbyRoutes: Routes = (app, context) => {
-  handle(app, favouritesApi.list, ({ viewer, query }) => listFavourites(context, viewer, query));
-  handle(app, favouritesApi.add, ({ viewer, params }) =>
-    addFavourite(context, viewer, params.dogId),
+  for (const [api, list] of [
+    [favouritesApi, FAVOURITES],
+    [passesApi, PASSES],
+  ] as const) {
+    handle(app, api.list, ({ viewer, query }) => readDogList(context, viewer, list, query));
+    handle(app, api.add, ({ viewer, params }) => addToDogList(context, viewer, list, params.dogId));
+    handle(app, api.remove, ({ viewer, params }) =>
+      removeFromDogList(context, viewer, list, params.dogId),
+    );
+  }
+
+  handle(app, visitingApi.start, ({ viewer, body }) =>
+    setVisiting(context, viewer, { lat: body.approxLat, lng: body.approxLng }),
   );
-  handle(app, favouritesApi.remove, ({ viewer, params }) =>
-    removeFavourite(context, viewer, params.dogId),
-  );
+  handle(app, visitingApi.end, ({ viewer }) => setVisiting(context, viewer, null));
 
   const { dogs, counts, cells } = nearbyApi;
   const { clock } = context;

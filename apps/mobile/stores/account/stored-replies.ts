@@ -10,7 +10,7 @@ import type { Endpoint } from '@dos/core/api/endpoint';
 import { friendsApi } from '@dos/core/api/friends';
 import { healthApi, healthEntry } from '@dos/core/api/health';
 import { inboxApi } from '@dos/core/api/inbox';
-import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
+import { favouritesApi, nearbyApi, passesApi } from '@dos/core/api/nearby';
 import { safetyApi } from '@dos/core/api/safety';
 import { walksApi } from '@dos/core/api/walks';
 import { z } from 'zod';
@@ -28,6 +28,7 @@ const APIS: Record<string, Endpoint>[] = [
   inboxApi,
   invitesApi,
   nearbyApi,
+  passesApi,
   profileApi,
   reviewsApi,
   safetyApi,

@@ -6,10 +6,14 @@ const { query } = nearbyApi.dogs;
 it('takes several values repeated or joined by commas, and fills in defaults', () => {
   expect(query.parse({ size: ['S', 'M,L'], breed: 'beagle', cell: '5,6' })).toEqual({
     radiusKm: 3,
+    sort: 'nearest',
     breed: ['beagle'],
     size: ['S', 'M', 'L'],
     ageBand: [],
     temperament: [],
+    anyTag: [],
+    avoidTag: [],
+    walkTime: [],
     cell: [5, 6],
     limit: 20,
   });

@@ -1,123 +1,81 @@
-import type { DogProfile } from '../api/dogs';
 import type { CalendarDate } from '../calendar';
-import { ageOn } from './age';
-import type { Temperament } from './temperament';
-import { AGE_BAND_YEARS, SIZES } from './traits';
+import { factsOf, isKind, type FitDog } from './facts';
+import { REASONS, SAFETY_CAUTIONS, TASTE_CAUTIONS, type Rule, type Topic } from './fit-rules';
 
-type FitDog = Pick<DogProfile, 'temperament' | 'size' | 'birthDate' | 'isBirthDateEstimated'>;
+export type FitCaution = (typeof SAFETY_CAUTIONS | typeof TASTE_CAUTIONS)[number]['hint'];
+export type FitReason = (typeof REASONS)[number]['hint'];
 
-interface Nature {
-  is: (...anyOf: Temperament[]) => boolean;
-  size: number;
-  isPuppy: boolean;
-  isSenior: boolean;
-  isLively: boolean;
-}
-
-type Test = (theirs: Nature, ours: Nature) => boolean;
-type Topic = 'company' | 'energy' | 'size' | 'play' | 'pastime' | 'age';
-
-const SIZES_APART = 2;
-
-const swapped =
-  (test: Test): Test =>
-  (theirs, ours) =>
-    test(ours, theirs);
-const both =
-  (...anyOf: Temperament[]): Test =>
-  (theirs, ours) =>
-    theirs.is(...anyOf) && ours.is(...anyOf);
-
-const keepsApart: Test = (a) => a.is('prefers-own-company');
-const feelsCrowded: Test = (a, b) => a.is('needs-space') && (b.isLively || b.is('say-hello'));
-const wantsCalmer: Test = (a, b) => a.is('prefers-calm-dogs') && b.isLively;
-const wantsSmaller: Test = (a, b) => a.is('prefers-small-dogs') && b.size > 0;
-const isCalmer: Test = (a, b) => a.is('calm') && b.is('energetic');
-// A puppy's size may be the one that it will grow to.
-const isBigger: Test = (a, b) => !a.isPuppy && a.size - b.size >= SIZES_APART;
-const isRougher: Test = (a, b) => a.is('wrestle') && b.is('gentle-play', 'rather-watch');
-const welcomesPuppy: Test = (a, b) => a.is('good-with-puppies') && b.isPuppy;
-
-/** Most telling first, here and below. Names speak of the other dog, unless they start with "our". */
-const CAUTIONS = [
-  ['keepsApart', 'company', keepsApart],
-  ['ourKeepsApart', 'company', swapped(keepsApart)],
-  ['needsSpace', 'company', feelsCrowded],
-  ['ourNeedsSpace', 'company', swapped(feelsCrowded)],
-  ['wantsCalmer', 'energy', wantsCalmer],
-  ['ourWantsCalmer', 'energy', swapped(wantsCalmer)],
-  ['wantsSmaller', 'size', wantsSmaller],
-  ['ourWantsSmaller', 'size', swapped(wantsSmaller)],
-  ['rougher', 'play', isRougher],
-  ['gentler', 'play', swapped(isRougher)],
-  ['bigger', 'size', isBigger],
-  ['smaller', 'size', swapped(isBigger)],
-  ['calmer', 'energy', isCalmer],
-  ['livelier', 'energy', swapped(isCalmer)],
-] as const satisfies readonly [string, Topic, Test][];
-
-const REASONS = [
-  ['bothChase', 'play', both('chase')],
-  ['bothWrestle', 'play', both('wrestle')],
-  ['bothGentle', 'play', both('gentle-play')],
-  ['bothSwim', 'pastime', both('swim')],
-  ['bothFetch', 'pastime', both('fetch')],
-  ['bothSniff', 'pastime', both('sniff')],
-  ['bothPuppies', 'age', (a, b) => a.isPuppy && b.isPuppy],
-  ['welcomesPuppy', 'age', welcomesPuppy],
-  ['ourWelcomesPuppy', 'age', swapped(welcomesPuppy)],
-  ['bothSeniors', 'age', (a, b) => a.isSenior && b.isSenior],
-  ['bothEnergetic', 'energy', both('energetic')],
-  ['bothRelaxed', 'energy', both('calm', 'easygoing')],
-  ['bothPlayful', 'play', both('playful', 'chase', 'wrestle')],
-  ['bothFriendly', 'company', both('friendly')],
-  ['sameSize', 'size', (a, b) => a.size === b.size && !a.isPuppy && !b.isPuppy],
-] as const satisfies readonly [string, Topic, Test][];
-
-export type FitCaution = (typeof CAUTIONS)[number][0];
-export type FitReason = (typeof REASONS)[number][0];
-
+/** One pairing: a dog with one of the viewer's own. */
 export interface Fit<OwnDog> {
   ownDog: OwnDog;
-  reasons: FitReason[];
+  /** Gravest first. */
   cautions: FitCaution[];
-}
-
-function natureOf(dog: FitDog, today: CalendarDate): Nature {
-  const is: Nature['is'] = (...anyOf) => anyOf.some((tag) => dog.temperament.includes(tag));
-  const { count, unit } = ageOn(today, dog);
-  const isPuppy = unit !== 'years' && (unit !== 'months' || count < 12);
-  return {
-    is,
-    size: SIZES.indexOf(dog.size),
-    isPuppy,
-    isSenior: unit === 'years' && count >= AGE_BAND_YEARS.senior.from,
-    isLively: !is('calm') && (isPuppy || is('energetic', 'chase', 'wrestle')),
-  };
+  /** How many of the cautions are about safety. */
+  dangers: number;
+  /** Empty if there is a danger. */
+  reasons: FitReason[];
 }
 
 /**
- * How a dog might get on with each of the viewer's own, best pairing first. Each topic is spoken
- * of once, and a caution takes it before a reason can. Pairings with nothing to say are left out.
+ * How a dog might get on with each of the viewer's own, the pairing that needs most care first.
+ * Each topic is spoken of once, and a caution takes it before a reason can. Pairings with nothing to
+ * say are left out.
  */
 export function fitHints<OwnDog extends FitDog>(
   dog: FitDog,
   ownDogs: readonly OwnDog[],
   today: CalendarDate,
 ): Fit<OwnDog>[] {
-  const theirs = natureOf(dog, today);
+  const theirFacts = factsOf(dog, today);
   return ownDogs
     .map((ownDog) => {
-      const ours = natureOf(ownDog, today);
+      const ourFacts = factsOf(ownDog, today);
       const spoken = new Set<Topic>();
-      const applying = <Hint>(rules: readonly (readonly [Hint, Topic, Test])[]): Hint[] =>
-        rules.flatMap(([hint, topic, test]) => {
-          if (spoken.has(topic) || !test(theirs, ours)) return [];
+      const applying = <Hint extends string>(rules: Rule<Hint>[]): Hint[] =>
+        rules.flatMap(({ hint, topic, theirs, ours }) => {
+          if (spoken.has(topic) || !isKind(theirFacts, theirs) || !isKind(ourFacts, ours))
+            return [];
           spoken.add(topic);
           return [hint];
         });
-      return { ownDog, cautions: applying(CAUTIONS), reasons: applying(REASONS) };
+      const dangers = applying(SAFETY_CAUTIONS);
+      const cautions = [...dangers, ...applying(TASTE_CAUTIONS)];
+      const reasons = dangers.length > 0 ? [] : applying(REASONS);
+      return { ownDog, cautions, dangers: dangers.length, reasons };
     })
     .filter(({ reasons, cautions }) => reasons.length + cautions.length > 0)
-    .sort((a, b) => a.cautions.length - b.cautions.length || b.reasons.length - a.reasons.length);
+    .sort(
+      (a, b) =>
+        b.dangers - a.dangers ||
+        b.cautions.length - a.cautions.length ||
+        b.reasons.length - a.reasons.length,
+    );
+}
+
+export interface FitSummary<OwnDog> {
+  cautions: { hint: FitCaution; ownDog: OwnDog }[];
+  reasons: { hint: FitReason; ownDog: OwnDog }[];
+}
+
+/** What a card says of all the pairings together. A danger in any of them replaces every reason. */
+export function summariseFit<OwnDog>(fits: readonly Fit<OwnDog>[]): FitSummary<OwnDog> {
+  const praised = fits.some(({ dangers }) => dangers > 0) ? [] : fits;
+  return {
+    cautions: fits.flatMap(({ cautions, ownDog }) => cautions.map((hint) => ({ hint, ownDog }))),
+    reasons: praised.flatMap(({ reasons, ownDog }) => reasons.map((hint) => ({ hint, ownDog }))),
+  };
+}
+
+/** Each outweighs any number of those below it. */
+export const RANK_STEPS = { danger: 2 ** 20, caution: 2 ** 10, reason: -1 } as const;
+
+/** Best match puts the lowest rank first. It is above zero exactly when there is a caution. */
+export function fitRank(fits: readonly Fit<unknown>[]): number {
+  const { cautions, reasons } = summariseFit(fits);
+  const dangers = fits.reduce((sum, fit) => sum + fit.dangers, 0);
+  return (
+    dangers * RANK_STEPS.danger +
+    (cautions.length - dangers) * RANK_STEPS.caution +
+    reasons.length * RANK_STEPS.reason
+  );
 }

@@ -77,3 +77,16 @@ export function cellsWithin(origin: Cell, radiusKm: number): CellInRange[] {
   }
   return found.sort((a, b) => a.distance - b.distance || a.cell - b.cell);
 }
+
+/**
+ * Orders the cells of a 10 km circle: those that count as equally near go by their true distance,
+ * and then from south to north and from west to east. It is not a length.
+ */
+export function nearness(origin: Cell, cell: Cell): number {
+  const metres = (km: number): number => Math.round(km * 1000);
+  const counted = metres(cellDistance(origin, cell));
+  const actual = metres(greatCircleKm(cellCentre(origin), cellCentre(cell)));
+  const northward = cellRow(cell) - cellRow(origin);
+  const isEast = cellColumn(cellAt(0, cellColumn(cell) - cellColumn(origin))) < GRID_COLUMNS / 2;
+  return ((counted * 2 ** 16 + actual) * 2 ** 8 + northward) * 2 + Number(isEast);
+}

@@ -47,12 +47,17 @@ export const dogs = pgTable(
 
 export const dogRef = () => uuid().references(() => dogs.id, { onDelete: 'cascade' });
 
-export const favourites = pgTable(
-  'favourites',
-  { userId: userRef().notNull(), dogId: dogRef().notNull(), createdAt: instant().notNull() },
-  (table) => [
-    primaryKey({ name: 'favourites_pkey', columns: [table.userId, table.dogId] }),
-    index().on(table.userId, table.createdAt, table.dogId),
-    index().on(table.dogId),
-  ],
-);
+const dogList = (name: string) =>
+  pgTable(
+    name,
+    { userId: userRef().notNull(), dogId: dogRef().notNull(), createdAt: instant().notNull() },
+    (table) => [
+      primaryKey({ name: `${name}_pkey`, columns: [table.userId, table.dogId] }),
+      index().on(table.userId, table.createdAt, table.dogId),
+      index().on(table.dogId),
+    ],
+  );
+
+export const favourites = dogList('favourites');
+/** "Not for us". */
+export const passes = dogList('passes');

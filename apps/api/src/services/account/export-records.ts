@@ -6,7 +6,7 @@ import { isInWalk } from '../../access/walks';
 import type { Database } from '../../db/database';
 import { users } from '../../db/schema/account/users';
 import { announcements, businesses, reviews } from '../../db/schema/businesses';
-import { dogs, favourites } from '../../db/schema/dogs';
+import { dogs, favourites, passes } from '../../db/schema/dogs';
 import { friendships } from '../../db/schema/friends';
 import { healthEntries } from '../../db/schema/health';
 import { blocks, reports } from '../../db/schema/safety';
@@ -64,13 +64,15 @@ const myReviews: ReadRecords = async (db, userId) => {
   return rows.map(({ businessName, review }) => ({ businessName, ...review }));
 };
 
-const myFavourites: ReadRecords = (db, userId) =>
-  db
-    .select({ dogId: dogs.id, dogName: dogs.name, createdAt: favourites.createdAt })
-    .from(favourites)
-    .innerJoin(dogs, eq(dogs.id, favourites.dogId))
-    .where(and(eq(favourites.userId, userId), isShownTo(userId)))
-    .orderBy(favourites.createdAt);
+const dogsIn =
+  (list: typeof favourites): ReadRecords =>
+  (db, userId) =>
+    db
+      .select({ dogId: dogs.id, dogName: dogs.name, createdAt: list.createdAt })
+      .from(list)
+      .innerJoin(dogs, eq(dogs.id, list.dogId))
+      .where(and(eq(list.userId, userId), isShownTo(userId)))
+      .orderBy(list.createdAt);
 
 const friends: ReadRecords = (db, userId) => {
   const { id, fromUserId, toUserId, status, updatedAt } = friendships;
@@ -147,7 +149,8 @@ export const RECORD_FILES: Record<string, ReadRecords> = {
   'health.json': health,
   'walks.json': myWalks,
   'reviews.json': myReviews,
-  'favourites.json': myFavourites,
+  'favourites.json': dogsIn(favourites),
+  'passes.json': dogsIn(passes),
   'friends.json': friends,
   'listings.json': listings,
   'replies.json': replies,

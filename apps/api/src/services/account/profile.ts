@@ -1,7 +1,8 @@
 import { randomInt } from 'node:crypto';
 import type { Account, AccountChanges } from '@dos/core/api/account/profile';
 import { Refusal } from '@dos/core/api/errors';
-import { approximate, cellOf, drawOffset, type Position } from '@dos/core/places/grid';
+import { utcToday } from '@dos/core/calendar';
+import { approximate, cellCentre, cellOf, drawOffset, type Position } from '@dos/core/places/grid';
 import { eq } from 'drizzle-orm';
 import { found } from '../../access/found';
 import type { Viewer } from '../../access/viewer';
@@ -11,7 +12,15 @@ import { users } from '../../db/schema/account/users';
 import { setPhotos } from '../photos/attachments';
 
 type User = typeof users.$inferSelect;
-type Area = Pick<User, 'approxLat' | 'approxLng' | 'cell' | 'areaName'>;
+type Area = Pick<User, 'approxLat' | 'approxLng' | 'cell' | 'areaName'> &
+  Record<'visitingCell' | 'visitingAreaName', null>;
+
+function visitOf({ visitingCell, visitingAreaName, ...user }: User): Account['visiting'] {
+  if (visitingCell === null) return null;
+  const offset = { lat: user.offsetLat, lng: user.offsetLng };
+  const { lat, lng } = approximate(cellCentre(visitingCell), offset);
+  return { approxLat: lat, approxLng: lng, areaName: visitingAreaName ?? '' };
+}
 
 function toAccount(user: User): Account {
   return {
@@ -22,6 +31,7 @@ function toAccount(user: User): Account {
     approxLat: user.approxLat,
     approxLng: user.approxLng,
     areaName: user.areaName,
+    visiting: visitOf(user),
     locationOffset: { lat: user.offsetLat, lng: user.offsetLng },
     mutedTopics: user.mutedTopics,
     createdAt: user.createdAt.toISOString(),
@@ -40,7 +50,13 @@ export async function findOrCreateAccount(
   const offset = drawOffset(() => randomInt(2 ** 32) / 2 ** 32);
   const created = await tx
     .insert(users)
-    .values({ phone, offsetLat: offset.lat, offsetLng: offset.lng, createdAt: now })
+    .values({
+      phone,
+      offsetLat: offset.lat,
+      offsetLng: offset.lng,
+      createdAt: now,
+      lastUsedOn: utcToday(now),
+    })
     .returning();
   return toAccount(onlyRow(created));
 }
@@ -58,7 +74,15 @@ async function areaAround(
   const { locationOffset } = await readAccount(db, userId);
   const { lat, lng } = approximate(position, locationOffset);
   const town = await gazetteer.nearest(position);
-  return { approxLat: lat, approxLng: lng, cell: cellOf(position), areaName: town.name };
+  // Whoever moves house wants to see the new area, so a visit ends.
+  const noVisit = { visitingCell: null, visitingAreaName: null };
+  return {
+    approxLat: lat,
+    approxLng: lng,
+    cell: cellOf(position),
+    areaName: town.name,
+    ...noVisit,
+  };
 }
 
 export async function updateAccount(

@@ -16,6 +16,11 @@ export const account = z.object({
   approxLng: z.number().nullable(),
   /** The nearest town. The server derives it from the position, so the two never disagree. */
   areaName: z.string().nullable(),
+  /** Where Nearby looks instead of home, if anywhere. */
+  visiting: z
+    .object({ approxLat: z.number(), approxLng: z.number(), areaName: z.string() })
+    .nullable()
+    .default(null),
   locationOffset: z.object({ lat: z.number(), lng: z.number() }),
   mutedTopics: z.array(z.enum(NOTIFICATION_TOPICS)),
   createdAt: z.string(),

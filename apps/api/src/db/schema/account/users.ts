@@ -1,6 +1,6 @@
 import type { NotificationTopic } from '@dos/core/api/inbox';
 import { sql } from 'drizzle-orm';
-import { doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { date, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId, textList } from '../columns';
 
 export const users = pgTable(
@@ -15,10 +15,17 @@ export const users = pgTable(
     approxLng: doublePrecision(),
     cell: integer(),
     areaName: text(),
+    /** Where the user's Nearby looks, if not at home. */
+    visitingCell: integer(),
+    visitingAreaName: text(),
     offsetLat: doublePrecision().notNull(),
     offsetLng: doublePrecision().notNull(),
     mutedTopics: textList<NotificationTopic>(),
     createdAt: instant().notNull(),
+    /** In UTC. It takes an unused account's dogs out of Nearby, and is never sent to others. */
+    lastUsedOn: date()
+      .notNull()
+      .default(sql`(now() at time zone 'utc')::date`),
     suspendedAt: instant(),
     deletedAt: instant(),
   },

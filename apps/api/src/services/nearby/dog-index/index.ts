@@ -2,8 +2,7 @@
 // each server's copy in memory. The rest of the server imports this file alone.
 
 import type { Page } from '@dos/core/api/common';
-import type { NeighbourDog } from '@dos/core/api/dogs';
-import type { DogFilters, OccupiedCell } from '@dos/core/api/nearby';
+import type { DogFilters, NearbyDog, OccupiedCell } from '@dos/core/api/nearby';
 import type { Authenticator, Viewer } from '../../../access/viewer';
 import type { ReadyJson } from '../../../ready-json';
 import { countByRadius, listOccupiedCells, type CellsQuery, type RadiusCounts } from './counts';
@@ -15,7 +14,7 @@ export { nearbyTables, startRebuilding } from './rebuild';
 
 /** The dogs around one viewer, as of one request. Ages count from `now`, unless the query says. */
 export interface NearbyIndex {
-  page: (query: PageQuery, now: Date) => Promise<ReadyJson<Page<NeighbourDog>>>;
+  page: (query: PageQuery, now: Date) => Promise<ReadyJson<Page<NearbyDog>>>;
   counts: (query: DogFilters, now: Date) => Promise<RadiusCounts>;
   cells: (query: CellsQuery, now: Date) => Promise<Page<OccupiedCell>>;
 }

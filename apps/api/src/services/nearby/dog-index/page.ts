@@ -1,5 +1,5 @@
 import { id, type Page } from '@dos/core/api/common';
-import type { NeighbourDog } from '@dos/core/api/dogs';
+import type { NearbyDog } from '@dos/core/api/nearby';
 import type { ParsedRequestOf } from '@dos/core/api/endpoint';
 import type { nearbyApi } from '@dos/core/api/nearby';
 import { cellDistance, distanceBand } from '@dos/core/places/distance';
@@ -29,7 +29,7 @@ function cellsToSearch(origin: Cell, query: PageQuery, firstCell: Cell | undefin
   return chosen.size > 0 ? unread.filter((cell) => chosen.has(cell)) : unread;
 }
 
-/** Adds what depends on who is looking, which makes the JSON of a `NeighbourDog`. */
+/** Adds what depends on who is looking, which makes the JSON of a `NearbyDog`. */
 function personalise({ dog, json }: Card, origin: Cell, relations: Relations): ByteString {
   const distanceKm = distanceBand(cellDistance(origin, dog.cell));
   const link = relations.friendshipWithOwner(dog);
@@ -39,7 +39,7 @@ function personalise({ dog, json }: Card, origin: Cell, relations: Relations): B
   );
 }
 
-function toJson(items: ByteString[], nextCursor: string | null): ReadyJson<Page<NeighbourDog>> {
+function toJson(items: ByteString[], nextCursor: string | null): ReadyJson<Page<NearbyDog>> {
   const json = `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
   return new ReadyJson(Buffer.from(json, 'latin1'));
 }
@@ -48,7 +48,7 @@ export async function readPage(
   { origin, relations, strips, cards }: View,
   query: PageQuery,
   now: Date,
-): Promise<ReadyJson<Page<NeighbourDog>>> {
+): Promise<ReadyJson<Page<NearbyDog>>> {
   if (origin === null) return toJson([], null);
   const [lastCell, lastId] = query.cursor ? readCursor(cursorKey, query.cursor) : [];
   const search = { matcher: new Matcher(query, now), relations };
