@@ -14,6 +14,7 @@ interface Props {
   /** A disc behind the icon. Over a photo, use `scrim` with a `white` icon. */
   ground?: Colour;
   disabled?: boolean;
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +25,7 @@ export function IconButton({
   colour = 'blue',
   ground,
   disabled,
+  repeatable,
   style,
 }: Props): ReactNode {
   const palette = usePalette();
@@ -31,6 +33,7 @@ export function IconButton({
     <Tappable
       aria-label={label}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={() => onPress()}
       style={[styles.target, disabled && styles.disabled, style]}
     >

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import { paletteStyles } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
@@ -79,14 +79,16 @@ export function Row({
     <View style={styles.row}>
       {leading && (
         // Outside the button, because an avatar's initial is not part of its name.
-        <Pressable
+        <Tappable
+          role={undefined}
           aria-hidden
           tabIndex={-1}
-          onPress={onPress && (() => onPress())}
+          disabled={!onPress}
+          onPress={() => onPress?.()}
           style={styles.leading}
         >
           {leading}
-        </Pressable>
+        </Tappable>
       )}
       {onPress ? (
         <Tappable

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '@/components/layout/keyboard';
 import { ScrollerContext } from '@/hooks/forms/first-error';
@@ -8,6 +8,7 @@ import { paletteStyles } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { Toasts } from './Toasts';
 
@@ -51,7 +52,13 @@ export function Sheet({
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { paddingTop: insets.top + space.xxl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Tappable
+          role={undefined}
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.sheet, tall && styles.grow, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <Text role="heading" variant="heading" style={styles.grow}>

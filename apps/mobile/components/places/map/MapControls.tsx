@@ -30,6 +30,7 @@ export function MapControls({ zoom, onZoom, onRecentre }: Props): ReactNode {
           colour="text"
           label={t('places.map.zoomIn')}
           disabled={zoom >= MAX_ZOOM}
+          repeatable
           onPress={() => onZoom(1)}
         />
         <View style={styles.hairline} />
@@ -38,6 +39,7 @@ export function MapControls({ zoom, onZoom, onRecentre }: Props): ReactNode {
           colour="text"
           label={t('places.map.zoomOut')}
           disabled={zoom <= MIN_ZOOM}
+          repeatable
           onPress={() => onZoom(-1)}
         />
       </View>
