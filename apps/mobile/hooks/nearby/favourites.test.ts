@@ -90,3 +90,22 @@ it('keeps a heart that was tapped while the next page was loading', async () => 
   await waitFor(() => expect(result.current.list.data).toHaveLength(2));
   expect(result.current.heart).toBe(true);
 });
+
+it('sends an un-heart at once, although a read that began before the heart is still on its way', async () => {
+  server.on(favouritesApi.add);
+  server.on(favouritesApi.remove);
+  const nextPage = gate();
+  server.on(nearbyApi.dogs, ({ query }) =>
+    query.cursor ? nextPage.passed : { items: [rex], nextCursor: 'next' },
+  );
+  const result = await watchRex();
+
+  await act(async () => void result.current.list.fetchNextPage());
+  await tap(true);
+  await tap(false);
+  await waitFor(() => expect(writes()).toEqual(['PUT', 'DELETE']));
+
+  await nextPage.open(pageOf(neighbour(2, 'Bella')));
+  await waitFor(() => expect(result.current.list.data).toHaveLength(2));
+  expect(result.current.heart).toBe(false);
+});

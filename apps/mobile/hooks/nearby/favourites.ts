@@ -1,8 +1,9 @@
 import { dogsApi, isCaredFor, type NeighbourDog } from '@dos/core/api/dogs';
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
 import { create } from 'zustand';
-import { editCachedPages, editCachedReplies, readsUnderWay, refresh } from '@/lib/api/cache';
+import { editCachedPages, editCachedReplies, refresh } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
+import { editThroughFetches } from '@/lib/api/live-cache';
 import { showFailure } from '@/lib/toast';
 
 /**
@@ -26,10 +27,9 @@ function cacheFavourite(dog: NeighbourDog, isFavourite: boolean): void {
 
 async function save(dog: NeighbourDog, isFavourite: boolean): Promise<void> {
   await request(favouritesApi[isFavourite ? 'add' : 'remove'], { params: { dogId: dog.id } });
-  cacheFavourite(dog, isFavourite);
-  // A read that began before the write brings the old heart back with it.
-  await readsUnderWay(nearbyApi.dogs, favouritesApi.list, dogsApi.read);
-  cacheFavourite(dog, isFavourite);
+  editThroughFetches([nearbyApi.dogs, favouritesApi.list, dogsApi.read], () =>
+    cacheFavourite(dog, isFavourite),
+  );
 }
 
 /** Sends one write at a time for a dog, so however fast the taps come, the last one wins. */
