@@ -21,8 +21,14 @@ export function startFanOut(context: Context, roster: Roster): () => void {
         return roster.send(userIds, { type: 'message:new', message });
       }
       case 'message-read': {
-        const { conversationId, readerId, upToSeq } = signal;
-        return roster.send(userIds, { type: 'message:read', conversationId, readerId, upToSeq });
+        const { conversationId, readerId, fromSeq, upToSeq } = signal;
+        return roster.send(userIds, {
+          type: 'message:read',
+          conversationId,
+          readerId,
+          fromSeq,
+          upToSeq,
+        });
       }
       case 'friendship':
         for (const viewerId of userIds) {

@@ -9,7 +9,13 @@ const USERS_PER_PAYLOAD = 180;
 /** Tells every server that something changed for these users. It carries ids and nothing else. */
 export type Signal = { userIds: string[] } & (
   | { kind: 'message'; conversationId: string; messageId: string }
-  | { kind: 'message-read'; conversationId: string; readerId: string; upToSeq: number }
+  | {
+      kind: 'message-read';
+      conversationId: string;
+      readerId: string;
+      fromSeq: number;
+      upToSeq: number;
+    }
   | { kind: 'friendship'; pair: [string, string] }
   | { kind: 'notification'; eventId: string }
   /** Without `sessionId`, all of the users' sessions ended. */

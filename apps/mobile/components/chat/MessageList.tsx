@@ -1,14 +1,22 @@
 import type { Message } from '@dos/core/api/chat';
 import type { Person } from '@dos/core/api/common';
 import { isSameDay } from 'date-fns/isSameDay';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Platform, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import {
+  FlatList,
+  Platform,
+  StyleSheet,
+  View,
+  type ListRenderItemInfo,
+  type ViewToken,
+} from 'react-native';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { PagedQuery } from '@/hooks/api/use-api';
+import { useReadMarks } from '@/hooks/chat/use-read-marks';
 import { formatPastDay } from '@/lib/i18n/relative-time';
 import { space } from '@/theme/tokens';
 import { MessageBubble } from './MessageBubble';
@@ -20,6 +28,9 @@ interface Props {
 
 /** Follows new messages from the bottom, and holds still for someone who is reading further up. */
 const FOLLOW_NEWEST = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
+/** A message is in view when all of it shows, or when it fills this much of the list. */
+const IN_VIEW = { viewAreaCoveragePercentThreshold: 20 };
 
 /** Upside down, so that it starts at the newest message and stays there when the keyboard opens. */
 export function MessageList({ query, person }: Props): ReactNode {
@@ -46,6 +57,15 @@ export function MessageList({ query, person }: Props): ReactNode {
   useEffect(() => {
     if (ownNewestId) list.current?.scrollToOffset({ offset: 0 });
   }, [ownNewestId]);
+
+  const [idsInView, setIdsInView] = useState<string[]>([]);
+  // The list refuses a new callback once it is mounted.
+  const noteInView = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
+      setIdsInView(viewableItems.map(({ key }) => key)),
+    [],
+  );
+  useReadMarks(messages.filter(({ id }) => idsInView.includes(id)));
 
   function renderMessage({ item, index }: ListRenderItemInfo<Message>): ReactElement {
     const older = messages[index + 1];
@@ -76,6 +96,8 @@ export function MessageList({ query, person }: Props): ReactNode {
         data={messages}
         renderItem={renderMessage}
         initialNumToRender={16}
+        viewabilityConfig={IN_VIEW}
+        onViewableItemsChanged={noteInView}
         onEndReached={() => setWantsOlderThan(oldestId)}
         ListFooterComponent={
           isFetchNextPageError ? (

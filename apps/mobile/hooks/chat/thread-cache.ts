@@ -34,10 +34,13 @@ export function cacheMessage(message: Message): void {
   });
 }
 
-export function cacheReceipt({ conversationId, readerId, upToSeq }: ReadReceipt): void {
+export function cacheReceipt({ conversationId, readerId, fromSeq, upToSeq }: ReadReceipt): void {
   const readAt = new Date().toISOString();
   const markRead = (message: Message): Message =>
-    message.senderId !== readerId && message.seq <= upToSeq && !message.readAt
+    message.senderId !== readerId &&
+    message.seq >= fromSeq &&
+    message.seq <= upToSeq &&
+    !message.readAt
       ? { ...message, readAt }
       : message;
   editThroughFetches([chatApi.messages], () =>

@@ -69,11 +69,41 @@ it('keeps a message that arrives while an older reply is still on its way', asyn
   await act(async () => reply.resolve(pageOf(message(1), message(2), message(3))));
 
   await waitFor(() => expect(shown()).toEqual(['Text 1', 'Text 2', 'Text 3', 'Text 4']));
-  expect(socket().sent.at(-1)).toEqual({
+});
+
+it('marks as read only the messages that come into view', async () => {
+  const all = [1, 2, 3, 4, 5].map((seq) => message(seq));
+  const marks = () =>
+    socket()
+      .sent.filter(({ type }) => type === 'message:read')
+      .map(({ fromSeq, upToSeq }) => [fromSeq, upToSeq]);
+  const bringIntoView = (...seqs) =>
+    fireEvent(screen.getByLabelText('Messages'), 'viewableItemsChanged', {
+      viewableItems: seqs.map((seq) => ({ key: `message-${seq}` })),
+    });
+  await openThread();
+  for (const next of all.slice(1)) await emit({ type: 'message:new', message: next });
+  await screen.findByText('Text 5');
+  expect(marks()).toEqual([]);
+
+  bringIntoView(4, 3);
+  expect(marks()).toEqual([[3, 4]]);
+  await emit({
     type: 'message:read',
     conversationId: 'chat',
+    readerId: account.id,
+    fromSeq: 3,
     upToSeq: 4,
   });
+  await emit({ type: 'message:new', message: message(6) });
+  await screen.findByText('Text 6');
+  expect(marks()).toEqual([[3, 4]]);
+
+  bringIntoView(3, 2);
+  expect(marks()).toEqual([
+    [3, 4],
+    [2, 3],
+  ]);
 });
 
 it('fetches the thread again after a gap, and ignores a repeat', async () => {

@@ -36,6 +36,8 @@ export type MessageSend = z.output<typeof messageSend>;
 const messageRead = z.object({
   type: z.literal('message:read'),
   conversationId: id,
+  /** Without it, from the first message. */
+  fromSeq: z.int32().optional(),
   /** Without it, everything so far. */
   upToSeq: z.int32().optional(),
 });
@@ -56,6 +58,7 @@ export type ClientFrame = z.output<typeof clientFrame>;
 export interface ReadReceipt {
   conversationId: string;
   readerId: string;
+  fromSeq: number;
   upToSeq: number;
 }
 

@@ -97,6 +97,18 @@ it('marks only what was seen as read, and clears the badges with the last of it'
   expect(await ok(b.get('/me/unread'))).toMatchObject({ messages: 0, inbox: 0 });
 });
 
+it('leaves unread the older messages that were not seen', async () => {
+  const { a, b, id, socketA, socketB } = await chat();
+  ['One', 'Two', 'Three'].forEach((text) => socketA.say(id, text));
+  await take(socketB, 3);
+
+  socketB.send({ type: 'message:read', conversationId: id, fromSeq: 2, upToSeq: 3 });
+  expect(await socketA.next('message:read')).toMatchObject({ fromSeq: 2, upToSeq: 3 });
+  const { items } = await ok(a.get(`/conversations/${id}/messages`));
+  expect(items.map(({ readAt }) => readAt !== null)).toEqual([true, true, false]);
+  expect(await ok(b.get('/me/unread'))).toMatchObject({ messages: 1, inbox: 0 });
+});
+
 it('stops an open socket sending after an unfriending, and keeps the history', async () => {
   const { a, b, id, friendshipId, socketB } = await chat();
   socketB.say(id, 'Before');

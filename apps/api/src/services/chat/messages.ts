@@ -5,6 +5,7 @@ import { Refusal } from '@dos/core/api/errors';
 import type { MessageRead, MessageSend } from '@dos/core/api/socket';
 import {
   and,
+  between,
   desc,
   eq,
   exists,
@@ -155,7 +156,7 @@ const markRead = prepared((db) => {
     eq(messages.conversationId, conversationId),
     ne(messages.senderId, readerId),
     isNull(messages.readAt),
-    lte(messages.seq, seenSeq),
+    between(messages.seq, sql.placeholder('fromSeq'), seenSeq),
   );
   return db
     .with(
@@ -176,14 +177,14 @@ const markRead = prepared((db) => {
 export async function markMessagesRead(
   { db, clock }: Context,
   { id: readerId }: Viewer,
-  { conversationId, upToSeq: seenSeq = HIGHEST_SEQ }: MessageRead,
+  { conversationId, fromSeq = 1, upToSeq: seenSeq = HIGHEST_SEQ }: MessageRead,
 ): Promise<void> {
   const senderId = await requireOtherMember(db, readerId, conversationId);
   const readAt = clock.now().toISOString();
   const { lastSeq } = found(
-    await markRead(db).execute({ conversationId, readerId, seenSeq, readAt }),
+    await markRead(db).execute({ conversationId, readerId, fromSeq, seenSeq, readAt }),
     'chat',
   );
-  const receipt = { conversationId, readerId, upToSeq: Math.min(seenSeq, lastSeq) };
+  const receipt = { conversationId, readerId, fromSeq, upToSeq: Math.min(seenSeq, lastSeq) };
   await sendSignal(db, { kind: 'message-read', userIds: [readerId, senderId], ...receipt });
 }
