@@ -18,8 +18,8 @@ export const carerRoutes: Routes = (app, context) => {
       linkOrigin: context.settings.publicUrl ?? app.listeningOrigin,
     }),
   );
-  handle(app, carersApi.remove, ({ viewer, params }) =>
-    removeCarer(context, viewer, params.id, params.carerId),
+  handle(app, carersApi.remove, ({ viewer, params, query }) =>
+    removeCarer(context, viewer, params.id, params.carerId, query.expected),
   );
   handle(app, carersApi.transfer, ({ viewer, params, body }) =>
     transferDog(context, viewer, params.id, body.carerId),

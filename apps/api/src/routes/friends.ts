@@ -12,7 +12,7 @@ export const friendRoutes: Routes = (app, context) => {
   handle(app, friendsApi.decline, ({ viewer, params }) =>
     decideFriendship(context, viewer, params.id, 'declined'),
   );
-  handle(app, friendsApi.cancel, ({ viewer, params }) =>
-    decideFriendship(context, viewer, params.id, 'cancelled'),
+  handle(app, friendsApi.cancel, ({ viewer, params, query }) =>
+    decideFriendship(context, viewer, params.id, 'cancelled', query.expected),
   );
 };

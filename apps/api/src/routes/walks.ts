@@ -14,6 +14,8 @@ export const walkRoutes: Routes = (app, context) => {
   handle(app, walksApi.join, ({ viewer, params, body }) =>
     joinWalk(context, viewer, params.id, body?.dogIds),
   );
-  handle(app, walksApi.leave, ({ viewer, params }) => leaveWalk(context, viewer, params.id));
+  handle(app, walksApi.leave, ({ viewer, params, query }) =>
+    leaveWalk(context, viewer, params.id, query.expected),
+  );
   handle(app, walksApi.cancel, ({ viewer, params }) => cancelWalk(context, viewer, params.id));
 };

@@ -37,7 +37,9 @@ export function CarerRow({ dog, carer, isManageable }: Props): ReactNode {
   }
 
   async function remove(): Promise<void> {
-    if (await isSure('remove')) removal.mutate({ params: { id: dog.id, carerId } });
+    if (await isSure('remove')) {
+      removal.mutate({ params: { id: dog.id, carerId }, query: { expected: 'active' } });
+    }
   }
 
   return (

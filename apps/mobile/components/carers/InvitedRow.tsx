@@ -25,7 +25,12 @@ export function InvitedRow({ dogId, invite }: Props): ReactNode {
           variant="plainDanger"
           compact
           busy={removal.isPending}
-          onPress={() => removal.mutate({ params: { id: dogId, carerId: invite.id } })}
+          onPress={() =>
+            removal.mutate({
+              params: { id: dogId, carerId: invite.id },
+              query: { expected: 'pending' },
+            })
+          }
         />
       }
     />

@@ -23,7 +23,7 @@ export function LeaveRow({ dog, carerId }: Props): ReactNode {
       message: t('carers.leaveHint'),
       confirmLabel: t('carers.leave'),
     });
-    if (isSure) leaving.mutate({ params: { id: dog.id, carerId } });
+    if (isSure) leaving.mutate({ params: { id: dog.id, carerId }, query: { expected: 'active' } });
   }
 
   return (

@@ -27,7 +27,9 @@ export function WalkActions({ walk }: Props): ReactNode {
       confirmLabel: t(`walks.${action}`),
       cancelLabel: t('walks.keepPlans'),
     });
-    if (isSure) changes[action].mutate({ params });
+    if (!isSure) return;
+    if (action === 'cancel') changes.cancel.mutate({ params });
+    else changes.leave.mutate({ params, query: { expected: 'going' } });
   }
 
   if (walk.myStatus === 'going') {
@@ -54,7 +56,7 @@ export function WalkActions({ walk }: Props): ReactNode {
           variant="plain"
           label={t('walks.decline')}
           busy={changes.leave.isPending}
-          onPress={() => changes.leave.mutate({ params })}
+          onPress={() => changes.leave.mutate({ params, query: { expected: 'invited' } })}
         />
       )}
     </Stack>

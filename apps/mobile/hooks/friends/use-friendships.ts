@@ -74,8 +74,13 @@ export function useFriendshipActions(
 
   function decide(decision: 'accept' | 'decline' | 'cancel'): void {
     if (!link) return;
+    const params = { id: link.id };
+    const query = { expected: link.state === 'friends' ? 'accepted' : 'pending' } as const;
     mutate({
-      send: () => request(friendsApi[decision], { params: { id: link.id } }),
+      send: () =>
+        decision === 'cancel'
+          ? request(friendsApi.cancel, { params, query })
+          : request(friendsApi[decision], { params }),
       person,
       before: link,
       expected: decision === 'accept' ? { ...link, state: 'friends' } : null,

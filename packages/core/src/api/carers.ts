@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id, idParams, page, person, typedPhone } from './common';
 import { dogsApi } from './dogs';
 import { endpoint } from './endpoint';
+import { expectedState } from './expected-state';
 
 const activeCarer = z.object({
   id: z.string(),
@@ -61,6 +62,7 @@ export const carersApi = {
     summary: 'Revoke an invite or remove a co-carer, or leave as one',
     access: 'session',
     params: idParams.extend({ carerId: id }),
+    query: expectedState('pending', 'active'),
   }),
   transfer: endpoint({
     ...byId,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, idParams, page, pageQuery, person } from './common';
 import { endpoint } from './endpoint';
+import { expectedState } from './expected-state';
 
 /** A live friendship or request as one of its two users sees it. */
 export const friendshipLink = z.object({
@@ -69,6 +70,7 @@ export const friendsApi = {
     ...decision,
     path: '/friendships/:id/cancel',
     summary: 'Withdraw your request, or end a friendship',
+    query: expectedState('pending', 'accepted'),
   }),
 };
 

@@ -3,6 +3,7 @@ import { limits } from '../limits';
 import { requiredText } from '../text';
 import { id, idParams, latitude, longitude, page, pageQuery, person } from './common';
 import { endpoint } from './endpoint';
+import { expectedState } from './expected-state';
 import { friendshipLink } from './friends';
 
 const attendance = z.enum(['invited', 'going', 'left']);
@@ -136,6 +137,7 @@ export const walksApi = {
     ...action,
     path: '/walks/:id/leave',
     summary: 'Leave a walk, or decline its invitation',
+    query: expectedState('invited', 'going'),
   }),
   cancel: endpoint({
     ...action,

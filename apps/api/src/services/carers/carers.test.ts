@@ -123,3 +123,15 @@ it('does not transfer to someone whose account is full', async () => {
   const { body } = await owner.post(`${path}/transfer`, { carerId: b.carerId });
   expect(body.code).toBe('limit_reached');
 });
+
+it('does not remove a co-carer on a Revoke that was meant for the invite', async () => {
+  const { owner, b, path, listedFor } = await sharedDog();
+  const invite = await ok(owner.post(`${path}/carers`, { phone: newPhone() }));
+  const remove = (id, expected) => owner.delete(`${path}/carers/${id}?expected=${expected}`);
+
+  expect((await remove(b.carerId, 'pending')).status).toBe(409);
+  await ok(remove(invite.id, 'pending'));
+  expect(await listedFor(owner)).toEqual(['owner Owner A', 'cocarer Carer B', 'cocarer Carer C']);
+  await ok(remove(b.carerId, 'active'));
+  expect(await listedFor(owner)).toEqual(['owner Owner A', 'cocarer Carer C']);
+});

@@ -5,6 +5,7 @@ import { Refusal } from '@dos/core/api/errors';
 import { and, eq, gt, inArray, or } from 'drizzle-orm';
 import { inviteExpiry, isCoCarer, isOpenInvite } from '../../access/carers';
 import { requireCarer, requireOwnerRole } from '../../access/dogs';
+import { requireExpected } from '../../access/expected-state';
 import { found } from '../../access/found';
 import { isVisibleTo, personColumns } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
@@ -64,18 +65,27 @@ export function removeCarer(
   viewer: Viewer,
   dogId: string,
   carerId: string,
+  expected?: Carer['status'],
 ): Promise<void> {
   return db.transaction(async (tx) => {
     const access = await requireCarer(tx, viewer.id, dogId, { forUpdate: true });
     const isHeld = inArray(carers.status, ['pending', 'active']);
     const isTarget = and(eq(carers.id, carerId), eq(carers.dogId, dogId), isHeld);
-    const rows = await tx.select({ userId: carers.userId }).from(carers).where(isTarget);
+    const rows = await tx
+      .select({ userId: carers.userId })
+      .from(carers)
+      .where(isTarget)
+      .for('update');
     const isLeaving = rows[0]?.userId === viewer.id;
     if (!isLeaving) requireOwnerRole(access, 'remove a carer');
     if (carerId === viewer.id) {
       throw new Refusal('conflict', 'Make a co-carer the owner before you leave.');
     }
     const { userId } = found(rows, 'carer');
+    requireExpected(expected, userId === null ? 'pending' : 'active', {
+      pending: 'That invite has not been accepted yet.',
+      active: 'That invite has already been accepted, so they are now a co-carer.',
+    });
     await tx.update(carers).set({ status: 'revoked' }).where(isTarget);
     if (userId === null) return;
 

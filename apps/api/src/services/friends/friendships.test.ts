@@ -150,3 +150,21 @@ it('words a notice properly for someone who has set no name', async () => {
   await ok(ask(nameless, b));
   expect(await inboxOf(b)).toEqual(['Someone would like to be friends with you and Rex.']);
 });
+
+it('does not unfriend on a Cancel that was meant for the request', async () => {
+  const [a, b] = [await owner(), await owner('Owner B')];
+  const withdrawn = await ok(ask(a, b));
+  await ok(decide(a, withdrawn, 'cancel?expected=pending'));
+  await ok(decide(a, withdrawn, 'cancel?expected=pending'));
+
+  const request = await ok(ask(a, b));
+  await ok(decide(b, request, 'accept'));
+  expect(await decide(a, request, 'cancel?expected=pending')).toMatchObject({
+    status: 409,
+    body: { message: 'Owner B has already accepted, so you are now friends.' },
+  });
+  expect((await decide(a, request, 'cancel?expected=maybe')).status).toBe(400);
+  expect((await linkTo(a, b)).state).toBe('friends');
+  await ok(decide(a, request, 'cancel?expected=accepted'));
+  expect(await linkTo(a, b)).toBeNull();
+});

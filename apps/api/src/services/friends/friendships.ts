@@ -5,6 +5,7 @@ import { limits } from '@dos/core/limits';
 import { addHours, formatDistanceStrict } from 'date-fns';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { isShownTo } from '../../access/dogs';
+import { requireExpected } from '../../access/expected-state';
 import { found, notFound } from '../../access/found';
 import { holds, isActiveUser, isPair, isVisibleTo } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
@@ -202,6 +203,7 @@ export function decideFriendship(
   viewer: Viewer,
   id: string,
   status: 'accepted' | 'declined' | 'cancelled',
+  expected?: 'pending' | 'accepted',
 ): Promise<Friendship> {
   const now = clock.now();
   return db.transaction(async (tx) => {
@@ -209,6 +211,12 @@ export function decideFriendship(
     await lockPair(tx, viewer.id, person.id);
     const current = await readFriendship(tx, viewer.id, id);
     if (current.status === status) return current;
+    if (current.status === 'pending' || current.status === 'accepted') {
+      requireExpected(expected, current.status, {
+        pending: 'That request has not been answered yet.',
+        accepted: `${person.displayName} has already accepted, so you are now friends.`,
+      });
+    }
 
     const isUnfriending = current.status === 'accepted' && status === 'cancelled';
     if (!isUnfriending) {

@@ -2,6 +2,7 @@ import { Refusal, fieldRefusal } from '@dos/core/api/errors';
 import type { Walk } from '@dos/core/api/walks';
 import { and, eq, inArray } from 'drizzle-orm';
 import { isCaredForBy } from '../../access/dogs';
+import { requireExpected } from '../../access/expected-state';
 import { found } from '../../access/found';
 import type { Viewer } from '../../access/viewer';
 import { isWalkShownTo } from '../../access/walks';
@@ -102,7 +103,12 @@ export function joinWalk(
   });
 }
 
-export function leaveWalk({ db, clock }: Context, viewer: Viewer, walkId: string): Promise<void> {
+export function leaveWalk(
+  { db, clock }: Context,
+  viewer: Viewer,
+  walkId: string,
+  expected?: 'invited' | 'going',
+): Promise<void> {
   const now = clock.now();
   return db.transaction(async (tx) => {
     const walk = await holdWalk(tx, viewer, walkId, now);
@@ -111,6 +117,10 @@ export function leaveWalk({ db, clock }: Context, viewer: Viewer, walkId: string
     }
     if (walk.myStatus === null || walk.myStatus === 'left') return;
     requirePlanned(walk);
+    requireExpected(expected, walk.myStatus, {
+      invited: 'You have not joined this walk.',
+      going: 'You have already joined this walk.',
+    });
     await setAttendance(tx, { walkId, userId: viewer.id, status: 'left' });
     await tellOrganizer(tx, viewer, walk, "can't come to your walk", now);
   });

@@ -162,3 +162,14 @@ it("lets a co-carer bring a shared dog, but nobody a stranger's", async () => {
   expect(await rollCall(host, walk)).toContain('Friend going');
   expect(await rollCall(friend, walk)).toContain('Friend going Shared');
 });
+
+it('does not take someone off a walk on a Decline that was meant for the invitation', async () => {
+  const { host, friend } = await friends();
+  const walk = await addWalk(server, host, { inviteeIds: [friend.id] });
+  await ok(friend.post(`/walks/${walk.id}/join`));
+
+  expect((await friend.post(`/walks/${walk.id}/leave?expected=invited`)).status).toBe(409);
+  expect(await rollCall(host, walk)).toEqual(['Host going', 'Friend going']);
+  await ok(friend.post(`/walks/${walk.id}/leave?expected=going`));
+  expect(await rollCall(host, walk)).not.toContain('Friend going');
+});
