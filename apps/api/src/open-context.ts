@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { systemClock } from './adapters/clock';
 import { createExportStore } from './adapters/export-store';
@@ -8,16 +7,19 @@ import { townGeocoder } from './adapters/geocoder/town-geocoder';
 import { createMediaStore } from './adapters/media-store';
 import { createSms } from './adapters/sms';
 import type { Context } from './context';
-import { openDatabase } from './db/open';
+import { openExistingDatabase, openMigratedDatabase } from './db/open';
 import { loadSecret } from './db/secret';
 import { openJobQueue, type JobQueue } from './jobs/queue';
 import { createLog } from './log';
+import { mediaFolder } from './paths';
 import { listenForSignals } from './realtime/signals';
 import { nearbyTables, startRebuilding } from './services/nearby/dog-index';
 import type { Settings } from './settings';
 
 export type ContextOverrides = Partial<Pick<Context, 'clock' | 'log' | 'sms' | 'mediaStore'>> & {
   migrationsDir?: string;
+  /** False refuses a database that is missing or from another release. */
+  migrates?: boolean;
 };
 
 export interface OpenContext {
@@ -26,17 +28,16 @@ export interface OpenContext {
   close: () => Promise<void>;
 }
 
-/** Opens and migrates the database. Commands that serve no HTTP start here. */
+/** Opens the database and all that services need. Commands that serve no HTTP start here. */
 export async function openContext(
   settings: Settings,
   overrides: ContextOverrides = {},
 ): Promise<OpenContext> {
   const log = overrides.log ?? createLog(settings.logLevel);
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const driver = await openDatabase(settings, log, {
-    derived: nearbyTables,
-    folder: overrides.migrationsDir,
-  });
+  const { migrates = true, migrationsDir: folder } = overrides;
+  const driver = migrates
+    ? await openMigratedDatabase(settings, log, { derived: nearbyTables, folder })
+    : await openExistingDatabase(settings, log, { isCurrent: true });
   try {
     const secret = await loadSecret(driver.db);
     const signals = await listenForSignals(driver, log);
@@ -47,8 +48,8 @@ export async function openContext(
       settings,
       log,
       sms: overrides.sms ?? createSms(settings),
-      mediaStore: overrides.mediaStore ?? createMediaStore(join(settings.dataDir, 'media')),
-      exportStore: createExportStore(join(settings.dataDir, 'media', 'exports')),
+      mediaStore: overrides.mediaStore ?? createMediaStore(mediaFolder(settings.dataDir)),
+      exportStore: createExportStore(join(mediaFolder(settings.dataDir), 'exports')),
       gazetteer,
       geocoder: settings.geocoderUrl ? nominatimGeocoder(settings.geocoderUrl, log) : townGeocoder,
       jobs: jobQueue,

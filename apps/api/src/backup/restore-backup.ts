@@ -7,13 +7,8 @@ import { OperatorError } from '../operator-error';
 import { MIGRATIONS_DIR } from '../paths';
 import { openArchive, type ArchiveReader } from './archive-reader';
 import { copyRows, type RowSource } from './copy-rows';
-import {
-  MANIFEST_ENTRY,
-  manifestSchema,
-  photoEntry,
-  type Manifest,
-  type ReportProgress,
-} from './format';
+import { MANIFEST_ENTRY, manifestSchema, type Manifest, type ReportProgress } from './format';
+import { photosIn } from './photos';
 import { describeTables } from './tables';
 
 async function refuseExistingData(db: Database): Promise<void> {
@@ -41,20 +36,16 @@ export async function restoreBackup(
   const archive = await openArchive(path);
   const savedIds: string[] = [];
 
-  function fill(rows: RowSource, photoIds: string[]): Promise<void> {
+  function fill(rows: RowSource, manifest: Manifest): Promise<void> {
     return db.transaction(async (tx) => {
       // Again, since upgrading the rows can take minutes.
       await refuseExistingData(tx);
       await copyRows(rows, tx, progress);
-      for (const id of photoIds) {
+      for await (const { id, files } of photosIn(archive, manifest)) {
         // Moving to PostgreSQL keeps the same media folder, and a photo never changes.
         if (existsSync(mediaStore.pathOf(id, 'full'))) continue;
-        await mediaStore.save(id, {
-          full: await archive.read(photoEntry(id, 'full')),
-          card: await archive.read(photoEntry(id, 'card')),
-          thumb: await archive.read(photoEntry(id, 'thumb')),
-        });
-        progress('photos', savedIds.push(id), photoIds.length);
+        await mediaStore.save(id, files);
+        progress('photos', savedIds.push(id), manifest.photoIds.length);
       }
       // Jobs are not backed up, and an account may have been waiting for this one.
       await jobs.enqueue(tx, 'purge-accounts', {});
@@ -63,15 +54,16 @@ export async function restoreBackup(
 
   try {
     const known = readMigrationFiles({ migrationsFolder });
-    const { migrations, tables, photoIds } = await readManifest(archive, known.length);
+    const manifest = await readManifest(archive, known.length);
+    const { migrations, tables } = manifest;
     const rows: RowSource = { tables, read: ({ entry }) => archive.read(entry) };
     const [applied, pending] = [known.slice(0, migrations), known.slice(migrations)];
-    if (pending.length === 0) await fill(rows, photoIds);
+    if (pending.length === 0) await fill(rows, manifest);
     else {
       // Loaded only now: the embedded database costs time and memory.
       const { withMigratedRows } = await import('./migrate-rows');
       const upgrade = { applied, pending, dataDir: settings.dataDir, progress };
-      await withMigratedRows(rows, upgrade, (migrated) => fill(migrated, photoIds));
+      await withMigratedRows(rows, upgrade, (migrated) => fill(migrated, manifest));
     }
   } catch (error) {
     for (const id of savedIds) await mediaStore.remove(id);

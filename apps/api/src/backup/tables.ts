@@ -38,10 +38,6 @@ async function countRows(db: Database, table: SQLWrapper): Promise<number> {
   return onlyRow(rows).count;
 }
 
-export function countMigrations(db: Database): Promise<number> {
-  return countRows(db, sql`drizzle.__drizzle_migrations`);
-}
-
 export async function describeTables(db: Database): Promise<Manifest['tables']> {
   const tables: Manifest['tables'] = [];
   for (const table of await backedUpTables(db))

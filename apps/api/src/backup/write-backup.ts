@@ -1,38 +1,49 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { readFile, rename, rm } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { PHOTO_SIZES } from '@dos/core/photos';
 import { ZipFile } from 'yazl';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { lock } from '../db/locks';
-import { media } from '../db/schema/photos';
+import { countAppliedMigrations } from '../db/migrate';
 import { OperatorError } from '../operator-error';
+import { mediaFolder } from '../paths';
 import {
   MANIFEST_ENTRY,
   ROWS_PER_ENTRY,
-  photoEntry,
+  photoPacks,
   rowEntries,
   type Manifest,
   type ReportProgress,
 } from './format';
-import { countMigrations, describeTables, fetchRows } from './tables';
+import { findPhotos, packPhotos } from './photos';
+import { describeTables, fetchRows } from './tables';
 
-async function describeContents(tx: Database, { clock, mediaStore }: Context): Promise<Manifest> {
-  const migrations = await countMigrations(tx);
+type Source = Pick<Context, 'db' | 'clock' | 'mediaStore' | 'settings'>;
+
+async function describeContents(
+  tx: Database,
+  { clock, mediaStore, settings }: Source,
+): Promise<{ manifest: Manifest; missingPhotoIds: string[] }> {
+  const { photoIds, missingPhotoIds } = await findPhotos(tx, mediaStore);
+  const folder = mediaFolder(settings.dataDir);
+  if (missingPhotoIds.length > 0 && !existsSync(folder)) {
+    throw new OperatorError(
+      `Nothing was backed up: the database has photos, but ${folder} is missing. Check DATA_DIR. ` +
+        'If the photos are lost for good, create that folder to back up the rest.',
+    );
+  }
+  const createdAt = clock.now().toISOString();
+  const migrations = await countAppliedMigrations(tx);
   const tables = await describeTables(tx);
-  const photoIds = (await tx.select({ id: media.id }).from(media))
-    .map(({ id }) => id)
-    // An upload in flight, or a photo that is being swept, has a row and no files.
-    .filter((id) => existsSync(mediaStore.pathOf(id, 'full')));
-  return { format: 1, createdAt: clock.now().toISOString(), migrations, tables, photoIds };
+  return { manifest: { format: 2, createdAt, migrations, tables, photoIds }, missingPhotoIds };
 }
 
 /** Each entry is read only when the archive reaches it, so memory stays flat. */
 function archiveOf(
   tx: Database,
-  context: Context,
+  { mediaStore }: Source,
   manifest: Manifest,
   progress: ReportProgress,
 ): NodeJS.ReadableStream {
@@ -58,37 +69,39 @@ function archiveOf(
       }),
     );
   }
-  manifest.photoIds.forEach((id, index) => {
-    for (const size of PHOTO_SIZES) {
-      add(photoEntry(id, size), false, () => {
-        if (size === 'full') progress('photos', index + 1, manifest.photoIds.length);
-        return readFile(context.mediaStore.pathOf(id, size));
-      });
-    }
-  });
+  let packed = 0;
+  for (const { entry, ids } of photoPacks(manifest)) {
+    add(entry, false, () => {
+      progress('photos', (packed += ids.length), manifest.photoIds.length);
+      return packPhotos(mediaStore, ids);
+    });
+  }
   zip.end();
   return output;
 }
 
 /** Writes one consistent snapshot. The file appears only once it is whole. */
 export async function writeBackup(
-  context: Context,
+  source: Source,
   path: string,
   progress: ReportProgress,
-): Promise<void> {
+): Promise<{ missingPhotoIds: string[] }> {
   if (existsSync(path)) throw new OperatorError(`${path} already exists. Choose another name.`);
   const draft = `${path}.partial`;
   try {
-    await context.db.transaction(
+    const missingPhotoIds = await source.db.transaction(
       async (tx) => {
         // Running servers must not delete a photo's files before the archive reaches them.
         await lock(tx, 'sweep-media');
-        const archive = archiveOf(tx, context, await describeContents(tx, context), progress);
+        const { manifest, missingPhotoIds } = await describeContents(tx, source);
+        const archive = archiveOf(tx, source, manifest, progress);
         await pipeline(archive, createWriteStream(draft, { mode: 0o600, flush: true }));
+        return missingPhotoIds;
       },
       { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );
     await rename(draft, path);
+    return { missingPhotoIds };
   } catch (error) {
     const { syscall, message } = error as NodeJS.ErrnoException;
     throw syscall ? new OperatorError(`The backup failed: ${message}`) : error;

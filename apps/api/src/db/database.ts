@@ -25,6 +25,8 @@ export interface Driver {
   /** Runs set-up work while no other server runs its own. */
   inTurn: <Result>(work: () => Promise<Result>) => Promise<Result>;
   listen: (channel: string, listener: ChannelListener) => Promise<void>;
+  /** Sets a copy of the database aside, on a driver that owns its files. */
+  keepCopy?: (name: string) => Promise<void>;
   close: () => Promise<void>;
 }
 

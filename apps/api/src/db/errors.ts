@@ -21,6 +21,10 @@ export function isDeadlock(error: Error): boolean {
   return unwrapQueryError(error).code === '40P01';
 }
 
+export function isDenied(error: Error): boolean {
+  return unwrapQueryError(error).code === '42501';
+}
+
 export function isUnknownColumn(error: Error): boolean {
   return unwrapQueryError(error).code === '42703';
 }

@@ -1,7 +1,9 @@
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/pg-proxy';
 import { migrate as findPending } from 'drizzle-orm/pg-proxy/migrator';
 import { MIGRATIONS_DIR } from '../paths';
-import { runSql, type Database } from './database';
+import { onlyRow, runSql, type Database } from './database';
 
 /** Tables that triggers derive from the stored ones. No migration has to know of them. */
 export interface DerivedTables {
@@ -14,6 +16,22 @@ export interface DerivedTables {
 export interface MigrationOptions {
   derived: DerivedTables;
   folder?: string;
+}
+
+export function countKnownMigrations(folder = MIGRATIONS_DIR): number {
+  return readMigrationFiles({ migrationsFolder: folder }).length;
+}
+
+/** Zero for a database that no release has opened. */
+export async function countAppliedMigrations(db: Database): Promise<number> {
+  const journal = await db.execute(
+    sql`select 1 where to_regclass('drizzle.__drizzle_migrations') is not null`,
+  );
+  if (journal.rows.length === 0) return 0;
+  const { rows } = await db.execute<{ count: number }>(
+    sql`select count(*)::int from drizzle.__drizzle_migrations`,
+  );
+  return onlyRow(rows).count;
 }
 
 /** One transaction, so other servers never see the triggers off, and a failure changes nothing. */

@@ -1,7 +1,8 @@
 import type { Context } from '../context';
-import { buildExport, sweepExports } from '../services/account/exports';
+import { buildExport } from '../services/account/exports';
 import { purgeAccounts } from '../services/account/purge';
 import { forgetOldSignIns } from '../services/account/sign-in';
+import { tendExports } from '../services/account/tend-exports';
 import { deliverAnnouncement } from '../services/businesses/deliver-announcement';
 import { trimChanges } from '../services/nearby/dog-index';
 import { sweepMedia } from '../services/photos/sweep';
@@ -19,8 +20,9 @@ interface JobHandler<Data> {
 export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
   'deliver-announcement': { run: deliverAnnouncement, expireInSeconds: 300 },
   'build-export': { run: buildExport },
-  'sweep-exports': { run: sweepExports, cron: '23 * * * *' },
-  'purge-accounts': { run: purgeAccounts },
+  'sweep-exports': { run: tendExports, cron: '23 * * * *', expireInSeconds: 600 },
+  // Each deletion enqueues it too. The schedule catches a job that the queue gave up.
+  'purge-accounts': { run: purgeAccounts, cron: '41 * * * *' },
   'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
   'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
   'trim-nearby-changes': { run: ({ db }) => trimChanges(db), cron: '*/10 * * * *' },
