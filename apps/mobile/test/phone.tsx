@@ -25,6 +25,7 @@ export const account = {
   visiting: null,
   locationOffset: { lat: 0.001, lng: 0.001 },
   mutedTopics: [],
+  wantsNewDogs: false,
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 

@@ -1,4 +1,4 @@
-import type { InboxItem, NotificationTopic } from '@dos/core/api/inbox';
+import type { InboxItem, InboxTopic } from '@dos/core/api/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
@@ -13,7 +13,7 @@ interface Props {
   isNew: boolean;
 }
 
-const ICONS: Record<NotificationTopic, IconName> = {
+const ICONS: Record<InboxTopic, IconName> = {
   messages: 'chatbubble-outline',
   friends: 'person-add-outline',
   walks: 'footsteps-outline',
@@ -22,6 +22,7 @@ const ICONS: Record<NotificationTopic, IconName> = {
   reviews: 'star-outline',
   announcements: 'megaphone-outline',
   account: 'download-outline',
+  nearby: 'paw-outline',
 };
 
 export function InboxCard({ item, isNew }: Props): ReactNode {

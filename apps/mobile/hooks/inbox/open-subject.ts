@@ -10,6 +10,7 @@ const OPENERS: Record<PushSubject['type'], (id: string) => void> = {
   health: (dogId) => navigationRef.navigate('Health', { dogId }),
   business: (businessId) => navigationRef.navigate('Listing', { businessId }),
   export: () => navigationRef.navigate('DataExport'),
+  nearby: () => navigationRef.navigate('Tabs', { screen: 'Nearby' }, { pop: true }),
 };
 
 /** Opens what a notification is about. At a cold start it waits for the navigator. */

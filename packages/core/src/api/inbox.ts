@@ -16,6 +16,10 @@ export const NOTIFICATION_TOPICS = [
 ] as const;
 export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 
+/** `nearby` cannot be muted, because it is sent only to an account with `wantsNewDogs`. */
+export const INBOX_TOPICS = [...NOTIFICATION_TOPICS, 'nearby'] as const;
+export type InboxTopic = (typeof INBOX_TOPICS)[number];
+
 /** What tapping a notification opens. */
 export const NOTIFICATION_SUBJECTS = [
   'conversation',
@@ -26,12 +30,13 @@ export const NOTIFICATION_SUBJECTS = [
   'health',
   'business',
   'export',
+  'nearby',
 ] as const;
 export type NotificationSubject = (typeof NOTIFICATION_SUBJECTS)[number];
 
 export const notification = z.object({
   id: z.string(),
-  topic: z.enum(NOTIFICATION_TOPICS),
+  topic: z.enum(INBOX_TOPICS),
   title: z.string(),
   body: z.string(),
   subjectType: z.enum(NOTIFICATION_SUBJECTS),

@@ -13,6 +13,7 @@ import { endpoint } from './endpoint';
 export const RADII_KM = [1, 3, 5, 10] as const;
 export type RadiusKm = (typeof RADII_KM)[number];
 export const DEFAULT_RADIUS_KM: RadiusKm = 3;
+export const WIDEST_RADIUS_KM: RadiusKm = 10;
 
 const radiusKm = z.coerce
   .number<RadiusKm>()

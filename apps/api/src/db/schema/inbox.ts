@@ -1,4 +1,4 @@
-import { NOTIFICATION_SUBJECTS, NOTIFICATION_TOPICS } from '@dos/core/api/inbox';
+import { INBOX_TOPICS, NOTIFICATION_SUBJECTS } from '@dos/core/api/inbox';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from './account/sign-in';
@@ -14,7 +14,7 @@ export const notifications = pgTable(
     userId: userRef().notNull(),
     /** Who caused it. Their name or words may be in the text, so it goes with their account. */
     actorId: userRef(),
-    topic: text({ enum: NOTIFICATION_TOPICS }).notNull(),
+    topic: text({ enum: INBOX_TOPICS }).notNull(),
     title: text().notNull(),
     body: text().notNull(),
     subjectType: text({ enum: NOTIFICATION_SUBJECTS }).notNull(),

@@ -9,6 +9,7 @@ import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
 import { onlyRow, type Database } from '../../db/database';
 import { users } from '../../db/schema/account/users';
+import { setWantsNewDogs } from '../nearby/new-dogs';
 import { setPhotos } from '../photos/attachments';
 
 type User = typeof users.$inferSelect;
@@ -34,6 +35,7 @@ function toAccount(user: User): Account {
     visiting: visitOf(user),
     locationOffset: { lat: user.offsetLat, lng: user.offsetLng },
     mutedTopics: user.mutedTopics,
+    wantsNewDogs: user.newDogsSince !== null,
     createdAt: user.createdAt.toISOString(),
   };
 }
@@ -88,7 +90,14 @@ async function areaAround(
 export async function updateAccount(
   context: Context,
   viewer: Viewer,
-  { displayName, avatarUrl, approxLat: lat, approxLng: lng, mutedTopics }: AccountChanges,
+  {
+    displayName,
+    avatarUrl,
+    approxLat: lat,
+    approxLng: lng,
+    mutedTopics,
+    wantsNewDogs,
+  }: AccountChanges,
 ): Promise<Account> {
   const area =
     lat !== undefined && lng !== undefined
@@ -100,6 +109,9 @@ export async function updateAccount(
         .update(users)
         .set({ displayName, mutedTopics, ...area })
         .where(eq(users.id, viewer.id));
+    }
+    if (wantsNewDogs !== undefined) {
+      await setWantsNewDogs(tx, viewer.id, wantsNewDogs, context.clock.now());
     }
     if (avatarUrl !== undefined) {
       await setPhotos(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { NotificationSubject, NotificationTopic } from '@dos/core/api/inbox';
+import type { InboxTopic, NotificationSubject } from '@dos/core/api/inbox';
 import { sql, type SQL } from 'drizzle-orm';
 import { isActive, isUnblocked } from '../../access/people';
 import type { Database } from '../../db/database';
@@ -9,7 +9,7 @@ import { sendSignal, type Signal } from '../../realtime/signals';
 export interface Notice {
   /** User ids, or a condition on `users`. */
   recipients: string[] | SQL;
-  topic: NotificationTopic;
+  topic: InboxTopic;
   title: string;
   body: string;
   subject: { type: NotificationSubject; id: string };

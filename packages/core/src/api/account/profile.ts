@@ -23,6 +23,8 @@ export const account = z.object({
     .default(null),
   locationOffset: z.object({ lat: z.number(), lng: z.number() }),
   mutedTopics: z.array(z.enum(NOTIFICATION_TOPICS)),
+  /** Be told, once a day at most, when dogs join near home. */
+  wantsNewDogs: z.boolean().default(false),
   createdAt: z.string(),
 });
 export type Account = z.output<typeof account>;
@@ -36,6 +38,7 @@ const accountChanges = z
     approxLat: latitude,
     approxLng: longitude,
     mutedTopics: z.array(z.enum(NOTIFICATION_TOPICS)).max(NOTIFICATION_TOPICS.length),
+    wantsNewDogs: z.boolean(),
   })
   .partial()
   .refine(({ approxLat, approxLng }) => (approxLat === undefined) === (approxLng === undefined), {

@@ -21,6 +21,10 @@ export const users = pgTable(
     offsetLat: doublePrecision().notNull(),
     offsetLng: doublePrecision().notNull(),
     mutedTopics: textList<NotificationTopic>(),
+    /** Dogs added near home after this are news. Null unless the user has asked for it. */
+    newDogsSince: instant(),
+    /** Outlasts the switch, so that turning it off and on brings no second item that day. */
+    newDogsToldAt: instant(),
     createdAt: instant().notNull(),
     /** In UTC. It takes an unused account's dogs out of Nearby, and is never sent to others. */
     lastUsedOn: date()
@@ -31,6 +35,9 @@ export const users = pgTable(
   },
   (table) => [
     index().on(table.cell),
+    index()
+      .on(table.newDogsSince)
+      .where(sql`${table.newDogsSince} is not null`),
     index()
       .on(table.deletedAt)
       .where(sql`${table.deletedAt} is not null`),
