@@ -32,6 +32,7 @@ export async function createHttpApp(context: Context, routes: Routes[]): Promise
     return503OnClosing: false,
   });
 
+  app.decorate('context', context);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(() => {
     throw notFound('address');

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Authenticator, Viewer } from '../access/viewer';
 import type { Context } from '../context';
 import { ReadyJson } from '../ready-json';
+import { withChangeSignals } from '../services/changes';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -12,6 +13,9 @@ declare module 'fastify' {
     access?: Endpoint['access'];
     /** For a route that reads more with the session, to save a round trip. */
     authenticate?: Authenticator;
+  }
+  interface FastifyInstance {
+    context: Context;
   }
   interface FastifyRequest {
     viewer: Viewer | null;
@@ -31,7 +35,7 @@ type Result<E extends Endpoint> = E extends { response: z.ZodType }
   ? ResponseOf<E> | ReadyJson<ResponseOf<E>>
   : unknown;
 
-/** Serves an endpoint: checks the session, validates the request and trims the reply. */
+/** Serves an endpoint: checks the session and the request, signals a write and trims the reply. */
 export function handle<E extends Endpoint, V extends Viewer = Viewer>(
   app: FastifyInstance,
   endpoint: E,
@@ -53,7 +57,11 @@ export function handle<E extends Endpoint, V extends Viewer = Viewer>(
     },
     async handler(request, reply) {
       const { viewer, params, query, body } = request;
-      const result = await handler({ viewer, params, query, body, request, reply } as Call<E, V>);
+      const run = (): ReturnType<typeof handler> =>
+        handler({ viewer, params, query, body, request, reply } as Call<E, V>);
+      const result = await (viewer && method !== 'GET'
+        ? withChangeSignals(app.context, endpoint, { me: viewer.id, params }, run)
+        : run());
       if (result instanceof ReadyJson) {
         reply.type('application/json; charset=utf-8');
         return result.bytes;

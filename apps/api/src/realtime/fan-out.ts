@@ -16,6 +16,8 @@ export function startFanOut(context: Context, roster: Roster): () => void {
 
   async function deliver(signal: Signal, userIds: string[]): Promise<void> {
     switch (signal.kind) {
+      case 'changed':
+        return roster.send(userIds, { type: 'changed', subject: signal.subject, id: signal.id });
       case 'message': {
         const message = await loadMessage(context, signal.messageId);
         return roster.send(userIds, { type: 'message:new', message });

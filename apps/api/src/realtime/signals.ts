@@ -1,3 +1,4 @@
+import type { Change } from '@dos/core/api/changes';
 import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { Database, Driver } from '../db/database';
@@ -8,6 +9,7 @@ const USERS_PER_PAYLOAD = 180;
 
 /** Tells every server that something changed for these users. It carries ids and nothing else. */
 export type Signal = { userIds: string[] } & (
+  | ({ kind: 'changed' } & Change)
   | { kind: 'message'; conversationId: string; messageId: string }
   | {
       kind: 'message-read';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { text } from '../text';
+import type { Change } from './changes';
 import type { Message } from './chat';
 import { id, uploadedPhotoUrl } from './common';
 import type { ErrorBody } from './errors';
@@ -69,6 +70,7 @@ export type ServerFrame =
   | ({ type: 'message:read' } & ReadReceipt)
   /** `link` is null once a request or friendship with that user has ended, for whatever reason. */
   | { type: 'friendship:changed'; userId: string; link: FriendshipLink | null }
+  | ({ type: 'changed' } & Change)
   | { type: 'notification:new'; notification: InboxItem }
   /** `id` is that of the refused frame, if it had one. */
   | ({ type: 'error'; id?: string } & ErrorBody);

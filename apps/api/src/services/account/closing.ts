@@ -6,6 +6,7 @@ import { friendships } from '../../db/schema/friends';
 import { walks } from '../../db/schema/walks';
 import { sendSignal, type Signal } from '../../realtime/signals';
 import { recalculateRatings } from '../businesses/ratings';
+import { signalSharedRecords } from '../changes';
 import { cancelWalksUnsigned } from '../walks/organising';
 import { endAllSessions } from './sessions';
 
@@ -52,6 +53,7 @@ export async function closeAccount(
     "its organiser's account was closed",
     now,
   );
+  await signalSharedRecords(tx, userId, now);
   await tx.update(users).set(closure).where(eq(users.id, userId));
   await spreadAccountStatus(tx, userId);
   await endAllSessions(tx, userId);

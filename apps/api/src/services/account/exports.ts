@@ -11,6 +11,7 @@ import type { Context } from '../../context';
 import { onlyRow } from '../../db/database';
 import { lock } from '../../db/locks';
 import { dataExports } from '../../db/schema/account/exports';
+import { signalChange } from '../changes';
 import { notify } from '../inbox/notify';
 import { exportContents } from './export-contents';
 
@@ -80,7 +81,9 @@ function markReady({ db, clock }: Context, id: string): Promise<void> {
       .set({ readyAt: now, expiresAt: addDays(now, limits.exportDays) })
       .where(and(eq(exportId, id), isNull(readyAt)))
       .returning();
-    if (!done || now <= addMinutes(done.requestedAt, 1)) return;
+    if (!done) return;
+    await signalChange(tx, { subject: 'export', id: done.userId }, now);
+    if (now <= addMinutes(done.requestedAt, 1)) return;
     await notify(tx, {
       recipients: [done.userId],
       topic: 'account',

@@ -9,6 +9,7 @@ import { dogs } from '../../../db/schema/dogs';
 import { notifications } from '../../../db/schema/inbox';
 import { walks } from '../../../db/schema/walks';
 import { recalculateRatings } from '../../businesses/ratings';
+import { signalChange } from '../../changes';
 import { setPhotos } from '../../photos/attachments';
 import { cancelWalksUnsigned } from '../../walks/organising';
 import { resolveReports, type OpenReport } from './open-reports';
@@ -45,12 +46,13 @@ const REMOVERS: Record<ReportTarget, (tx: Database, removal: Removal) => Promise
     await setPhotos(tx, authorId, { type: 'dog', id }, []);
   },
   // The row stays, because a gap in a thread means a missed message.
-  async message(tx, { id, authorId }) {
+  async message(tx, { id, authorId, now }) {
     const { conversationId } = onlyRow(
       await tx.update(messages).set({ text: REMOVED }).where(eq(messages.id, id)).returning(),
     );
     await setPhotos(tx, authorId, { type: 'message', id }, []);
     await removeQuotes(tx, authorId, conversationId);
+    await signalChange(tx, { subject: 'conversation', id: conversationId }, now);
   },
   async walk(tx, { id, authorId, now }) {
     await tx.update(walks).set({ title: REMOVED, areaLabel: REMOVED }).where(eq(walks.id, id));
@@ -73,7 +75,13 @@ export function removeReportedContent(
 ): Promise<void> {
   const now = clock.now();
   return db.transaction(async (tx) => {
-    if (content) await REMOVERS[targetType](tx, { id, authorId: content.authorId, now });
+    if (content) {
+      if (targetType !== 'message') {
+        const subject = targetType === 'user' ? 'account' : targetType;
+        await signalChange(tx, { subject, id }, now);
+      }
+      await REMOVERS[targetType](tx, { id, authorId: content.authorId, now });
+    }
     await resolveReports(tx, id, now);
   });
 }

@@ -4,6 +4,7 @@ import type { Database } from '../../../db/database';
 import { users } from '../../../db/schema/account/users';
 import { OperatorError } from '../../../operator-error';
 import { closeAccount, spreadAccountStatus } from '../../account/closing';
+import { signalSharedRecords } from '../../changes';
 
 async function holdAccount(tx: Database, userId: string): Promise<void> {
   const [user] = await tx
@@ -23,10 +24,11 @@ export function suspendAccount({ db, clock }: Context, userId: string): Promise<
   });
 }
 
-export function reinstateAccount({ db }: Context, userId: string): Promise<void> {
+export function reinstateAccount({ db, clock }: Context, userId: string): Promise<void> {
   return db.transaction(async (tx) => {
     await holdAccount(tx, userId);
     await tx.update(users).set({ suspendedAt: null }).where(eq(users.id, userId));
     await spreadAccountStatus(tx, userId);
+    await signalSharedRecords(tx, userId, clock.now());
   });
 }
