@@ -6,6 +6,7 @@ it('has safe defaults, and reads an empty variable as unset', () => {
     host: '127.0.0.1',
     port: 3000,
     databaseUrl: undefined,
+    streetTiles: null,
     hasRateLimits: true,
     trustedProxies: [],
   });
@@ -16,6 +17,11 @@ it.each([
   ['DATABASE_URL', 'mysql://localhost/dogs'],
   ['PUBLIC_URL', 'dogs.example'],
   ['SMS_GATEWAY_URL', 'ftp://sms.example'],
+  ['MAP_TILES_URL', 'tiles.example/{z}/{x}/{y}.png'],
+  ['MAP_TILES_URL', 'https://tiles.example/{z}/{x}.png'],
+  ['MAP_TILES_URL', 'https://tiles.example/{z}/{x}/{y}{r}.png'],
+  ['MAP_TILES_URL', 'https://{z}.tiles.example/{x}/{y}.png'],
+  ['MAP_TILES_URL', 'https://me:secret@tiles.example/{z}/{x}/{y}.png'],
   ['TRUST_PROXY', 'everyone'],
   ['LOG_LEVEL', 'loud'],
 ])('names %s when it is wrong', (name, value) => {

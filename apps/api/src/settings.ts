@@ -6,6 +6,18 @@ import { WEB_BUILD_DIR } from './paths';
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
 
+/** Every phone is given this address, and its host goes into the page's security policy. */
+const tileAddress = webAddress
+  .refine(
+    (url) => ['{z}', '{x}', '{y}'].every((part) => url.includes(part)),
+    'must hold {z}, {x} and {y}, as in https://tiles.example/{z}/{x}/{y}.png',
+  )
+  .refine((url) => !/[{}]/.test(url.replace(/\{[zxy]\}/g, '')), 'must hold no other placeholder')
+  .refine(
+    (url) => /^https?:\/\/[a-z\d.-]+(?::\d+)?[/?]/i.test(url),
+    'must name one host, by name or IPv4 address, with no user or password',
+  );
+
 const proxyAddresses = z
   .string()
   .transform((list) => list.split(',').map((address) => address.trim()))
@@ -36,6 +48,11 @@ const environment = z
     SMS_GATEWAY_URL: webAddress.optional(),
     SMS_GATEWAY_TOKEN: z.string().optional(),
     GEOCODER_URL: webAddress.optional(),
+    MAP_TILES_URL: tileAddress.optional(),
+    MAP_TILES_ATTRIBUTION: z
+      .string()
+      .max(80, 'must be 80 characters or fewer')
+      .default('© OpenStreetMap contributors'),
     RATE_LIMITS: z.enum(['on', 'off'], 'must be "on" or "off"').default('on'),
     TRUST_PROXY: proxyAddresses.default([]),
     LOG_LEVEL: z
@@ -58,6 +75,9 @@ const environment = z
     smsGatewayUrl: env.SMS_GATEWAY_URL,
     smsGatewayToken: env.SMS_GATEWAY_TOKEN,
     geocoderUrl: env.GEOCODER_URL,
+    streetTiles: env.MAP_TILES_URL
+      ? { urlTemplate: env.MAP_TILES_URL, attribution: env.MAP_TILES_ATTRIBUTION }
+      : null,
     hasRateLimits: env.RATE_LIMITS === 'on',
     trustedProxies: env.TRUST_PROXY,
     logLevel: env.LOG_LEVEL,

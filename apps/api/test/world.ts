@@ -56,6 +56,7 @@ export async function createWorld(server) {
     'PUT /me/device': ['/me/device', { platform: 'ios', token: 'device' }],
     'POST /notifications/read': ['/notifications/read', { upToId: notification.id }],
     'GET /places': ['/places?q=berlin'],
+    'GET /places/map': ['/places/map'],
     'GET /places/nearest': ['/places/nearest?cell=495091340'],
     'GET /places/tiles/{zoom}/{x}/{y}': ['/places/tiles/4/8/5'],
     'POST /geocode': ['/geocode', { address: 'Berlin, Germany', near: BERLIN }],

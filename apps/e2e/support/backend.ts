@@ -46,14 +46,14 @@ export async function launchServer(argsFor, env, onLine) {
 }
 
 /** An empty server, with an SMS gateway that keeps what it is sent. */
-export async function startBackend() {
+export async function startBackend(settings = {}) {
   const texts = [];
   const gateway = createServer(async (request, response) => {
     texts.push(await json(request));
     response.end();
   }).unref();
   await once(gateway.listen(0, '127.0.0.1'), 'listening');
-  const env = { SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}` };
+  const env = { ...settings, SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}` };
 
   const lastTextTo = (phone) => texts.findLast(({ to }) => to === phone)?.text;
   return {

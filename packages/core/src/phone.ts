@@ -20,6 +20,12 @@ export function readPhone(typed: string): PhoneReading {
   return { e164: number.number };
 }
 
+/** "GB" for a British number. */
+export function countryOfPhone(e164: string): string | undefined {
+  const number = parsePhoneNumberFromString(e164);
+  return number?.country ?? number?.getPossibleCountries()[0];
+}
+
 /** "+44 20 7946 0000". */
 export function spacedPhone(e164: string): string {
   return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;

@@ -11,13 +11,15 @@ const DEV_SERVER_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 /** For each address, photos included. Many phones can share one. */
 const REQUESTS_PER_MINUTE = 3000;
 
-async function addHeaders(app: FastifyInstance): Promise<void> {
+async function addHeaders(app: FastifyInstance, { settings }: Context): Promise<void> {
+  const tileHosts = settings.streetTiles ? [new URL(settings.streetTiles.urlTemplate).origin] : [];
   // Fastify's plugin for Helmet would compile these options again for every request.
   const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'", 'blob:', 'data:'],
+        imgSrc: ["'self'", 'blob:', 'data:', ...tileHosts],
         scriptSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         objectSrc: ["'none'"],
@@ -50,7 +52,7 @@ async function addRateLimit(app: FastifyInstance): Promise<void> {
 }
 
 export async function addProtection(app: FastifyInstance, context: Context): Promise<void> {
-  await addHeaders(app);
+  await addHeaders(app, context);
   if (context.settings.hasRateLimits) await addRateLimit(app);
 
   app.decorateRequest('viewer', null);

@@ -30,7 +30,9 @@ const TABLE = {
     ...['/friendships', '/blocks', '/conversations', '/notifications', '/walks', '/businesses'].map(
       (path) => `GET ${path}`,
     ),
-    ...['/places', '/places/nearest', '/places/tiles/{zoom}/{x}/{y}'].map((path) => `GET ${path}`),
+    ...['/places', '/places/map', '/places/nearest', '/places/tiles/{zoom}/{x}/{y}'].map(
+      (path) => `GET ${path}`,
+    ),
     'POST /geocode',
     'POST /auth/sign-out',
     'PATCH /me',

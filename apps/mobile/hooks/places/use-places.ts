@@ -1,4 +1,9 @@
-import { placesApi, type Place, type TileContent } from '@dos/core/api/places';
+import {
+  placesApi,
+  type Place,
+  type StreetTileSource,
+  type TileContent,
+} from '@dos/core/api/places';
 import { cellOf, type Position } from '@dos/core/places/grid';
 import type { Tile } from '@dos/core/places/mercator';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
@@ -45,6 +50,11 @@ export function useNearestTown(position: Position | null): Place | undefined {
     { query: { cell } },
     { ...UNSTORED, enabled: position !== null },
   ).data;
+}
+
+export function useStreetTileSource(): StreetTileSource | undefined {
+  const policy = { retention: 'never', staleTime: TILE_MEMORY_MS } as const;
+  return useApiQuery(placesApi.map, {}, policy).data?.streetTiles ?? undefined;
 }
 
 async function loadTile(tile: Tile): Promise<LoadedTile> {

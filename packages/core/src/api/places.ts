@@ -7,6 +7,8 @@ import { endpoint } from './endpoint';
 
 const place = z.object({
   name: z.string(),
+  /** Only where its region has another town of this name. */
+  district: z.string().optional(),
   /** Empty where a country has no regions. */
   region: z.string(),
   country: z.string(),
@@ -16,8 +18,8 @@ const place = z.object({
 export type Place = z.output<typeof place>;
 
 /** "Oxford, England, United Kingdom", without repeats such as "Hamburg, Hamburg". */
-export function placeLabel({ name, region, country }: Place): string {
-  return [...new Set([name, region, country])].filter(Boolean).join(', ');
+export function placeLabel({ name, district, region, country }: Place): string {
+  return [...new Set([name, district, region, country])].filter(Boolean).join(', ');
 }
 
 const town = z.object({ name: z.string(), lat: z.number(), lng: z.number(), population: z.int() });
@@ -36,6 +38,13 @@ const tile = z
   .object({ zoom: tileNumber.max(MAX_TILE_ZOOM), x: tileNumber, y: tileNumber })
   .refine(({ zoom, x, y }) => Math.max(x, y) < 2 ** zoom, 'That tile is outside the map.');
 
+const streetTiles = z.object({
+  /** Raster tiles 256 pixels wide, with `{z}`, `{x}` and `{y}` to fill in. */
+  urlTemplate: z.string(),
+  attribution: z.string(),
+});
+export type StreetTileSource = z.output<typeof streetTiles>;
+
 const geocoded = z.object({
   lat: z.number(),
   lng: z.number(),
@@ -49,7 +58,7 @@ export const placesApi = {
   search: endpoint({
     method: 'GET',
     path: '/places',
-    summary: 'Search towns by name, best first',
+    summary: 'Search towns by name, with any district, county, state or country; best first',
     access: 'session',
     query: z.object({ q: text(limits.address).default('') }),
     response: page(place),
@@ -69,6 +78,13 @@ export const placesApi = {
     access: 'session',
     params: tile,
     response: tileContent,
+  }),
+  map: endpoint({
+    method: 'GET',
+    path: '/places/map',
+    summary: "Read where the operator's street tiles are; null when there are none",
+    access: 'session',
+    response: z.object({ streetTiles: streetTiles.nullable() }),
   }),
   geocode: endpoint({
     method: 'POST',

@@ -43,7 +43,9 @@ const POSTAL_ABBREVIATIONS: Record<string, string> = {
   'CA.14': 'nu',
 };
 
-const ADMINISTRATIVE_WORDS = /^(?:state of|county|province of) | (?:county|province|state)$/;
+const ADMINISTRATIVE_PREFIX =
+  /^(?:(?:[a-z]+ ){0,2}(?:state|county|city|borough|district|province) of|county|greater|sir|gemeente|regierungsbezirk|(?:provincia|departement|citta metropolitana) (?:de la|de l|des|del|de|di|du|d)) /;
+const ADMINISTRATIVE_SUFFIX = / (?:county borough|county|province|state|council|municipality)$/;
 
 const englishNames = new Intl.DisplayNames('en', { type: 'region' });
 const countryKeyCache = new Map<string, string[]>();
@@ -57,7 +59,7 @@ export function countryName(code: string): string {
   return englishNames.of(code) ?? code;
 }
 
-function countryKeys(code: string): string[] {
+export function countryKeys(code: string): string[] {
   let keys = countryKeyCache.get(code);
   if (!keys) {
     const { language } = new Intl.Locale('und', { region: code }).maximize();
@@ -68,35 +70,25 @@ function countryKeys(code: string): string[] {
   return keys;
 }
 
-function longAndShort(name: string): string[] {
+/** "County Durham" is also "Durham". */
+export function areaKeys(name: string): string[] {
   const key = nameKey(name);
-  return key ? [key, key.replace(ADMINISTRATIVE_WORDS, '')] : [];
+  const short = key.replace(ADMINISTRATIVE_PREFIX, '').replace(ADMINISTRATIVE_SUFFIX, '');
+  return key ? [...new Set([key, short])] : [];
+}
+
+export function postalAbbreviation({ countryCode, regionCode }: Area): string | undefined {
+  return /^[A-Z]{2,}$/.test(regionCode)
+    ? regionCode.toLowerCase()
+    : POSTAL_ABBREVIATIONS[`${countryCode}.${regionCode}`];
 }
 
 /** What people call the area's country and region. */
-export function territoryKeys({ countryCode, regionCode, region }: Area): string[] {
-  const abbreviation = /^[A-Z]{2,}$/.test(regionCode)
-    ? regionCode.toLowerCase()
-    : POSTAL_ABBREVIATIONS[`${countryCode}.${regionCode}`];
+export function territoryKeys(area: Area): string[] {
+  const abbreviation = postalAbbreviation(area);
   return [
-    ...countryKeys(countryCode),
-    ...longAndShort(region),
+    ...countryKeys(area.countryCode),
+    ...areaKeys(area.region),
     ...(abbreviation ? [abbreviation] : []),
   ];
-}
-
-/**
- * Whether `words` are nothing but names of the area, as in "il usa". While someone is still
- * typing, the last name may be unfinished.
- */
-export function describesArea(area: Area, words: string[], { isTyping = false } = {}): boolean {
-  const keys = [...new Set([...territoryKeys(area), ...longAndShort(area.county)])];
-  const covers = (rest: string): boolean =>
-    rest === '' ||
-    keys.some(
-      (key) =>
-        (isTyping && key.startsWith(rest)) ||
-        (`${rest} `.startsWith(`${key} `) && covers(rest.slice(key.length + 1))),
-    );
-  return covers(words.join(' '));
 }

@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { NAME_BUCKETS, bucketOf, nameKey } from './name-keys';
+import { areaKeys } from './areas';
+import { NAME_BUCKETS, bucketOf, nameKey, shortName } from './name-keys';
 
 /** Columns of places, largest place first. A place's id is its row. */
 export interface PlaceTables {
@@ -15,11 +16,18 @@ export interface PlaceTables {
   areaIds: Uint32Array;
   /** Country code, region code, region and county, joined by tabs. */
   areas: string[];
-  /** Entries of newline, key, tab, `=` for a main name or `~` for another, and a base-36 id. */
+  /** Five numbers for each area: the south, north, west and east of its towns, and their people. */
+  areaExtents: Int32Array;
+  /**
+   * Entries of newline, key, tab, `=` for a main name or `~` for another, and a base-36 id. A
+   * county's key follows `COUNTY_MARK`, and its id is that of its area.
+   */
   buckets: Buffer[];
 }
 
 export const COORDINATE_SCALE = 1e5;
+export const COUNTY_MARK = '#';
+export const EXTENT_LENGTH = 5;
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -50,6 +58,8 @@ const ROWS_PER_TURN = 1000;
 const VANISHED_KINDS = new Set(['PPLH', 'PPLQ', 'PPLW']);
 /** Airport codes would shadow words and regions, but "NYC" is what people call a city this large. */
 const KNOWN_BY_INITIALS_POPULATION = 3_000_000;
+/** The short form of a smaller place's name counts only as a nickname. */
+const KNOWN_FOR_SHORT_POPULATION = 5000;
 
 function rowAt(file: Buffer, start: number): Row {
   const end = file.indexOf(NEWLINE, start);
@@ -84,15 +94,27 @@ async function readAreaNames(path: string): Promise<Map<string, string>> {
 function keysOf(row: Row): Map<string, string> {
   const keepsInitials = Number(row('population')) >= KNOWN_BY_INITIALS_POPULATION;
   const keys = new Map<string, string>();
+  const shortMark = Number(row('population')) >= KNOWN_FOR_SHORT_POPULATION ? '=' : '~';
+  const mainKey = nameKey(row('name'));
   for (const name of row('otherNames').split(',')) {
     if (/^[a-z]/.test(name) || (!keepsInitials && /^[A-Z]{2,4}$/.test(name))) continue;
-    keys.set(nameKey(name), '~');
+    const key = nameKey(name);
+    // "Hull" is short for Kingston upon Hull, and counts as much.
+    keys.set(key, ` ${mainKey} `.includes(` ${key} `) ? shortMark : '~');
   }
   keys
-    .set(nameKey(row('name')), '=')
+    .set(nameKey(shortName(row('name'))), shortMark)
+    .set(mainKey, '=')
+    .set(mainKey.replace(' upon ', ' on '), '=')
     .set(nameKey(row('asciiName')), '=')
     .delete('');
   return keys;
+}
+
+function widened(extent: number[] | undefined, lat = 0, lng = 0, population = 0): number[] {
+  const [south = lat, north = lat, west = lng, east = lng, people = 0] = extent ?? [];
+  const { min, max } = Math;
+  return [min(south, lat), max(north, lat), min(west, lng), max(east, lng), people + population];
 }
 
 /** Gathers text outside the JavaScript heap, which keeps the build's memory flat. */
@@ -125,6 +147,7 @@ export async function buildTables(): Promise<PlaceTables> {
   const areaIds = new Uint32Array(starts.length);
   const names = new TextSink();
   const areas = new Map<string, number>();
+  const extents: number[][] = [];
   const buckets = Array.from({ length: NAME_BUCKETS }, () => new TextSink());
 
   for (const [id, start] of starts.entries()) {
@@ -140,7 +163,11 @@ export async function buildTables(): Promise<PlaceTables> {
     const county = counties.get(`${regionCode}.${row('county')}`);
     const area = [row('country'), row('region'), regions.get(regionCode), county].join('\t');
     const areaId = areas.get(area) ?? areas.size;
+    for (const key of areas.has(area) ? [] : areaKeys(county ?? '')) {
+      buckets[bucketOf(key)]?.add(`\n${COUNTY_MARK}${key}\t=${areaId.toString(36)}`);
+    }
     areas.set(area, areaId);
+    extents[areaId] = widened(extents[areaId], lat[id], lng[id], population[id]);
     areaIds[id] = areaId;
 
     for (const [key, mark] of keysOf(row)) {
@@ -156,6 +183,7 @@ export async function buildTables(): Promise<PlaceTables> {
     nameEnds,
     areaIds,
     areas: [...areas.keys()],
+    areaExtents: Int32Array.from(extents.flat()),
     buckets: buckets.map((bucket) => bucket.written),
   };
 }

@@ -3,14 +3,16 @@ import type { Position } from '@dos/core/places/grid';
 import type { Tile } from '@dos/core/places/mercator';
 import { LRUCache } from 'lru-cache';
 import { loadTables } from './load-tables';
-import { nearestPlace } from './nearest';
+import { labelledPlace } from './labelled-place';
+import { nearestTown } from './nearest';
 import { PlaceIndex } from './place-index';
-import { searchPlaces } from './search';
+import type { Whereabouts } from './preference';
+import { suggestTowns } from './resolve';
 import { describeTile } from './tile';
 
 /** The world's towns, from GeoNames (CC BY 4.0). */
 export interface Gazetteer {
-  search(query: string): Promise<Place[]>;
+  search(query: string, from?: Whereabouts): Promise<Place[]>;
   /** The town that people at this position would say they are in or near. */
   nearest(position: Position): Promise<Place>;
   tile(tile: Tile): Promise<TileContent>;
@@ -32,8 +34,14 @@ export function placeIndex(): Promise<PlaceIndex> {
 }
 
 export const gazetteer: Gazetteer = {
-  search: async (query) => searchPlaces(await placeIndex(), query),
-  nearest: async (position) => nearestPlace(await placeIndex(), position),
+  async search(query, from = {}) {
+    const index = await placeIndex();
+    return suggestTowns(index, query, from).map((id) => labelledPlace(index, id));
+  },
+  async nearest(position) {
+    const index = await placeIndex();
+    return index.place(nearestTown(index, position));
+  },
   async tile(tile) {
     const key = `${tile.zoom}/${tile.x}/${tile.y}`;
     const content = tiles.get(key) ?? describeTile(await placeIndex(), tile);

@@ -21,6 +21,14 @@ export function nameKey(name: string): string {
   return keyOfWords(searchWords(name));
 }
 
+/** "Newcastle" for Newcastle upon Tyne, and "Frankfurt" for Frankfurt (Oder). */
+export function shortName(name: string): string {
+  return name.replace(
+    /(?:[ -](?:upon|on|under|by|next|am|an|im|in|bei|ob|sur|en|aan)[ -]| \().*/,
+    '',
+  );
+}
+
 /** Keys that start with the same two characters share a bucket, so a look-up reads only one. */
 export function bucketOf(key: string): number {
   return (key.charCodeAt(0) * 31 + (key.charCodeAt(1) || 0)) % NAME_BUCKETS;

@@ -1,4 +1,3 @@
-import type { Place } from '@dos/core/api/places';
 import { KM_PER_DEGREE, greatCircleKm } from '@dos/core/places/distance';
 import { cellCentre, cellOf, type Position } from '@dos/core/places/grid';
 import type { PlaceIndex } from './place-index';
@@ -15,13 +14,14 @@ const BANDS = [0.3, 3, 180];
  * Depends on the position's cell alone, so the name tells nothing finer. The largest town in the
  * cell itself always wins: choosing a town by name gives that name back.
  */
-export function nearestPlace(index: PlaceIndex, position: Position): Place {
+export function nearestTown(index: PlaceIndex, position: Position, smallest = 0): number {
   const cell = cellOf(position);
   const centre = cellCentre(cell);
   let best = { id: 0, remoteness: Infinity };
 
   for (const degrees of BANDS) {
     index.eachBetween(centre.lat - degrees, centre.lat + degrees, (id) => {
+      if (index.population(id) < smallest) return;
       const town = index.position(id);
       const km = cellOf(town) === cell ? 0 : greatCircleKm(centre, town);
       const remoteness =
@@ -30,5 +30,5 @@ export function nearestPlace(index: PlaceIndex, position: Position): Place {
     });
     if (best.remoteness < degrees * KM_PER_DEGREE - LONGEST_REACH_KM) break;
   }
-  return index.place(best.id);
+  return best.id;
 }

@@ -1,13 +1,23 @@
 import type { Place } from '@dos/core/api/places';
 import type { Position } from '@dos/core/places/grid';
 import { countryName, parseArea, territoryKeys, type Area } from './areas';
-import { COORDINATE_SCALE, type PlaceTables } from './build-tables';
+import { COORDINATE_SCALE, COUNTY_MARK, EXTENT_LENGTH, type PlaceTables } from './build-tables';
 import { bucketOf } from './name-keys';
 
 export interface NameMatch {
   id: number;
   /** False for a name in another language, a former name or a nickname. */
   isMainName: boolean;
+}
+
+/** The box around a county's towns, in degrees, and how many people live in them. */
+export interface County {
+  countryCode: string;
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+  population: number;
 }
 
 const TAB = 0x09;
@@ -53,6 +63,21 @@ export class PlaceIndex {
   /** Places with a key that starts with these two or more characters, largest first. */
   startingWith(prefix: string): Generator<NameMatch> {
     return this.entries(bucketOf(prefix), `\n${prefix}`);
+  }
+
+  countiesNamed(key: string): County[] {
+    const { areas, areaExtents } = this.tables;
+    return [...this.entries(bucketOf(key), `\n${COUNTY_MARK}${key}\t`)].map(({ id }) => {
+      const at = (offset: number): number => areaExtents[id * EXTENT_LENGTH + offset] ?? 0;
+      return {
+        countryCode: parseArea(areas[id] ?? '').countryCode,
+        south: at(0) / COORDINATE_SCALE,
+        north: at(1) / COORDINATE_SCALE,
+        west: at(2) / COORDINATE_SCALE,
+        east: at(3) / COORDINATE_SCALE,
+        population: at(4),
+      };
+    });
   }
 
   /** Whether some country or region goes by this key. */

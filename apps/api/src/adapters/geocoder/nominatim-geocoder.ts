@@ -4,13 +4,17 @@ import { greatCircleKm } from '@dos/core/places/distance';
 import { MAX_LATITUDE, type Position } from '@dos/core/places/grid';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { NEAR_KM, SAME_PLACE_KM, type Geocoder } from './geocoder';
+import { NEAR_KM, SAME_PLACE_KM } from '../gazetteer/preference';
+import type { Geocoder } from './geocoder';
 
 const TIMEOUT_MS = 5000;
 const CANDIDATES = 10;
 
 /** Nominatim's ranks: lower ones are counties, regions and countries. */
-const FIRST_RANK = { town: 13, street: 26, building: 28 };
+const FIRST_RANK = { county: 12, town: 13, street: 26, building: 28 };
+const TOWN_TYPES = new Set(['city', 'town', 'village', 'municipality', 'borough']);
+/** Degrees to each side of the whole degree nearest to the user. */
+const VIEWBOX_REACH = 1.5;
 /** A rival this close in importance makes the address ambiguous. */
 const CLEAR_LEAD = 0.1;
 
@@ -32,27 +36,43 @@ type Match = z.output<typeof searchReply>[number];
 function precisionOf({ place_rank: rank, addresstype }: Match): Geocoded['precision'] | null {
   if (rank >= FIRST_RANK.building) return 'building';
   if (rank >= FIRST_RANK.street) return 'street';
-  // A city that is also a state or a county, such as Berlin, has that rank.
-  return rank >= FIRST_RANK.town || addresstype === 'city' ? 'town' : null;
+  // A town that is its own county or state has that rank. Older servers send no address type.
+  const isTown = addresstype ? TOWN_TYPES.has(addresstype) : rank === FIRST_RANK.county;
+  return rank >= FIRST_RANK.town || isTown ? 'town' : null;
 }
 
-function onlyPlausible(matches: Match[], near?: Position): Match | null {
+function plausible(matches: Match[], near?: Position): Match[] {
   const local = matches.filter((match) => near && greatCircleKm(near, match) <= NEAR_KM);
   const [best, ...others] = local.length > 0 ? local : matches;
-  if (!best) return null;
+  if (!best) return [];
   const isRival = (other: Match): boolean =>
     precisionOf(other) === precisionOf(best) &&
     greatCircleKm(best, other) > SAME_PLACE_KM &&
     (best.importance ?? 0) - (other.importance ?? 0) < CLEAR_LEAD;
-  return others.some(isRival) ? null : best;
+  return [best, ...others.filter(isRival)];
 }
 
-async function search(baseUrl: string, address: string, timeoutMs: number): Promise<Match[]> {
+/** Without it, the ten best "High Streets" in the world may all be far away. */
+function viewboxAround(near: Position): string {
+  const corner = (side: number): number[] => [
+    Math.max(-180, Math.min(180, Math.round(near.lng) + side * VIEWBOX_REACH)),
+    Math.round(near.lat) + side * VIEWBOX_REACH,
+  ];
+  return [...corner(-1), ...corner(1)].join();
+}
+
+async function search(
+  baseUrl: string,
+  address: string,
+  near: Position | undefined,
+  timeoutMs: number,
+): Promise<Match[]> {
   const url = new URL(baseUrl);
   url.pathname = `${url.pathname.replace(/\/(?:search\/?)?$/, '')}/search`;
   url.searchParams.set('q', address);
   url.searchParams.set('format', 'jsonv2');
   url.searchParams.set('limit', String(CANDIDATES));
+  if (near) url.searchParams.set('viewbox', viewboxAround(near));
   const response = await fetch(url, {
     headers: { 'user-agent': 'dog-owner-social', 'accept-language': 'en' },
     signal: AbortSignal.timeout(timeoutMs),
@@ -64,24 +84,23 @@ async function search(baseUrl: string, address: string, timeoutMs: number): Prom
   return reply.data;
 }
 
-/** Asks the operator's own server. A user's area is applied here and never sent to it. */
+/** Asks the operator's own server. It learns the user's area to a whole degree only. */
 export function nominatimGeocoder(baseUrl: string, log: Logger, timeoutMs = TIMEOUT_MS): Geocoder {
   return {
-    async locate(address, near) {
-      const matches = await search(baseUrl, address, timeoutMs).catch((err: unknown) => {
+    async locate(address, { near } = {}) {
+      const matches = await search(baseUrl, address, near, timeoutMs).catch((err: unknown) => {
         log.warn({ err }, 'The server at GEOCODER_URL failed');
         throw new Refusal(
           'unavailable',
           'Addresses cannot be looked up just now. Try again, or choose the place on the map.',
         );
       });
-      const match = onlyPlausible(
-        matches.filter(({ lat }) => Math.abs(lat) <= MAX_LATITUDE),
-        near,
-      );
-      const precision = match && precisionOf(match);
-      if (!match || !precision) return null;
-      return { lat: match.lat, lng: match.lng, label: match.display_name, precision };
+      const onMap = matches.filter(({ lat }) => Math.abs(lat) <= MAX_LATITUDE);
+      return plausible(onMap, near).flatMap((match) => {
+        const { lat, lng, display_name: label } = match;
+        const precision = precisionOf(match);
+        return precision ? [{ lat, lng, label, precision }] : [];
+      });
     },
   };
 }

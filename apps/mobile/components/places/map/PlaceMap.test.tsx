@@ -1,8 +1,10 @@
+import { placesApi } from '@dos/core/api/places';
 import { cellOf } from '@dos/core/places/grid';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { Text } from 'react-native';
 import { expectDrawnText, layOut, serveTowns } from '@/test/map';
-import { Providers } from '@/test/phone';
+import { Providers, server } from '@/test/phone';
 import { PlaceMap } from './PlaceMap';
 
 const centre = { lat: 51.75, lng: -1.26 };
@@ -62,6 +64,25 @@ it('is drawn, with towns, rings and a credit, when the phone has no Mapbox', asy
   expect(screen.getByText('© GeoNames')).toBeOnTheScreen();
   await expectDrawnText('1 km');
   await expectDrawnText('3 km');
+});
+
+it("lays the operator's tiles under its markers, off the disk, and drops those that fail", async () => {
+  const streetTiles = { urlTemplate: 'https://tiles.test/{z}/{x}/{y}.png', attribution: '© OSM' };
+  server.on(placesApi.map, { streetTiles });
+  await showMap();
+  expect(await screen.findByText('© OSM © GeoNames')).toBeOnTheScreen();
+  const tiles = screen.UNSAFE_getAllByType(Image).map(({ props }) => props);
+  expect(tiles).toContainEqual(
+    expect.objectContaining({
+      source: { uri: 'https://tiles.test/12/2033/1357.png' },
+      cachePolicy: 'memory',
+    }),
+  );
+
+  act(() => tiles.forEach(({ onError }) => onError({ error: '503' })));
+  expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
+  await expectDrawnText('Headington');
+  expect(screen.getByRole('img', { name: 'm1' })).toBeOnTheScreen();
 });
 
 it('merges markers when pinched out, and gives the whole group when it is pressed', async () => {

@@ -63,7 +63,9 @@ export function PlaceSearch({ onChoose, children }: Props): ReactNode {
                     key={[place.name, place.lat, place.lng].join()}
                     icon="location-outline"
                     label={place.name}
-                    detail={[place.region, place.country].filter(Boolean).join(', ')}
+                    detail={[place.district, place.region, place.country]
+                      .filter(Boolean)
+                      .join(', ')}
                     onPress={() => choose(place)}
                   />
                 ))}

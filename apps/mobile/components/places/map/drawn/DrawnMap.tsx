@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/ui/Icon';
-import { useMapTiles } from '@/hooks/places/use-places';
+import { useMapTiles, useStreetTileSource } from '@/hooks/places/use-places';
 import { usePalette } from '@/theme/styles';
 import type { MapBodyProps } from '../body-props';
 import { fromScreen, isInView, toScreen, type Point } from '../geometry/camera';
@@ -15,13 +15,14 @@ import { CellAreas } from './CellAreas';
 import { MapFooter, footerBox } from './MapFooter';
 import { Rings, ringLabelBoxes } from './Rings';
 import { SettledLand } from './SettledLand';
+import { StreetTiles } from './StreetTiles';
 import { TownNames } from './TownNames';
 import { useDesktopInput } from './use-desktop-input';
 import { useTouchGestures } from './use-touch-gestures';
 
 const MARKER_BOX = { width: MARKER_SIZE, height: MARKER_SIZE };
 
-/** A map drawn from the gazetteer. Without a connection it lacks only its towns. */
+/** A map drawn from the gazetteer, with streets where the operator serves them. It works offline. */
 export function DrawnMap({
   label,
   view,
@@ -44,6 +45,7 @@ export function DrawnMap({
   const gestures = useTouchGestures(input);
   const { hasKeyboardFocus } = useDesktopInput(input);
   const tiles = useMapTiles(tilesInView(view)) ?? [];
+  const streets = useStreetTileSource();
 
   const placed = overlays.map((overlay) => {
     const { x, y } = toScreen(overlay.position, view);
@@ -59,6 +61,9 @@ export function DrawnMap({
     controlsBox(view),
     footerBox(view, coveredBottom),
   ];
+  const names = (
+    <TownNames towns={tiles.flatMap(({ towns }) => towns)} view={view} obstacles={obstacles} />
+  );
 
   return (
     <View
@@ -73,13 +78,14 @@ export function DrawnMap({
         <Svg width={view.width} height={view.height}>
           <SettledLand tiles={tiles} view={view} />
           <Path d={gridPath(view)} stroke={palette.mapGrid} strokeWidth={1} />
+          {/* Street tiles carry names of their own, and cover these as they arrive. */}
+          {streets && names}
+        </Svg>
+        {streets && <StreetTiles urlTemplate={streets.urlTemplate} view={view} />}
+        <Svg width={view.width} height={view.height} style={StyleSheet.absoluteFill}>
           <Rings rings={rings} view={view} markers={markerBoxes} />
           <CellAreas cells={cells} view={view} />
-          <TownNames
-            towns={tiles.flatMap(({ towns }) => towns)}
-            view={view}
-            obstacles={obstacles}
-          />
+          {!streets && names}
         </Svg>
       </View>
       {placed
@@ -100,6 +106,7 @@ export function DrawnMap({
       <MapFooter
         view={view}
         coveredBottom={coveredBottom}
+        streetsCredit={streets?.attribution}
         hint={
           hasKeyboardFocus ? t(onTap ? 'places.map.pickingKeys' : 'places.map.keys') : undefined
         }

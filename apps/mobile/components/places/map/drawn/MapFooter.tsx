@@ -11,6 +11,7 @@ import { scaleBar } from '../geometry/scale';
 interface Props {
   view: Viewport;
   coveredBottom: number;
+  streetsCredit?: string;
   hint?: string;
 }
 
@@ -21,11 +22,12 @@ export function footerBox({ width, height }: Viewport, coveredBottom: number): B
   return { x: width / 2, y: height - coveredBottom - HEIGHT / 2, width, height: HEIGHT };
 }
 
-/** The scale bar and the credit that the data's licence asks for. */
-export function MapFooter({ view, coveredBottom, hint }: Props): ReactNode {
+/** The scale bar and the credits that the data's licences ask for. */
+export function MapFooter({ view, coveredBottom, streetsCredit, hint }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { metres, width } = scaleBar(view);
+  const backing = streetsCredit !== undefined && styles.backing;
   return (
     <View style={[styles.footer, { bottom: coveredBottom + space.sm }]}>
       {hint !== undefined && (
@@ -34,21 +36,21 @@ export function MapFooter({ view, coveredBottom, hint }: Props): ReactNode {
         </Text>
       )}
       <View style={styles.line}>
-        <View style={{ width }}>
-          <Text
-            variant="caption"
-            colour="secondary"
-            allowFontScaling={false}
-            style={styles.distance}
-          >
+        <View style={backing}>
+          <Text variant="caption" colour="secondary" allowFontScaling={false}>
             {metres < 1000
               ? t('places.map.metres', { metres })
               : t('common.km', { km: metres / 1000 })}
           </Text>
-          <View style={styles.bar} />
+          <View style={[styles.bar, { width }]} />
         </View>
-        <Text variant="caption" colour="secondary" allowFontScaling={false}>
-          {t('places.map.credit')}
+        <Text
+          variant="caption"
+          colour="secondary"
+          allowFontScaling={false}
+          style={[styles.credit, backing]}
+        >
+          {[streetsCredit, t('places.map.credit')].filter(Boolean).join('\n')}
         </Text>
       </View>
     </View>
@@ -63,8 +65,19 @@ const useStyles = paletteStyles((palette) => ({
     gap: space.xs,
     pointerEvents: 'none',
   },
-  line: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
-  distance: { minWidth: 72 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  credit: { flexShrink: 1, textAlign: 'right' },
+  backing: {
+    paddingHorizontal: space.xs,
+    paddingVertical: 2,
+    borderRadius: space.xs,
+    backgroundColor: palette.mapGround,
+  },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: palette.secondary },
   hint: {
     alignSelf: 'center',

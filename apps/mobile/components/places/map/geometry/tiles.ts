@@ -19,13 +19,26 @@ function edges(view: Viewport, zoom: number): Record<'west' | 'east' | 'north' |
   };
 }
 
-export function tilesInView(view: Viewport): Tile[] {
-  const zoom = Math.min(MAX_TILE_ZOOM, Math.round(view.zoom));
+function tilesAt(view: Viewport, zoom: number): Tile[] {
   const tiles = 2 ** zoom;
   const { west, east, north, south } = edges(view, zoom);
   const columns = range(Math.floor(west), Math.floor(east)).map((x) => (x + 2 * tiles) % tiles);
   const rows = range(Math.max(0, Math.floor(north)), Math.min(tiles - 1, Math.floor(south)));
   return [...new Set(columns)].flatMap((x) => rows.map((y) => ({ zoom, x, y })));
+}
+
+/** The gazetteer's tiles. */
+export function tilesInView(view: Viewport): Tile[] {
+  return tilesAt(view, Math.min(MAX_TILE_ZOOM, Math.round(view.zoom)));
+}
+
+/** Street tiles are half as wide as the camera's, so their level is one higher. */
+export function streetZoom(view: Viewport): number {
+  return Math.round(view.zoom) + 1;
+}
+
+export function streetTilesInView(view: Viewport): Tile[] {
+  return tilesAt(view, streetZoom(view));
 }
 
 /** A tile's side on screen, and its top left corner: two corners when the world repeats in view. */

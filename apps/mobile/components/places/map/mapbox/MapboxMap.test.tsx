@@ -16,6 +16,7 @@ native.setTelemetryEnabled = jest.fn();
 native.EventTypes = {
   ...native.EventTypes,
   MapIdle: 'mapidle',
+  DidFinishLoadingStyle: 'didfinishloadingstyle',
   MapLoadingError: 'maploadingerror',
 };
 native.StyleURL = { Light: 'mapbox://light', Dark: 'mapbox://dark' };
@@ -116,10 +117,23 @@ it('picks the tapped position, wrapped at the date line', async () => {
   expect(onPick).toHaveBeenCalledWith({ lat: -17, lng: -179 });
 });
 
-it('gives way to the drawn map, markers and all, when a style or tile fails', async () => {
+/** Sends an event as the native view does, through the library's own dispatch. */
+function emit(type, payload = {}) {
+  const [view] = screen.UNSAFE_root.findAll(({ props }) => props.onMapChange);
+  return act(async () => view.props.onMapChange({ nativeEvent: { type, payload } }));
+}
+
+it('stays when a tile fails after its style has loaded', async () => {
+  await showMap();
+  await emit('didfinishloadingstyle');
+  await emit('maploadingerror', { error: 'Failed to load tile' });
+  expect(screen.UNSAFE_queryByType(Mapbox.MapView)).not.toBeNull();
+});
+
+it('gives way to the drawn map, markers and all, when its style fails', async () => {
   serveTowns([{ name: 'Botley', lat: 51.75, lng: -1.29, population: 5000 }]);
   await showMap();
-  await act(async () => propsOf(Mapbox.MapView).onMapLoadingError());
+  await emit('maploadingerror', { error: 'Failed to load style' });
   expect(screen.UNSAFE_queryByType(Mapbox.MapView)).toBeNull();
   await expectDrawnText('Botley');
   expect(screen.getByRole('img', { name: 'm1' })).toBeOnTheScreen();

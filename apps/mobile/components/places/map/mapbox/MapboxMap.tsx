@@ -68,6 +68,7 @@ export function MapboxMap({
   const [isSetUp, setIsSetUp] = useState(false);
   /** Where the native map is, or is heading. */
   const shown = useRef(keyOf(view));
+  const hasStyle = useRef(false);
 
   const fail = useEffectEvent(onFailure);
   useEffect(
@@ -106,7 +107,11 @@ export function MapboxMap({
       scaleBarPosition={{ top: space.sm, left: space.sm }}
       logoPosition={{ bottom, left: space.sm }}
       attributionPosition={{ bottom, right: space.sm }}
-      onMapLoadingError={onFailure}
+      onDidFinishLoadingStyle={() => (hasStyle.current = true)}
+      // Each failed tile is reported here too, and Android does not say which kind of error it is.
+      onMapLoadingError={() => {
+        if (!hasStyle.current) onFailure();
+      }}
       onPress={({ geometry }) => onTap?.(fromCoordinates(geometry.coordinates))}
       onMapIdle={({ properties }) => {
         const reached = { centre: fromCoordinates(properties.center), zoom: properties.zoom };

@@ -27,11 +27,6 @@ export function isNumber(word: string): boolean {
   return /\d/.test(word);
 }
 
-/** What the post adds after a town: "Paris Cedex", or the province in "Milano MI". */
-export function isSortingCode(word: string, countryCode: string): boolean {
-  return (countryCode === 'FR' && word === 'cedex') || (countryCode === 'IT' && word.length === 2);
-}
-
 export function hasBritishPostcode(address: string): boolean {
   return BRITISH_POSTCODE.test(address);
 }
