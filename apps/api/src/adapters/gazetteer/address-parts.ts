@@ -42,5 +42,6 @@ export function continuesStreet(word: string): boolean {
 }
 
 export function looksLikeStreet(words: string[]): boolean {
-  return words.some((word) => isNumber(word) || endsStreet(word) || LEADING_STREET_WORDS.has(word));
+  // A leading "St" is a saint.
+  return words.slice(words[0] === 'st' ? 1 : 0).some((word) => isNumber(word) || endsStreet(word) || LEADING_STREET_WORDS.has(word));
 }

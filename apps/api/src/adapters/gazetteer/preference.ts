@@ -97,7 +97,7 @@ export class Preference {
     return greatCircleKm(this.index.position(a.id), this.index.position(b.id)) <= SAME_PLACE_KM;
   }
 
-  private isAtHome({ id }: Reading): boolean {
+  isAtHome({ id }: Reading): boolean {
     return this.index.area(id).countryCode === this.countryCode;
   }
 

@@ -13,6 +13,8 @@ export interface Support {
   isNarrowed: boolean;
   /** Whether they name a county of its country that lies far from it. */
   namesFarCounty: boolean;
+  /** Whether they name a county anywhere else, at home or abroad. */
+  namesOtherCounty: boolean;
   /** Runs of words that say nothing of this town. */
   unknown: string[][];
 }
@@ -82,7 +84,13 @@ export class Qualifiers {
 
   /** Null when the words name another state or country, as in "Oxford, France". */
   support(id: number, parts: string[][]): Support | null {
-    const support: Support = { fit: 0, isNarrowed: false, namesFarCounty: false, unknown: [] };
+    const support: Support = {
+      fit: 0,
+      isNarrowed: false,
+      namesFarCounty: false,
+      namesOtherCounty: false,
+      unknown: [],
+    };
     if (parts.length === 0) return support;
     const worthOf = this.valuer(id);
     const { countryCode } = this.index.area(id);
@@ -104,6 +112,9 @@ export class Qualifiers {
         at += phrase?.length ?? 1;
       }
     }
+    support.namesOtherCounty = support.unknown.some(
+      (run) => this.counties(keyOfWords(run)).length > 0,
+    );
     support.namesFarCounty = support.unknown.some((run) => {
       const counties = this.counties(keyOfWords(run)).filter(
         (county) => county.countryCode === countryCode,
@@ -151,7 +162,7 @@ export class Qualifiers {
       const isShortened = (name: string): boolean =>
         key.length >= shortest &&
         (key.length <= 2 || !index.isTerritory(key)) &&
-        abbreviates(key, name);
+        (abbreviates(key, name) || name.endsWith(` ${key}`));
       if (this.counties(key).some(isCountyAround)) return WORTH.countyAround;
       if (shortenable.some(isShortened)) return WORTH.abbreviation;
       if (this.towns(key).some(isCityAround)) return WORTH.cityAround;

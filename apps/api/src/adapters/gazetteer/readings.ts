@@ -18,6 +18,8 @@ export interface Reading extends NameMatch {
   isWholeName: boolean;
   /** Worth suggesting, but not worth a pin: "Oxford" in "Oxford House". */
   isDoubtful: boolean;
+  /** A county that does not fit may be a historic one at home, but abroad it means a wrong town. */
+  isDoubtfulAbroad?: boolean;
 }
 
 /** A run of words that might be the town, and what stands around it. */
@@ -114,7 +116,15 @@ function read(index: PlaceIndex, known: Qualifiers, span: Span, match: NameMatch
     !territoryKeys(index.area(match.id)).includes(key);
   const isDoubtful =
     runsOn || support.namesFarCounty || (!isCity && (precedesStreet || isOtherTerritory));
-  return [{ ...match, fit: span.words.length + support.fit, isWholeName: true, isDoubtful }];
+  return [
+    {
+      ...match,
+      fit: span.words.length + support.fit,
+      isWholeName: true,
+      isDoubtful,
+      isDoubtfulAbroad: support.namesOtherCounty,
+    },
+  ];
 }
 
 function completionsOf(index: PlaceIndex, words: string[]): Reading[] {

@@ -19,7 +19,9 @@ export function suggestTowns(index: PlaceIndex, text: string, from: Whereabouts)
 /** The town of a finished address; several when nothing decides between them. */
 export function townsOfAddress(index: PlaceIndex, address: string, from: Whereabouts): number[] {
   const preference = new Preference(index, from);
-  const readings = readingsOf(index, address).filter(({ isDoubtful }) => !isDoubtful);
+  const readings = readingsOf(index, address).filter(
+    (reading) => !reading.isDoubtful && (!reading.isDoubtfulAbroad || preference.isAtHome(reading)),
+  );
   return preference
     .leaders(preference.sorted(readings))
     .slice(0, SUGGESTIONS)

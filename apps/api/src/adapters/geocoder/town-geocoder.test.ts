@@ -63,7 +63,7 @@ describe('the town geocoder', () => {
     'Nowhereville, Washington, USA',
     'Nowhereville, Surrey',
     'Oxford House',
-    'St. Ives, Cambs, UK',
+    'St. Ives, Cambs',
     'Whitchurch, Kent',
   ])('does not guess at %j', async (address) => {
     expect(await townGeocoder.locate(address)).not.toHaveLength(1);
