@@ -43,5 +43,7 @@ export function continuesStreet(word: string): boolean {
 
 export function looksLikeStreet(words: string[]): boolean {
   // A leading "St" is a saint.
-  return words.slice(words[0] === 'st' ? 1 : 0).some((word) => isNumber(word) || endsStreet(word) || LEADING_STREET_WORDS.has(word));
+  return words
+    .slice(words[0] === 'st' ? 1 : 0)
+    .some((word) => isNumber(word) || endsStreet(word) || LEADING_STREET_WORDS.has(word));
 }
