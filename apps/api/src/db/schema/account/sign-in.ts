@@ -32,3 +32,6 @@ export const sentTexts = pgTable(
   { id: primaryId(), capKey: text().notNull(), sentAt: instant().notNull() },
   (table) => [index().on(table.capKey, table.sentAt), index().on(table.sentAt)],
 );
+
+/** Lets a phone learn, however late, that its account was deleted. Nothing here leads to anyone. */
+export const deletedSessions = pgTable('deleted_sessions', { tokenHash: text().primaryKey() });
