@@ -44,6 +44,16 @@ function refusalFrom({ text }: Reply): Refusal {
   }
 }
 
+/** A body that was cut off, or came from a captive portal, says no more than no reply at all. */
+function bodyOf({ status, text }: Reply): unknown {
+  try {
+    return status === 204 ? undefined : JSON.parse(text);
+  } catch {
+    noteReachability(false);
+    throw new OfflineError();
+  }
+}
+
 export function sessionHeaders(): Record<string, string> {
   const token = credentials.token();
   return token ? { authorization: `Bearer ${token}` } : {};
@@ -71,7 +81,7 @@ export async function exchange<Result>(
   }
   if (reply.status === 401) await credentials.onRefused();
   if (reply.status >= 400) throw refusalFrom(reply);
-  return (reply.text ? JSON.parse(reply.text) : undefined) as Result;
+  return bodyOf(reply) as Result;
 }
 
 /** Calls an endpoint. Rejects with a `Refusal` or an `OfflineError`. */

@@ -4,6 +4,7 @@ import { calendarDate } from '../calendar';
 import { PACES, WALK_TIMES } from '../dogs/routine';
 import { TEMPERAMENTS, contradicts } from '../dogs/temperament';
 import { SEXES, SIZES } from '../dogs/traits';
+import { baseShape } from '../edits';
 import { limits } from '../limits';
 import { requiredText, text } from '../text';
 import { id, idParams, page, person, uploadedPhotoUrls } from './common';
@@ -111,6 +112,7 @@ const newDog = dogFields
 export type NewDog = z.output<typeof newDog>;
 
 const dogChanges = dogFields.partial().extend({
+  ...baseShape,
   /** Only the owner may set it, or take it back. */
   hasDied: z.boolean().optional(),
   /** The photos that the editor started from. With it, another carer's photo changes are merged. */

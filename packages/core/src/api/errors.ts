@@ -34,6 +34,8 @@ export const errorBody = z.object({
   message: z.string(),
   /** A message for each field at fault, by its dotted path. */
   fields: z.record(z.string(), z.string()).optional(),
+  /** The record as it is stored, when an edit is in conflict with it. */
+  current: z.unknown().optional(),
   attemptsLeft: z.int().optional(),
   lockedUntil: z.string().optional(),
   retryAfterSeconds: z.int().optional(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDate } from '../calendar';
+import { baseShape } from '../edits';
 import { limits } from '../limits';
 import { requiredText, text } from '../text';
 import { id, idParams, page, pageQuery } from './common';
@@ -81,6 +82,7 @@ const newEntry = entryFields
 export type NewEntry = z.output<typeof newEntry>;
 
 const entryChanges = entryFields.partial().extend({
+  ...baseShape,
   /** With it, a repeat changes nothing, so it cannot undo what another carer wrote in between. */
   editId: id.optional(),
 });

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type { Account, AccountChanges } from '@dos/core/api/account/profile';
+import { profileApi, type Account, type AccountChanges } from '@dos/core/api/account/profile';
 import { Refusal } from '@dos/core/api/errors';
 import { utcToday } from '@dos/core/calendar';
 import { approximate, cellCentre, cellOf, drawOffset, type Position } from '@dos/core/places/grid';
@@ -10,7 +10,8 @@ import type { Context } from '../../context';
 import { onlyRow, type Database } from '../../db/database';
 import { users } from '../../db/schema/account/users';
 import { setWantsNewDogs } from '../nearby/new-dogs';
-import { setPhotos } from '../photos/attachments';
+import { requireMergeable } from '../conflicts';
+import { plainPhotoUrls, setPhotos } from '../photos/attachments';
 
 type User = typeof users.$inferSelect;
 type Area = Pick<User, 'approxLat' | 'approxLng' | 'cell' | 'areaName'> &
@@ -90,20 +91,19 @@ async function areaAround(
 export async function updateAccount(
   context: Context,
   viewer: Viewer,
-  {
-    displayName,
-    avatarUrl,
-    approxLat: lat,
-    approxLng: lng,
-    mutedTopics,
-    wantsNewDogs,
-  }: AccountChanges,
+  { approxLat: lat, approxLng: lng, ...edit }: AccountChanges,
 ): Promise<Account> {
   const area =
     lat !== undefined && lng !== undefined
       ? await areaAround(context, viewer.id, { lat, lng })
       : null;
   return context.db.transaction(async (tx) => {
+    const user = await tx.select().from(users).where(eq(users.id, viewer.id)).for('no key update');
+    const { displayName, avatarUrl, mutedTopics, wantsNewDogs } = requireMergeable(
+      profileApi.update,
+      toAccount(found(user, 'account')),
+      { ...edit, ...area, avatarUrl: edit.avatarUrl && plainPhotoUrls([edit.avatarUrl])[0] },
+    );
     if (displayName || mutedTopics || area) {
       await tx
         .update(users)

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  ListingChanges,
-  NewListing,
-  OwnListing,
-  VisitedListing,
+import {
+  businessesApi,
+  type ListingChanges,
+  type NewListing,
+  type OwnListing,
+  type VisitedListing,
 } from '@dos/core/api/businesses/listings';
 import type { Page, PageQuery } from '@dos/core/api/common';
 import { fieldRefusal } from '@dos/core/api/errors';
@@ -17,7 +18,8 @@ import { isRepeatedCreate } from '../../db/client-ids';
 import { onlyRow, type Database } from '../../db/database';
 import { mapPage, pastTimeCursor, toPage } from '../../db/paging';
 import { businesses } from '../../db/schema/businesses';
-import { setPhotos } from '../photos/attachments';
+import { requireMergeable } from '../conflicts';
+import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
 import { locateAddress } from '../places/places';
 import { toListing, toOwnListing } from './listing-shapes';
 import { findOwnReview } from './reviews';
@@ -119,27 +121,37 @@ export async function updateListing(
   context: Context,
   viewer: Viewer,
   businessId: string,
-  { photoUrls, lat, lng, ...typed }: ListingChanges,
+  { photoUrls, basePhotoUrls, lat, lng, ...typed }: ListingChanges,
 ): Promise<OwnListing> {
   const { address: formerAddress } = await requireOwnListing(context.db, viewer.id, businessId);
   const { address = formerAddress } = typed;
   const phone = typed.phone && phoneNumber(typed.phone);
+  const pin = pinnedPlace({ lat, lng });
+  const now = context.clock.now();
   const place =
-    pinnedPlace({ lat, lng }) ??
+    pin ??
     (address === formerAddress ? null : placeAt(await locateAddress(context, viewer, address)));
 
   return context.db.transaction(async (tx) => {
     const current = await requireOwnListing(tx, viewer.id, businessId, { forUpdate: true });
+    const changes = requireMergeable(businessesApi.update, toOwnListing(viewer, current, now), {
+      ...typed,
+      phone,
+      ...pin,
+    });
+    const urls =
+      photoUrls &&
+      mergePhotos(
+        plainPhotoUrls(basePhotoUrls ?? current.photoUrls),
+        plainPhotoUrls(photoUrls),
+        current.photoUrls,
+      );
     const saved = await tx
       .update(businesses)
-      .set({ ...typed, phone: phone ?? current.phone, ...place })
+      .set({ ...changes, phone: phone ?? current.phone, ...place })
       .where(eq(businesses.id, businessId))
       .returning();
-    return toOwnListing(
-      viewer,
-      await withPhotos(tx, onlyRow(saved), photoUrls),
-      context.clock.now(),
-    );
+    return toOwnListing(viewer, await withPhotos(tx, onlyRow(saved), urls), now);
   });
 }
 

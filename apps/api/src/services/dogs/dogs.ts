@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@dos/core/api/common';
-import type { CaredDog, CoverFocus, Dog, DogChanges, NewDog } from '@dos/core/api/dogs';
+import {
+  dogsApi,
+  type CaredDog,
+  type CoverFocus,
+  type Dog,
+  type DogChanges,
+  type NewDog,
+} from '@dos/core/api/dogs';
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
 import { earliestToday, latestToday } from '@dos/core/calendar';
 import { limits } from '@dos/core/limits';
@@ -14,6 +21,7 @@ import type { Database } from '../../db/database';
 import { lock } from '../../db/locks';
 import { users } from '../../db/schema/account/users';
 import { dogs } from '../../db/schema/dogs';
+import { requireMergeable } from '../conflicts';
 import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
 import { settleBreeds, settleDates } from './dependent-fields';
 import { neighbourRow, selectCaredDogs, toNeighbourDog } from './profiles';
@@ -54,12 +62,6 @@ function editPhotos(
   const base = plainPhotoUrls(basePhotoUrls ?? current);
   const edited = plainPhotoUrls(photoUrls ?? base);
   const urls = mergePhotos(base, edited, current);
-  if (urls.length > limits.photos) {
-    throw fieldRefusal(
-      'photoUrls',
-      `Another carer added photos too, and a dog can have ${limits.photos}. Remove ${urls.length - limits.photos}.`,
-    );
-  }
   if (coverFocus && urls[0] === edited[0]) return { urls, focus: coverFocus };
   return { urls, focus: urls[0] === current[0] ? undefined : CENTRE };
 }
@@ -73,7 +75,13 @@ async function applyChanges(
 ): Promise<CaredDog> {
   const access = await requireCarer(tx, viewer.id, dogId, { forUpdate: true });
   const { dog } = access;
-  const { photoUrls, basePhotoUrls, coverFocus, ...fields } = changes;
+  const read = async (): Promise<CaredDog> =>
+    found(await selectCaredDogs(tx, viewer.id, eq(dogs.id, dogId)), 'dog');
+  const { photoUrls, basePhotoUrls, coverFocus, ...fields } = requireMergeable(
+    dogsApi.update,
+    await read(),
+    changes,
+  );
   if ((fields.isHidden ?? dog.isHidden) !== dog.isHidden) {
     requireOwnerRole(access, 'show or hide this dog');
   }
@@ -93,7 +101,7 @@ async function applyChanges(
     })
     .where(eq(dogs.id, dogId));
   if (photoUrls) await setPhotos(tx, viewer.id, { type: 'dog', id: dogId }, urls);
-  return found(await selectCaredDogs(tx, viewer.id, eq(dogs.id, dogId)), 'dog');
+  return read();
 }
 
 function checkBirthDate({ clock }: Context, birthDate: string | undefined): void {

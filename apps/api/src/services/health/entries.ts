@@ -3,6 +3,7 @@ import type { Page, PageQuery } from '@dos/core/api/common';
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
 import {
   BLANK_DETAILS,
+  healthApi,
   wholeEntry,
   type EntryChanges,
   type EntryFields,
@@ -18,6 +19,7 @@ import { isRepeatedCreate } from '../../db/client-ids';
 import { onlyRow, type Database } from '../../db/database';
 import { pastTimeCursor, toPage } from '../../db/paging';
 import { healthEntries, spentHealthIds } from '../../db/schema/health';
+import { requireMergeable } from '../conflicts';
 
 interface EntryAddress {
   dogId: string;
@@ -92,13 +94,13 @@ export function updateEntry(
   { db }: Context,
   viewer: Viewer,
   address: EntryAddress,
-  { editId, ...changes }: EntryChanges,
+  { editId, ...edit }: EntryChanges,
 ): Promise<HealthEntry> {
   return db.transaction(async (tx) => {
     await requireCarer(tx, viewer.id, address.dogId, { forUpdate: true });
     const entry = found(await tx.select().from(healthEntries).where(isAt(address)), 'entry');
     if (editId && !(await spend(tx, address.dogId, editId))) return entry;
-    const fields = requireWhole({ ...entry, ...changes });
+    const fields = requireWhole({ ...entry, ...requireMergeable(healthApi.update, entry, edit) });
     return onlyRow(await tx.update(healthEntries).set(fields).where(isAt(address)).returning());
   });
 }

@@ -1,4 +1,5 @@
-import { Refusal } from '@dos/core/api/errors';
+import { Refusal, fieldRefusal } from '@dos/core/api/errors';
+import { limits } from '@dos/core/limits';
 import { parsePhotoUrl, photoUrl } from '@dos/core/photos';
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Database } from '../../db/database';
@@ -79,7 +80,13 @@ export function mergePhotos(base: string[], edited: string[], current: string[])
   const inBaseOrder = [...base.filter((url) => edited.includes(url)), ...added];
   const wasReordered = edited.some((url, index) => url !== inBaseOrder[index]);
   const everything = new Set(wasReordered ? [...edited, ...current] : [...current, ...edited]);
-  return [...everything].filter(
+  const urls = [...everything].filter(
     (url) => !base.includes(url) || (edited.includes(url) && current.includes(url)),
+  );
+  const surplus = urls.length - limits.photos;
+  if (surplus <= 0) return urls;
+  throw fieldRefusal(
+    'photoUrls',
+    `Photos were added on another phone too, and the limit is ${limits.photos}. Remove ${surplus}.`,
   );
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { baseShape } from '../../edits';
 import { limits } from '../../limits';
 import { requiredText } from '../../text';
 import { latitude, longitude, uploadedPhotoUrl } from '../common';
@@ -33,6 +34,7 @@ export const displayName = requiredText(limits.name, 'Enter the name that other 
 
 const accountChanges = z
   .object({
+    ...baseShape,
     displayName,
     avatarUrl: uploadedPhotoUrl.nullable(),
     approxLat: latitude,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { baseShape } from '../../edits';
 import { limits } from '../../limits';
 import { requiredText, text } from '../../text';
 import {
@@ -60,12 +61,18 @@ export const listingFields = z.object({
 });
 
 /** `lat` and `lng` are a pin that the owner placed. Without them, the address is geocoded. */
-const listingChanges = listingFields
+const givenFields = listingFields
   .extend({ photoUrls: uploadedPhotoUrls, lat: latitude, lng: longitude })
   .partial();
+
+const listingChanges = givenFields.extend({
+  ...baseShape,
+  /** The photos that the editor started from. With it, another phone's photo changes are merged. */
+  basePhotoUrls: uploadedPhotoUrls.optional(),
+});
 export type ListingChanges = z.output<typeof listingChanges>;
 
-const newListing = listingChanges
+const newListing = givenFields
   .required({ name: true, category: true, address: true, phone: true })
   .extend({ id: id.optional() });
 export type NewListing = z.output<typeof newListing>;
