@@ -10,6 +10,7 @@ export interface JobData {
   'sweep-media': object;
   'forget-sign-ins': object;
   'trim-nearby-changes': object;
+  'tell-of-new-dogs': object;
 }
 
 export type JobName = keyof JobData;

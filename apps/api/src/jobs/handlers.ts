@@ -5,6 +5,7 @@ import { forgetOldSignIns } from '../services/account/sign-in';
 import { tendExports } from '../services/account/tend-exports';
 import { deliverAnnouncement } from '../services/businesses/deliver-announcement';
 import { trimChanges } from '../services/nearby/dog-index';
+import { tellOfNewDogs } from '../services/nearby/new-dogs';
 import { sweepMedia } from '../services/photos/sweep';
 import type { JobData, JobName } from './catalogue';
 
@@ -25,5 +26,6 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
   'purge-accounts': { run: purgeAccounts, cron: '41 * * * *' },
   'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
   'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
+  'tell-of-new-dogs': { run: tellOfNewDogs, cron: '*/20 * * * *' },
   'trim-nearby-changes': { run: ({ db }) => trimChanges(db), cron: '*/10 * * * *' },
 };

@@ -1,11 +1,11 @@
 import { afterAll, expect, it } from 'vitest';
 import { addDog, ok, startTestServer } from '../../../test/harness';
-import { tellOfNewDogs } from './new-dogs';
+import { jobHandlers } from '../../jobs/handlers';
 
 const server = await startTestServer();
 afterAll(server.close);
 
-const runJob = () => tellOfNewDogs(server.context);
+const runJob = () => jobHandlers['tell-of-new-dogs'].run(server.context, {});
 const setWanted = (user, wantsNewDogs) => ok(user.patch('/me', { wantsNewDogs }));
 
 async function newsFor(user) {
