@@ -9,6 +9,7 @@ import { AppFrame } from '@/components/shell/AppFrame';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
 import { Toasts } from '@/components/ui/Toasts';
+import { useSessionUpkeep } from '@/hooks/account/use-session-upkeep';
 import { queryClient } from '@/lib/api/query-client';
 import '@/lib/i18n/setup';
 import { SignedInApp } from '@/navigation/SignedInApp';
@@ -22,6 +23,7 @@ export function App(): ReactNode {
   const { session, isResuming } = useSession();
   const isReady = !isResuming && (fontsLoaded || fontError !== null);
 
+  useSessionUpkeep();
   useEffect(() => void resumeSession(), []);
   useEffect(() => {
     if (isReady) hideSplash();

@@ -6,7 +6,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import { inBatches } from '../db/batched-reads';
 import { ONE_ROW, onlyRow, opaqueParameter, prepared, type Database } from '../db/database';
 import { jsonObject, type JsonFields } from '../db/json';
-import { sessions } from '../db/schema/account/sign-in';
+import { deletedSessions, sessions } from '../db/schema/account/sign-in';
 import { users } from '../db/schema/account/users';
 import { isActive, nameInNotices } from './people';
 
@@ -58,8 +58,12 @@ export function authenticator<Found extends Viewer>(
   const readerOn = prepared((db) => inBatches(createReader(db)));
   return async (db, token) => {
     const viewer = token && (await readerOn(db)(hashToken(token)));
-    if (!viewer) throw new Refusal('unauthenticated', 'Sign in to continue.');
-    return viewer;
+    if (viewer) return viewer;
+    const wasDeleted =
+      token && (await db.$count(deletedSessions, eq(deletedSessions.tokenHash, hashToken(token))));
+    throw wasDeleted
+      ? new Refusal('unauthenticated', 'This account has been deleted.', { accountDeleted: true })
+      : new Refusal('unauthenticated', 'Sign in to continue.');
   };
 }
 

@@ -71,13 +71,16 @@ for (const isOffline of [false, true]) {
     const a = await newUser('Owner A');
     const page = await openApp(a, 'settings');
     await page.getByRole('button', { name: 'Sign out' }).click();
-    if (isOffline) await cutOffApi(page);
+    const reconnect = isOffline && (await cutOffApi(page));
     await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
     await expect(page.getByLabel('Phone number')).toBeVisible();
     await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(a.id);
-    if (isOffline) return;
+    if (isOffline) await reconnect();
     const headers = { authorization: `Bearer ${a.token}` };
     await expect.poll(async () => (await fetch(`${backend.url}/me`, { headers })).status).toBe(401);
+    await expect
+      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+      .not.toContain(a.token);
   });
 }

@@ -1,11 +1,11 @@
 import { accountDataApi } from '@dos/core/api/account/data';
-import { signInApi } from '@dos/core/api/account/sign-in';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from '@/hooks/api/use-api';
 import { usePendingEditCount } from '@/hooks/health/use-pending-edit-count';
-import { request } from '@/lib/api/client';
 import { confirm } from '@/lib/device/confirm/confirm';
 import { showToast } from '@/lib/toast';
+import { leaveSession } from '@/stores/account/left-sessions';
+import { useSession } from '@/stores/account/session';
 import { forgetAccount } from './forget-account';
 import { useAccount } from './use-account';
 
@@ -30,8 +30,8 @@ export function useSignOut(): () => Promise<void> {
           },
     );
     if (!isSure) return;
-    // Not waited for: offline, the phone still forgets the only copy of the token.
-    request(signInApi.signOut, {}).catch(() => undefined);
+    const { session } = useSession.getState();
+    if (session) await leaveSession(session.token);
     await forgetAccount(id);
   };
 }

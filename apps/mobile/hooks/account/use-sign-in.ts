@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/hooks/api/use-api';
 import { failureMessage, isRefusal } from '@/lib/api/failures';
 import { formatTime } from '@/lib/i18n/dates';
+import { accountsReplacedBy } from '@/stores/account/dormant-accounts';
 import { beginSession } from '@/stores/account/session-lifecycle';
+import { eraseAccountWork } from './forget-account';
 
 export interface SentCode {
   phone: string;
@@ -50,7 +52,10 @@ export function useSignIn(): SignInFlow {
   });
   const verifying = useApiMutation(signInApi.verifyCode, {
     onMutate: clearProblem,
-    onSuccess: ({ token, user }) => beginSession(token, user),
+    onSuccess: async ({ token, user }) => {
+      for (const userId of await accountsReplacedBy(user)) await eraseAccountWork(userId);
+      await beginSession(token, user);
+    },
     onError: explain,
   });
 

@@ -9,10 +9,11 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { keyOf, pagesKeyOf, refresh, type ItemOf } from '@/lib/api/cache';
+import { keyOf, pagesKeyOf, type ItemOf } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
 import type { Retention } from '@/lib/api/query-client';
 import { showFailure } from '@/lib/toast';
+import { useRefreshOnFocus } from './use-refresh-on-focus';
 
 const FRESH_MS = 10_000;
 const IN_MEMORY_MS = 60_000;
@@ -34,7 +35,7 @@ interface QueryOptions<Data> extends ReadOptions {
 }
 
 interface MutationOptions<E extends Endpoint> {
-  /** Reads that this write outdates. */
+  /** Ignored. */
   refreshes?: Endpoint[];
   onMutate?: (input: RequestOf<E>) => void;
   onSuccess?: (reply: ResponseOf<E>, input: RequestOf<E>) => unknown;
@@ -69,9 +70,11 @@ export function useApiQuery<E extends Endpoint>(
   input: RequestOf<E>,
   { initialData, keepPrevious, unkeyedQuery, ...options }: QueryOptions<ResponseOf<E>> = {},
 ): ApiQuery<E> {
+  const queryKey = keyOf(endpoint, input);
+  useRefreshOnFocus(queryKey);
   return useQuery<unknown>({
     ...cachePolicy(options),
-    queryKey: keyOf(endpoint, input),
+    queryKey,
     queryFn: () => request(endpoint, withQuery(input, unkeyedQuery?.())),
     initialData,
     initialDataUpdatedAt: 0,
@@ -85,9 +88,11 @@ export function useApiPages<E extends Endpoint>(
   input: RequestOf<E>,
   { unkeyedQuery, ...options }: ReadOptions = {},
 ): PagedQuery<ItemOf<E>> {
+  const queryKey = pagesKeyOf(endpoint, input);
+  useRefreshOnFocus(queryKey);
   return useInfiniteQuery({
     ...cachePolicy(options),
-    queryKey: pagesKeyOf(endpoint, input),
+    queryKey,
     queryFn: async ({ pageParam: cursor }) =>
       (await request(endpoint, withQuery(input, { ...unkeyedQuery?.(), cursor }))) as Page<
         ItemOf<E>
@@ -98,17 +103,15 @@ export function useApiPages<E extends Endpoint>(
   });
 }
 
+/** The reads that the write outdates are fetched again by themselves. */
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
-  { refreshes = [], onMutate, onSuccess, onError = showFailure }: MutationOptions<E> = {},
+  { onMutate, onSuccess, onError = showFailure }: MutationOptions<E> = {},
 ): ApiMutation<E> {
   return useMutation({
     mutationFn: (input: RequestOf<E>) => request(endpoint, input),
     onMutate,
     onError: (error, input) => onError(error, input),
-    onSuccess: async (reply, input) => {
-      await onSuccess?.(reply, input);
-      void refresh(...refreshes);
-    },
+    onSuccess: (reply, input) => onSuccess?.(reply, input),
   });
 }

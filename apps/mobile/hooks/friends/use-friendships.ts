@@ -6,12 +6,14 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiPages, type PagedQuery } from '@/hooks/api/use-api';
 import { askForNotifications } from '@/hooks/inbox/use-push';
-import { editCachedPages, refresh } from '@/lib/api/cache';
+import { editCachedPages } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
+import { isRefusal } from '@/lib/api/failures';
 import { confirm } from '@/lib/device/confirm/confirm';
 import { newClientId } from '@/lib/ids';
 import { showFailure } from '@/lib/toast';
-import { FRIENDSHIP_READS, cacheLink } from './people-cache';
+import { noteChanges } from '@/stores/account/outdated-reads';
+import { cacheLink } from './link-cache';
 
 /** Where the viewer came across someone. */
 export type Via = { viaDogId: string } | { viaWalkId: string };
@@ -67,9 +69,10 @@ export function useFriendshipActions(
     },
     onError: (error, change) => {
       cacheLink(change.person.id, change.before);
+      // The link that the tap began from was out of date, wherever it shows.
+      if (isRefusal(error, 'conflict')) noteChanges({ subject: 'person' });
       showFailure(error);
     },
-    onSettled: () => void refresh(...FRIENDSHIP_READS),
   });
 
   function decide(decision: 'accept' | 'decline' | 'cancel'): void {

@@ -6,6 +6,7 @@ import { noteReachability } from './connection';
 import { credentials } from './credentials';
 import { OfflineError } from './failures';
 import { serverUrl } from './server-url';
+import { noteAnsweredWrite } from './writes';
 
 const TIMEOUT_MS = 15_000;
 /** The connection may just have come back, so a request still tries, but not for long. */
@@ -79,9 +80,30 @@ export async function exchange<Result>(
   if (current !== token && (current || reply.status !== 204)) {
     throw new Refusal('unauthenticated', t('common.signedOut'));
   }
-  if (reply.status === 401) await credentials.onRefused();
+  if (reply.status === 401) await credentials.onRefused(refusalFrom(reply));
   if (reply.status >= 400) throw refusalFrom(reply);
   return bodyOf(reply) as Result;
+}
+
+async function send(
+  endpoint: Endpoint,
+  parts: RequestParts,
+  headers: Record<string, string>,
+): Promise<Reply> {
+  const abort = new AbortController();
+  const timeoutMs = onlineManager.isOnline() ? TIMEOUT_MS : TIMEOUT_WHILE_OFFLINE_MS;
+  const timeout = setTimeout(() => abort.abort(), timeoutMs);
+  try {
+    const response = await fetch(urlOf(endpoint, parts), {
+      method: endpoint.method,
+      headers: endpoint.body ? { ...headers, 'content-type': 'application/json' } : headers,
+      body: endpoint.body ? JSON.stringify(parts.body) : undefined,
+      signal: abort.signal,
+    });
+    return { status: response.status, text: await response.text() };
+  } finally {
+    clearTimeout(timeout);
+  }
 }
 
 /** Calls an endpoint. Rejects with a `Refusal` or an `OfflineError`. */
@@ -90,20 +112,22 @@ export function request<E extends Endpoint>(
   input: RequestOf<E>,
 ): Promise<ResponseOf<E>> {
   const parts = input as RequestParts;
-  return exchange(async (headers) => {
-    const abort = new AbortController();
-    const timeoutMs = onlineManager.isOnline() ? TIMEOUT_MS : TIMEOUT_WHILE_OFFLINE_MS;
-    const timeout = setTimeout(() => abort.abort(), timeoutMs);
-    try {
-      const response = await fetch(urlOf(endpoint, parts), {
-        method: endpoint.method,
-        headers: endpoint.body ? { ...headers, 'content-type': 'application/json' } : headers,
-        body: endpoint.body ? JSON.stringify(parts.body) : undefined,
-        signal: abort.signal,
-      });
-      return { status: response.status, text: await response.text() };
-    } finally {
-      clearTimeout(timeout);
-    }
-  });
+  const result = exchange<ResponseOf<E>>((headers) => send(endpoint, parts, headers));
+  if (endpoint.method !== 'GET') {
+    const note = (reply?: unknown): void =>
+      noteAnsweredWrite({ endpoint, params: parts.params, reply });
+    // After a lost reply, everything is fetched again when the connection returns.
+    result.then(note, (error) => error instanceof OfflineError || note());
+  }
+  return result;
+}
+
+/** Calls an endpoint for a session that this phone has left. Undefined when no reply arrives. */
+export async function statusWithToken(
+  endpoint: Endpoint,
+  token: string,
+): Promise<number | undefined> {
+  const reply = await send(endpoint, {}, { authorization: `Bearer ${token}` }).catch(() => null);
+  noteReachability(reply !== null);
+  return reply?.status;
 }

@@ -1,4 +1,5 @@
 import { profileApi, type Account } from '@dos/core/api/account/profile';
+import type { Refusal } from '@dos/core/api/errors';
 import { cacheReply } from '@/lib/api/cache';
 import { provideCredentials } from '@/lib/api/credentials';
 import { queryClient } from '@/lib/api/query-client';
@@ -7,20 +8,27 @@ import { closeAccountStores, openAccountStores } from '@/lib/storage/account-sto
 import { parseStored } from '@/lib/storage/json';
 import { persistQueries } from '@/lib/storage/query-persistence';
 import { eraseSecret, readSecret, writeSecret } from '@/lib/storage/secrets';
+import { cachedAccount, startCacheUpkeep } from './cache-upkeep';
+import { clearDormant, noteDormant } from './dormant-accounts';
 import { storedSession, useSession, type Session } from './session';
 import { storedReplies } from './stored-replies';
 
 const SESSION_KEY = 'session';
 
-let stopPersisting: (() => void) | undefined;
+const cacheWatchers: (() => void)[] = [];
+
+function stopWatchingCache(): void {
+  cacheWatchers.splice(0).forEach((stop) => stop());
+}
 
 async function loadAccountData({ userId }: Session): Promise<void> {
-  stopPersisting?.();
+  stopWatchingCache();
   queryClient.clear();
-  [stopPersisting] = await Promise.all([
+  const [stopPersisting] = await Promise.all([
     persistQueries(userId, storedReplies),
     openAccountStores(userId),
   ]);
+  cacheWatchers.push(stopPersisting, startCacheUpkeep(userId));
 }
 
 /** Opens the last session from the phone alone, so the app starts offline. */
@@ -38,7 +46,7 @@ export async function resumeSession(): Promise<void> {
 export async function beginSession(token: string, account: Account): Promise<void> {
   const session = { token, userId: account.id };
   await writeSecret(SESSION_KEY, JSON.stringify(session));
-  await loadAccountData(session);
+  await Promise.all([loadAccountData(session), clearDormant(account.id)]);
   cacheReply(profileApi.read, {}, account);
   useSession.setState({ session });
 }
@@ -47,16 +55,33 @@ export async function beginSession(token: string, account: Account): Promise<voi
 export async function expireSession(): Promise<void> {
   const { session } = useSession.getState();
   if (!session) return;
-  stopPersisting?.();
+  stopWatchingCache();
   useSession.setState({ session: null });
   closeAccountStores();
   queryClient.clear();
   await Promise.all([eraseSecret(SESSION_KEY), eraseShelf(shelfPrefix(session.userId, 'cache'))]);
 }
 
+let eraseDeletedAccount: ((userId: string) => Promise<void>) | undefined;
+
+/** Erasing reaches into every feature, so it is handed in. Returns the function that takes it back. */
+export function onAccountDeleted(erase: (userId: string) => Promise<void>): () => void {
+  eraseDeletedAccount = erase;
+  return () => void (eraseDeletedAccount = undefined);
+}
+
+async function onRefused({ details }: Refusal): Promise<void> {
+  const { session } = useSession.getState();
+  if (session && details.accountDeleted && eraseDeletedAccount) {
+    return eraseDeletedAccount(session.userId);
+  }
+  const account = cachedAccount();
+  await Promise.all([account && noteDormant(account), expireSession()]);
+}
+
 export function lendSessionToClient(): void {
   provideCredentials({
     token: () => useSession.getState().session?.token ?? null,
-    onRefused: expireSession,
+    onRefused,
   });
 }

@@ -36,6 +36,8 @@ export const errorBody = z.object({
   fields: z.record(z.string(), z.string()).optional(),
   /** The record as it is stored, when an edit is in conflict with it. */
   current: z.unknown().optional(),
+  /** With a 401: the session ended because its account was deleted. */
+  accountDeleted: z.literal(true).optional(),
   attemptsLeft: z.int().optional(),
   lockedUntil: z.string().optional(),
   retryAfterSeconds: z.int().optional(),

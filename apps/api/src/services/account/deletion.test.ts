@@ -139,6 +139,18 @@ it("closes the user's sockets and their friends' threads", async () => {
   expect(await friends.next('error')).toMatchObject({ code: 'not_found' });
 });
 
+it('tells its phones that it was deleted, after the purge too, and tells no other session so', async () => {
+  const server = await startOwnServer();
+  const [user, other] = [await server.signUp(), await server.signUp()];
+  await ok(user.delete('/me', CONFIRMED));
+  await ok(other.post('/auth/sign-out'));
+  await server.runJobs();
+
+  const [deleted, ended] = [await user.get('/me'), await other.get('/me')];
+  expect([deleted.status, deleted.body.accountDeleted]).toEqual([401, true]);
+  expect([ended.status, ended.body.accountDeleted]).toEqual([401, undefined]);
+});
+
 it('leaves nothing of the user in any table or in the media folder', async () => {
   const server = await startOwnServer();
   const { user, carersDog, friendsPhoto, ...own } = await addFullAccount(server);

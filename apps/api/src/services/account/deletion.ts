@@ -9,6 +9,7 @@ import { users } from '../../db/schema/account/users';
 import { carers } from '../../db/schema/carers';
 import { dogs } from '../../db/schema/dogs';
 import { closeAccount } from './closing';
+import { markSessionsDeleted } from './sessions';
 
 export async function listDogsAtStake({ db }: Context, viewer: Viewer): Promise<Page<SharedDog>> {
   const isOwned = eq(dogs.ownerId, viewer.id);
@@ -42,6 +43,7 @@ export function deleteAccount({ db, clock, jobs }: Context, { id }: Viewer): Pro
       .for('no key update');
     if (!user?.phone) return;
 
+    await markSessionsDeleted(tx, id);
     await closeAccount(tx, id, { phone: null, deletedAt: now }, now);
     // Invites are bound to the number, so its next account would inherit them.
     await tx.delete(carers).where(eq(carers.invitedPhone, user.phone));
