@@ -47,6 +47,13 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', { timeout: 180_000 
     }
   });
 
+  it('tell a phone on one of a change made through the other', async () => {
+    const { first, second, b, dog } = await startCluster();
+    const socket = await connect(first, b);
+    await second.call('PATCH', `/dogs/${dog.id}`, { notes: 'Edited' }, b.token);
+    expect(await socket.next('changed')).toEqual({ type: 'changed', subject: 'dog', id: dog.id });
+  });
+
   it('lose no acknowledged message when one is killed mid-conversation', async () => {
     const { first, second, a, b, conversationId } = await startCluster();
     const [sender, listener] = [await connect(first, a), await connect(second, b)];

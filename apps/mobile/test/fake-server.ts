@@ -31,6 +31,13 @@ export function installFakeServer() {
     text: async () => JSON.stringify(body) ?? '',
   });
 
+  /** As on the server, a record that is read after a write is the one that the write returned. */
+  function keepWritten({ path, response }, record) {
+    const read = routes.find(({ endpoint }) => endpoint.method === 'GET' && endpoint.path === path);
+    const isSameRecord = read?.answer?.id !== undefined && read.answer.id === record?.id;
+    if (response && isSameRecord) server.on(read.endpoint, record);
+  }
+
   globalThis.fetch = async (address, { method = 'GET', headers = {}, body } = {}) => {
     if (server.isOffline) throw new TypeError('Network request failed');
     const { pathname: path, searchParams } = new URL(address);
@@ -47,6 +54,7 @@ export function installFakeServer() {
     if (!route)
       throw failTest(`The test did not expect ${method} ${path}. Answer it with server.on.`);
     const result = typeof route.answer === 'function' ? await route.answer(request) : route.answer;
+    if (method !== 'GET' && !(result instanceof FakeRefusal)) keepWritten(route.endpoint, result);
     return result instanceof FakeRefusal
       ? reply(ERROR_STATUS[result.body.code], result.body)
       : reply(route.endpoint.response ? 200 : 204, route.endpoint.response?.parse(result));

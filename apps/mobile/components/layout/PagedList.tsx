@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -12,10 +12,7 @@ import { Loaded } from './Loaded';
 import { StaleNote } from './StaleNote';
 import { useBottomClearance } from './use-bottom-clearance';
 
-type Paging = Pick<
-  PagedQuery<unknown>,
-  'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'
-> & {
+type Paging = Pick<PagedQuery<unknown>, 'hasNextPage' | 'isFetching' | 'isFetchNextPageError'> & {
   fetchNextPage: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 };
 
@@ -42,8 +39,16 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const paddingBottom = useBottomClearance();
   const [isPulled, setIsPulled] = useState(false);
-  const loadMore = (): void =>
-    void query.fetchNextPage?.({ cancelRefetch: !query.isFetchingNextPage });
+  const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
+  const loadMore = (): void => void fetchNextPage?.({ cancelRefetch: false });
+
+  // The list reports its end once. That is remembered, to outlast a refresh or a lost connection.
+  const [lengthAtEnd, setLengthAtEnd] = useState<number>();
+  const isAtEnd = data !== undefined && lengthAtEnd === data.length;
+  const isMoreDue = isAtEnd && hasNextPage && !isFetching && !isFetchNextPageError;
+  useEffect(() => {
+    if (isMoreDue) void fetchNextPage?.({ cancelRefetch: false });
+  }, [isMoreDue, data, fetchNextPage]);
 
   function pullToRefresh(): void {
     setIsPulled(true);
@@ -52,7 +57,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
-      data={query.data}
+      data={data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       CellRendererComponent={ListCell}
@@ -69,13 +74,13 @@ export function PagedList<Item extends { id: string }>({
         </Loaded>
       }
       ListFooterComponent={
-        query.isFetchNextPageError ? (
+        isFetchNextPageError ? (
           <Button variant="plain" label={t('common.loadMore')} onPress={loadMore} />
-        ) : query.hasNextPage ? (
+        ) : hasNextPage ? (
           <Skeleton count={1} />
         ) : null
       }
-      onEndReached={() => query.hasNextPage && loadMore()}
+      onEndReached={() => setLengthAtEnd(data?.length)}
       onEndReachedThreshold={2}
       onRefresh={pullToRefresh}
       refreshing={isPulled}

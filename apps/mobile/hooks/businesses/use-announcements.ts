@@ -15,7 +15,6 @@ export function useAnnouncing(
   onError: (error: Error) => void,
 ): ApiMutation<typeof announcementsApi.send> {
   return useApiMutation(announcementsApi.send, {
-    refreshes: [announcementsApi.list],
     onSuccess: (sent, { params }) =>
       editCachedPages(
         announcementsApi.list,

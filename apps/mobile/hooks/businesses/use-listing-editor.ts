@@ -19,7 +19,6 @@ import { newClientId } from '@/lib/ids';
 import { showToast } from '@/lib/toast';
 import { releasePhotos } from '@/stores/photos/cleanup';
 import { useListingPin, type ListingPin } from './use-listing-pin';
-import { LISTING_LISTS } from './use-listings';
 
 type Fields = z.output<typeof listingFields>;
 
@@ -64,7 +63,6 @@ export function useListingEditor(
   const allowLeaving = useDiscardGuard(isDirty || arePhotosChanged || movedPin !== null);
 
   const outcome = {
-    refreshes: LISTING_LISTS,
     onSuccess(listing: OwnListing): void {
       cacheReply(businessesApi.read, { params: { id } }, listing);
       allowLeaving();

@@ -15,11 +15,12 @@ import {
   type ApiQuery,
   type PagedQuery,
 } from '@/hooks/api/use-api';
-import { cachedItems, editCachedPages, refresh } from '@/lib/api/cache';
+import { cachedItems } from '@/lib/api/cache';
+import { dropFromLists } from '@/lib/api/cached-records';
 import { isRefusal } from '@/lib/api/failures';
 import { confirm } from '@/lib/device/confirm/confirm';
 
-export const LISTING_LISTS = [businessesApi.search, businessesApi.mine];
+const LISTING_LISTS = [businessesApi.search, businessesApi.mine];
 
 export function useListingSearch(category: Category | undefined): PagedQuery<Listing> {
   return useApiPages(businessesApi.search, { query: { category, limit: limits.pageSize } });
@@ -60,10 +61,7 @@ export function useListingDeletion({ id, name }: Listing, onDeleted: () => void)
   const deletion = useApiMutation(businessesApi.remove, {
     onSuccess: () => {
       onDeleted();
-      for (const list of LISTING_LISTS) {
-        editCachedPages(list, (listings) => listings.filter((listing) => listing.id !== id));
-      }
-      void refresh(...LISTING_LISTS, businessesApi.read);
+      dropFromLists(id);
     },
   });
   return async () => {

@@ -30,7 +30,6 @@ export function useReviewWriting(
   onError: (error: Error) => void,
 ): ApiMutation<typeof reviewsApi.write> {
   return useApiMutation(reviewsApi.write, {
-    refreshes: [reviewsApi.list, businessesApi.read, businessesApi.search],
     onSuccess: (myReview) => {
       showInLists(myReview);
       editCachedReplies(businessesApi.read, (listing) =>

@@ -1,12 +1,7 @@
 import { carersApi, invitesApi } from '@dos/core/api/carers';
 import { dogsApi, type CaredDog } from '@dos/core/api/dogs';
-import { nearbyApi } from '@dos/core/api/nearby';
 import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from '@/hooks/api/use-api';
-import { cacheReply, editCachedPages, refresh } from '@/lib/api/cache';
-import { showFailure } from '@/lib/toast';
-
-/** A dog is in none of its carers' Nearby. */
-const NEARBY_READS = [nearbyApi.dogs, nearbyApi.counts, nearbyApi.cells];
+import { cacheReply, editCachedPages } from '@/lib/api/cache';
 
 export function useCarers(id: string): ApiQuery<typeof carersApi.list> {
   return useApiQuery(carersApi.list, { params: { id } }, { staleTime: 0 });
@@ -25,23 +20,14 @@ function dropInvite(inviteId: string): void {
   editCachedPages(invitesApi.mine, (invites) => invites.filter(({ id }) => id !== inviteId));
 }
 
-/** A refusal usually means that the list is out of date. */
-function explainAndRefresh(error: Error): void {
-  showFailure(error);
-  void refresh(carersApi.list, invitesApi.mine);
-}
-
 export function useCarerInvitation(
   onError: (error: Error) => void,
 ): ApiMutation<typeof carersApi.invite> {
-  return useApiMutation(carersApi.invite, { refreshes: [carersApi.list], onError });
+  return useApiMutation(carersApi.invite, { onError });
 }
 
 export function useCarerRemoval(): ApiMutation<typeof carersApi.remove> {
-  return useApiMutation(carersApi.remove, {
-    refreshes: [carersApi.list, dogsApi.mine, dogsApi.read],
-    onError: explainAndRefresh,
-  });
+  return useApiMutation(carersApi.remove);
 }
 
 export function useLeaving(onLeft: () => void): ApiMutation<typeof carersApi.remove> {
@@ -50,15 +36,12 @@ export function useLeaving(onLeft: () => void): ApiMutation<typeof carersApi.rem
       onLeft();
       editCachedPages(dogsApi.mine, (dogs) => dogs.filter(({ id }) => id !== params.id));
     },
-    refreshes: [dogsApi.mine, ...NEARBY_READS],
   });
 }
 
 export function useOwnershipTransfer(): ApiMutation<typeof carersApi.transfer> {
   return useApiMutation(carersApi.transfer, {
     onSuccess: cacheCaredDog,
-    refreshes: [carersApi.list, dogsApi.mine],
-    onError: explainAndRefresh,
   });
 }
 
@@ -71,8 +54,6 @@ export function useInviteAcceptance(
       onAccepted(dog);
       dropInvite(params.id);
     },
-    refreshes: [dogsApi.mine, ...NEARBY_READS],
-    onError: explainAndRefresh,
   });
 }
 
@@ -82,6 +63,5 @@ export function useInviteDeclining(onDeclined: () => void): ApiMutation<typeof i
       onDeclined();
       dropInvite(params.id);
     },
-    onError: explainAndRefresh,
   });
 }

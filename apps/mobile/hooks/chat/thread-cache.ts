@@ -4,8 +4,7 @@ import type { RequestOf } from '@dos/core/api/endpoint';
 import type { ReadReceipt } from '@dos/core/api/socket';
 import { limits } from '@dos/core/limits';
 import type { InfiniteData } from '@tanstack/react-query';
-import { editCachedPages, pagesKeyOf } from '@/lib/api/cache';
-import { editThroughFetches } from '@/lib/api/live-cache';
+import { editCachedPages, pagesKeyOf, queriesOf, refreshQueries } from '@/lib/api/cache';
 import { queryClient } from '@/lib/api/query-client';
 
 type Thread = InfiniteData<Page<Message>>;
@@ -14,24 +13,23 @@ export function threadInput(id: string): RequestOf<typeof chatApi.messages> {
   return { params: { id }, query: { limit: limits.pageSize } };
 }
 
+function newestSeq(messages: Message[]): number {
+  return messages[0]?.seq ?? 0;
+}
+
 /** Adds the message if it is the next one. After a gap the thread is fetched again instead. */
 export function cacheMessage(message: Message): void {
   const input = threadInput(message.conversationId);
-  const queryKey = pagesKeyOf(chatApi.messages, input);
-  editThroughFetches([chatApi.messages], () => {
-    const thread = queryClient.getQueryData<Thread>(queryKey);
-    if (!thread) return;
-    const nextSeq = (thread.pages[0]?.items[0]?.seq ?? 0) + 1;
-    if (message.seq === nextSeq) {
-      editCachedPages(
-        chatApi.messages,
-        (items, page) => (page === 0 ? [message, ...items] : items),
-        input,
-      );
-    } else if (message.seq > nextSeq) {
-      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-    }
-  });
+  editCachedPages(
+    chatApi.messages,
+    (items, page) =>
+      page === 0 && message.seq === newestSeq(items) + 1 ? [message, ...items] : items,
+    input,
+  );
+  const newest = queryClient.getQueryData<Thread>(pagesKeyOf(chatApi.messages, input))?.pages[0];
+  if (newest && newestSeq(newest.items) < message.seq) {
+    void refreshQueries(queriesOf(chatApi.messages, input));
+  }
 }
 
 export function cacheReceipt({ conversationId, readerId, fromSeq, upToSeq }: ReadReceipt): void {
@@ -43,9 +41,7 @@ export function cacheReceipt({ conversationId, readerId, fromSeq, upToSeq }: Rea
     !message.readAt
       ? { ...message, readAt }
       : message;
-  editThroughFetches([chatApi.messages], () =>
-    editCachedPages(chatApi.messages, (items) => items.map(markRead), threadInput(conversationId)),
-  );
+  editCachedPages(chatApi.messages, (items) => items.map(markRead), threadInput(conversationId));
 }
 
 /** Every cached page is fetched again on opening, so a thread that is left keeps only its newest. */

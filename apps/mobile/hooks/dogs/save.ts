@@ -1,7 +1,7 @@
 import { dogsApi, type CaredDog } from '@dos/core/api/dogs';
 import { fieldRefusal } from '@dos/core/api/errors';
 import { uploadedUrls } from '@/hooks/photos/uploads';
-import { cacheReply, editCachedPages, refresh } from '@/lib/api/cache';
+import { cacheReply, editCachedPages } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
 import { isRefusal } from '@/lib/api/failures';
 import { changesTo, draftValues, type DogDraft } from '@/stores/dogs/draft';
@@ -62,8 +62,5 @@ export async function saveDraft(id: string, dog: CaredDog | undefined): Promise<
     // The server deletes uploads that wait too long for a save. This phone still has its copies.
     forgetUploads(currentDraft(id)?.edits.photoKeys ?? []);
     return await sendDraft(id, dog);
-  } finally {
-    // Also after a failure: it may have been only the reply that was lost.
-    void refresh(dogsApi.mine, dogsApi.read);
   }
 }

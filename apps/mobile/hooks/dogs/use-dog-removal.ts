@@ -5,7 +5,6 @@ import { discardDraft } from '@/stores/dogs/drafts';
 
 export function useDogRemoval(onRemoved: () => void): ApiMutation<typeof dogsApi.remove> {
   return useApiMutation(dogsApi.remove, {
-    refreshes: [dogsApi.mine, dogsApi.read],
     onSuccess: (_, { params: { id } }) => {
       onRemoved();
       editCachedPages(dogsApi.mine, (dogs) => dogs.filter((dog) => dog.id !== id));

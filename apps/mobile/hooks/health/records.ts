@@ -2,8 +2,9 @@ import { carersApi } from '@dos/core/api/carers';
 import type { Page } from '@dos/core/api/common';
 import { dogsApi, isCaredFor, type Dog } from '@dos/core/api/dogs';
 import { healthApi, type HealthEntry } from '@dos/core/api/health';
-import type { QueryFilters, QueryKey, UseQueryOptions } from '@tanstack/react-query';
-import { keyOf } from '@/lib/api/cache';
+import type { Query, QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import { discardQueries, keyOf, queriesOf } from '@/lib/api/cache';
+import { editQuery } from '@/lib/api/cache-news';
 import { request } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/query-client';
 
@@ -41,33 +42,21 @@ export function cachedRecord(dogId: string): HealthEntry[] | undefined {
   return queryClient.getQueryData(recordKey(dogId));
 }
 
-export function refreshRecord(dogId: string): void {
-  void queryClient.invalidateQueries({ queryKey: recordKey(dogId) });
-}
-
 /** Puts an acknowledged entry in the cached record or, given null, takes it out. */
 export function cacheEntry(dogId: string, entryId: string, entry: HealthEntry | null): void {
-  const queryKey = recordKey(dogId);
-  const needsReading = queryClient.isFetching({ queryKey }) > 0 || !cachedRecord(dogId);
-  // A read that began before the write would put the old state back.
-  void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<HealthEntry[]>(queryKey, (entries) =>
-    entries?.filter(({ id }) => id !== entryId).concat(entry ?? []),
-  );
-  if (needsReading) refreshRecord(dogId);
+  for (const query of queriesOf(healthApi.list, { params: { id: dogId } })) {
+    editQuery(query, (entries) =>
+      (entries as HealthEntry[]).filter(({ id }) => id !== entryId).concat(entry ?? []),
+    );
+  }
 }
 
 /** Drops what only a carer may see of every dog but these. */
 export function forgetDogsExcept(dogIds: string[]): void {
-  for (const endpoint of [healthApi.list, carersApi.list, dogsApi.read]) {
-    const lost: QueryFilters = {
-      queryKey: keyOf(endpoint),
-      predicate: ({ queryKey: [, input], state: { data } }) =>
-        data !== undefined &&
-        (endpoint !== dogsApi.read || isCaredFor(data as Dog)) &&
-        !dogIds.includes((input as { params: { id: string } }).params.id),
-    };
-    queryClient.removeQueries({ ...lost, type: 'inactive' });
-    void queryClient.resetQueries(lost);
-  }
+  const isLost = ({ queryKey: [path, input], state: { data } }: Query): boolean =>
+    data !== undefined &&
+    (path !== dogsApi.read.path || isCaredFor(data as Dog)) &&
+    !dogIds.includes((input as { params: { id: string } }).params.id);
+  const reads = [healthApi.list, carersApi.list, dogsApi.read];
+  discardQueries(reads.flatMap((read) => queriesOf(read)).filter(isLost));
 }

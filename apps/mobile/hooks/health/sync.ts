@@ -17,7 +17,7 @@ import { isRefusal } from '@/lib/api/failures';
 import { showToast } from '@/lib/toast';
 import { useSession } from '@/stores/account/session';
 import { updateHealthQueue, useHealthQueue } from '@/stores/health/queue';
-import { cacheEntry, refreshRecord } from './records';
+import { cacheEntry } from './records';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;
@@ -70,7 +70,6 @@ async function replay(edit: QueuedEdit): Promise<void> {
   } catch (error) {
     if (!isFinal(error)) throw error;
     flag(edit, error);
-    refreshRecord(edit.dogId);
   }
 }
 

@@ -22,7 +22,6 @@ export function useInbox(): Inbox {
   const isShown = [useIsFocused(), useIsOnline()].every(Boolean);
   const [newIds, setNewIds] = useState<ReadonlySet<string>>(new Set());
   const { mutate: markRead } = useApiMutation(inboxApi.markRead, {
-    refreshes: [inboxApi.list, inboxApi.unread],
     // The badge stays, and the next visit tries again.
     onError: () => undefined,
   });

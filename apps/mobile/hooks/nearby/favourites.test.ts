@@ -64,6 +64,7 @@ it('falls back to what the server last accepted', async () => {
   server.on(favouritesApi.add, () => reply.passed);
   server.on(favouritesApi.remove, new FakeRefusal('rate_limited'));
   const result = await watchRex();
+  server.on(favouritesApi.list, pageOf({ ...rex, isFavourite: true }));
 
   await tap(true);
   await tap(false);

@@ -1,9 +1,9 @@
-import { dogsApi, isCaredFor, type NeighbourDog } from '@dos/core/api/dogs';
-import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
+import type { NeighbourDog } from '@dos/core/api/dogs';
+import { favouritesApi } from '@dos/core/api/nearby';
 import { create } from 'zustand';
-import { editCachedPages, editCachedReplies, refresh } from '@/lib/api/cache';
+import { editCachedPages } from '@/lib/api/cache';
+import { setCachedField } from '@/lib/api/cached-records';
 import { request } from '@/lib/api/client';
-import { editThroughFetches } from '@/lib/api/live-cache';
 import { showFailure } from '@/lib/toast';
 
 /**
@@ -13,12 +13,7 @@ import { showFailure } from '@/lib/toast';
 export const useHeartWishes = create<Partial<Record<string, boolean>>>(() => ({}));
 
 function cacheFavourite(dog: NeighbourDog, isFavourite: boolean): void {
-  editCachedPages(nearbyApi.dogs, (dogs) =>
-    dogs.map((other) => (other.id === dog.id ? { ...other, isFavourite } : other)),
-  );
-  editCachedReplies(dogsApi.read, (other) =>
-    other.id === dog.id && !isCaredFor(other) ? { ...other, isFavourite } : other,
-  );
+  setCachedField('isFavourite', isFavourite, ({ id }) => id === dog.id);
   editCachedPages(favouritesApi.list, (dogs, pageIndex) => [
     ...(isFavourite && pageIndex === 0 ? [{ ...dog, isFavourite }] : []),
     ...dogs.filter(({ id }) => id !== dog.id),
@@ -27,9 +22,7 @@ function cacheFavourite(dog: NeighbourDog, isFavourite: boolean): void {
 
 async function save(dog: NeighbourDog, isFavourite: boolean): Promise<void> {
   await request(favouritesApi[isFavourite ? 'add' : 'remove'], { params: { dogId: dog.id } });
-  editThroughFetches([nearbyApi.dogs, favouritesApi.list, dogsApi.read], () =>
-    cacheFavourite(dog, isFavourite),
-  );
+  cacheFavourite(dog, isFavourite);
 }
 
 /** Sends one write at a time for a dog, so however fast the taps come, the last one wins. */
@@ -40,7 +33,6 @@ export async function setFavourite(dog: NeighbourDog, isFavourite: boolean): Pro
   if (isSending) return;
   try {
     for (let next = isFavourite; wish() === next; next = !next) await save(dog, next);
-    void refresh(favouritesApi.list);
   } catch (error) {
     showFailure(error);
   } finally {

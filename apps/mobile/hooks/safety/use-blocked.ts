@@ -6,7 +6,6 @@ import {
   type ApiMutation,
   type PagedQuery,
 } from '@/hooks/api/use-api';
-import { refreshPeople } from '@/hooks/friends/people-cache';
 import { editCachedPages } from '@/lib/api/cache';
 
 export function useBlockedPeople(): PagedQuery<Person> {
@@ -19,7 +18,6 @@ export function useUnblock(): ApiMutation<typeof safetyApi.unblock> {
       editCachedPages(safetyApi.blocked, (people) =>
         people.filter(({ id }) => id !== params.userId),
       );
-      void refreshPeople();
     },
   });
 }

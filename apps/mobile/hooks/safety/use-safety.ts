@@ -3,8 +3,8 @@ import { safetyApi, type ReportTarget } from '@dos/core/api/safety';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/use-api';
-import { forgetPerson } from '@/hooks/friends/people-cache';
 import type { MenuItem } from '@/hooks/ui/menu-item';
+import { dropMentionsOf } from '@/lib/api/cached-records';
 import { confirm } from '@/lib/device/confirm/confirm';
 import { showToast } from '@/lib/toast';
 
@@ -25,7 +25,7 @@ export function useSafetyMenu({ person, target, onBlocked }: SafetySubject): Men
   const block = useApiMutation(safetyApi.block, {
     onSuccess: (_reply, { params }) => {
       onBlocked?.();
-      forgetPerson(params.userId);
+      dropMentionsOf(params.userId);
       showToast(t('safety.blocked', { name }));
     },
   });

@@ -5,22 +5,14 @@ import { CLOSE_CODES } from '@dos/core/api/socket';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { cacheMessage, cacheReceipt } from '@/hooks/chat/thread-cache';
-import {
-  FRIENDSHIP_READS,
-  PEOPLE_READS,
-  cacheLink,
-  refreshPeople,
-} from '@/hooks/friends/people-cache';
+import { cacheLink } from '@/hooks/friends/link-cache';
 import { push } from '@/hooks/inbox/push/local-push';
-import { refresh } from '@/lib/api/cache';
-import { refreshFromNow } from '@/lib/api/live-cache';
+import { refresh, refreshQueries } from '@/lib/api/cache';
+import { changeableQueries } from '@/lib/api/cache-news';
 import { navigationRef } from '@/lib/navigation-ref';
 import { serverSocket, type SocketEvent } from '@/lib/socket/socket';
+import { isPublicRead, noteChanges } from '@/stores/account/outdated-reads';
 import { useSession } from '@/stores/account/session';
-import { OUTDATED_READS } from './outdated-reads';
-
-const INBOX_READS = [inboxApi.list, inboxApi.unread];
-const LIVE_READS = [...PEOPLE_READS, ...Object.values(OUTDATED_READS).flat()];
 
 function isWatchingThread(conversationId: string): boolean {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
@@ -32,24 +24,27 @@ function announce({ id, title, body, subjectType, subjectId }: InboxItem): void 
   const isMessage = subjectType === 'conversation';
   // The open thread marks it as read at once.
   if (isMessage && isWatchingThread(subjectId)) return;
-  void refreshFromNow(...INBOX_READS, ...(OUTDATED_READS[subjectType] ?? []));
+  noteChanges({ subject: 'inbox' });
   const subject = { type: subjectType, id: subjectId };
   void push.scheduleLocal({ id: isMessage ? subjectId : id, title, body, subject });
 }
 
 function apply(event: SocketEvent, userId: string): void {
   switch (event.type) {
+    case 'changed':
+      return noteChanges(event);
     case 'message:new':
       cacheMessage(event.message);
-      return void refreshFromNow(chatApi.list, inboxApi.unread);
+      return void refresh(chatApi.list, inboxApi.unread);
     case 'message:read':
       cacheReceipt(event);
       if (event.readerId !== userId) return;
       void push.dismiss(event.conversationId);
-      return void refreshFromNow(chatApi.list, ...INBOX_READS);
+      return void refresh(chatApi.list, inboxApi.list, inboxApi.unread);
     case 'friendship:changed':
       cacheLink(event.userId, event.link);
-      return void (event.link ? refreshFromNow(...FRIENDSHIP_READS) : refreshPeople());
+      // A link also ends when the other person blocks this one, or closes their account.
+      return noteChanges({ subject: event.link ? 'friendship' : 'person' });
     case 'notification:new':
       return announce(event.notification);
     case 'closed':
@@ -70,7 +65,11 @@ export function useLiveUpdates(): void {
     const unsubscribe = serverSocket.subscribe((event) => {
       hasBeenDown ||= event.type === 'closed';
       if (event.type !== 'ready') return apply(event, session.userId);
-      void refreshFromNow(...(hasBeenDown ? LIVE_READS : [chatApi.messages, ...FRIENDSHIP_READS]));
+      // Reads from the app's first moments may have missed a frame too, unless none tells of them.
+      const missed = changeableQueries().filter(
+        ({ queryKey }) => hasBeenDown || !isPublicRead(queryKey),
+      );
+      void refreshQueries(missed);
     });
     const close = serverSocket.keepOpen(session.token);
     return () => {

@@ -13,6 +13,6 @@ export function useOpenWalks(): PagedQuery<WalkPreview> {
 }
 
 export function useWalkQuery(id: string): ApiQuery<typeof walksApi.read> {
-  // Others join and leave unannounced too, so each visit fetches again.
+  // Only its participants hear of changes to a walk, so each visit fetches again.
   return useApiQuery(walksApi.read, { params: { id } }, { staleTime: 0 });
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@dos/core/api/common';
 import type { Endpoint, RequestOf, ResponseOf } from '@dos/core/api/endpoint';
-import type { InfiniteData, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
+import { editQuery, refreshQuery } from './cache-news';
 import { queryClient } from './query-client';
 
 export type ItemOf<E extends Endpoint> = ResponseOf<E> extends Page<infer Item> ? Item : never;
@@ -19,24 +20,26 @@ export function pagesKeyOf<E extends Endpoint>(endpoint: E, input: RequestOf<E>)
   return [...keyOf(endpoint, input), 'pages'];
 }
 
-/** Fetches again what is on screen now, and the rest when it is next shown. */
-export async function refresh(...endpoints: Endpoint[]): Promise<void> {
-  await Promise.all(endpoints.map((e) => queryClient.invalidateQueries({ queryKey: keyOf(e) })));
+export function queriesOf<E extends Endpoint>(endpoint: E, input?: Partial<RequestOf<E>>): Query[] {
+  return queryClient.getQueryCache().findAll({ queryKey: keyOf(endpoint, input) });
 }
 
-/** Like `refresh`, for data so wrong that it must not be shown in the meantime. */
-export async function discard(...endpoints: Endpoint[]): Promise<void> {
+export async function refreshQueries(queries: Query[]): Promise<void> {
+  await Promise.all([...new Set(queries)].map(refreshQuery));
+}
+
+/** Fetches again what is on screen now, and the rest when it is next shown. Writes need no call. */
+export function refresh(...endpoints: Endpoint[]): Promise<void> {
+  return refreshQueries(endpoints.flatMap((endpoint) => queriesOf(endpoint)));
+}
+
+/** Like a refresh, for replies so wrong that they must not be shown in the meantime. */
+export function discardQueries(queries: Query[]): void {
+  if (queries.length === 0) return;
+  const predicate = (query: Query): boolean => queries.includes(query);
   // A reset alone would put a closed screen's query back to its initial data.
-  for (const e of endpoints) queryClient.removeQueries({ queryKey: keyOf(e), type: 'inactive' });
-  await Promise.all(endpoints.map((e) => queryClient.resetQueries({ queryKey: keyOf(e) })));
-}
-
-/** Resolves once the reads of these endpoints that have already begun are over. */
-export async function readsUnderWay(...endpoints: Endpoint[]): Promise<void> {
-  const queries = endpoints.flatMap((e) =>
-    queryClient.getQueryCache().findAll({ queryKey: keyOf(e), fetchStatus: 'fetching' }),
-  );
-  await Promise.allSettled(queries.map(({ promise }) => promise));
+  queryClient.removeQueries({ predicate, type: 'inactive' });
+  void queryClient.resetQueries({ predicate });
 }
 
 export function cacheReply<E extends Endpoint>(
@@ -44,17 +47,10 @@ export function cacheReply<E extends Endpoint>(
   input: RequestOf<E>,
   reply: ResponseOf<E>,
 ): void {
-  queryClient.setQueryData(keyOf(endpoint, input), reply);
-}
-
-/** Edits matching replies in place. An edit is no fetch, so each keeps its age and staleness. */
-function editCached<Data>(queryKey: QueryKey, edit: (data: Data) => Data): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    const { data, dataUpdatedAt, isInvalidated } = query.state;
-    if (data === undefined) continue;
-    queryClient.setQueryData(query.queryKey, edit(data as Data), { updatedAt: dataUpdatedAt });
-    if (isInvalidated) query.invalidate();
-  }
+  const queryKey = keyOf(endpoint, input);
+  queryClient.setQueryData(queryKey, reply);
+  const query = queryClient.getQueryCache().find({ queryKey });
+  if (query) editQuery(query as Query, () => reply);
 }
 
 /** Edits every cached reply of an endpoint that returns one record. */
@@ -62,7 +58,26 @@ export function editCachedReplies<E extends Endpoint>(
   endpoint: E,
   edit: (reply: ResponseOf<E>) => ResponseOf<E>,
 ): void {
-  editCached(keyOf(endpoint), edit);
+  for (const query of queriesOf(endpoint)) editQuery(query, (data) => edit(data as ResponseOf<E>));
+}
+
+export function isListing(data: unknown): data is Listing<object> {
+  return typeof data === 'object' && data !== null && ('pages' in data || 'nextCursor' in data);
+}
+
+export function itemsOf<Item>(data: Listing<Item>): Item[] {
+  return 'pages' in data ? data.pages.flatMap((page) => page.items) : data.items;
+}
+
+export function withEditedItems<Item>(
+  data: Listing<Item>,
+  edit: (items: Item[], index: number) => Item[],
+): Listing<Item> {
+  const editPage = (page: Page<Item>, index: number): Page<Item> => ({
+    ...page,
+    items: edit(page.items, index),
+  });
+  return 'pages' in data ? { ...data, pages: data.pages.map(editPage) } : editPage(data, 0);
 }
 
 /** Edits every cached page of a list endpoint. `index` is 0 for a list's first page. */
@@ -71,22 +86,14 @@ export function editCachedPages<E extends Endpoint>(
   edit: (items: ItemOf<E>[], index: number) => ItemOf<E>[],
   input?: Partial<RequestOf<E>>,
 ): void {
-  const editPage = (page: Page<ItemOf<E>>, index: number): Page<ItemOf<E>> => ({
-    ...page,
-    items: edit(page.items, index),
-  });
-  editCached<Listing<ItemOf<E>>>(keyOf(endpoint, input), (data) =>
-    'pages' in data ? { ...data, pages: data.pages.map(editPage) } : editPage(data, 0),
-  );
+  for (const query of queriesOf(endpoint, input)) {
+    editQuery(query, (data) => withEditedItems(data as Listing<ItemOf<E>>, edit));
+  }
 }
 
 /** All cached items of a list endpoint, freshest list first, so a detail screen opens at once. */
 export function cachedItems<E extends Endpoint>(endpoint: E): ItemOf<E>[] {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: keyOf(endpoint) })
+  return queriesOf(endpoint)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data as Listing<ItemOf<E>> | undefined) ?? [])
-    .flatMap((data) => ('pages' in data ? data.pages : data))
-    .flatMap((page) => page.items);
+    .flatMap(({ state: { data } }) => (data ? itemsOf(data as Listing<ItemOf<E>>) : []));
 }

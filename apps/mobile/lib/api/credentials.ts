@@ -1,8 +1,10 @@
+import type { Refusal } from '@dos/core/api/errors';
+
 export interface Credentials {
   /** Null while nobody is signed in. */
   token: () => string | null;
   /** The server has refused that token. */
-  onRefused: () => Promise<void>;
+  onRefused: (refusal: Refusal) => Promise<void>;
 }
 
 /** The client sits below the session, so it is handed what it needs of it at start-up. */

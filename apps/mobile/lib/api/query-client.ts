@@ -20,7 +20,14 @@ export const queryClient = new QueryClient({
   }),
   defaultOptions: {
     // Requests fail at once when offline instead of waiting, so that screens can say so.
-    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      gcTime: Infinity,
+      // cache-news.ts catches up after both, fresh replies included.
+      refetchOnReconnect: false,
+      refetchOnWindowFocus: false,
+    },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });

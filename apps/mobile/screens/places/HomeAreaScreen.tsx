@@ -6,15 +6,15 @@ import { AreaPreview } from '@/components/places/AreaPreview';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useAccount } from '@/hooks/account/use-account';
-import { useAreaUpdate, useHomePosition } from '@/hooks/places/use-home-area';
+import { useAccount, useAccountUpdate } from '@/hooks/account/use-account';
+import { useHomePosition } from '@/hooks/places/use-home-area';
 import { showToast } from '@/lib/toast';
 
 export function HomeAreaScreen(): ReactNode {
   const { t } = useTranslation();
   const { areaName } = useAccount();
   const home = useHomePosition();
-  const update = useAreaUpdate();
+  const update = useAccountUpdate();
 
   // After the render, because a toast shown in the closing picker would leave with it.
   useEffect(() => {
