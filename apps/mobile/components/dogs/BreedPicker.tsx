@@ -1,5 +1,6 @@
-import { OTHER_BREED, findBreed, type Breed } from '@dos/core/breeds/catalogue';
-import { searchBreeds } from '@dos/core/breeds/search';
+import { OTHER_BREED } from '@dos/core/breeds/catalogue';
+import { breedLabel } from '@dos/core/breeds/label';
+import type { BreedSuggestion } from '@dos/core/breeds/search';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useBreedSuggestions } from '@/hooks/dogs/use-breed-suggestions';
 import { space } from '@/theme/tokens';
 import { BreedOption } from './BreedOption';
 
@@ -15,26 +17,37 @@ interface Props {
   value: readonly string[];
   /** `typed` is the search text, which names the breed when "Other" is chosen. */
   onChange: (ids: string[], typed: string) => void;
+  /** Given this, "lab mix" and "lab x poodle" are offered as such, and chosen through it. */
+  onChooseMix?: (breed: string, secondBreed: string | undefined) => void;
   onClose: () => void;
   /** Stays open and toggles breeds, instead of closing on the first. */
   multiple?: boolean;
 }
 
-/** Before a search, the breeds that were already chosen lead the popular ones. */
-function breedsToOffer(query: string, chosenIds: readonly string[]): Breed[] {
-  const chosen = query === '' ? chosenIds.flatMap((id) => findBreed(id) ?? []) : [];
-  return [...new Set([...chosen, ...searchBreeds(query)])];
+function labelOf({ breed, secondBreed, isMix }: BreedSuggestion): string {
+  return breedLabel({
+    breed: breed.id,
+    secondBreed: secondBreed?.id ?? null,
+    breedOther: '',
+    isMix,
+  });
 }
 
 /** A sheet that searches the breeds. It is open for as long as it is rendered. */
-export function BreedPicker({ value, onChange, onClose, multiple = false }: Props): ReactNode {
+export function BreedPicker({
+  value,
+  onChange,
+  onChooseMix,
+  onClose,
+  multiple = false,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const list = useRef<FlatList<Breed>>(null);
+  const list = useRef<FlatList<BreedSuggestion>>(null);
   const [typed, setTyped] = useState('');
   // Fixed on opening, so that rows do not jump from under the finger.
   const [chosenAtFirst] = useState(value);
   const query = typed.trim();
-  const breeds = breedsToOffer(query, chosenAtFirst);
+  const suggestions = useBreedSuggestions(query, chosenAtFirst, onChooseMix !== undefined);
   const role = multiple ? 'checkbox' : 'radio';
 
   function choose(id: string, ownWords = ''): void {
@@ -44,6 +57,12 @@ export function BreedPicker({ value, onChange, onClose, multiple = false }: Prop
       onChange([id], ownWords);
       onClose();
     }
+  }
+
+  function accept({ breed, secondBreed, isMix }: BreedSuggestion): void {
+    if (!isMix) return choose(breed.id);
+    onChooseMix?.(breed.id, secondBreed?.id);
+    onClose();
   }
 
   return (
@@ -63,7 +82,7 @@ export function BreedPicker({ value, onChange, onClose, multiple = false }: Prop
             setTyped(text);
             list.current?.scrollToOffset({ offset: 0, animated: false });
           }}
-          onSubmitEditing={() => query && breeds[0] && choose(breeds[0].id)}
+          onSubmitEditing={() => query && suggestions?.[0] && accept(suggestions[0])}
           autoFocus
           autoCorrect={false}
           autoCapitalize="words"
@@ -73,24 +92,24 @@ export function BreedPicker({ value, onChange, onClose, multiple = false }: Prop
       </View>
       <FlatList
         ref={list}
-        data={breeds}
+        data={suggestions}
         extraData={value}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item: { id, name } }) => (
+        keyExtractor={labelOf}
+        renderItem={({ item }) => (
           <BreedOption
-            label={name}
+            label={labelOf(item)}
             role={role}
-            isChosen={value.includes(id)}
-            onPress={() => choose(id)}
+            isChosen={!item.isMix && value.includes(item.breed.id)}
+            onPress={() => accept(item)}
           />
         )}
         ListEmptyComponent={
           <Text variant="detail" colour="secondary" style={styles.none}>
-            {t('dogs.breedPicker.none', { query })}
+            {suggestions && t('dogs.breedPicker.none', { query })}
           </Text>
         }
         ListFooterComponent={
-          breeds.some(({ id }) => id === OTHER_BREED) ? null : (
+          !suggestions || suggestions.some(({ breed }) => breed.id === OTHER_BREED) ? null : (
             <BreedOption
               label={
                 query && !multiple

@@ -14,20 +14,19 @@ export interface Breed {
   name: string;
   /** Typical of an adult. */
   size: Size | null;
-  nicknames: readonly string[];
 }
 
 export const MIXED_BREED = 'mixed';
 export const OTHER_BREED = 'other';
 
 const CATCH_ALLS: readonly BreedRow[] = [
-  [MIXED_BREED, 'Mixed breed', null, 'mix', 'mutt', 'mongrel', 'crossbreed', 'cross', 'unknown'],
-  [OTHER_BREED, 'Other', null, 'not listed'],
+  [MIXED_BREED, 'Mixed breed', null],
+  [OTHER_BREED, 'Other', null],
 ];
 
 /**
- * The breeds of the FCI and the AKC, popular crosses and two catch-alls. Nicknames and typical
- * sizes are model-labelled.
+ * The breeds of the FCI and the AKC, popular crosses and two catch-alls. Typical sizes are
+ * model-labelled.
  */
 export const BREEDS: readonly Breed[] = [
   ...HERDING,
@@ -39,7 +38,7 @@ export const BREEDS: readonly Breed[] = [
   ...COMPANIONS,
   ...CROSSES,
   ...CATCH_ALLS,
-].map(([id, name, size, ...nicknames]) => ({ id, name, size, nicknames }));
+].map(([id, name, size]) => ({ id, name, size }));
 
 const breedsById = new Map(BREEDS.map((breed) => [breed.id, breed]));
 

@@ -1,108 +1,147 @@
-import { searchWords } from '../text';
-import { BREEDS, type Breed, findBreed } from './catalogue';
+import { PARENTS } from './aliases/parents';
+import { MIXED_BREED, OTHER_BREED, findBreed, type Breed } from './catalogue';
 import { POPULAR_BREED_IDS } from './popular';
-import { slipsToStartOf } from './typos';
+import { rankBreeds, readingsOf, type Match, type TypedWord } from './ranking';
+import { breedWords, extraKindOf, extraKindStarting } from './words';
 
-/** One of the things that a breed is called. */
-interface Alias {
-  words: string[];
-  /** Without spaces, so that "shihtzu" and "bull dog" match too. */
-  joined: string;
-  isNickname: boolean;
-}
-
-interface Entry {
+/** What a search may mean. `isMix` is set only if the words say so. */
+export interface BreedSuggestion {
   breed: Breed;
-  popularity: number;
-  aliases: Alias[];
+  secondBreed?: Breed;
+  isMix: boolean;
 }
-
-/** Costs are in places on the popularity list; the cheapest breed comes first. */
-const COST = { nickname: 15, laterWord: 20, partial: 200, slip: 400 };
-
-/** People add these to a breed's name, so they need not match. */
-const FILLER_WORDS = new Set(['dog', 'puppy', 'mix', 'mixed', 'cross', 'x', 'breed', 'and']);
 
 const LONGEST_QUERY = 80;
+const LONGEST_CROSS_IN_WORDS = 12;
+const SECOND_BREEDS_OFFERED = 5;
 
-let index: Entry[] | undefined;
+const unmixed = (breed: Breed): BreedSuggestion => ({ breed, isMix: false });
 
-function indexBreed(breed: Breed): Entry {
-  const place = POPULAR_BREED_IDS.indexOf(breed.id);
-  return {
+const isRealBreed = ({ breed }: Match): boolean =>
+  breed.id !== MIXED_BREED && breed.id !== OTHER_BREED;
+
+function readWords(words: string[], allowsSlips: boolean): TypedWord[] {
+  return words.map((text, at) => {
+    const kind = extraKindOf(text);
+    // "Blue" before another word is not "Bluetick", though "mini" is still "Miniature".
+    const isFinished = kind && kind !== 'place' && text !== 'mini' && at < words.length - 1;
+    const readings = isFinished ? new Map([[text, 0]]) : readingsOf(text, allowsSlips && !kind);
+    return { text, kind, readings };
+  });
+}
+
+/** "Lab mi" is on its way to "lab mix". */
+function withLastWordFinished(words: TypedWord[]): TypedWord[] {
+  return words.map((word, at) =>
+    at > 0 && at === words.length - 1
+      ? { ...word, kind: word.kind ?? extraKindStarting(word.text) }
+      : word,
+  );
+}
+
+function strayIfUnknown(word: TypedWord): TypedWord {
+  const isKnown = word.kind !== undefined || word.readings.has(word.text);
+  return isKnown ? word : { ...word, kind: 'stray', readings: new Map() };
+}
+
+function suggestOne(words: TypedWord[], allowsSlips: boolean): BreedSuggestion[] {
+  const saysMix = words.some(({ kind }) => kind === 'mix');
+  const saysUnknown = saysMix || words.some(({ kind }) => kind === 'unknown');
+  const matches = rankBreeds(words, allowsSlips);
+  const suggest = ({ breed }: Match): BreedSuggestion => ({
     breed,
-    popularity: place === -1 ? POPULAR_BREED_IDS.length + COST.laterWord : place,
-    aliases: [breed.name, ...breed.nicknames].map((alias, position) => {
-      const words = searchWords(alias);
-      return { words, joined: words.join(''), isNickname: position > 0 };
-    }),
-  };
+    isMix: saysMix && breed.id !== MIXED_BREED && words.length > 1,
+  });
+  const mixed = findBreed(MIXED_BREED);
+  if (!mixed || !saysUnknown || words.some(({ kind }) => !kind)) return matches.map(suggest);
+
+  // Nothing but extra words. "Golden mix" still names a breed, and "small black mutt" does not.
+  const named = matches.filter(isRealBreed).filter(({ isWhole }) => isWhole || words.length === 1);
+  const unknown = unmixed(mixed);
+  return words.length > 1 ? [...named.map(suggest), unknown] : [unknown, ...named.map(suggest)];
 }
 
-/** A short word gets no benefit of the doubt: one slip turns it into too many others. */
-function slipsIn(typed: string, word: string, tolerance: number): number {
-  const forItsLength = typed.length >= 7 ? 2 : typed.length >= 4 ? 1 : 0;
-  return slipsToStartOf(word, typed, Math.min(tolerance, forItsLength));
+/** Where a word such as "x" or "cross" stands between two that could name breeds. */
+function jointOf(words: TypedWord[]): number | undefined {
+  const isName = ({ kind }: TypedWord): boolean => kind === undefined || kind === 'description';
+  const at = words.findIndex(
+    ({ kind }, place) =>
+      kind === 'mix' && words.slice(0, place).some(isName) && words.slice(place).some(isName),
+  );
+  return at === -1 ? undefined : at;
 }
 
-/** Pairs each typed word with a different word of the alias, in any order. */
-function costByWords(typedWords: string[], { words }: Alias, tolerance: number): number {
-  let unused = words;
-  let slips = 0;
-  let letters = 0;
-  for (const typed of typedWords) {
-    const match = unused.find((word) => slipsIn(typed, word, tolerance) < Infinity);
-    if (match === undefined) {
-      if (FILLER_WORDS.has(typed)) continue;
-      return Infinity;
-    }
-    const position = unused.indexOf(match);
-    unused = unused.filter((_, other) => other !== position);
-    slips += slipsIn(typed, match, tolerance);
-    letters += typed.length;
-  }
-  if (letters === 0) return Infinity;
-  const isWhole = unused.length === 0 && letters + slips >= words.join('').length;
-  const skipsFirstWord = unused[0] === words[0];
-  return slips * COST.slip + (isWhole ? 0 : COST.partial) + (skipsFirstWord ? COST.laterWord : 0);
+/** The cross of two breeds, then its own name if it has one. */
+function crossOf(breed: Breed, secondBreed: Breed): BreedSuggestion[] {
+  const named = Object.entries(PARENTS)
+    .filter(([, parents]) => parents.includes(breed.id) && parents.includes(secondBreed.id))
+    .flatMap(([id]) => findBreed(id) ?? []);
+  return [{ breed, secondBreed, isMix: true }, ...named.map(unmixed)];
 }
 
-function costAsOneWord(typed: string, { joined }: Alias, tolerance: number): number {
-  const slips = slipsIn(typed, joined, tolerance);
-  return slips * COST.slip + (typed.length + slips >= joined.length ? 0 : COST.partial);
+/** Two breeds, split at the joint or else where both halves read best. */
+function suggestCross(words: TypedWord[], allowsSlips: boolean): BreedSuggestion[] {
+  if (words.length > LONGEST_CROSS_IN_WORDS) return [];
+  const breedsIn = (half: TypedWord[]): Match[] =>
+    rankBreeds(half, allowsSlips)
+      .filter(isRealBreed)
+      .filter(({ isWhole }) => isWhole || half.some(({ kind }) => !kind));
+  const joint = jointOf(words);
+  const splits = (joint ? [joint] : [...words.keys()].slice(1)).flatMap((at) => {
+    const [first] = breedsIn(words.slice(0, at));
+    if (!first) return [];
+    const seconds = breedsIn(words.slice(at)).filter(({ breed }) => breed !== first.breed);
+    const [second] = seconds;
+    if (!second || !(joint || first.isWhole || second.isWhole)) return [];
+    return { first, seconds, cost: first.cost + second.cost };
+  });
+  const [best] = splits.sort((a, b) => a.cost - b.cost);
+  if (!best) return [];
+  return best.seconds
+    .slice(0, SECOND_BREEDS_OFFERED)
+    .flatMap(({ breed }) => crossOf(best.first.breed, breed));
 }
 
-function rankBreeds(typedWords: string[], tolerance: number): Breed[] {
-  const typed = typedWords.join('');
-  const matches: { breed: Breed; cost: number }[] = [];
-  index ??= BREEDS.map(indexBreed);
-  for (const { breed, popularity, aliases } of index) {
-    let cheapest = Infinity;
-    for (const alias of aliases) {
-      const cost = Math.min(
-        costByWords(typedWords, alias, tolerance),
-        costAsOneWord(typed, alias, tolerance),
-      );
-      cheapest = Math.min(cheapest, cost + (alias.isNickname ? COST.nickname : 0));
-    }
-    if (cheapest < Infinity) matches.push({ breed, cost: cheapest + popularity });
-  }
-  return matches.sort((a, b) => a.cost - b.cost).map(({ breed }) => breed);
+/** "Border collie mix" is one breed, though each word could name its own. */
+function suggestOneOrTwo(words: TypedWord[], allowsSlips: boolean): BreedSuggestion[] {
+  const [likelier, other] = jointOf(words)
+    ? [suggestCross, suggestOne]
+    : [suggestOne, suggestCross];
+  const suggestions = likelier(words, allowsSlips);
+  return suggestions.length > 0 ? suggestions : other(words, allowsSlips);
 }
 
 /**
- * Breeds that match what was typed, best first, whatever its case, accents or word order and
- * despite a typo. An empty query gives the popular breeds.
+ * What was typed may mean, best first, whatever its case, accents, language or word order, and
+ * despite a typo or extra words. An empty query gives the popular breeds.
  */
-export function searchBreeds(query: string): Breed[] {
+export function suggestBreeds(query: string): BreedSuggestion[] {
   if (query.length > LONGEST_QUERY) return [];
-  const typedWords = searchWords(query);
-  if (typedWords.length === 0) return POPULAR_BREED_IDS.flatMap((id) => findBreed(id) ?? []);
+  const texts = breedWords(query);
+  if (texts.length === 0) {
+    const ids = query.includes('?') ? [MIXED_BREED] : POPULAR_BREED_IDS;
+    return ids.flatMap((id) => findBreed(id) ?? []).map(unmixed);
+  }
 
-  // Guesses at a typo are noise beside matches that need fewer of them.
-  for (const tolerance of [0, 1, 2]) {
-    const breeds = rankBreeds(typedWords, tolerance);
-    if (breeds.length > 0) return breeds;
+  // Guesses are noise beside matches that need fewer of them, so each is tried only if the last fails.
+  const words = readWords(texts, false);
+  for (const attempt of [
+    () => (jointOf(words) ? [] : suggestOne(words, false)),
+    () => suggestOneOrTwo(withLastWordFinished(words), false),
+    () => suggestOneOrTwo(readWords(texts, true), true),
+    () => suggestOneOrTwo(words.map(strayIfUnknown), false),
+  ]) {
+    const suggestions = attempt();
+    if (suggestions.length > 0) return suggestions;
   }
   return [];
+}
+
+/** The breeds of `suggestBreeds`, each once. */
+export function searchBreeds(query: string): Breed[] {
+  return [
+    ...new Set(
+      suggestBreeds(query).flatMap(({ breed, secondBreed = breed }) => [breed, secondBreed]),
+    ),
+  ];
 }

@@ -9,6 +9,7 @@ import { TextField } from '@/components/forms/TextField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Stack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { usePreloadedBreedSearch } from '@/hooks/dogs/use-breed-suggestions';
 import type { DogEditor } from '@/hooks/dogs/use-dog-editor';
 
 interface Props {
@@ -18,6 +19,7 @@ interface Props {
 export function BreedFields({ editor: { values, fields, errors, edit } }: Props): ReactNode {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
+  usePreloadedBreedSearch();
   const { breed } = values;
   const isOther = breed === OTHER_BREED;
   return (
@@ -55,6 +57,9 @@ export function BreedFields({ editor: { values, fields, errors, edit } }: Props)
           value={[breed]}
           onChange={([chosen = breed], typed) =>
             edit({ breed: chosen, breedOther: typed || values.breedOther })
+          }
+          onChooseMix={(chosen, second) =>
+            edit({ breed: chosen, secondBreed: second ?? null, isMix: true })
           }
           onClose={() => setIsPicking(false)}
         />
