@@ -1,6 +1,6 @@
 import { dogFields } from '@dos/core/api/dogs';
 import { OTHER_BREED } from '@dos/core/breeds/catalogue';
-import { OLDEST_YEARS } from '@dos/core/dogs/age';
+import { BIRTH_TOO_EARLY, OLDEST_YEARS, earliestBirthDate } from '@dos/core/dogs/age';
 import { t } from 'i18next';
 import { today } from '@/lib/i18n/dates';
 import type { DogFields } from '@/stores/dogs/form-values';
@@ -28,6 +28,7 @@ function birthError({ birthDate, isBirthDateEstimated }: DogFields): string | un
       ? t('dogs.editor.estimateMissing', { years: OLDEST_YEARS })
       : t('dogs.editor.birthDateMissing');
   }
+  if (birthDate < earliestBirthDate(today())) return BIRTH_TOO_EARLY;
   return birthDate > today() ? t('dogs.editor.birthDateInFuture') : undefined;
 }
 

@@ -8,11 +8,11 @@ import { today } from '@/lib/i18n/dates';
 type Birth = Pick<DogProfile, 'birthDate' | 'isBirthDateEstimated'>;
 type BreedChoice = Pick<DogProfile, 'breed' | 'breedOther' | 'isMix'>;
 
-/** "9 weeks", "3 years" or "about 4 years". */
+/** "9 weeks", "3 years" or "about 2½ years". */
 function ageText(dog: Birth): string {
   const { count, unit } = ageOn(today(), dog);
   if (count === 0) return t('dogs.age.newborn');
-  const age = t(`dogs.age.${unit}`, { count });
+  const age = t(`dogs.age.${unit}`, { count }).replace('.5', '½');
   return dog.isBirthDateEstimated ? t('dogs.age.about', { age }) : age;
 }
 

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { ageOn, estimateBirthDate } from './age';
+import { ageOn, earliestBirthDate, estimateBirthDate } from './age';
 
 const exact = (today, birthDate) => ageOn(today, { birthDate, isBirthDateEstimated: false });
-const estimated = (today, birthDate) => ageOn(today, { birthDate, isBirthDateEstimated: true });
+const estimated = (today, birthDate, estimateUnit = null) =>
+  ageOn(today, { birthDate, isBirthDateEstimated: true, estimateUnit });
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -34,14 +35,50 @@ describe('an estimated age', () => {
     expect(estimated('2028-03-10', birthDate)).toEqual({ count: 6, unit: 'years' });
   });
 
-  it.each(['1.5', '1,5', ' 1.50 '])('takes "%s" years as 18 months', (amount) => {
-    const birthDate = estimateBirthDate('2026-03-10', amount, 'years');
-    expect(estimated('2026-03-10', birthDate)).toEqual({ count: 18, unit: 'months' });
+  it.each([
+    ['2½', 'years', 2.5],
+    ['2 ½', 'years', 2.5],
+    ['2 1/2', 'years', 2.5],
+    [' 1.50 ', 'years', 1.5],
+    ['1,5', 'years', 1.5],
+    ['٢٫٥', 'years', 2.5],
+    ['１２', 'years', 12],
+    ['30', 'years', 30],
+    ['2', 'months', 2],
+    ['2.5', 'months', 2.5],
+    ['12', 'months', 12],
+    ['18', 'months', 18],
+    ['9', 'weeks', 9],
+    ['16', 'weeks', 16],
+  ])('shows "%s" %s as typed', (amount, unit, count) => {
+    const birthDate = estimateBirthDate('2026-03-10', amount, unit);
+    expect(estimated('2026-03-10', birthDate, unit)).toEqual({ count, unit });
   });
 
-  it.each(['', '0', '-2', 'four', '31', '2019'])('refuses "%s" years', (amount) => {
-    expect(estimateBirthDate('2026-03-10', amount, 'years')).toBeNull();
+  it.each([
+    ['2026-04-10', 12, 'weeks'],
+    ['2026-09-20', 8, 'months'],
+    ['2028-09-20', 2.5, 'years'],
+  ])('outgrows its unit: 8 weeks in March 2026 is, on %s, %d %s', (today, count, unit) => {
+    const birthDate = estimateBirthDate('2026-03-10', '8', 'weeks');
+    expect(estimated(today, birthDate, 'weeks')).toEqual({ count, unit });
   });
+
+  it.each([
+    ['2025-03-11', 11, 'months'],
+    ['2025-03-10', 1, 'years'],
+    ['2018-03-11', 7.5, 'years'],
+    ['2018-03-10', 8, 'years'],
+  ])('reaches a year on the day that an age filter does: born %s', (birthDate, count, unit) => {
+    expect(estimated('2026-03-10', birthDate)).toEqual({ count, unit });
+  });
+
+  it.each(['', '0', '-2', 'four', '31', '30.5', '2019', '1e1', '0x10', '21/2', '.'])(
+    'refuses "%s" years',
+    (amount) => {
+      expect(estimateBirthDate('2026-03-10', amount, 'years')).toBeNull();
+    },
+  );
 
   it('reads the same where it is still yesterday', () => {
     const birthDate = estimateBirthDate('2026-03-10', '2', 'years');
@@ -53,16 +90,26 @@ describe('an estimated age', () => {
       .date({ min: new Date('2024-01-01'), max: new Date('2032-01-01'), noInvalidDate: true })
       .map((date) => date.toISOString().slice(0, 10));
     const age = fc.oneof(
-      fc.record({ unit: fc.constant('weeks'), count: fc.integer({ min: 1, max: 12 }) }),
-      fc.record({ unit: fc.constant('months'), count: fc.integer({ min: 3, max: 11 }) }),
-      fc.record({ unit: fc.constant('years'), count: fc.integer({ min: 1, max: 25 }) }),
+      fc.record({ unit: fc.constant('weeks'), count: fc.integer({ min: 1, max: 26 }) }),
+      fc.record({ unit: fc.constant('months'), count: fc.integer({ min: 1, max: 23 }) }),
+      fc.record({ unit: fc.constant('years'), count: fc.integer({ min: 1, max: 30 }) }),
+      fc.record({ unit: fc.constant('years'), count: fc.constantFrom(1.5, 2.5, 11.5) }),
+      fc.record({ unit: fc.constant('months'), count: fc.constantFrom(1.5, 2.5, 5.5) }),
     );
     fc.assert(
       fc.property(day, age, (today, entered) => {
         const birthDate = estimateBirthDate(today, String(entered.count), entered.unit);
-        expect(estimated(today, birthDate)).toEqual({ ...entered });
+        expect(estimated(today, birthDate, entered.unit)).toEqual({ ...entered });
       }),
       { seed: 3, numRuns: 1000 },
     );
   });
+});
+
+it.each([
+  ['1922-06-01', false],
+  ['1996-03-01', false],
+  ['1996-03-10', true],
+])('in March 2026, can a dog have been born on %s? %s', (birthDate, isPossible) => {
+  expect(birthDate >= earliestBirthDate('2026-03-10')).toBe(isPossible);
 });

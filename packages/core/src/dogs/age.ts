@@ -1,9 +1,15 @@
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { sub } from 'date-fns/sub';
 import { type CalendarDate, fromCalendarDate, toCalendarDate } from '../calendar';
+import { asciiDigits } from '../digits';
+
+export const ESTIMATE_UNITS = ['weeks', 'months', 'years'] as const;
+export type EstimateUnit = (typeof ESTIMATE_UNITS)[number];
 
 interface Age {
+  /** Whole, or for an estimate a whole and a half. */
   count: number;
   unit: 'days' | EstimateUnit;
 }
@@ -11,48 +17,68 @@ interface Age {
 interface Birth {
   birthDate: CalendarDate;
   isBirthDateEstimated: boolean;
+  /** The unit that an estimate was given in, where that is known. */
+  estimateUnit?: EstimateUnit | null;
 }
 
 export const OLDEST_YEARS = 30;
-
-const DAYS_IN_A_MONTH = 365.25 / 12;
+export const BIRTH_TOO_EARLY = `That makes your dog more than ${OLDEST_YEARS} years old. Check the year.`;
 
 /**
  * An age in the unit that people would say it in: 5 days, 9 weeks, 7 months, 1 year, 18 months,
- * 3 years. A known age counts completed units; an estimate goes to the nearest one.
+ * 3 years. An estimate keeps its owner's unit until the dog outgrows it, and counts halves. Nothing
+ * is rounded up, so a comparison of birth dates always agrees with it.
  */
-export function ageOn(today: CalendarDate, { birthDate, isBirthDateEstimated }: Birth): Age {
-  const [now, born] = [fromCalendarDate(today), fromCalendarDate(birthDate)];
-  const round = isBirthDateEstimated ? Math.round : Math.floor;
+export function ageOn(today: CalendarDate, birth: Birth): Age {
+  const [now, born] = [fromCalendarDate(today), fromCalendarDate(birth.birthDate)];
   // A puppy born today in Auckland is born tomorrow as seen from Winnipeg.
   const days = Math.max(0, differenceInCalendarDays(now, born));
-  const months = isBirthDateEstimated
-    ? Math.round(days / DAYS_IN_A_MONTH)
-    : differenceInMonths(now, born);
-
+  const months = differenceInMonths(now, born);
+  const inWeeks: Age = { count: Math.floor(days / 7), unit: 'weeks' };
   if (days < 7) return { count: days, unit: 'days' };
-  if (months < 3 || days < 89) return { count: round(days / 7), unit: 'weeks' };
-  if (months < 24 && months !== 12) return { count: months, unit: 'months' };
-  return { count: round(months / 12), unit: 'years' };
+
+  if (!birth.isBirthDateEstimated) {
+    if (months < 3) return inWeeks;
+    if (months < 24 && months !== 12) return { count: months, unit: 'months' };
+    return { count: Math.floor(months / 12), unit: 'years' };
+  }
+
+  const unit = birth.estimateUnit;
+  if (unit === 'weeks' ? inWeeks.count <= 26 : months < 1) return inWeeks;
+  const isInYears = unit === 'years' ? months >= 12 : months >= 24 || (!unit && months === 12);
+  if (isInYears) return { count: Math.floor(months / 6) / 2, unit: 'years' };
+  const hasHalf = months < 6 && differenceInCalendarDays(now, addMonths(born, months)) >= 14;
+  return { count: months + (hasHalf ? 0.5 : 0), unit: 'months' };
 }
 
-export const ESTIMATE_UNITS = ['weeks', 'months', 'years'] as const;
-export type EstimateUnit = (typeof ESTIMATE_UNITS)[number];
+/** No dog is older than this. It allows for an estimate made in any time zone. */
+export function earliestBirthDate(today: CalendarDate): CalendarDate {
+  return toCalendarDate(sub(fromCalendarDate(today), { years: OLDEST_YEARS, days: 3 }));
+}
 
-const DAYS_IN: Record<EstimateUnit, number> = { weeks: 7, months: DAYS_IN_A_MONTH, years: 365.25 };
+/** "4", "1.5", "1,5", "2½" or "2 1/2", in the digits of any script. NaN for anything else. */
+function readAmount(typed: string): number {
+  const plain = asciiDigits(typed.replace(/[¼½¾]/g, ' $&').normalize('NFKC')).trim();
+  const [, whole = 0, top, bottom] = /^(?:(\d+)\s+)?([1-3])[/⁄]([2-4])$/.exec(plain) ?? [];
+  if (top) return Number(whole) + Number(top) / Number(bottom);
+  return /^\d*[.,٫]?\d*$/.test(plain) ? Number(plain.replace(/[,٫]/, '.')) : NaN;
+}
 
 /**
- * An estimate is stored as the birth date that it implies, so the dog keeps ageing. `amount` is as
- * typed: "4", "1.5" or "1,5". Null if that is no age that a dog can have.
+ * An estimate is stored as the birth date that it implies, so the dog keeps ageing. Null if the
+ * amount, as typed, is no age that a dog can have.
  */
 export function estimateBirthDate(
   today: CalendarDate,
   amount: string,
   unit: EstimateUnit,
 ): CalendarDate | null {
-  const count = Number(amount.replace(',', '.'));
-  const days = Math.round(count * DAYS_IN[unit]);
-  if (!(days >= 1 && days <= Math.ceil(OLDEST_YEARS * DAYS_IN.years))) return null;
-  const age = Number.isInteger(count) ? { [unit]: count } : { days };
-  return toCalendarDate(sub(fromCalendarDate(today), age));
+  const count = readAmount(amount);
+  const months = { weeks: 0, months: count, years: count * 12 }[unit];
+  const days = Math.round(unit === 'weeks' ? count * 7 : (months % 1) * 32);
+  if (!(count > 0 && months + days / 31 <= OLDEST_YEARS * 12)) return null;
+  // One day more, so that it reads the same where it is still yesterday.
+  const yesterday = sub(fromCalendarDate(today), { days: days + 1 });
+  const birthDate = toCalendarDate(sub(yesterday, { months: Math.floor(months) }));
+  return birthDate >= earliestBirthDate(today) ? birthDate : null;
 }
