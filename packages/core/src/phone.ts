@@ -1,14 +1,19 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { asciiDigits } from './digits';
 
 export type PhoneReading = { e164: string } | { problem: string };
 
+/** Mexico dropped these mobile prefixes in 2019, but address books still hold them. */
+const OLD_MEXICAN_PREFIX = /^\+52(?:1|04[45])(?=\d{10}$)/;
+
 /** Reads a number as people type or paste it. */
 export function readPhone(typed: string): PhoneReading {
-  const international = typed
-    .normalize('NFKC')
+  const international = asciiDigits(typed.normalize('NFKC'))
     // Contact apps wrap copied numbers in invisible direction marks.
     .replace(/[\s\p{Cf}\p{Pd}()./]/gu, '')
-    .replace(/^00/, '+');
+    .replace(/^tel:/i, '')
+    .replace(/^\+?00/, '+')
+    .replace(OLD_MEXICAN_PREFIX, '+52');
   if (!international.startsWith('+')) {
     return { problem: 'Start with your country code, such as +44 or +1.' };
   }

@@ -1,3 +1,4 @@
+import { asciiDigits } from '@dos/core/digits';
 import { limits } from '@dos/core/limits';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -15,7 +16,8 @@ const WHOLE_CODE = new RegExp(`\\b\\d{${limits.codeDigits}}\\b`);
 
 /** A pasted text may hold other numbers too, such as how long the code lasts. */
 function codeIn(typed: string): string {
-  return WHOLE_CODE.exec(typed)?.[0] ?? typed.replace(/\D/g, '').slice(0, limits.codeDigits);
+  const plain = asciiDigits(typed);
+  return WHOLE_CODE.exec(plain)?.[0] ?? plain.replace(/\D/g, '').slice(0, limits.codeDigits);
 }
 
 /** Six boxes drawn under one real input, so that paste and autofill work. */

@@ -3,6 +3,7 @@ import { calendarDate } from '@dos/core/calendar';
 import type { Position } from '@dos/core/places/grid';
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
+import { asciiDigits } from '@dos/core/digits';
 import { z } from 'zod';
 
 /** The API's rules, on a walk as it is typed: a local date and time, and a point on the map. */
@@ -14,7 +15,10 @@ export const walkForm = newWalk
       .min(1, { error: () => t('walks.form.dateMissing') })
       .pipe(calendarDate),
     time: z.string().min(1, { error: () => t('walks.form.timeMissing') }),
-    durationMin: z.string().transform(Number).pipe(newWalk.shape.durationMin),
+    durationMin: z
+      .string()
+      .transform((typed) => Number(asciiDigits(typed)))
+      .pipe(newWalk.shape.durationMin),
     area: z
       .custom<Position | null>()
       .pipe(z.custom<Position>(Boolean, { error: () => t('walks.form.areaMissing') })),

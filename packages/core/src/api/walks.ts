@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { requiredText } from '../text';
+import { requiredLine } from '../text';
 import { id, idParams, latitude, longitude, page, pageQuery, person } from './common';
 import { endpoint } from './endpoint';
 import { expectedState } from './expected-state';
@@ -66,7 +66,7 @@ const dogIds = idList(limits.dogsPerAccount, `Bring ${limits.dogsPerAccount} dog
 
 export const newWalk = z.object({
   id: id.optional(),
-  title: requiredText(limits.title, 'Give the walk a title.'),
+  title: requiredLine(limits.title, 'Give the walk a title.'),
   startAt: z.iso
     .datetime({ offset: true, error: 'Give a date and a time, with its time zone.' })
     .refine((instant) => instant < '2200', 'Check the year.'),
@@ -76,7 +76,7 @@ export const newWalk = z.object({
     .max(limits.walkMaxMinutes, DURATION_RULE),
   areaLat: latitude,
   areaLng: longitude,
-  areaLabel: requiredText(limits.title, 'Say where exactly to meet.'),
+  areaLabel: requiredLine(limits.title, 'Say where exactly to meet.'),
   isOpen: z.boolean(),
   inviteeIds: idList(limits.walkInvitees, `Invite ${limits.walkInvitees} friends at most.`),
   dogIds,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { baseShape } from '../../edits';
 import { limits } from '../../limits';
-import { requiredText } from '../../text';
+import { requiredLine } from '../../text';
 import { latitude, longitude, uploadedPhotoUrl } from '../common';
 import { endpoint } from '../endpoint';
 import { NOTIFICATION_TOPICS } from '../inbox';
@@ -30,7 +30,7 @@ export const account = z.object({
 });
 export type Account = z.output<typeof account>;
 
-export const displayName = requiredText(limits.name, 'Enter the name that other owners will see.');
+export const displayName = requiredLine(limits.name, 'Enter the name that other owners will see.');
 
 const accountChanges = z
   .object({

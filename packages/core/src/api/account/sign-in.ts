@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { asciiDigits } from '../../digits';
 import { limits } from '../../limits';
 import { typedPhone } from '../common';
 import { endpoint } from '../endpoint';
@@ -6,7 +7,7 @@ import { account } from './profile';
 
 const signInCode = z
   .string()
-  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .overwrite((typed) => asciiDigits(typed).replace(/[\s\p{Cf}\p{Pd}]/gu, ''))
   .regex(new RegExp(`^\\d{${limits.codeDigits}}$`), `Enter the ${limits.codeDigits}-digit code.`);
 
 export const signInApi = {
