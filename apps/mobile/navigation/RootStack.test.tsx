@@ -15,7 +15,7 @@ import { PUSHED_PATHS } from './links';
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-file-system', () => require('@/test/fake-photos').fileSystem);
 // Loaded now, so that no test's time goes on compiling the drag libraries.
-require('@/components/photos/DraggableTiles');
+require('@/components/photos/gestures');
 
 const dogId = ownDog.id;
 const kennels = { businessId: 'kennels' };

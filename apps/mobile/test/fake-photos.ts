@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { photoUrl } from '@dos/core/photos';
+import { Image } from 'expo-image';
 
 // The camera roll, the disk and the image decoder of a phone. To use them in a test file:
 //   jest.mock('expo-file-system', () => require('@/test/fake-photos').fileSystem);
@@ -20,6 +21,7 @@ export const device = {
 };
 
 beforeEach(() => {
+  jest.spyOn(Image, 'loadAsync').mockImplementation(loadSampled);
   device.disk.clear();
   Object.assign(device, {
     picked: [],
@@ -113,8 +115,18 @@ export const imagePicker = {
   launchImageLibraryAsync: jest.fn(launch),
 };
 
-function manipulate(uri) {
-  const { shows, width, height, isSideways, isUndecodable } = device.disk.get(uri);
+const MOST_PIXELS_IN_MEMORY = 60e6;
+
+async function loadSampled({ uri }, { maxWidth, maxHeight }) {
+  const file = device.disk.get(uri);
+  if (file.isUndecodable) throw new Error('Failed to load an image');
+  const scale = Math.min(1, maxWidth / file.width, maxHeight / file.height);
+  const [width, height] = [file.width, file.height].map((side) => Math.round(side * scale));
+  return { ...file, width, height, release() {} };
+}
+
+function manipulate(source) {
+  const { shows, width, height, isSideways, isUndecodable } = device.disk.get(source) ?? source;
   let size = isSideways ? { width: height, height: width } : { width, height };
   const context = {
     release() {},
@@ -124,6 +136,7 @@ function manipulate(uri) {
     },
     async renderAsync() {
       if (isUndecodable) throw new Error('Could not decode the image.');
+      if (width * height > MOST_PIXELS_IN_MEMORY) throw new Error('Out of memory.');
       const rendered = size;
       async function saveAsync({ format }) {
         const savedUri = `file:///cache/manipulator/${randomUUID()}`;

@@ -26,6 +26,8 @@ export const limits = {
   jsonBytes: 64 * 1024,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,
+  pickedPhotoBytes: 100 * 1024 * 1024,
+  pickedPhotoPixels: 210_000_000,
   photoLongSide: 1600,
 
   // Sign-in

@@ -21,6 +21,8 @@ async function addHeaders(app: FastifyInstance, { settings }: Context): Promise<
         defaultSrc: ["'self'", 'blob:', 'data:'],
         imgSrc: ["'self'", 'blob:', 'data:', ...tileHosts],
         scriptSrc: ["'self'"],
+        // The HEIC decoder starts its worker from a blob.
+        workerSrc: ["'self'", 'blob:'],
         styleSrc: ["'self'", "'unsafe-inline'"],
         objectSrc: ["'none'"],
         baseUri: ["'self'"],

@@ -37,9 +37,13 @@ export function PhotoHero({
   const { page } = usePalette();
   const { top } = useSafeAreaInsets();
   const [width, setWidth] = useState(Math.min(useWindowDimensions().width, size.column));
-  const [swipedIndex, setIndex] = useState(0);
+  // Once the cover has changed, it is the photo to show.
+  const [cover] = urls;
+  const [swiped, setSwiped] = useState({ cover, index: 0 });
+  if (swiped.cover !== cover) setSwiped({ cover, index: 0 });
+  const setIndex = (at: number): void => setSwiped({ cover, index: at });
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const index = Math.max(0, Math.min(swipedIndex, urls.length - 1));
+  const index = Math.max(0, Math.min(swiped.index, urls.length - 1));
 
   function openViewer(at: number): void {
     setIndex(at);
@@ -61,6 +65,7 @@ export function PhotoHero({
         children
       ) : (
         <PhotoPager
+          key={cover}
           urls={urls}
           width={width}
           index={index}

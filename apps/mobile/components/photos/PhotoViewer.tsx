@@ -1,13 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
+import { useLaterModule } from '@/hooks/ui/use-later-module';
 import { palettes, space } from '@/theme/tokens';
+import { laterGestures } from './later-gestures';
 import { PhotoPager } from './PhotoPager';
 import { SharpeningPhoto } from './SharpeningPhoto';
 
@@ -26,23 +28,24 @@ export function PhotoViewer({ urls, subject, firstIndex = 0, onClose }: Props): 
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(firstIndex);
+  const gestures = useLaterModule(laterGestures);
   const overPhoto = { colour: 'white', ground: 'scrim' } as const;
   const title = t('photos.viewer', { subject });
   return (
     <Overlay aria-label={title} onRequestClose={() => onClose(index)}>
       <StatusBar style="light" />
       <View style={styles.viewer}>
-        <PhotoPager
-          urls={urls}
-          width={width}
-          index={index}
-          onIndexChange={setIndex}
-          renderPhoto={(url) => (
-            <ScrollView maximumZoomScale={4} contentContainerStyle={styles.zoomable}>
-              <SharpeningPhoto url={url} contentFit="contain" />
-            </ScrollView>
-          )}
-        />
+        {gestures ? (
+          <gestures.ZoomingPager urls={urls} index={index} onIndexChange={setIndex} />
+        ) : (
+          <PhotoPager
+            urls={urls}
+            width={width}
+            index={index}
+            onIndexChange={setIndex}
+            renderPhoto={(url) => <SharpeningPhoto url={url} contentFit="contain" />}
+          />
+        )}
         <IconButton
           {...overPhoto}
           icon="close"
@@ -78,7 +81,6 @@ export function PhotoViewer({ urls, subject, firstIndex = 0, onClose }: Props): 
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: palettes.dark.page },
-  zoomable: { flex: 1 },
   close: { position: 'absolute', right: space.md },
   steps: {
     position: 'absolute',

@@ -1,9 +1,10 @@
 import type { CoverFocus } from '@dos/core/api/dogs';
+import type { ImageProps } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Photo } from '@/components/ui/Photo';
 
-interface Props {
+interface Props extends Pick<ImageProps, 'onLoad'> {
   url: string;
   contentFit?: 'cover' | 'contain';
   focus?: CoverFocus;
@@ -17,7 +18,10 @@ export function SharpeningPhoto(props: Props): ReactNode {
       <Photo
         {...props}
         size="full"
-        onLoad={() => setIsSharp(true)}
+        onLoad={(event) => {
+          setIsSharp(true);
+          props.onLoad?.(event);
+        }}
         style={StyleSheet.absoluteFill}
       />
       {!isSharp && <Photo {...props} size="card" priority="high" style={StyleSheet.absoluteFill} />}

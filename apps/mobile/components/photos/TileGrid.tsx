@@ -1,24 +1,14 @@
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
+import { useLaterModule } from '@/hooks/ui/use-later-module';
+import { laterGestures } from './later-gestures';
 import { GRID_COLUMNS, GRID_GAP, type TileGridProps } from './tile-grid';
 
-const useDraggable = create<{ Tiles?: ComponentType<TileGridProps> }>(() => ({}));
-
-/** The drag libraries are large. Until they load, or if they cannot, the buttons still reorder. */
-function loadDragging(): void {
-  import('./DraggableTiles').then(
-    ({ DraggableTiles }) => useDraggable.setState({ Tiles: DraggableTiles }),
-    () => undefined,
-  );
-}
-
 export function TileGrid(props: TileGridProps): ReactNode {
-  const { Tiles } = useDraggable();
-  useEffect(loadDragging, []);
+  const gestures = useLaterModule(laterGestures);
 
   if (props.keys.length === 0) return null;
-  if (Tiles) return <Tiles {...props} />;
+  if (gestures) return <gestures.DraggableTiles {...props} />;
   return (
     <View style={styles.grid}>
       {props.keys.map((key, index) => (

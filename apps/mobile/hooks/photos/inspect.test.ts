@@ -42,9 +42,17 @@ it('refuses a JPEG that is cut off anywhere, though its thumbnail is whole', asy
   }
 });
 
+it.each([
+  [8160, 6144, 9e6],
+  [4032, 3024, 16e6],
+  [16_320, 12_240, 60e6],
+])('takes a camera’s %i × %i original of %i bytes', async (width, height, byteSize) => {
+  await expect(inspect(JPEG, { width, height, byteSize })).resolves.toBe('jpeg');
+});
+
 it('names the limit that a photo is past, without reading a heavy one', async () => {
-  await expect(inspect(JPEG, { width: 10_000, height: 5001 })).rejects.toThrow(/50 megapixels/);
-  await expect(inspect(JPEG, { byteSize: 16e6, readBytes: null })).rejects.toThrow(/15 MB/);
+  await expect(inspect(JPEG, { width: 20_000, height: 10_501 })).rejects.toThrow(/210 megapixels/);
+  await expect(inspect(JPEG, { byteSize: 105e6, readBytes: null })).rejects.toThrow(/100 MB/);
 });
 
 it.each([

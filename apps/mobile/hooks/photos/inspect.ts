@@ -51,14 +51,15 @@ function isWhole(bytes: Uint8Array, format: PhotoFormat): boolean {
 
 /** Tells the format from the bytes, or throws the reason why the file will not do. */
 export async function inspectPhoto(picked: PickedPhoto): Promise<PhotoFormat> {
-  if (picked.byteSize > limits.photoBytes) throw new PhotoProblem('tooManyBytes');
+  if (picked.byteSize > limits.pickedPhotoBytes) throw new PhotoProblem('tooManyBytes');
 
   const bytes = await picked.readBytes();
   const head = String.fromCharCode(...bytes.subarray(0, 1024));
   const [format] = SIGNATURES.find(([, signature]) => signature.test(head)) ?? [];
 
   if (!format) throw new PhotoProblem(/<svg/i.test(head) ? 'svg' : 'notImage');
-  if (picked.width * picked.height > limits.photoPixels) throw new PhotoProblem('tooManyPixels');
+  if (picked.width * picked.height > limits.pickedPhotoPixels)
+    throw new PhotoProblem('tooManyPixels');
   if (!isWhole(bytes, format)) throw new PhotoProblem('cutOff');
   return format;
 }

@@ -8,8 +8,8 @@ export class PhotoProblem extends Error {
   constructor(kind: keyof typeof en.photos.problem) {
     super(
       t(`photos.problem.${kind}`, {
-        megabytes: limits.photoBytes / 2 ** 20,
-        megapixels: limits.photoPixels / 1e6,
+        megabytes: limits.pickedPhotoBytes / 2 ** 20,
+        megapixels: limits.pickedPhotoPixels / 1e6,
       }),
     );
   }

@@ -21,7 +21,12 @@ export async function pickPhotos(
   limit: number,
 ): Promise<PickedPhoto[] | 'denied'> {
   const input = document.createElement('input');
-  Object.assign(input, { type: 'file', accept: 'image/*', multiple: limit > 1, hidden: true });
+  Object.assign(input, {
+    type: 'file',
+    accept: 'image/*,.heic,.heif',
+    multiple: limit > 1,
+    hidden: true,
+  });
   if (source === 'camera') input.setAttribute('capture', 'environment');
   document.body.append(input);
   await new Promise((resolve) => {

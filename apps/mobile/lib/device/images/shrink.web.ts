@@ -1,22 +1,32 @@
-import { loadBrowserImage } from './browser-image';
-import { uploadDimensions } from './geometry';
+import type { PhotoFormat } from './types';
 
-/** A canvas is sRGB and holds only pixels. Unlike expo-image-manipulator's, it scales natively. */
-export async function shrinkPhoto(uri: string): Promise<string> {
-  const image = await loadBrowserImage(uri);
-  if (!image) throw new Error('The browser cannot decode this image.');
-  await image.decode();
+let worker: Worker | undefined;
 
-  const { width, height } = uploadDimensions(image);
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const context = canvas.getContext('2d');
-  if (!context) throw new Error('The browser has no canvas to spare.');
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(image, 0, 0, width, height);
+/** Off the main thread, where scaling a large photo would hold up typing. Null if it fails. */
+function redraw(source: Blob | ImageBitmap): Promise<Blob | null> {
+  const redrawer = (worker ??= new Worker(new URL('./shrink-worker', window.location.href)));
+  const { port1: replies, port2 } = new MessageChannel();
+  return new Promise((resolve) => {
+    replies.onmessage = ({ data }: MessageEvent<Blob | null>) => resolve(data);
+    redrawer.onerror = () => {
+      worker = undefined;
+      resolve(null);
+    };
+    redrawer.postMessage(source, source instanceof Blob ? [port2] : [port2, source]);
+  });
+}
 
-  const jpeg = await new Promise<Blob | null>((done) => canvas.toBlob(done, 'image/jpeg', 0.85));
-  if (!jpeg) throw new Error('The browser cannot encode this image.');
+/** Only Safari reads HEIC itself. The decoder is large, so it is fetched when first needed. */
+async function decodeHeic(blob: Blob): Promise<ImageBitmap> {
+  const { heicTo } = await import('heic-to/csp');
+  return heicTo({ blob, type: 'bitmap' });
+}
+
+/** Redraws a photo upright and at upload size, without its metadata. */
+export async function shrinkPhoto(uri: string, format: PhotoFormat): Promise<string> {
+  const original = await (await fetch(uri)).blob();
+  const jpeg =
+    (await redraw(original)) ?? (format === 'heic' && (await redraw(await decodeHeic(original))));
+  if (!jpeg) throw new Error('The browser cannot decode this image.');
   return URL.createObjectURL(jpeg);
 }
