@@ -11,7 +11,7 @@ function onPath(...names: string[]): string | undefined {
 }
 
 /** CHROMIUM_PATH, or a Chromium on PATH, or else Playwright's own, which is installed if missing. */
-export function chromiumPath(): string {
+function chromiumPath(): string {
   const path = process.env.CHROMIUM_PATH ?? onPath('chromium', 'chromium-browser', 'google-chrome');
   if (path) return path;
   if (!existsSync(chromium.executablePath()))

@@ -22,6 +22,8 @@ export async function serve(
 
   console.log(`Dog Owner Social is running at ${server.url}/app/`);
   if (!settings.smsGatewayUrl) console.log('No SMS gateway is set, so texts are printed here.');
+  else if (!settings.publicUrl)
+    console.log('PUBLIC_URL is not set, so invite texts carry no link.');
 
   // The first load after an install takes seconds, which are better spent before anyone waits.
   placeIndex().catch((err: unknown) => server.context.log.error({ err }, 'Places did not load'));

@@ -9,13 +9,15 @@ import {
 } from '../services/carers/invites';
 
 export const carerRoutes: Routes = (app, context) => {
+  const { publicUrl, smsGatewayUrl } = context.settings;
   handle(app, carersApi.list, ({ viewer, params }) => listCarers(context, viewer, params.id));
   handle(app, carersApi.invite, ({ viewer, params, body, request }) =>
     inviteCarer(context, viewer, {
       ...body,
       dogId: params.id,
       address: request.ip,
-      linkOrigin: context.settings.publicUrl ?? app.listeningOrigin,
+      // The listening address suits only a text that is read in this machine's terminal.
+      linkOrigin: publicUrl ?? (smsGatewayUrl ? undefined : app.listeningOrigin),
     }),
   );
   handle(app, carersApi.remove, ({ viewer, params, query }) =>

@@ -14,6 +14,7 @@ import { sentTexts, signIns } from '../../db/schema/account/sign-in';
 import { announceInvites } from '../carers/invites';
 import { findOrCreateAccount } from './profile';
 import { startSession } from './sessions';
+import { codeText } from './text-wording';
 import { requirePhone, sendText } from './texts';
 
 type SignIn = typeof signIns.$inferSelect;
@@ -70,7 +71,7 @@ export async function requestCode(
   });
 
   try {
-    const text = `${code} is your Dog Owner Social code. It lasts ${limits.codeLifetimeMinutes} minutes.`;
+    const text = codeText(code, context.settings.publicUrl);
     await sendText(context, { to: phone, text, address });
   } catch (error) {
     // Nothing arrived, so the wait does not start and the earlier code still works.

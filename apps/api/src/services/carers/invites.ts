@@ -16,6 +16,7 @@ import { onlyRow, type Database } from '../../db/database';
 import { users } from '../../db/schema/account/users';
 import { carers } from '../../db/schema/carers';
 import { dogs } from '../../db/schema/dogs';
+import { inviteText } from '../account/text-wording';
 import { requirePhone, sendText } from '../account/texts';
 import { selectCaredDogs } from '../dogs/profiles';
 import { notify } from '../inbox/notify';
@@ -28,7 +29,7 @@ interface InviteRequest extends NewInvite {
   /** The network address that asked, for the caps on texts. */
   address: string;
   /** Where the link leads. Never from a request's headers, which its sender chooses. */
-  linkOrigin: string;
+  linkOrigin: string | undefined;
 }
 
 /** Takes one of the dog's places for this number, or returns the invite that already has. */
@@ -102,8 +103,7 @@ export async function inviteCarer(
     holdPlace(tx, viewer, { id, dogId, invitedPhone, invitedAt: clock.now() }),
   );
   if (isNew) {
-    // No names: nobody can send their own words to a stranger, and a wrong number learns nothing.
-    const text = `You are invited to help look after a dog on Dog Owner Social. Sign in with this number within ${limits.inviteDays} days: ${linkOrigin}/app/invites/${id}`;
+    const text = inviteText(id, linkOrigin);
     try {
       await sendText(context, { to: invitedPhone, text, address, senderId: viewer.id });
     } catch (error) {
