@@ -31,3 +31,12 @@ it.each([
 it('refuses a gateway token without a gateway, which would print codes instead', () => {
   expect(() => readSettings({ SMS_GATEWAY_TOKEN: 'secret' })).toThrow(/SMS_GATEWAY_URL/);
 });
+
+it.each(['SMS_GATEWAY_URL', 'GEOCODER_URL', 'PUBLIC_URL'])(
+  'refuses a password in %s without repeating it',
+  (name) => {
+    expect(() => readSettings({ [name]: 'https://user:secret@service.example/path' })).toThrow(
+      new RegExp(`^${name} must hold no user or password\\.$`),
+    );
+  },
+);

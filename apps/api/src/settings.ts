@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { OperatorError } from './operator-error';
 import { WEB_BUILD_DIR } from './paths';
 
-const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
+const webAddress = z
+  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
+  // `fetch` refuses these, and quotes the whole address in its error.
+  .refine((url) => !/^[^/]*\/\/[^/?#]*@/.test(url), 'must hold no user or password');
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
 
 /** Every phone is given this address, and its host goes into the page's security policy. */
@@ -15,7 +18,7 @@ const tileAddress = webAddress
   .refine((url) => !/[{}]/.test(url.replace(/\{[zxy]\}/g, '')), 'must hold no other placeholder')
   .refine(
     (url) => /^https?:\/\/[a-z\d.-]+(?::\d+)?[/?]/i.test(url),
-    'must name one host, by name or IPv4 address, with no user or password',
+    'must name one host, by name or IPv4 address',
   );
 
 const proxyAddresses = z

@@ -8,7 +8,9 @@ const OUTAGE_MESSAGE = /^Connection terminated|not queryable$|when trying to con
 
 /** The driver's own error. Drizzle's wrapper quotes the query's parameters, so is never logged. */
 export function unwrapQueryError(error: Error): NodeJS.ErrnoException {
-  return error instanceof DrizzleQueryError ? (error.cause ?? new Error('A query failed.')) : error;
+  if (!(error instanceof DrizzleQueryError)) return error;
+  // The migrator's queries are wrapped twice.
+  return unwrapQueryError(error.cause ?? new Error('A query failed.'));
 }
 
 export function isDatabaseDown(error: Error): boolean {
