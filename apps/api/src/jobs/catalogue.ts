@@ -9,6 +9,7 @@ export interface JobData {
   'purge-accounts': object;
   'sweep-media': object;
   'forget-sign-ins': object;
+  'clear-lapsed-dates': object;
   'trim-nearby-changes': object;
   'tell-of-new-dogs': object;
 }

@@ -4,6 +4,7 @@ import { purgeAccounts } from '../services/account/purge';
 import { forgetOldSignIns } from '../services/account/sign-in';
 import { tendExports } from '../services/account/tend-exports';
 import { deliverAnnouncement } from '../services/businesses/deliver-announcement';
+import { clearLapsedDates } from '../services/dogs/lapsed-dates';
 import { trimChanges } from '../services/nearby/dog-index';
 import { tellOfNewDogs } from '../services/nearby/new-dogs';
 import { sweepMedia } from '../services/photos/sweep';
@@ -27,5 +28,6 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
   'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
   'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
   'tell-of-new-dogs': { run: tellOfNewDogs, cron: '*/20 * * * *' },
+  'clear-lapsed-dates': { run: clearLapsedDates, cron: '3 * * * *' },
   'trim-nearby-changes': { run: ({ db }) => trimChanges(db), cron: '*/10 * * * *' },
 };

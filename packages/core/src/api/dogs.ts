@@ -67,7 +67,10 @@ export const neighbourDog = dogProfile.extend({
 });
 export type NeighbourDog = z.output<typeof neighbourDog>;
 
-export type Dog = CaredDog | NeighbourDog;
+/** Lists leave out the owner's other dogs, so a profile opened from one gets them a moment later. */
+const openedDog = neighbourDog.extend({ livesWith: z.array(dogProfile).optional() });
+
+export type Dog = CaredDog | z.output<typeof openedDog>;
 
 export function isCaredFor(dog: Dog): dog is CaredDog {
   return 'role' in dog;
@@ -142,7 +145,7 @@ export const dogsApi = {
     summary: 'Read a dog',
     access: 'session',
     params: idParams,
-    response: z.union([caredDog, neighbourDog]),
+    response: z.union([caredDog, openedDog]),
   }),
   update: endpoint({
     method: 'PATCH',

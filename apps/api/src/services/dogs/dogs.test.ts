@@ -25,7 +25,8 @@ describe('adding a dog', () => {
 
     expect(dog).toMatchObject({ ...DOG, photoUrls, role: 'owner', coverFocus: { x: 0.2, y: 0.3 } });
     expect((await ok(owner.get('/me/dogs'))).items).toEqual([dog]);
-    const seen = await ok(neighbour.get(`/dogs/${dog.id}`));
+    const { livesWith, ...seen } = await ok(neighbour.get(`/dogs/${dog.id}`));
+    expect(livesWith).toEqual([]);
     expect(seen).toMatchObject({
       name: 'Rex',
       distanceKm: 1,

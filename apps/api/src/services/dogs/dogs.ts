@@ -24,7 +24,7 @@ import { dogs } from '../../db/schema/dogs';
 import { requireMergeable } from '../conflicts';
 import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
 import { settleBreeds, settleDates } from './dependent-fields';
-import { neighbourRow, selectCaredDogs, toNeighbourDog } from './profiles';
+import { neighbourRow, selectCaredDogs, selectHousemates, toNeighbourDog } from './profiles';
 
 const CENTRE: CoverFocus = { x: 0.5, y: 0.5 };
 
@@ -40,7 +40,8 @@ export async function readDog({ db }: Context, viewer: Viewer, dogId: string): P
     .from(dogs)
     .innerJoin(users, eq(users.id, dogs.ownerId))
     .where(and(eq(dogs.id, dogId), isShownTo(viewer.id)));
-  return toNeighbourDog(viewer, found(rows, 'dog').dog);
+  const dog = toNeighbourDog(viewer, found(rows, 'dog').dog);
+  return { ...dog, livesWith: await selectHousemates(db, dog) };
 }
 
 /** Holds the owner's count until the transaction ends. Call it before a dog becomes theirs. */

@@ -1,9 +1,9 @@
-import type { CaredDog, NeighbourDog } from '@dos/core/api/dogs';
+import type { CaredDog, DogProfile, NeighbourDog } from '@dos/core/api/dogs';
 import { cellDistance, distanceBand } from '@dos/core/places/distance';
 import type { Cell } from '@dos/core/places/grid';
-import { and, eq, exists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, ne, sql, type SQL } from 'drizzle-orm';
 import { listedColumns, profileColumns } from '../../access/dog-fields';
-import { isCaredForBy } from '../../access/dogs';
+import { isCaredForBy, isOnShow } from '../../access/dogs';
 import { isActiveUser, type UserId } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
 import type { Database } from '../../db/database';
@@ -40,6 +40,16 @@ export async function selectCaredDogs(
     role: row.ownerId === viewerId ? 'owner' : 'cocarer',
     createdAt: row.createdAt.toISOString(),
   }));
+}
+
+/** The owner's other dogs that are on show. For a viewer who may see this one. */
+export function selectHousemates(db: Database, { id, ownerId }: DogProfile): Promise<DogProfile[]> {
+  return db
+    .select(profileColumns)
+    .from(dogs)
+    .innerJoin(users, eq(users.id, dogs.ownerId))
+    .where(and(eq(dogs.ownerId, ownerId), ne(dogs.id, id), isOnShow))
+    .orderBy(dogs.createdAt, dogs.id);
 }
 
 type NeighbourRow = Omit<NeighbourDog, 'distanceKm'> & { cell: Cell | null };

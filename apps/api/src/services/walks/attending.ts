@@ -61,7 +61,7 @@ export async function setAttendance(
   const cared = await tx
     .select({ id: dogs.id })
     .from(dogs)
-    .where(and(inArray(dogs.id, dogIds), isCaredForBy(userId)))
+    .where(and(inArray(dogs.id, dogIds), isCaredForBy(userId), eq(dogs.hasDied, false)))
     .for('key share');
   if (cared.length < dogIds.length) {
     throw fieldRefusal('dogIds', 'You can only bring dogs that you look after.');

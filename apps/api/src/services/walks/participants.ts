@@ -49,6 +49,7 @@ export async function selectParticipants(
     .where(
       and(
         eq(walkCompanions.walkId, walkId),
+        eq(dogs.hasDied, false),
         isCaredForBy(walkCompanions.userId),
         or(isShownTo(viewerId), isCaredForBy(viewerId)),
       ),
