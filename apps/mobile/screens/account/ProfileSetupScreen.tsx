@@ -1,7 +1,7 @@
 import { displayName } from '@dos/core/api/account/profile';
 import { limits } from '@dos/core/limits';
 import type { Position } from '@dos/core/places/grid';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -14,29 +14,52 @@ import { AreaChooser } from '@/components/places/AreaChooser';
 import { AreaPreview } from '@/components/places/AreaPreview';
 import { Button } from '@/components/ui/Button';
 import { useAccount } from '@/hooks/account/use-account';
+import { useSignOut } from '@/hooks/account/use-leaving';
 import { useSchemaForm } from '@/hooks/forms/use-schema-form';
 import { useAreaUpdate, useHomePosition } from '@/hooks/places/use-home-area';
 import { useNearestTown } from '@/hooks/places/use-places';
+import { isRefusal } from '@/lib/api/failures';
 import { showToast } from '@/lib/toast';
+import { useSetupDraft } from '@/stores/account/setup-draft';
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const home = useHomePosition();
   const update = useAreaUpdate();
-  const [avatarUrl, setAvatarUrl] = useState(account.avatarUrl);
+  const signOut = useSignOut();
+  const { avatarUrl = account.avatarUrl, ...draft } = useSetupDraft();
   const [isAvatarPending, setIsAvatarPending] = useState(false);
   const form = useSchemaForm(
     z.object({ displayName, area: z.custom<Position>(Boolean, t('places.area.missing')) }),
-    { displayName: account.displayName, area: home ?? undefined },
+    {
+      displayName: draft.displayName ?? account.displayName,
+      area: draft.area ?? home ?? undefined,
+    },
   );
   const { field: area, fieldState } = useController({ control: form.control, name: 'area' });
   const position = area.value as Position | undefined;
   const town = useNearestTown(position ?? null);
 
-  const save = form.handleSubmit(({ area: { lat, lng }, ...profile }) => {
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => useSetupDraft.setState(values),
+      }),
+    [subscribe],
+  );
+
+  const save = form.handleSubmit(async ({ area: { lat, lng }, ...profile }) => {
     if (isAvatarPending) return showToast(t('places.area.avatarPending'));
-    update.mutate({ body: { ...profile, avatarUrl, approxLat: lat, approxLng: lng } });
+    try {
+      await update.mutateAsync({ body: { ...profile, avatarUrl, approxLat: lat, approxLng: lng } });
+      useSetupDraft.setState(useSetupDraft.getInitialState(), true);
+    } catch (error) {
+      // Every failure has been shown. A photo left for days has been deleted by the server.
+      if (isRefusal(error, 'photo_unavailable')) useSetupDraft.setState({ avatarUrl: null });
+    }
   });
 
   return (
@@ -44,7 +67,7 @@ export function ProfileSetupScreen(): ReactNode {
       <Page>
         <AvatarField
           value={avatarUrl}
-          onChange={setAvatarUrl}
+          onChange={(url) => useSetupDraft.setState({ avatarUrl: url })}
           onPendingChange={setIsAvatarPending}
         />
         <FormTextField
@@ -73,6 +96,11 @@ export function ProfileSetupScreen(): ReactNode {
           label={t('places.area.continue')}
           busy={update.isPending}
           onPress={() => void save()}
+        />
+        <Button
+          variant="plain"
+          label={t('account.settings.signOut.action')}
+          onPress={() => void signOut()}
         />
       </Page>
     </TabPage>
