@@ -53,3 +53,11 @@ export async function coloursOnScreen(locator) {
     colours.push(await colourAt(await element.screenshot()));
   return colours;
 }
+
+/** Opens one of the editor's sections, lets `answer` work in its sheet, and closes it. */
+export async function inSection(page, title, answer) {
+  await button(page, new RegExp(`^${title},`)).click();
+  await answer(page.getByRole('dialog', { name: title }));
+  await button(page, 'Done').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}

@@ -12,6 +12,7 @@ async function firstId(user, path, isWanted = () => true) {
 export async function tourOf({ owner, business, newcomer }) {
   const ownDog = await firstId(owner, '/me/dogs');
   const dog = await firstId(owner, '/nearby/dogs', ({ photoUrls }) => photoUrls.length > 0);
+  const inSeason = await firstId(owner, '/nearby/dogs', (one) => one.inSeasonUntil);
   const thread = await firstId(owner, '/conversations');
   const ownWalk = await firstId(owner, '/walks', ({ myStatus }) => myStatus === 'going');
   const openWalk = await firstId(owner, '/nearby/walks', ({ myStatus }) => myStatus !== 'going');
@@ -44,8 +45,14 @@ export async function tourOf({ owner, business, newcomer }) {
     ['report', `report/dog/${dog}`],
     ['me', 'me'],
     ['own-dog', `dogs/${ownDog}`],
+    ['dog-question', `dogs/${ownDog}`, button(/with other dogs\?$/)],
     ['dog-editor', `dog-editor/${ownDog}`],
     ['photo-options', `dog-editor/${ownDog}`, button(/^Photo 1 of \d+, cover/)],
+    ['dog-temperament', `dog-editor/${ownDog}`, button(/^Temperament/)],
+    ['dog-walks', `dog-editor/${ownDog}`, button(/^Usual walks/)],
+    ['dog-meeting', `dog-editor/${ownDog}`, button(/^Meeting other dogs/)],
+    ['dog-died', `dog-editor/${ownDog}`, button(/has died$/)],
+    ['dog-in-season', `dogs/${inSeason}`],
     ['new-dog', 'dog-editor'],
     ['new-dog-errors', 'dog-editor', button('Save dog')],
     ['breed-picker', 'dog-editor', button(/^Breed/), type('Search breeds', 'lab')],

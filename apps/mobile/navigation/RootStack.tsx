@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { useBackgroundWork } from '@/hooks/shell/use-background-work';
 import { navigationRef } from '@/lib/navigation-ref';
@@ -39,6 +40,15 @@ const THEMES = {
   dark: themeOf(DarkTheme, palettes.dark),
 };
 
+/** A phone's header shortens a long title to clear its buttons. The browser's has to be told. */
+const TITLE_GIVES_WAY = Platform.select({
+  web: {
+    headerTitleContainerStyle: { flexShrink: 1 },
+    headerLeftContainerStyle: { minWidth: 'auto' },
+    headerRightContainerStyle: { minWidth: 'auto' },
+  },
+});
+
 export function RootStack(): ReactNode {
   const { t } = useTranslation();
   const scheme = useScheme();
@@ -55,6 +65,7 @@ export function RootStack(): ReactNode {
           ...(route.name === 'Tabs'
             ? { headerShown: false }
             : { title: t(`navigation.${route.name}`) }),
+          ...TITLE_GIVES_WAY,
           headerShadowVisible: false,
           headerTitleAlign: 'center',
           headerBackButtonDisplayMode: 'minimal',

@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { openTab, signInOnScreen } from '../../support/app';
 import { deviceAt, setUpProfile } from '../../support/area';
-import { button, chooseBreed, pickPhotos, textbox } from '../../support/dog-editor';
+import { button, chooseBreed, inSection, pickPhotos, textbox } from '../../support/dog-editor';
 import { expect, test } from '../../support/fixtures';
 import { jpeg, newPhone } from '../../support/people';
 
@@ -45,7 +45,9 @@ test('the owner of a nervous rescue gets set up on a slow, flaky connection', as
   await textbox(page, 'About how old?').fill('4');
   await page.getByRole('radio', { name: 'Female' }).click();
   await page.getByRole('radio', { name: /^Medium/ }).click();
-  await page.getByRole('checkbox', { name: 'Needs space' }).click();
+  await inSection(page, 'Temperament', (sheet) =>
+    sheet.getByRole('checkbox', { name: 'Needs space' }).click(),
+  );
   await expect(button(page, 'Retry photo 1')).toBeVisible();
 
   await button(page, 'Save').click();

@@ -4,6 +4,7 @@ import {
   button,
   chooseBreed,
   fillBasics,
+  inSection,
   pickPhotos,
   saveDog,
   textbox,
@@ -71,9 +72,11 @@ test('every field shows in the live preview and is saved', async ({ openApp, new
   await expect(page.getByText(/^Kokoni Alopekis mix · /)).toBeVisible();
   await radio(page, /^Small/).click();
 
-  for (const name of ['Calm', 'Come and say hello', 'Energetic', 'Needs space'])
-    await tag(page, name).click();
-  await expect(tag(page, 'Calm')).not.toBeChecked();
+  await inSection(page, 'Temperament', async () => {
+    for (const name of ['Calm', 'Energetic']) await radio(page, name).click();
+    for (const name of ['Come and say hello', 'Needs space']) await tag(page, name).click();
+    await expect(radio(page, 'Calm')).not.toBeChecked();
+  });
   await textbox(page, NOTES).fill('<b>Good</b> girl');
   await page.getByRole('switch', { name: 'Show in Nearby' }).click();
 

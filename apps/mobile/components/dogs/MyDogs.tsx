@@ -39,7 +39,9 @@ export function MyDogs(): ReactNode {
         {({ items }) =>
           items.length === 0 && !unfinished
             ? invitation
-            : items.map((dog) => <SavedDogRow key={dog.id} dog={dog} />)
+            : [...items]
+                .sort((a, b) => Number(a.hasDied) - Number(b.hasDied))
+                .map((dog) => <SavedDogRow key={dog.id} dog={dog} />)
         }
       </Loaded>
       {unfinished && (

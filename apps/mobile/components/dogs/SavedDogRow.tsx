@@ -2,7 +2,7 @@ import type { CaredDog } from '@dos/core/api/dogs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCareMarks } from '@/hooks/dogs/use-care-marks';
-import { breedAndAge } from '@/hooks/dogs/wording';
+import { dogSummary } from '@/hooks/dogs/detail-wording';
 import { DogRow } from './DogRow';
 
 interface Props {
@@ -14,7 +14,7 @@ export function SavedDogRow({ dog }: Props): ReactNode {
   return (
     <DogRow
       dog={dog}
-      summary={breedAndAge(dog)}
+      summary={dogSummary(dog)}
       marks={useCareMarks(dog)}
       onPress={() => navigation.navigate('Dog', { dogId: dog.id })}
     />

@@ -16,12 +16,14 @@ import { formatDay, formatTime } from '@/lib/i18n/dates';
 
 interface Props {
   entry: LocalEntry;
+  /** False for a dog that has died. */
+  isReminded: boolean;
   onPress: () => void;
 }
 
-export function EntryCard({ entry, onPress }: Props): ReactNode {
+export function EntryCard({ entry, isReminded, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const reminderAt = useNextReminderAt(entry.id, entry.nextDueDate);
+  const reminderAt = useNextReminderAt(entry.id, isReminded ? entry.nextDueDate : null);
   const lines = detailLines(entry, ['date', 'title']);
   const isRefused = entry.problem !== undefined;
   return (

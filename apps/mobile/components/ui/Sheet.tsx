@@ -61,7 +61,7 @@ export function Sheet({
         />
         <View style={[styles.sheet, tall && styles.grow, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.grow}>
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5} style={styles.grow}>
               {title}
             </Text>
             <IconButton

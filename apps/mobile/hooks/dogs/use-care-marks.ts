@@ -9,13 +9,15 @@ export interface CareMark {
   tone: 'neutral' | 'blue' | 'amber';
 }
 
-/** What a carer should know at a glance: shared, hidden, or changed and not saved. */
+/** What a carer should know at a glance: in memory, shared, hidden, or changed and not saved. */
 export function useCareMarks(dog: CaredDog): CareMark[] {
   const { t } = useTranslation();
   const hasUnsavedChanges = useHasUnsavedChanges(dog);
   const marks: (CareMark | false)[] = [
+    dog.hasDied && { label: t('dogs.mark.died'), icon: 'heart', tone: 'neutral' },
     dog.isShared && { label: t('dogs.mark.shared'), icon: 'people', tone: 'blue' },
-    dog.isHidden && { label: t('dogs.mark.hidden'), icon: 'eye-off', tone: 'neutral' },
+    dog.isHidden &&
+      !dog.hasDied && { label: t('dogs.mark.hidden'), icon: 'eye-off', tone: 'neutral' },
     hasUnsavedChanges && { label: t('dogs.mark.unsaved'), icon: 'create', tone: 'amber' },
   ];
   return marks.filter((mark) => mark !== false);

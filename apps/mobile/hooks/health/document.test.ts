@@ -20,6 +20,21 @@ it("lists the dog's details, then each kind of entry in date order", () => {
   expect(text).toMatch(/Cover\|Policy number: P-1\|Valid until: 28 February 2027\|$/);
 });
 
+it('prints the optional answers that were given, and no date that has passed', () => {
+  const dog = {
+    ...rex,
+    ...{ isMix: true, secondBreed: 'pug', isNeutered: false, temperament: ['calm', 'reactive'] },
+    ...{ inSeasonUntil: '2199-03-01', meetsDogsFrom: '2020-10-01', pace: 'run' },
+    walkTimes: ['weekday-early', 'weekend-early'],
+  };
+  const text = textOf(healthDocument(dog, [], '2027-01-06'));
+  expect(text).toContain('|Breed|Beagle × Pug|');
+  expect(text).toContain('|Neutered|No|');
+  expect(text).toContain(
+    '|In season until 1 March 2199|Temperament|Reactive · Calm|Usual walks|Every day: early · Run|',
+  );
+});
+
 it("keeps every user's text as text", () => {
   const typed = '<b>Rabies</b> & co {{name}} $t(common.save)';
   const fields = ['title', 'product', 'vet', 'policyNo', 'insurer', 'notes'];

@@ -3,6 +3,12 @@ import { HEALTH_TYPES, type EntryContent, type HealthType } from '@dos/core/api/
 import { breedLabel } from '@dos/core/breeds/label';
 import type { CalendarDate } from '@dos/core/calendar';
 import { t } from 'i18next';
+import {
+  notReadyText,
+  seasonText,
+  temperamentSummary,
+  walksSummary,
+} from '@/hooks/dogs/detail-wording';
 import type { Printable } from '@/lib/device/pdf/printable';
 import { formatDay } from '@/lib/i18n/dates';
 import { detailLines, fieldLabel, inDateOrder } from './fields';
@@ -36,12 +42,22 @@ function dogDetails(dog: DogProfile): string {
     ['born', dog.isBirthDateEstimated ? t('health.document.estimated', { day }) : day],
     ['sex', t(`dogs.sex.${dog.sex}`)],
     ['size', t(`dogs.size.${dog.size}`)],
+    [
+      'neutered',
+      dog.isNeutered === null ? '' : t(dog.isNeutered ? 'dogs.neutered.yes' : 'dogs.neutered.no'),
+    ],
     ['owner', dog.owner.displayName],
+    ['season', seasonText(dog)],
+    ['meeting', notReadyText(dog)],
+    ['temperament', temperamentSummary(dog)],
+    ['walks', walksSummary(dog)],
   ] as const;
-  const items = facts.map(
-    ([name, value]) =>
-      `<div>${textIn('dt', t(`health.document.${name}`))}${textIn('dd', value)}</div>`,
-  );
+  const items = facts
+    .filter(([, value]) => value !== '')
+    .map(
+      ([name, value]) =>
+        `<div>${textIn('dt', t(`health.document.${name}`))}${textIn('dd', value)}</div>`,
+    );
   return `<dl>${items.join('')}</dl>`;
 }
 

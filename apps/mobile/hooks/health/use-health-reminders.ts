@@ -35,7 +35,8 @@ export function useHealthDues(): HealthDue[] {
   const isWanted = useWantsReminders();
   return useMemo(() => {
     if (!isWanted || !dogs) return [];
-    return dogs.flatMap(({ id: dogId, name: dogName }, index) => {
+    return dogs.flatMap(({ id: dogId, name: dogName, hasDied }, index) => {
+      if (hasDied) return [];
       const waiting = edits.filter((edit) => edit.dogId === dogId && isWaiting(edit));
       return applyEdits(records[index] ?? [], waiting).flatMap(
         ({ id: entryId, type, title, nextDueDate: dueDate }) =>

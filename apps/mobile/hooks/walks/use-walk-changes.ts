@@ -1,7 +1,8 @@
-import { dogsApi, type CaredDog } from '@dos/core/api/dogs';
+import type { CaredDog } from '@dos/core/api/dogs';
 import { walksApi, type Walk } from '@dos/core/api/walks';
 import { useState } from 'react';
-import { useApiMutation, useApiQuery, type ApiMutation } from '@/hooks/api/use-api';
+import { useApiMutation, type ApiMutation } from '@/hooks/api/use-api';
+import { useMyDogs } from '@/hooks/dogs/use-dogs';
 import { askForNotifications } from '@/hooks/inbox/use-push';
 import { cacheReply, refresh } from '@/lib/api/cache';
 import { showFailure } from '@/lib/toast';
@@ -51,7 +52,7 @@ export function useWalkChanges(): Changes {
 
 /** Which dogs come along. An only dog does, unless the user says otherwise. */
 export function useCompanionChoice(): CompanionChoice {
-  const dogs = useApiQuery(dogsApi.mine, {}, { retention: 'always' }).data?.items ?? [];
+  const dogs = useMyDogs().data?.items.filter(({ hasDied }) => !hasDied) ?? [];
   const [chosen, setDogIds] = useState<string[]>();
   const ids = dogs.map(({ id }) => id);
   const dogIds = ids.filter((id) => chosen?.includes(id) ?? ids.length === 1);

@@ -81,8 +81,10 @@ it('sends only what changed, not what was changed back', async () => {
   await openEditor();
   type('Name', 'Rexx');
   type('Name', 'Rex ');
-  await press('Calm', 'checkbox');
-  await press('Calm', 'checkbox');
+  await press(/^Temperament/);
+  await press('Clear Energy');
+  await press('Calm', 'radio');
+  await press('Done');
   await press('Estimate', 'radio');
   await press('Exact date', 'radio');
   type(NOTES, 'Scared of bins');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { DogProfilePage } from '@/components/dogs/DogProfilePage';
+import { DogProfilePage } from '@/components/dogs/profile/DogProfilePage';
 import { QueryPage } from '@/components/layout/QueryPage';
 import { StaleNote } from '@/components/layout/StaleNote';
 import { useDogProfile } from '@/hooks/dogs/use-dogs';

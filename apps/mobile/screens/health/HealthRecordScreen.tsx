@@ -67,7 +67,9 @@ export function HealthRecordScreen({ route, navigation }: ScreenProps<'Health'>)
           {!hasLostAccess && controls}
         </>
       }
-      renderItem={(entry) => <EntryCard entry={entry} onPress={() => open(entry)} />}
+      renderItem={(entry) => (
+        <EntryCard entry={entry} isReminded={!dog?.hasDied} onPress={() => open(entry)} />
+      )}
       empty={
         <Notice
           icon="medkit-outline"

@@ -1,7 +1,7 @@
 import type { CaredDog, CoverFocus } from '@dos/core/api/dogs';
 import { OTHER_BREED, MIXED_BREED, findBreed } from '@dos/core/breeds/catalogue';
 import { ESTIMATE_UNITS, ageOn } from '@dos/core/dogs/age';
-import { canBeInSeason, isInSeason, isReadyToMeet } from '@dos/core/dogs/readiness';
+import { canBeInSeason } from '@dos/core/dogs/readiness';
 import { PACES, WALK_TIMES } from '@dos/core/dogs/routine';
 import { TEMPERAMENTS } from '@dos/core/dogs/temperament';
 import { SEXES, SIZES } from '@dos/core/dogs/traits';
@@ -84,8 +84,8 @@ export function savedValues(dog: CaredDog | undefined): DogValues {
     sex: dog.sex,
     chosenSize: dog.size,
     isNeutered: dog.isNeutered,
-    inSeasonUntil: isInSeason(dog, today()) ? dog.inSeasonUntil : null,
-    meetsDogsFrom: isReadyToMeet(dog, today()) ? null : dog.meetsDogsFrom,
+    inSeasonUntil: dog.inSeasonUntil,
+    meetsDogsFrom: dog.meetsDogsFrom,
     temperament: dog.temperament,
     walkTimes: dog.walkTimes,
     pace: dog.pace,

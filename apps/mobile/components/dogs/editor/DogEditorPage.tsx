@@ -13,6 +13,7 @@ import { confirmDiscard } from '@/hooks/forms/use-discard-guard';
 import { space } from '@/theme/tokens';
 import { CardPreview } from './CardPreview';
 import { DeleteDogButton } from './DeleteDogButton';
+import { FarewellButton } from './FarewellButton';
 import { ProfileFields } from './ProfileFields';
 
 interface Props {
@@ -58,7 +59,7 @@ export function DogEditorPage({ id, dog, onSaved, onDiscarded }: Props): ReactNo
           <Banner icon="cloud-offline-outline" tone="amber" message={t('dogs.editor.offline')} />
         )}
         <ProfileFields editor={editor} />
-        <CardPreview id={id} editor={editor} mayHide={isOwner} />
+        {!dog?.hasDied && <CardPreview id={id} editor={editor} mayHide={isOwner} />}
         {dog && <CareRows dogId={id} />}
         <Button
           label={t(dog ? 'dogs.editor.saveChanges' : 'dogs.editor.saveNew')}
@@ -73,7 +74,12 @@ export function DogEditorPage({ id, dog, onSaved, onDiscarded }: Props): ReactNo
             onPress={() => void askAndDiscard()}
           />
         )}
-        {dog && isOwner && <DeleteDogButton dog={dog} />}
+        {dog && isOwner && (
+          <View>
+            <FarewellButton dog={dog} onMarked={() => onSaved(dog)} />
+            <DeleteDogButton dog={dog} />
+          </View>
+        )}
       </View>
     </Page>
   );

@@ -2,15 +2,15 @@ import { SEXES } from '@dos/core/dogs/traits';
 import { limits } from '@dos/core/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TemperamentPicker } from '@/components/dogs/TemperamentPicker';
 import { Field } from '@/components/forms/Field';
 import { TextField } from '@/components/forms/TextField';
 import { PhotoEditor } from '@/components/photos/PhotoEditor';
-import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Segments';
 import type { DogEditor } from '@/hooks/dogs/use-dog-editor';
 import { BirthFields } from './BirthFields';
 import { BreedFields } from './BreedFields';
+import { OptionalSections } from './OptionalSections';
+import { SecondBreedField } from './SecondBreedField';
 import { SizeField } from './SizeField';
 
 interface Props {
@@ -44,6 +44,7 @@ export function ProfileFields({ editor }: Props): ReactNode {
         returnKeyType="done"
       />
       <BreedFields editor={editor} />
+      <SecondBreedField editor={editor} />
       <BirthFields editor={editor} />
       <Field label={t('dogs.editor.sex')} error={errors.sex}>
         <Segments
@@ -54,18 +55,7 @@ export function ProfileFields({ editor }: Props): ReactNode {
         />
       </Field>
       <SizeField editor={editor} />
-      <Field
-        label={t('dogs.editor.temperament')}
-        hint={t('dogs.editor.temperamentHint')}
-        error={errors.temperament}
-      >
-        <Card>
-          <TemperamentPicker
-            value={values.temperament}
-            onChange={(temperament) => edit({ temperament })}
-          />
-        </Card>
-      </Field>
+      <OptionalSections editor={editor} />
       <TextField
         label={t('dogs.editor.notes')}
         placeholder={t('dogs.editor.notesPlaceholder')}

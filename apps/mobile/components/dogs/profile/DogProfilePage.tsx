@@ -2,6 +2,7 @@ import { isCaredFor, type Dog } from '@dos/core/api/dogs';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DogPlaceholder } from '@/components/dogs/DogPlaceholder';
 import { Page } from '@/components/layout/Page';
 import { NeighbourActions } from '@/components/nearby/NeighbourActions';
 import { HeaderOverPhoto } from '@/components/photos/HeaderOverPhoto';
@@ -10,12 +11,13 @@ import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { breedAndAge } from '@/hooks/dogs/wording';
+import { dogSummary } from '@/hooks/dogs/detail-wording';
 import { distanceLabel } from '@/lib/i18n/distance-label';
 import { size, space } from '@/theme/tokens';
+import { BeforeMeeting } from './BeforeMeeting';
 import { CarerActions } from './CarerActions';
 import { DogFacts } from './DogFacts';
-import { DogPlaceholder } from './DogPlaceholder';
+import { UsualWalks } from './UsualWalks';
 
 const HERO = { least: 300, most: 440 };
 
@@ -30,6 +32,7 @@ export function DogProfilePage({ dog, staleNote }: Props): ReactNode {
   const height = Math.min(HERO.most, Math.max(HERO.least, useWindowDimensions().width));
   const [isPastHero, setIsPastHero] = useState(false);
   const distanceKm = isCaredFor(dog) ? null : dog.distanceKm;
+  const isLiving = !(isCaredFor(dog) && dog.hasDied);
   return (
     <Page
       contentContainerStyle={styles.page}
@@ -55,13 +58,15 @@ export function DogProfilePage({ dog, staleNote }: Props): ReactNode {
           </Text>
           <Inline wrap>
             <Text colour="secondary" style={styles.summary}>
-              {breedAndAge(dog)}
+              {dogSummary(dog)}
             </Text>
             {distanceKm !== null && <Tag label={distanceLabel(distanceKm)} icon="location" />}
           </Inline>
         </View>
         {staleNote}
+        {isLiving && <BeforeMeeting dog={dog} />}
         {isCaredFor(dog) ? <CarerActions dog={dog} /> : <NeighbourActions dog={dog} />}
+        {isLiving && <UsualWalks dog={dog} />}
         <DogFacts dog={dog} />
       </Stack>
     </Page>

@@ -1,7 +1,8 @@
-import type { DogProfile } from '@dos/core/api/dogs';
+import type { Dog } from '@dos/core/api/dogs';
 import { GROUPS_BY_IMPORTANCE, tagsInGroup } from '@dos/core/dogs/temperament';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TemperamentTags } from '@/components/dogs/TemperamentTags';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -9,16 +10,20 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { neuteredText } from '@/hooks/dogs/detail-wording';
 import { formatDay } from '@/lib/i18n/dates';
-import { TemperamentTags } from './TemperamentTags';
+import { LivesWith } from './LivesWith';
+
+/** How to approach the dog is at the top of the page. */
+const GROUPS = GROUPS_BY_IMPORTANCE.filter((group) => group !== 'approach');
 
 interface Props {
-  dog: DogProfile;
+  dog: Dog;
 }
 
 export function DogFacts({ dog }: Props): ReactNode {
   const { t } = useTranslation();
-  const groups = GROUPS_BY_IMPORTANCE.map((group) => ({
+  const groups = GROUPS.map((group) => ({
     title: t(`dogs.temperamentGroup.${group}`),
     tags: tagsInGroup(dog.temperament, group),
   })).filter(({ tags }) => tags.length > 0);
@@ -48,7 +53,11 @@ export function DogFacts({ dog }: Props): ReactNode {
       )}
       <Section title={t('dogs.profile.details')}>
         <RowGroup>
-          <Row icon={dog.sex} label={t('dogs.editor.sex')} value={t(`dogs.sex.${dog.sex}`)} />
+          <Row
+            icon={dog.sex}
+            label={t('dogs.editor.sex')}
+            value={[t(`dogs.sex.${dog.sex}`), neuteredText(dog)].filter(Boolean).join(' · ')}
+          />
           <Row
             icon="paw"
             label={t('dogs.editor.size')}
@@ -59,6 +68,7 @@ export function DogFacts({ dog }: Props): ReactNode {
           )}
         </RowGroup>
       </Section>
+      <LivesWith dog={dog} />
       <Section title={t('dogs.profile.owner')}>
         <RowGroup>
           <Row leading={<Avatar person={dog.owner} />} label={dog.owner.displayName} />
