@@ -34,7 +34,8 @@ export function installFakeServer() {
   /** As on the server, a record that is read after a write is the one that the write returned. */
   function keepWritten({ path, response }, record) {
     const read = routes.find(({ endpoint }) => endpoint.method === 'GET' && endpoint.path === path);
-    const isSameRecord = read?.answer?.id !== undefined && read.answer.id === record?.id;
+    const held = read?.answer;
+    const isSameRecord = held?.constructor === Object && !held.items && held.id === record?.id;
     if (response && isSameRecord) server.on(read.endpoint, record);
   }
 

@@ -35,8 +35,6 @@ interface QueryOptions<Data> extends ReadOptions {
 }
 
 interface MutationOptions<E extends Endpoint> {
-  /** Ignored. */
-  refreshes?: Endpoint[];
   onMutate?: (input: RequestOf<E>) => void;
   onSuccess?: (reply: ResponseOf<E>, input: RequestOf<E>) => unknown;
   /** Replaces the toast. */

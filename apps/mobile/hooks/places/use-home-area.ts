@@ -6,5 +6,3 @@ export function useHomePosition(): Position | null {
   const { approxLat: lat, approxLng: lng } = useAccount();
   return lat === null || lng === null ? null : { lat, lng };
 }
-
-export { useAccountUpdate as useAreaUpdate } from '@/hooks/account/use-account';

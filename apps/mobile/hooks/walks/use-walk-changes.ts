@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { useApiMutation, type ApiMutation } from '@/hooks/api/use-api';
 import { useMyDogs } from '@/hooks/dogs/use-dogs';
 import { askForNotifications } from '@/hooks/inbox/use-push';
-import { cacheReply, refresh } from '@/lib/api/cache';
-import { showFailure } from '@/lib/toast';
+import { cacheReply } from '@/lib/api/cache';
 
 type Changes = { [Name in 'join' | 'leave' | 'cancel']: ApiMutation<(typeof walksApi)[Name]> };
 
@@ -14,8 +13,6 @@ export interface CompanionChoice {
   dogIds: string[];
   setDogIds: (ids: string[]) => void;
 }
-
-const refreshes = [walksApi.mine, walksApi.nearby];
 
 function cacheWalk(walk: Walk): void {
   cacheReply(walksApi.read, { params: { id: walk.id } }, walk);
@@ -26,27 +23,17 @@ function noteGoing(walk: Walk): void {
   void askForNotifications();
 }
 
-/** A refusal usually means that the walk on screen is out of date. */
-function onError(error: Error): void {
-  showFailure(error);
-  void refresh(walksApi.read, ...refreshes);
-}
-
 export function useWalkCreation(
   onRefused: (error: Error) => void,
 ): ApiMutation<typeof walksApi.create> {
-  return useApiMutation(walksApi.create, { refreshes, onSuccess: noteGoing, onError: onRefused });
+  return useApiMutation(walksApi.create, { onSuccess: noteGoing, onError: onRefused });
 }
 
 export function useWalkChanges(): Changes {
   return {
-    join: useApiMutation(walksApi.join, { refreshes, onError, onSuccess: noteGoing }),
-    leave: useApiMutation(walksApi.leave, {
-      refreshes,
-      onError,
-      onSuccess: () => refresh(walksApi.read),
-    }),
-    cancel: useApiMutation(walksApi.cancel, { refreshes, onError, onSuccess: cacheWalk }),
+    join: useApiMutation(walksApi.join, { onSuccess: noteGoing }),
+    leave: useApiMutation(walksApi.leave),
+    cancel: useApiMutation(walksApi.cancel, { onSuccess: cacheWalk }),
   };
 }
 
