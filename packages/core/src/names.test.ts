@@ -1,5 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { profileApi } from './api/account/profile';
+import { businessesApi } from './api/businesses/listings';
+import { dogsApi } from './api/dogs';
+import { wholeEntry } from './api/health';
+import { walksApi } from './api/walks';
 import { cleanName } from './names';
 
 it.each([
@@ -68,4 +73,17 @@ it('gives the form and the server the same name, though both clean it', () => {
     }),
     { seed: 1, numRuns: 3000 },
   );
+});
+
+it.each([
+  ['displayName', profileApi.update.body],
+  ['name', dogsApi.create.body],
+  ['breedOther', dogsApi.create.body],
+  ['title', walksApi.create.body],
+  ['areaLabel', walksApi.create.body],
+  ['name', businessesApi.create.body],
+  ...['title', 'product', 'vet', 'policyNo', 'insurer'].map((field) => [field, wholeEntry]),
+])('cleans the field %s (%#)', (field, { shape }) => {
+  expect(shape[field].parse('\u202eBella\nRose')).toBe('Bella Rose');
+  expect(shape[field].safeParse('\u3164').data || 'nothing').toBe('nothing');
 });

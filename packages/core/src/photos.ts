@@ -1,6 +1,9 @@
 export const PHOTO_SIZES = ['full', 'card', 'thumb'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
+/** The focal point of a photo that has not been given one. */
+export const CENTRE = { x: 0.5, y: 0.5 };
+
 export interface PhotoRef {
   id: string;
   /** Base64url. It rides in the URL, so any photo anywhere has a placeholder at no extra cost. */

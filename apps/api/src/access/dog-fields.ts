@@ -16,6 +16,7 @@ export const profileColumns = {
   secondBreed: dogs.secondBreed,
   birthDate: dogs.birthDate,
   isBirthDateEstimated: dogs.isBirthDateEstimated,
+  estimateUnit: dogs.estimateUnit,
   sex: dogs.sex,
   size: dogs.size,
   isNeutered: dogs.isNeutered,
@@ -27,6 +28,7 @@ export const profileColumns = {
   notes: dogs.notes,
   photoUrls: dogs.photoUrls,
   coverFocus: { x: dogs.coverFocusX, y: dogs.coverFocusY },
+  focalPoints: dogs.focalPoints,
 } satisfies Record<keyof DogProfile, unknown>;
 
 /** The fields of a `NeighbourDog` that depend on who is looking. */

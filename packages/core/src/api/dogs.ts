@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { MIXED_BREED, OTHER_BREED, findBreed } from '../breeds/catalogue';
 import { calendarDate } from '../calendar';
+import { ESTIMATE_UNITS } from '../dogs/age';
 import { PACES, WALK_TIMES } from '../dogs/routine';
 import { TEMPERAMENTS, contradicts } from '../dogs/temperament';
 import { SEXES, SIZES } from '../dogs/traits';
 import { baseShape } from '../edits';
 import { limits } from '../limits';
-import { requiredText, text } from '../text';
-import { id, idParams, page, person, uploadedPhotoUrls } from './common';
+import { line, requiredLine, text } from '../text';
+import { id, idParams, page, person, uploadedPhotoUrl, uploadedPhotoUrls } from './common';
 import { endpoint } from './endpoint';
 import { friendshipLink } from './friends';
 
@@ -15,9 +16,10 @@ export const breedId = z
   .string('Choose a breed.')
   .refine((value) => findBreed(value) !== undefined, 'Choose a breed from the list, or "Other".');
 
-/** The point of the cover photo that crops keep in view, as fractions from the top left. */
+/** The point of a photo that crops keep in view, as fractions from the top left. */
 const coverFocus = z.object({ x: z.number().min(0).max(1), y: z.number().min(0).max(1) });
 export type CoverFocus = z.output<typeof coverFocus>;
+export type FocalPoints = Record<string, CoverFocus>;
 
 const dogProfile = z.object({
   id: z.string(),
@@ -31,6 +33,7 @@ const dogProfile = z.object({
   secondBreed: z.string().nullable().default(null),
   birthDate: z.string(),
   isBirthDateEstimated: z.boolean(),
+  estimateUnit: z.enum(ESTIMATE_UNITS).nullable().default(null),
   sex: z.enum(SEXES),
   size: z.enum(SIZES),
   /** Null when the owner has not said. */
@@ -44,6 +47,8 @@ const dogProfile = z.object({
   /** The first is the cover. */
   photoUrls: z.array(z.string()),
   coverFocus: z.object({ x: z.number(), y: z.number() }),
+  /** By URL, for the other photos. One that is missing is centred. */
+  focalPoints: z.record(z.string(), coverFocus).default({}),
 });
 export type DogProfile = z.output<typeof dogProfile>;
 
@@ -77,15 +82,16 @@ export function isCaredFor(dog: Dog): dog is CaredDog {
 }
 
 export const dogFields = z.object({
-  name: requiredText(limits.name, "Enter your dog's name."),
+  name: requiredLine(limits.name, "Enter your dog's name."),
   breed: breedId,
-  breedOther: text(limits.name),
+  breedOther: line(limits.name),
   isMix: z.boolean(),
   secondBreed: breedId
     .refine((value) => value !== OTHER_BREED && value !== MIXED_BREED, 'Choose a named breed.')
     .nullable(),
   birthDate: calendarDate,
   isBirthDateEstimated: z.boolean(),
+  estimateUnit: z.enum(ESTIMATE_UNITS).nullable(),
   sex: z.enum(SEXES, 'Choose male or female.'),
   size: z.enum(SIZES, 'Choose a size.'),
   isNeutered: z.boolean().nullable(),
@@ -105,6 +111,8 @@ export const dogFields = z.object({
   notes: text(limits.notes),
   photoUrls: uploadedPhotoUrls,
   coverFocus,
+  /** By URL. A photo that is left out keeps its point. */
+  focalPoints: z.record(uploadedPhotoUrl, coverFocus),
   isHidden: z.boolean(),
 });
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { calendarDate } from '../calendar';
 import { baseShape } from '../edits';
 import { limits } from '../limits';
-import { requiredText, text } from '../text';
+import { line, requiredLine, text } from '../text';
 import { id, idParams, page, pageQuery } from './common';
 import { endpoint } from './endpoint';
 
@@ -32,22 +32,20 @@ export const healthEntry = entryContent.extend({
 });
 export type HealthEntry = z.output<typeof healthEntry>;
 
-function optionalText(maxLength: number): z.ZodNullable<z.ZodString> {
-  return text(maxLength)
-    .nullable()
-    .overwrite((value) => value || null);
+function optional(field: z.ZodString): z.ZodNullable<z.ZodString> {
+  return field.nullable().overwrite((value) => value || null);
 }
 
 const entryFields = z.object({
   date: calendarDate,
-  title: requiredText(limits.title, 'Enter a title.'),
-  product: optionalText(limits.title),
+  title: requiredLine(limits.title, 'Enter a title.'),
+  product: optional(line(limits.title)),
   nextDueDate: calendarDate.nullable(),
-  vet: optionalText(limits.title),
-  policyNo: optionalText(limits.title),
-  insurer: optionalText(limits.title),
+  vet: optional(line(limits.title)),
+  policyNo: optional(line(limits.title)),
+  insurer: optional(line(limits.title)),
   validUntil: calendarDate.nullable(),
-  notes: optionalText(limits.notes),
+  notes: optional(text(limits.notes)),
 });
 export type EntryFields = z.output<typeof entryFields>;
 

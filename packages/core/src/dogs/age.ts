@@ -51,9 +51,9 @@ export function ageOn(today: CalendarDate, birth: Birth): Age {
   return { count: months + (hasHalf ? 0.5 : 0), unit: 'months' };
 }
 
-/** No dog is older than this. It allows for an estimate made in any time zone. */
+/** No dog is older than this. It allows for the day that an estimate adds. */
 export function earliestBirthDate(today: CalendarDate): CalendarDate {
-  return toCalendarDate(sub(fromCalendarDate(today), { years: OLDEST_YEARS, days: 3 }));
+  return toCalendarDate(sub(fromCalendarDate(today), { years: OLDEST_YEARS, days: 1 }));
 }
 
 /** "4", "1.5", "1,5", "2½" or "2 1/2", in the digits of any script. NaN for anything else. */

@@ -1,3 +1,5 @@
+import type { FocalPoints } from '@dos/core/api/dogs';
+import { ESTIMATE_UNITS } from '@dos/core/dogs/age';
 import { PACES, type WalkTime } from '@dos/core/dogs/routine';
 import type { Temperament } from '@dos/core/dogs/temperament';
 import { SEXES, SIZES } from '@dos/core/dogs/traits';
@@ -6,6 +8,7 @@ import {
   date,
   doublePrecision,
   index,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -26,6 +29,7 @@ export const dogs = pgTable(
     secondBreed: text(),
     birthDate: date().notNull(),
     isBirthDateEstimated: boolean().notNull().default(false),
+    estimateUnit: text({ enum: ESTIMATE_UNITS }),
     sex: text({ enum: SEXES }).notNull(),
     size: text({ enum: SIZES }).notNull(),
     isNeutered: boolean(),
@@ -38,6 +42,7 @@ export const dogs = pgTable(
     photoUrls: textList(),
     coverFocusX: doublePrecision().notNull().default(0.5),
     coverFocusY: doublePrecision().notNull().default(0.5),
+    focalPoints: jsonb().$type<FocalPoints>().notNull().default({}),
     isHidden: boolean().notNull().default(false),
     hasDied: boolean().notNull().default(false),
     createdAt: instant().notNull(),

@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@dos/core/api/common';
-import {
-  dogsApi,
-  type CaredDog,
-  type CoverFocus,
-  type Dog,
-  type DogChanges,
-  type NewDog,
-} from '@dos/core/api/dogs';
+import { dogsApi, type CaredDog, type Dog, type DogChanges, type NewDog } from '@dos/core/api/dogs';
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
 import { earliestToday, latestToday } from '@dos/core/calendar';
+import { BIRTH_TOO_EARLY, earliestBirthDate } from '@dos/core/dogs/age';
 import { limits } from '@dos/core/limits';
 import { and, eq } from 'drizzle-orm';
 import { isShownTo, requireCarer, requireOwnerRole } from '../../access/dogs';
@@ -24,9 +18,8 @@ import { dogs } from '../../db/schema/dogs';
 import { requireMergeable } from '../conflicts';
 import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
 import { settleBreeds, settleDates } from './dependent-fields';
+import { settleFraming } from './framing';
 import { neighbourRow, selectCaredDogs, selectHousemates, toNeighbourDog } from './profiles';
-
-const CENTRE: CoverFocus = { x: 0.5, y: 0.5 };
 
 export async function listMyDogs({ db }: Context, viewer: Viewer): Promise<Page<CaredDog>> {
   return { items: await selectCaredDogs(db, viewer.id), nextCursor: null };
@@ -55,18 +48,6 @@ export async function requireRoomForDog(tx: Database, ownerId: string): Promise<
   }
 }
 
-/** The photos after an edit, and the focal point if it changes. A focal point belongs to one cover. */
-function editPhotos(
-  current: string[],
-  { photoUrls, basePhotoUrls, coverFocus }: DogChanges,
-): { urls: string[]; focus: CoverFocus | undefined } {
-  const base = plainPhotoUrls(basePhotoUrls ?? current);
-  const edited = plainPhotoUrls(photoUrls ?? base);
-  const urls = mergePhotos(base, edited, current);
-  if (coverFocus && urls[0] === edited[0]) return { urls, focus: coverFocus };
-  return { urls, focus: urls[0] === current[0] ? undefined : CENTRE };
-}
-
 async function applyChanges(
   tx: Database,
   viewer: Viewer,
@@ -78,7 +59,7 @@ async function applyChanges(
   const { dog } = access;
   const read = async (): Promise<CaredDog> =>
     found(await selectCaredDogs(tx, viewer.id, eq(dogs.id, dogId)), 'dog');
-  const { photoUrls, basePhotoUrls, coverFocus, ...fields } = requireMergeable(
+  const { photoUrls, basePhotoUrls, coverFocus, focalPoints, ...fields } = requireMergeable(
     dogsApi.update,
     await read(),
     changes,
@@ -90,15 +71,18 @@ async function applyChanges(
     requireOwnerRole(access, 'say that this dog has died');
   }
 
-  const { urls, focus } = editPhotos(dog.photoUrls, { photoUrls, basePhotoUrls, coverFocus });
+  const base = plainPhotoUrls(basePhotoUrls ?? dog.photoUrls);
+  const edited = plainPhotoUrls(photoUrls ?? base);
+  const urls = mergePhotos(base, edited, dog.photoUrls);
+  const { isBirthDateEstimated, estimateUnit } = { ...dog, ...fields };
   await tx
     .update(dogs)
     .set({
       ...fields,
       ...settleBreeds(dog, fields),
       ...settleDates(dog, fields, earliestToday(now)),
-      coverFocusX: focus?.x,
-      coverFocusY: focus?.y,
+      ...settleFraming(dog, { coverFocus, focalPoints }, edited[0], urls),
+      estimateUnit: isBirthDateEstimated ? estimateUnit : null,
     })
     .where(eq(dogs.id, dogId));
   if (photoUrls) await setPhotos(tx, viewer.id, { type: 'dog', id: dogId }, urls);
@@ -108,6 +92,9 @@ async function applyChanges(
 function checkBirthDate({ clock }: Context, birthDate: string | undefined): void {
   if (birthDate && birthDate > latestToday(clock.now())) {
     throw fieldRefusal('birthDate', 'The birth date cannot be in the future.');
+  }
+  if (birthDate && birthDate < earliestBirthDate(earliestToday(clock.now()))) {
+    throw fieldRefusal('birthDate', BIRTH_TOO_EARLY);
   }
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { baseShape } from '../../edits';
 import { limits } from '../../limits';
-import { requiredText, text } from '../../text';
+import { requiredLine, requiredText, text } from '../../text';
 import {
   id,
   idParams,
@@ -52,7 +52,7 @@ const visitedListing = listing.extend({ myReview: review.nullable() });
 export type VisitedListing = z.output<typeof visitedListing>;
 
 export const listingFields = z.object({
-  name: requiredText(limits.title, 'Enter the name of your business.'),
+  name: requiredLine(limits.title, 'Enter the name of your business.'),
   category,
   address: requiredText(limits.address, 'Enter an address.'),
   phone: typedPhone,
