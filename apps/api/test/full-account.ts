@@ -49,7 +49,9 @@ export async function addFullAccount(server: TestServer) {
   await ok(user.put(`/favourites/${friendsDog.id}`));
   await ok(friend.put(`/favourites/${dog.id}`));
 
-  const request = await ok(user.post('/friendships', { viaDogId: friendsDog.id }));
+  const request = await ok(
+    user.post('/friendships', { viaDogId: friendsDog.id, fromDogId: dog.id, reason: 'play' }),
+  );
   const { conversationId } = await ok(friend.post(`/friendships/${request.id}/accept`));
   const messageId = randomUUID();
   const inThread = { conversationId, sentAt: clock.now() };

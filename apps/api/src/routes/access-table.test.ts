@@ -50,6 +50,7 @@ const TABLE = {
   ],
   '401 ok 404 ok ok ok': [
     'GET /dogs/{id}',
+    'GET /people/{id}',
     'PUT /favourites/{dogId}',
     'PUT /passes/{dogId}',
     'POST /reports',
@@ -78,7 +79,11 @@ const TABLE = {
   ],
 
   // The friend is the one invited to the dog and to the closed walk.
-  '401 404 404 ok 404 404': ['POST /invites/{id}/accept', 'POST /invites/{id}/decline'],
+  '401 404 404 ok 404 404': [
+    'POST /invites/{id}/accept',
+    'POST /invites/{id}/decline',
+    'GET /people/{id}/acquaintance',
+  ],
   '401 404 404 ok 404 ok': [
     'GET /conversations/{id}',
     'GET /conversations/{id}/messages',

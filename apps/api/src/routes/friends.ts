@@ -1,9 +1,15 @@
 import { friendsApi } from '@dos/core/api/friends';
+import { peopleApi } from '@dos/core/api/people';
 import { handle, type Routes } from '../http/handle';
 import { decideFriendship, requestFriendship } from '../services/friends/friendships';
+import { readAcquaintance, readPerson } from '../services/friends/people';
 import { listFriendships } from '../services/friends/rows';
 
 export const friendRoutes: Routes = (app, context) => {
+  handle(app, peopleApi.read, ({ viewer, params }) => readPerson(context, viewer, params.id));
+  handle(app, peopleApi.acquaintance, ({ viewer, params }) =>
+    readAcquaintance(context, viewer, params.id),
+  );
   handle(app, friendsApi.list, ({ viewer, query }) => listFriendships(context, viewer, query));
   handle(app, friendsApi.request, ({ viewer, body }) => requestFriendship(context, viewer, body));
   handle(app, friendsApi.accept, ({ viewer, params }) =>

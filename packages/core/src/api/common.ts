@@ -67,3 +67,10 @@ export const person = z.object({
   avatarUrl: z.string().nullable(),
 });
 export type Person = z.output<typeof person>;
+
+/** A live friendship or request as one of its two users sees it. */
+export const friendshipLink = z.object({
+  id: z.string(),
+  state: z.enum(['requested', 'incoming', 'friends']),
+  conversationId: z.string().nullable(),
+});

@@ -8,9 +8,16 @@ import { SEXES, SIZES } from '../dogs/traits';
 import { baseShape } from '../edits';
 import { limits } from '../limits';
 import { line, requiredLine, text } from '../text';
-import { id, idParams, page, person, uploadedPhotoUrl, uploadedPhotoUrls } from './common';
+import {
+  friendshipLink,
+  id,
+  idParams,
+  page,
+  person,
+  uploadedPhotoUrl,
+  uploadedPhotoUrls,
+} from './common';
 import { endpoint } from './endpoint';
-import { friendshipLink } from './friends';
 
 export const breedId = z
   .string('Choose a breed.')

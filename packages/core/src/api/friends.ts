@@ -1,22 +1,26 @@
 import { z } from 'zod';
-import { id, idParams, page, pageQuery, person } from './common';
+import { REQUEST_REASONS } from '../friends/reasons';
+import { friendshipLink, id, idParams, page, pageQuery, person } from './common';
+import { neighbourDog } from './dogs';
 import { endpoint } from './endpoint';
 import { expectedState } from './expected-state';
 
-/** A live friendship or request as one of its two users sees it. */
-export const friendshipLink = z.object({
-  id: z.string(),
-  state: z.enum(['requested', 'incoming', 'friends']),
-  conversationId: z.string().nullable(),
-});
 export type FriendshipLink = z.output<typeof friendshipLink>;
 
+const reason = z.enum(REQUEST_REASONS);
+
+/** A dog that the viewer may no longer see is null. */
 const friendship = z.object({
   id: z.string(),
   fromUserId: z.string(),
   toUserId: z.string(),
   viaDogId: z.string().nullable(),
   viaDogName: z.string().nullable(),
+  fromDogId: z.string().nullable().default(null),
+  fromDogName: z.string().nullable().default(null),
+  reason: reason.nullable().default(null),
+  /** Of the two dogs named, the other user's. */
+  theirDog: neighbourDog.nullable().default(null),
   status: z.enum(['pending', 'accepted', 'declined', 'cancelled']),
   conversationId: z.string().nullable(),
   /** The other user. */
@@ -24,12 +28,16 @@ const friendship = z.object({
 });
 export type Friendship = z.output<typeof friendship>;
 
+const introduction = z.object({
+  id: id.optional(),
+  /** One of the sender's own listed dogs. */
+  fromDogId: id.optional(),
+  reason: reason.optional(),
+});
+
 const newRequest = z.union(
-  [
-    z.object({ id: id.optional(), viaDogId: id }),
-    z.object({ id: id.optional(), viaWalkId: id, toUserId: id }),
-  ],
-  'Send viaDogId, or viaWalkId with toUserId.',
+  [introduction.extend({ viaDogId: id }), introduction.extend({ viaWalkId: id, toUserId: id })],
+  `Send viaDogId, or viaWalkId with toUserId. A reason is one of: ${REQUEST_REASONS.join(', ')}.`,
 );
 export type NewFriendRequest = z.output<typeof newRequest>;
 

@@ -1,10 +1,18 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { requiredLine } from '../text';
-import { id, idParams, latitude, longitude, page, pageQuery, person } from './common';
+import {
+  friendshipLink,
+  id,
+  idParams,
+  latitude,
+  longitude,
+  page,
+  pageQuery,
+  person,
+} from './common';
 import { endpoint } from './endpoint';
 import { expectedState } from './expected-state';
-import { friendshipLink } from './friends';
 
 const attendance = z.enum(['invited', 'going', 'left']);
 

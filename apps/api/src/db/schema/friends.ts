@@ -1,3 +1,4 @@
+import { REQUEST_REASONS } from '@dos/core/friends/reasons';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { userRef } from './account/users';
@@ -13,6 +14,8 @@ export const friendships = pgTable(
     fromUserId: userRef().notNull(),
     toUserId: userRef().notNull(),
     viaDogId: uuid().references(() => dogs.id, { onDelete: 'set null' }),
+    fromDogId: uuid().references(() => dogs.id, { onDelete: 'set null' }),
+    reason: text({ enum: REQUEST_REASONS }),
     status: text({ enum: ['pending', 'accepted', 'declined', 'cancelled'] }).notNull(),
     conversationId: uuid().references(() => conversations.id, { onDelete: 'set null' }),
     updatedAt: instant().notNull(),
@@ -25,6 +28,7 @@ export const friendships = pgTable(
     index().on(table.fromUserId, table.status),
     index().on(table.toUserId, table.status),
     index().on(table.viaDogId),
+    index().on(table.fromDogId),
     index().on(table.conversationId),
   ],
 );

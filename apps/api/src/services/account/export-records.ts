@@ -1,4 +1,4 @@
-import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import { subscriptionAt } from '../../access/businesses';
 import { isCaredForBy, isShownTo } from '../../access/dogs';
 import { isActive, isUnblocked, isVisibleTo } from '../../access/people';
@@ -75,9 +75,10 @@ const dogsIn =
       .orderBy(list.createdAt);
 
 const friends: ReadRecords = (db, userId) => {
-  const { id, fromUserId, toUserId, status, updatedAt } = friendships;
+  const { conversationId: _, ...request } = getTableColumns(friendships);
+  const { fromUserId, toUserId, status, updatedAt } = request;
   return db
-    .select({ id, displayName: users.displayName, fromUserId, toUserId, status, updatedAt })
+    .select({ ...request, displayName: users.displayName })
     .from(friendships)
     .innerJoin(users, sql`${users.id} in (${fromUserId}, ${toUserId})`)
     .where(

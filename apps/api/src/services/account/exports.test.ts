@@ -50,7 +50,15 @@ it("matches the account, and holds nobody else's number or position", async () =
     ],
     'reviews.json': [{ businessName: 'Paws', stars: 1, text: `${MARK} review` }],
     'favourites.json': [{ dogName: 'Pip' }],
-    'friends.json': [{ displayName: 'Friend', status: 'accepted' }],
+    'friends.json': [
+      {
+        displayName: 'Friend',
+        status: 'accepted',
+        reason: 'play',
+        fromDogId: expect.any(String),
+        viaDogId: expect.any(String),
+      },
+    ],
     'listings.json': [{ name: `${MARK} vets` }],
     'replies.json': [{ reply: `${MARK} reply` }],
     'announcements.json': [{ text: `${MARK} news` }],

@@ -5,21 +5,20 @@ import { Refusal, fieldRefusal } from '@dos/core/api/errors';
 import { earliestToday, latestToday } from '@dos/core/calendar';
 import { BIRTH_TOO_EARLY, earliestBirthDate } from '@dos/core/dogs/age';
 import { limits } from '@dos/core/limits';
-import { and, eq } from 'drizzle-orm';
-import { isShownTo, requireCarer, requireOwnerRole } from '../../access/dogs';
+import { eq } from 'drizzle-orm';
+import { requireCarer, requireOwnerRole } from '../../access/dogs';
 import { found } from '../../access/found';
 import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
 import { isRepeatedCreate } from '../../db/client-ids';
 import type { Database } from '../../db/database';
 import { lock } from '../../db/locks';
-import { users } from '../../db/schema/account/users';
 import { dogs } from '../../db/schema/dogs';
 import { requireMergeable } from '../conflicts';
 import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
 import { settleBreeds, settleDates } from './dependent-fields';
 import { settleFraming } from './framing';
-import { neighbourRow, selectCaredDogs, selectHousemates, toNeighbourDog } from './profiles';
+import { selectCaredDogs, selectHousemates, selectNeighbourDogs } from './profiles';
 
 export async function listMyDogs({ db }: Context, viewer: Viewer): Promise<Page<CaredDog>> {
   return { items: await selectCaredDogs(db, viewer.id), nextCursor: null };
@@ -28,12 +27,7 @@ export async function listMyDogs({ db }: Context, viewer: Viewer): Promise<Page<
 export async function readDog({ db }: Context, viewer: Viewer, dogId: string): Promise<Dog> {
   const [cared] = await selectCaredDogs(db, viewer.id, eq(dogs.id, dogId));
   if (cared) return cared;
-  const rows = await db
-    .select({ dog: neighbourRow(viewer.id) })
-    .from(dogs)
-    .innerJoin(users, eq(users.id, dogs.ownerId))
-    .where(and(eq(dogs.id, dogId), isShownTo(viewer.id)));
-  const dog = toNeighbourDog(viewer, found(rows, 'dog').dog);
+  const dog = found(await selectNeighbourDogs(db, viewer, eq(dogs.id, dogId)), 'dog');
   return { ...dog, livesWith: await selectHousemates(db, dog) };
 }
 

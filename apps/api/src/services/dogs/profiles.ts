@@ -3,7 +3,7 @@ import { cellDistance, distanceBand } from '@dos/core/places/distance';
 import type { Cell } from '@dos/core/places/grid';
 import { and, eq, exists, ne, sql, type SQL } from 'drizzle-orm';
 import { listedColumns, profileColumns } from '../../access/dog-fields';
-import { isCaredForBy, isOnShow } from '../../access/dogs';
+import { isCaredForBy, isShownTo, isOnShow } from '../../access/dogs';
 import { isActiveUser, type UserId } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
 import type { Database } from '../../db/database';
@@ -52,7 +52,7 @@ export function selectHousemates(db: Database, { id, ownerId }: DogProfile): Pro
     .orderBy(dogs.createdAt, dogs.id);
 }
 
-type NeighbourRow = Omit<NeighbourDog, 'distanceKm'> & { cell: Cell | null };
+export type NeighbourRow = Omit<NeighbourDog, 'distanceKm'> & { cell: Cell | null };
 
 /** All but the distance, which is worked out from the owner's cell. */
 export function neighbourColumns(viewerId: UserId): JsonFields {
@@ -73,4 +73,19 @@ export function toNeighbourDog(viewer: Viewer, { cell, ...dog }: NeighbourRow): 
   return viewer.cell === null || cell === null
     ? { ...dog, distanceKm: null, approxLat: null, approxLng: null }
     : { ...dog, distanceKm: distanceBand(cellDistance(viewer.cell, cell)) };
+}
+
+/** The dogs that the viewer may see, oldest profile first. */
+export async function selectNeighbourDogs(
+  db: Database,
+  viewer: Viewer,
+  where: SQL,
+): Promise<NeighbourDog[]> {
+  const rows = await db
+    .select({ dog: neighbourRow(viewer.id) })
+    .from(dogs)
+    .innerJoin(users, eq(users.id, dogs.ownerId))
+    .where(and(where, isShownTo(viewer.id)))
+    .orderBy(dogs.createdAt, dogs.id);
+  return rows.map(({ dog }) => toNeighbourDog(viewer, dog));
 }

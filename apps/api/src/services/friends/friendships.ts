@@ -4,9 +4,8 @@ import type { Friendship, NewFriendRequest } from '@dos/core/api/friends';
 import { limits } from '@dos/core/limits';
 import { addHours, formatDistanceStrict } from 'date-fns';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { isShownTo } from '../../access/dogs';
 import { requireExpected } from '../../access/expected-state';
-import { found, notFound } from '../../access/found';
+import { notFound } from '../../access/found';
 import { holds, isActiveUser, isPair, isVisibleTo } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
@@ -14,12 +13,11 @@ import { isRepeatedCreate } from '../../db/client-ids';
 import { onlyRow, type Database } from '../../db/database';
 import { lock } from '../../db/locks';
 import { conversations } from '../../db/schema/chat';
-import { dogs } from '../../db/schema/dogs';
 import { friendships } from '../../db/schema/friends';
 import { notifications } from '../../db/schema/inbox';
-import { walkParticipants } from '../../db/schema/walks';
 import { sendSignal } from '../../realtime/signals';
 import { notify } from '../inbox/notify';
+import { findIntroduction, requestNotice } from './introductions';
 import { isLive, readFriendship } from './rows';
 
 type Parties = Pick<Friendship, 'id' | 'fromUserId' | 'toUserId'>;
@@ -100,33 +98,6 @@ export async function endFriendship(tx: Database, a: string, b: string, now: Dat
   await changeStatus(tx, live, { status: 'cancelled', conversationId: null, updatedAt: now });
 }
 
-interface Recipient {
-  userId: string;
-  dog: { id: string; name: string } | null;
-}
-
-async function findRecipient(
-  tx: Database,
-  viewerId: string,
-  input: NewFriendRequest,
-): Promise<Recipient> {
-  if ('viaDogId' in input) {
-    const shown = await tx
-      .select({ userId: dogs.ownerId, dog: { id: dogs.id, name: dogs.name } })
-      .from(dogs)
-      .where(and(eq(dogs.id, input.viaDogId), isShownTo(viewerId)))
-      .for('key share');
-    return found(shown, 'dog');
-  }
-  const onWalk = await tx
-    .select({ userId: walkParticipants.userId })
-    .from(walkParticipants)
-    .where(and(eq(walkParticipants.walkId, input.viaWalkId), eq(walkParticipants.status, 'going')));
-  const isGoing = (id: string): boolean => onWalk.some(({ userId }) => userId === id);
-  if (!isGoing(viewerId) || !isGoing(input.toUserId)) throw notFound('person');
-  return { userId: input.toUserId, dog: null };
-}
-
 function requireWaitIsOver(declinedAt: Date, now: Date): void {
   const allowedAt = addHours(declinedAt, 24 * limits.declinedRequestDays);
   if (now >= allowedAt) return;
@@ -159,9 +130,10 @@ export function requestFriendship(
   const now = clock.now();
   return db.transaction(async (tx) => {
     if (await isRepeatedCreate(tx, friendships.id, id, eq(friendships.fromUserId, viewer.id))) {
-      return readFriendship(tx, viewer.id, id);
+      return readFriendship(tx, viewer, id);
     }
-    const { userId, dog } = await findRecipient(tx, viewer.id, input);
+    const introduction = await findIntroduction(tx, viewer.id, input);
+    const { userId, viaDog, fromDog, reason } = introduction;
     if (userId === viewer.id) throw new Refusal('invalid', 'You cannot send yourself a request.');
     await lock(tx, 'friend-requests', viewer.id);
     await lockPair(tx, viewer.id, userId);
@@ -171,7 +143,7 @@ export function requestFriendship(
     const wasMine = last?.fromUserId === viewer.id;
     if (last?.status === 'pending' && !wasMine) await makeFriends(tx, viewer, last, now);
     if (last?.status === 'pending' || last?.status === 'accepted') {
-      return readFriendship(tx, viewer.id, last.id);
+      return readFriendship(tx, viewer, last.id);
     }
     if (last?.status === 'declined' && wasMine) requireWaitIsOver(last.updatedAt, now);
     await requireRoomForRequest(tx, viewer.id);
@@ -180,20 +152,25 @@ export function requestFriendship(
     if (last) await tx.delete(friendships).where(eq(friendships.id, last.id));
     await tx
       .insert(friendships)
-      .values({ ...request, viaDogId: dog?.id, status: 'pending', updatedAt: now });
+      .values({
+        ...request,
+        viaDogId: viaDog?.id,
+        fromDogId: fromDog?.id,
+        reason,
+        status: 'pending',
+        updatedAt: now,
+      });
     await signalChange(tx, request);
     await notify(tx, {
       recipients: [userId],
       topic: 'friends',
       title: 'Friend request',
-      body: dog
-        ? `${viewer.displayName} would like to be friends with you and ${dog.name}.`
-        : `${viewer.displayName}, from your walk, would like to be friends.`,
+      body: requestNotice(viewer, introduction),
       subject: { type: 'friendship', id },
       actorId: viewer.id,
       at: now,
     });
-    return readFriendship(tx, viewer.id, id);
+    return readFriendship(tx, viewer, id);
   });
 }
 
@@ -207,9 +184,9 @@ export function decideFriendship(
 ): Promise<Friendship> {
   const now = clock.now();
   return db.transaction(async (tx) => {
-    const { person } = await readFriendship(tx, viewer.id, id);
+    const { person } = await readFriendship(tx, viewer, id);
     await lockPair(tx, viewer.id, person.id);
-    const current = await readFriendship(tx, viewer.id, id);
+    const current = await readFriendship(tx, viewer, id);
     if (current.status === status) return current;
     if (current.status === 'pending' || current.status === 'accepted') {
       requireExpected(expected, current.status, {
@@ -231,6 +208,6 @@ export function decideFriendship(
     }
     if (status === 'accepted') await makeFriends(tx, viewer, current, now);
     else await changeStatus(tx, current, { status, conversationId: null, updatedAt: now });
-    return readFriendship(tx, viewer.id, id);
+    return readFriendship(tx, viewer, id);
   });
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@dos/core/api/common';
 import type { Friendship, FriendshipLink, FriendshipsQuery } from '@dos/core/api/friends';
-import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { found } from '../../access/found';
 import { isOnShow } from '../../access/dogs';
 import { isActive, isUnblocked, isVisibleTo, personColumns } from '../../access/people';
@@ -11,60 +11,80 @@ import { pastTimeCursor, toPage } from '../../db/paging';
 import { users } from '../../db/schema/account/users';
 import { dogs } from '../../db/schema/dogs';
 import { friendships } from '../../db/schema/friends';
+import { neighbourRow, toNeighbourDog, type NeighbourRow } from '../dogs/profiles';
 import { friendshipLinkWith } from './links';
 
-const { fromUserId, toUserId, status } = friendships;
+const { fromUserId, toUserId, fromDogId, viaDogId, status } = friendships;
 
 export const isLive = inArray(status, ['pending', 'accepted']);
 
-/** The viewer's friendships with people whom they may see, last changed first. */
-function selectFriendships(
-  db: Database,
+/** Selects a dog that a request named, while it is still that user's and the viewer may see it. */
+function namedDog<Value>(
+  value: SQLWrapper,
+  dogId: SQLWrapper,
+  ownerId: SQLWrapper,
   viewerId: string,
+): SQL<Value | null> {
+  return sql`(
+    select ${value} from ${dogs}
+    where ${dogs.id} = ${dogId} and ${dogs.ownerId} = ${ownerId}
+      and (${isOnShow} or ${dogs.ownerId} = ${viewerId}))`;
+}
+
+/** The viewer's friendships with people whom they may see, last changed first. */
+async function selectFriendships(
+  db: Database,
+  viewer: Viewer,
   where: SQL | undefined,
   limit: number,
 ): Promise<(Friendship & { updatedAt: Date })[]> {
-  const otherId = sql`case when ${fromUserId} = ${viewerId} then ${toUserId} else ${fromUserId} end`;
-  return db
+  const theirs = (ifRecipient: SQLWrapper, ifSender: SQLWrapper): SQL =>
+    sql`case when ${fromUserId} = ${viewer.id} then ${ifRecipient} else ${ifSender} end`;
+  const rows = await db
     .select({
       id: friendships.id,
       fromUserId,
       toUserId,
-      viaDogId: dogs.id,
-      viaDogName: dogs.name,
+      viaDogId: namedDog<string>(dogs.id, viaDogId, toUserId, viewer.id),
+      viaDogName: namedDog<string>(dogs.name, viaDogId, toUserId, viewer.id),
+      fromDogId: namedDog<string>(dogs.id, fromDogId, fromUserId, viewer.id),
+      fromDogName: namedDog<string>(dogs.name, fromDogId, fromUserId, viewer.id),
+      reason: friendships.reason,
+      theirDog: namedDog<NeighbourRow>(
+        neighbourRow(viewer.id),
+        theirs(viaDogId, fromDogId),
+        users.id,
+        viewer.id,
+      ),
       status,
       conversationId: friendships.conversationId,
       person: personColumns,
       updatedAt: friendships.updatedAt,
     })
     .from(friendships)
-    .innerJoin(users, eq(users.id, otherId))
-    .leftJoin(
-      dogs,
-      and(
-        eq(dogs.id, friendships.viaDogId),
-        eq(dogs.ownerId, toUserId),
-        or(isOnShow, eq(dogs.ownerId, viewerId)),
-      ),
-    )
+    .innerJoin(users, eq(users.id, theirs(toUserId, fromUserId)))
     .where(
       and(
-        or(eq(fromUserId, viewerId), eq(toUserId, viewerId)),
+        or(eq(fromUserId, viewer.id), eq(toUserId, viewer.id)),
         isActive,
-        isUnblocked(viewerId, users.id),
+        isUnblocked(viewer.id, users.id),
         where,
       ),
     )
     .orderBy(desc(friendships.updatedAt), desc(friendships.id))
     .limit(limit);
+  return rows.map(({ theirDog, ...row }) => ({
+    ...row,
+    theirDog: theirDog && toNeighbourDog(viewer, theirDog),
+  }));
 }
 
 export async function readFriendship(
   db: Database,
-  viewerId: string,
+  viewer: Viewer,
   id: string,
 ): Promise<Friendship> {
-  return found(await selectFriendships(db, viewerId, eq(friendships.id, id), 1), 'friend request');
+  return found(await selectFriendships(db, viewer, eq(friendships.id, id), 1), 'friend request');
 }
 
 export async function readFriendshipLink(
@@ -92,6 +112,6 @@ export async function listFriendships(
     state ? byState[state] : isLive,
     pastTimeCursor(cursor, [friendships.updatedAt, friendships.id], 'desc'),
   );
-  const rows = await selectFriendships(db, viewer.id, where, limit + 1);
+  const rows = await selectFriendships(db, viewer, where, limit + 1);
   return toPage(rows, limit, (row) => [row.updatedAt, row.id]);
 }
