@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { ageOn, earliestBirthDate, estimateBirthDate } from './age';
+import { ageBandOn } from './facts';
+import { AGE_BAND_YEARS } from './traits';
 
 const exact = (today, birthDate) => ageOn(today, { birthDate, isBirthDateEstimated: false });
 const estimated = (today, birthDate, estimateUnit = null) =>
@@ -104,6 +106,24 @@ describe('an estimated age', () => {
       { seed: 3, numRuns: 1000 },
     );
   });
+});
+
+it('shows an age that lies in the band that the age filter gives', () => {
+  const days = ['02-27', '02-28', '03-01', '03-31', '08-31'];
+  const inYears = (from, to) =>
+    Array.from({ length: to - from + 1 }, (_, at) => from + at).flatMap((year) =>
+      [...days, ...(year % 4 === 0 ? ['02-29'] : [])].map((day) => `${year}-${day}`),
+    );
+  const disagreements = inYears(2027, 2029).flatMap((today) =>
+    inYears(2018, 2026).flatMap((born) => {
+      const { from, below } = AGE_BAND_YEARS[ageBandOn(today, born)];
+      return [exact(today, born), estimated(today, born), estimated(today, born, 'years')]
+        .map(({ count, unit }) => count / { weeks: 52, months: 12, years: 1 }[unit])
+        .filter((years) => years < from || years >= (below ?? Infinity))
+        .map(() => [today, born]);
+    }),
+  );
+  expect(disagreements).toEqual([]);
 });
 
 it.each([

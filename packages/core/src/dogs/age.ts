@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { sub } from 'date-fns/sub';
 import { type CalendarDate, fromCalendarDate, toCalendarDate } from '../calendar';
 import { asciiDigits } from '../digits';
@@ -24,6 +24,12 @@ interface Birth {
 export const OLDEST_YEARS = 30;
 export const BIRTH_TOO_EARLY = `That makes your dog more than ${OLDEST_YEARS} years old. Check the year.`;
 
+/** Counts back from today, as the age filter does. date-fns's own count differs on 28 February. */
+function completedMonths(now: Date, born: Date): number {
+  const months = differenceInCalendarMonths(now, born);
+  return addMonths(now, -months) < born ? months - 1 : months;
+}
+
 /**
  * An age in the unit that people would say it in: 5 days, 9 weeks, 7 months, 1 year, 18 months,
  * 3 years. An estimate keeps its owner's unit until the dog outgrows it, and counts halves. Nothing
@@ -33,7 +39,7 @@ export function ageOn(today: CalendarDate, birth: Birth): Age {
   const [now, born] = [fromCalendarDate(today), fromCalendarDate(birth.birthDate)];
   // A puppy born today in Auckland is born tomorrow as seen from Winnipeg.
   const days = Math.max(0, differenceInCalendarDays(now, born));
-  const months = differenceInMonths(now, born);
+  const months = completedMonths(now, born);
   const inWeeks: Age = { count: Math.floor(days / 7), unit: 'weeks' };
   if (days < 7) return { count: days, unit: 'days' };
 
