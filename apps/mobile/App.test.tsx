@@ -22,15 +22,18 @@ async function enterNumberAndCode(code) {
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 
-it('signs in with a pasted text and keeps the token in the keychain', async () => {
-  render(<App />);
-  await enterNumberAndCode('Valid for 10 minutes: 123456 is your code');
+it.each(['Valid for 10 minutes: 123456 is your code', '١٢٣٤٥٦'])(
+  'signs in with “%s” and keeps the token in the keychain',
+  async (typed) => {
+    render(<App />);
+    await enterNumberAndCode(typed);
 
-  expect(server.requestsTo(signInApi.verifyCode)[0].body.code).toBe('123456');
-  expect(setItemAsync).toHaveBeenCalledWith('session', expect.stringContaining('secret'), {
-    keychainAccessible: 'this-device-only',
-  });
-});
+    expect(server.requestsTo(signInApi.verifyCode)[0].body.code).toBe('123456');
+    expect(setItemAsync).toHaveBeenCalledWith('session', expect.stringContaining('secret'), {
+      keychainAccessible: 'this-device-only',
+    });
+  },
+);
 
 it('says that a code has expired, and not that it is wrong', async () => {
   server.on(signInApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });

@@ -12,7 +12,7 @@ import type { PhotoList } from '@/hooks/photos/use-photo-list';
 import type { PhotoKey } from '@/stores/photos/keys';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
-import { PhotoOptionsSheet, type CoverFocusControl } from './PhotoOptionsSheet';
+import { PhotoOptionsSheet, type Framing } from './PhotoOptionsSheet';
 import { PhotoTile } from './PhotoTile';
 import { TileGrid } from './TileGrid';
 import { UploadFailure } from './UploadFailure';
@@ -21,12 +21,12 @@ interface Props {
   label: string;
   /** From `usePhotoList`. */
   list: PhotoList;
-  /** Lets the user choose the point of the cover that crops keep in view. */
-  coverFocus?: CoverFocusControl;
+  /** Lets the user choose the point of each photo that crops keep in view. */
+  framing?: Framing;
   error?: string;
 }
 
-export function PhotoEditor({ label, list, coverFocus, error }: Props): ReactNode {
+export function PhotoEditor({ label, list, framing, error }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [openKey, setOpenKey] = useState<PhotoKey>();
@@ -42,7 +42,7 @@ export function PhotoEditor({ label, list, coverFocus, error }: Props): ReactNod
       label={label}
       aside={counter}
       error={error}
-      hint={total > 0 ? t(coverFocus ? 'photos.focusHint' : 'photos.arrangeHint') : undefined}
+      hint={total > 0 ? t(framing ? 'photos.focusHint' : 'photos.arrangeHint') : undefined}
     >
       <TileGrid
         keys={list.keys}
@@ -52,7 +52,7 @@ export function PhotoEditor({ label, list, coverFocus, error }: Props): ReactNod
             photoKey={key}
             position={index + 1}
             total={total}
-            focus={index === 0 ? coverFocus?.value : undefined}
+            focus={framing?.points[key]}
             onPress={() => setOpenKey(key)}
             onRemove={() => list.remove(key)}
           />
@@ -114,7 +114,7 @@ export function PhotoEditor({ label, list, coverFocus, error }: Props): ReactNod
         <PhotoOptionsSheet
           list={list}
           photoKey={openKey}
-          coverFocus={coverFocus}
+          framing={framing}
           onClose={() => setOpenKey(undefined)}
         />
       )}

@@ -1,4 +1,4 @@
-import type { CoverFocus } from '@dos/core/api/dogs';
+import type { CoverFocus, FocalPoints } from '@dos/core/api/dogs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,7 @@ interface Props {
   subject: string;
   height: number;
   coverFocus?: CoverFocus;
+  focalPoints?: FocalPoints;
   /** For a hero at the very top of a screen: it melts into the page and the status bar. */
   fades?: boolean;
   /** Shown when there are no photos. */
@@ -29,6 +30,7 @@ export function PhotoHero({
   subject,
   height,
   coverFocus,
+  focalPoints,
   fades,
   children,
 }: Props): ReactNode {
@@ -76,7 +78,7 @@ export function PhotoHero({
               onPress={() => openViewer(at)}
               style={StyleSheet.absoluteFill}
             >
-              <SharpeningPhoto url={url} focus={at === 0 ? coverFocus : undefined} />
+              <SharpeningPhoto url={url} focus={at === 0 ? coverFocus : focalPoints?.[url]} />
             </Tappable>
           )}
         />

@@ -1,4 +1,5 @@
-import type { CoverFocus } from '@dos/core/api/dogs';
+import type { FocalPoints } from '@dos/core/api/dogs';
+import { CENTRE } from '@dos/core/photos';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,20 +13,21 @@ import { usePhotoUrl } from '@/hooks/photos/use-photo-state';
 import type { PhotoKey } from '@/stores/photos/keys';
 import { FocusPicker } from './FocusPicker';
 
-export interface CoverFocusControl {
-  value: CoverFocus;
-  onChange: (focus: CoverFocus) => void;
+export interface Framing {
+  /** By photo key. */
+  points: FocalPoints;
+  onChange: (points: FocalPoints) => void;
 }
 
 interface Props {
   list: PhotoList;
   photoKey: PhotoKey;
-  coverFocus?: CoverFocusControl;
+  framing?: Framing;
   onClose: () => void;
 }
 
-/** Everything that dragging does, as buttons, and the cover's focal point. */
-export function PhotoOptionsSheet({ list, photoKey, coverFocus, onClose }: Props): ReactNode {
+/** Everything that dragging does, as buttons, and the photo's focal point. */
+export function PhotoOptionsSheet({ list, photoKey, framing, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const url = usePhotoUrl(photoKey);
   const index = list.keys.indexOf(photoKey);
@@ -54,8 +56,12 @@ export function PhotoOptionsSheet({ list, photoKey, coverFocus, onClose }: Props
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
       {url &&
-        (index === 0 && coverFocus ? (
-          <FocusPicker url={url} focus={coverFocus.value} onChange={coverFocus.onChange} />
+        (framing ? (
+          <FocusPicker
+            url={url}
+            focus={framing.points[photoKey] ?? CENTRE}
+            onChange={(point) => framing.onChange({ ...framing.points, [photoKey]: point })}
+          />
         ) : (
           <Photo url={url} size="card" contentFit="contain" style={styles.photo} />
         ))}

@@ -5,7 +5,7 @@ import type { Temperament } from '@dos/core/dogs/temperament';
 import { t } from 'i18next';
 import { today } from '@/lib/i18n/dates';
 
-type Birth = Pick<DogProfile, 'birthDate' | 'isBirthDateEstimated'>;
+type Birth = Pick<DogProfile, 'birthDate' | 'isBirthDateEstimated' | 'estimateUnit'>;
 type BreedChoice = Pick<DogProfile, 'breed' | 'breedOther' | 'isMix'>;
 
 /** "9 weeks", "3 years" or "about 2½ years". */

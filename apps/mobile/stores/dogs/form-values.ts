@@ -1,10 +1,11 @@
 import type { CaredDog, CoverFocus } from '@dos/core/api/dogs';
 import { OTHER_BREED, MIXED_BREED, findBreed } from '@dos/core/breeds/catalogue';
-import { ESTIMATE_UNITS, ageOn } from '@dos/core/dogs/age';
+import { ESTIMATE_UNITS, ageOn, type EstimateUnit } from '@dos/core/dogs/age';
 import { canBeInSeason } from '@dos/core/dogs/readiness';
 import { PACES, WALK_TIMES } from '@dos/core/dogs/routine';
 import { TEMPERAMENTS } from '@dos/core/dogs/temperament';
 import { SEXES, SIZES } from '@dos/core/dogs/traits';
+import { CENTRE } from '@dos/core/photos';
 import { z } from 'zod';
 import { today } from '@/lib/i18n/dates';
 
@@ -35,8 +36,6 @@ export const dogValues = z.object({
   isHidden: z.boolean(),
 });
 export type DogValues = z.output<typeof dogValues>;
-
-const CENTRE: CoverFocus = { x: 0.5, y: 0.5 };
 
 const BLANK: DogValues = {
   name: '',
@@ -91,7 +90,7 @@ export function savedValues(dog: CaredDog | undefined): DogValues {
     pace: dog.pace,
     notes: dog.notes,
     photoKeys: dog.photoUrls,
-    focalPoints: cover ? { [cover]: dog.coverFocus } : {},
+    focalPoints: cover ? { ...dog.focalPoints, [cover]: dog.coverFocus } : {},
     isHidden: dog.isHidden,
   };
 }
@@ -99,7 +98,12 @@ export function savedValues(dog: CaredDog | undefined): DogValues {
 export type DogFields = Omit<
   DogValues,
   'exactBirthDate' | 'estimate' | 'chosenSize' | 'photoKeys' | 'focalPoints'
-> & { birthDate: string; size: DogValues['chosenSize']; coverFocus: CoverFocus };
+> & {
+  birthDate: string;
+  estimateUnit: EstimateUnit | null;
+  size: DogValues['chosenSize'];
+  coverFocus: CoverFocus;
+};
 
 /** The form as the API's fields, photos aside, and not yet checked. */
 export function toFields(values: DogValues): DogFields {
@@ -113,6 +117,7 @@ export function toFields(values: DogValues): DogFields {
     isMix,
     secondBreed: isMix && rest.secondBreed !== rest.breed ? rest.secondBreed : null,
     birthDate: rest.isBirthDateEstimated ? estimate.birthDate : exactBirthDate,
+    estimateUnit: rest.isBirthDateEstimated ? estimate.unit : null,
     size: chosenSize ?? findBreed(rest.breed)?.size ?? null,
     temperament: TEMPERAMENTS.filter((tag) => rest.temperament.includes(tag)),
     inSeasonUntil: canBeInSeason(rest) ? rest.inSeasonUntil : null,

@@ -20,17 +20,13 @@ interface Props {
 export function ProfileFields({ editor }: Props): ReactNode {
   const { t } = useTranslation();
   const { values, fields, errors, photos, edit } = editor;
-  const [cover = ''] = values.photoKeys;
   return (
     <>
       <PhotoEditor
         label={t('dogs.editor.photos')}
         list={photos}
         error={errors.photoUrls}
-        coverFocus={{
-          value: fields.coverFocus,
-          onChange: (focus) => edit({ focalPoints: { ...values.focalPoints, [cover]: focus } }),
-        }}
+        framing={{ points: values.focalPoints, onChange: (focalPoints) => edit({ focalPoints }) }}
       />
       <TextField
         label={t('dogs.editor.name')}

@@ -47,6 +47,7 @@ export function DogProfilePage({ dog, staleNote }: Props): ReactNode {
         urls={dog.photoUrls}
         subject={dog.name}
         coverFocus={dog.coverFocus}
+        focalPoints={dog.focalPoints}
         height={height + top}
       >
         <DogPlaceholder dogId={dog.id} frame="bust" />

@@ -2,16 +2,22 @@ import type { PhotoFormat } from './types';
 
 let worker: Worker | undefined;
 
+function startWorker(): Worker {
+  const started = new Worker(new URL('./shrink-worker', window.location.href));
+  started.addEventListener('error', () => (worker = undefined));
+  return started;
+}
+
+// Started ahead of need, so that a photo can still be added once the connection has gone.
+setTimeout(() => (worker ??= startWorker()));
+
 /** Off the main thread, where scaling a large photo would hold up typing. Null if it fails. */
 function redraw(source: Blob | ImageBitmap): Promise<Blob | null> {
-  const redrawer = (worker ??= new Worker(new URL('./shrink-worker', window.location.href)));
+  const redrawer = (worker ??= startWorker());
   const { port1: replies, port2 } = new MessageChannel();
   return new Promise((resolve) => {
     replies.onmessage = ({ data }: MessageEvent<Blob | null>) => resolve(data);
-    redrawer.onerror = () => {
-      worker = undefined;
-      resolve(null);
-    };
+    redrawer.onerror = () => resolve(null);
     redrawer.postMessage(source, source instanceof Blob ? [port2] : [port2, source]);
   });
 }
