@@ -5,6 +5,7 @@ import type { Routes } from './http/handle';
 import { openContext, type ContextOverrides, type OpenContext } from './open-context';
 import { OperatorError } from './operator-error';
 import { allRoutes } from './routes';
+import { warmUpNearby } from './services/nearby/dog-index';
 import type { Settings } from './settings';
 
 export interface ServerOverrides extends ContextOverrides {
@@ -40,6 +41,7 @@ export async function startServer(
   const { context, jobQueue, close } = await openContext(settings, overrides);
   try {
     const app = await createHttpApp(context, [...allRoutes, ...extraRoutes]);
+    await warmUpNearby(context.db);
     const url = await listen(app, settings);
     if (!holdsJobs) await jobQueue.startWorkers(context);
     return { url, app, context, jobQueue, close: () => app.close().then(close) };

@@ -34,7 +34,9 @@ export function keptFromNearby(viewerId: UserId): Record<'ownerIds' | 'dogIds', 
     ownerIds: sql`array(
       select blocked_id from blocks where blocker_id = ${viewerId}
       union all select blocker_id from blocks where blocked_id = ${viewerId}) || ${viewerId}`,
-    dogIds: sql`array(select dog_id from carers where user_id = ${viewerId} and status = 'active')`,
+    dogIds: sql`array(
+      select dog_id from carers where user_id = ${viewerId} and status = 'active'
+      union all select dog_id from passes where user_id = ${viewerId})`,
   };
 }
 

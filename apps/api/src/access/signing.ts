@@ -1,4 +1,10 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  randomBytes,
+  timingSafeEqual,
+} from 'node:crypto';
 import type { Context } from '../context';
 
 /** A link stays the same within a window, so that caches work, and lasts one window more. */
@@ -10,13 +16,37 @@ export interface LinkProof {
 }
 
 /** A hash that cannot be made, or guessed from, without the server's secret. */
-export function keyedHash({ secret }: Context, ...parts: string[]): string {
+export function keyedHash({ secret }: Pick<Context, 'secret'>, ...parts: string[]): string {
   return createHmac('sha256', secret).update(JSON.stringify(parts)).digest('base64url');
 }
 
 export function isSameHash(a: string, b: string): boolean {
   const [left, right] = [Buffer.from(a), Buffer.from(b)];
   return left.length === right.length && timingSafeEqual(left, right);
+}
+
+const SEAL = { cipher: 'aes-256-gcm', nonceBytes: 12, tagBytes: 16 } as const;
+
+const sealKey = (context: Pick<Context, 'secret'>): Buffer =>
+  Buffer.from(keyedHash(context, 'seal'), 'base64url');
+
+/** Text that a client can hand back, but neither read nor change. */
+export function seal(context: Pick<Context, 'secret'>, text: string): string {
+  const nonce = randomBytes(SEAL.nonceBytes);
+  const cipher = createCipheriv(SEAL.cipher, sealKey(context), nonce);
+  const parts = [nonce, cipher.update(text), cipher.final(), cipher.getAuthTag()];
+  return Buffer.concat(parts).toString('base64url');
+}
+
+/** Throws unless `seal` made it. */
+export function unseal(context: Pick<Context, 'secret'>, sealed: string): string {
+  const { cipher, nonceBytes, tagBytes: authTagLength } = SEAL;
+  const bytes = Buffer.from(sealed, 'base64url');
+  const nonce = bytes.subarray(0, nonceBytes);
+  const decipher = createDecipheriv(cipher, sealKey(context), nonce, { authTagLength });
+  decipher.setAuthTag(bytes.subarray(-authTagLength));
+  const body = bytes.subarray(nonceBytes, -authTagLength);
+  return Buffer.concat([decipher.update(body), decipher.final()]).toString();
 }
 
 /** The query string that opens `subject`, such as `photo:<id>`, for 30 to 60 minutes. */

@@ -28,9 +28,8 @@ export const nearbyRoutes: Routes = (app, context) => {
   handle(app, visitingApi.end, ({ viewer }) => setVisiting(context, viewer, null));
 
   const { dogs, counts, cells } = nearbyApi;
-  const { clock } = context;
   const withIndex = { authenticate: authenticateNearbyViewer };
-  handle(app, dogs, ({ viewer, query }) => viewer.nearby.page(query, clock.now()), withIndex);
-  handle(app, counts, ({ viewer, query }) => viewer.nearby.counts(query, clock.now()), withIndex);
-  handle(app, cells, ({ viewer, query }) => viewer.nearby.cells(query, clock.now()), withIndex);
+  handle(app, dogs, ({ viewer, query }) => viewer.nearby.page(context, query), withIndex);
+  handle(app, counts, ({ viewer, query }) => viewer.nearby.counts(context, query), withIndex);
+  handle(app, cells, ({ viewer, query }) => viewer.nearby.cells(context, query), withIndex);
 };

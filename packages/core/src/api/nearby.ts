@@ -42,9 +42,7 @@ const dogFilters = z.object({
   avoidTag: tags,
   walkTime: queryList(z.enum(WALK_TIMES)),
   /** Any part of the name, whatever the case or accents. */
-  q: text(limits.name)
-    .overwrite((typed) => typed.replace(/\s+/g, ' '))
-    .optional(),
+  q: text(limits.name).optional(),
   /** Only dogs without a caution. */
   suits: flag,
   /** The one of your dogs that `suits` and `sort=match` are for. Otherwise they are for all. */

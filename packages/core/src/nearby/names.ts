@@ -15,9 +15,9 @@ const PLAIN_LETTERS: Record<string, string> = {
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 /** Accents, emoji styles, punctuation, spaces and whatever is invisible. */
-const IGNORED = /[\u0300-\u036f]|[\ufe0e\ufe0f]|[\p{P}\p{Z}\p{Cf}]/gu;
+const IGNORED = /[\u0300-\u036f]|[\ufe0e\ufe0f]|[\s\p{P}\p{Cf}]/gu;
 
-/** A name as it is searched: "Mr. Bøb" is "mrbob". Line breaks stay, so many can be folded at once. */
+/** A name as it is searched: "Mr. Bøb" is "mrbob". */
 export function foldName(name: string): string {
   return name
     .normalize('NFKD')

@@ -1,12 +1,12 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { opaqueParameter } from '../../../db/database';
+import { AT } from './record';
 import { NO_REVISION } from './rows';
 import type { FoundDog } from './search';
 import type { Source } from './source';
-import { DOG_IDS, OWNER_IDS } from './strip';
 
-const MAX_BYTES = 32_000_000;
+const MAX_BYTES = 90_000_000;
 /** What keeping a card costs beyond its own bytes. */
 const OVERHEAD_BYTES = 80;
 
@@ -43,13 +43,13 @@ const cardLines = (rows: SQL): SQL<string> => sql`array_to_string(array(
 /** Written out here, since the driver would quote and escape each element. */
 function toParameters(found: FoundDog[]): Record<string, string> {
   return {
-    ids: `{${found.map(({ strip, index }) => strip.hexAt(DOG_IDS, index)).join()}}`,
-    ownerIds: `{${found.map(({ strip, index }) => strip.hexAt(OWNER_IDS, index)).join()}}`,
+    ids: `{${found.map(({ strip, index }) => strip.hexAt(AT.id, index)).join()}}`,
+    ownerIds: `{${found.map(({ strip, index }) => strip.hexAt(AT.ownerId, index)).join()}}`,
     cells: `{${found.map(({ cell }) => cell).join()}}`,
   };
 }
 
-const revisionOf = ({ strip, index }: FoundDog): number => strip.revisionAt(index);
+const revisionOf = ({ strip, index }: FoundDog): number => strip.numberAt(AT.revision, index);
 
 const emptyCache = (): LRUCache<number, ByteString> =>
   new LRUCache({ maxSize: MAX_BYTES, sizeCalculation: ({ length }) => length + OVERHEAD_BYTES });

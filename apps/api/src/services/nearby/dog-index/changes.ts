@@ -14,38 +14,42 @@ export interface Bookmark {
   databaseStart: string;
 }
 
-export interface Changes {
+/** Without a dog, any of the strip's may have changed. */
+export type Change = [strip: number, dogId: string | null];
+
+interface Log {
   bookmark: Bookmark;
   /** The log reaches back to the bookmark that was given. */
   isUnbroken: boolean;
-  strips: number[];
+  changes: Change[];
 }
 
 const seen = opaqueParameter('snapshot', 'pg_snapshot');
+const change = sql`json_build_array(strip, dog_id)`;
 const current = sql`pg_current_snapshot()`;
 
 // The upper bound skips rows that a dump brought from a cluster with higher transaction ids.
 const begunSince = sql`
-  select strip from nearby.changes
+  select ${change} from nearby.changes
   where xid >= pg_snapshot_xmax(${seen}) and xid < pg_snapshot_xmax(${current})`;
 const openAtTheTime = sql`
-  select strip from nearby.changes where xid = any(array(select pg_snapshot_xip(${seen})))`;
+  select ${change} from nearby.changes where xid = any(array(select pg_snapshot_xip(${seen})))`;
 
 /** Selects what has changed since the `snapshot` parameter. */
-export const changesSinceSnapshot: SQL<Changes> = jsonObject({
+export const changesSinceSnapshot: SQL<Log> = jsonObject({
   bookmark: { snapshot: current, databaseStart: sql`pg_postmaster_start_time()` },
   isUnbroken: sql`coalesce(
     (select xid from nearby.changes order by xid limit 1) < pg_snapshot_xmin(${seen}), false)`,
-  strips: sql`array(${begunSince} union all ${openAtTheTime} limit ${sql.raw(String(MOST_CHANGES))})`,
+  changes: sql`array(${begunSince} union all ${openAtTheTime} limit ${sql.raw(String(MOST_CHANGES))})`,
 });
 
-/** The strips that changed since `since`, or null if that cannot be told. */
-export function changedStrips(
+/** What changed since `since`, or null if that cannot be told. */
+export function changesSince(
   since: Bookmark | null,
-  { bookmark, isUnbroken, strips }: Changes,
-): number[] | null {
+  { bookmark, isUnbroken, changes }: Log,
+): Change[] | null {
   const isSameDatabase = since?.databaseStart === bookmark.databaseStart;
-  return isSameDatabase && isUnbroken && strips.length < MOST_CHANGES ? strips : null;
+  return isSameDatabase && isUnbroken && changes.length < MOST_CHANGES ? changes : null;
 }
 
 /** No strip has this number. */

@@ -1,27 +1,14 @@
-import { cellsWithin, greatCircleKm } from '@dos/core/places/distance';
-import {
-  GRID_COLUMNS,
-  cellAt,
-  cellCentre,
-  cellColumn,
-  cellRow,
-  type Cell,
-} from '@dos/core/places/grid';
+import { cellsWithin, nearness } from '@dos/core/places/distance';
+import { GRID_COLUMNS, cellAt, cellColumn, cellRow, type Cell } from '@dos/core/places/grid';
 import { LRUCache } from 'lru-cache';
 
 /** A circle's shape depends only on its row, so it is drawn once, clear of the date line. */
 const MIDDLE_COLUMN = GRID_COLUMNS / 2;
 
-/** Cells that count as equally near go by their true distance, and then by number. */
 function nearestFirst(origin: Cell, radiusKm: number): Cell[] {
-  const metres = (km: number): number => Math.round(km * 1000);
   return cellsWithin(origin, radiusKm)
-    .map(({ cell, distance }) => ({
-      cell,
-      counted: metres(distance),
-      actual: metres(greatCircleKm(cellCentre(origin), cellCentre(cell))),
-    }))
-    .sort((a, b) => a.counted - b.counted || a.actual - b.actual || a.cell - b.cell)
+    .map(({ cell }) => ({ cell, near: nearness(origin, cell) }))
+    .sort((a, b) => a.near - b.near)
     .map(({ cell }) => cell);
 }
 

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import { BREEDS } from '@dos/core/breeds/catalogue';
+import { BREEDS, MIXED_BREED } from '@dos/core/breeds/catalogue';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 // Stored codes never change their meaning, so a new breed or tag needs no rebuild.
 
@@ -40,12 +41,36 @@ export const TRAITS = [
   'off-lead',
   'in-training',
   'reactive',
+  'mix',
+  'intact',
+  'stroll',
+  'brisk',
+  'run',
+  'weekday-early',
+  'weekday-morning',
+  'weekday-afternoon',
+  'weekday-evening',
+  'weekend-early',
+  'weekend-morning',
+  'weekend-afternoon',
+  'weekend-evening',
 ] as const;
 
 export type Trait = (typeof TRAITS)[number];
 
-export function traitBits(traits: readonly Trait[]): bigint {
-  return traits.reduce((bits, trait) => bits | (1n << BigInt(TRAITS.indexOf(trait))), 0n);
+/** The two words of a record's traits. */
+export interface TraitMask {
+  high: number;
+  low: number;
+}
+
+export function traitMask(traits: readonly Trait[]): TraitMask {
+  const mask = { high: 0, low: 0 };
+  for (const trait of traits) {
+    const bit = TRAITS.indexOf(trait);
+    mask[bit < 32 ? 'low' : 'high'] |= 1 << (bit % 32);
+  }
+  return mask;
 }
 
 /** The breed as it is stored: the start of its id's hash, which needs no list. */
@@ -53,11 +78,11 @@ export function breedCode(breed: string): number {
   return Number.parseInt(hash('md5', breed).slice(0, 7), 16);
 }
 
-export const breedCodeSql = (breed: string): string =>
-  `('x' || left(md5(${breed}), 7))::bit(28)::int`;
+export const breedCodeSql = (breed: SQLWrapper): SQL =>
+  sql`('x' || left(md5(${breed}), 7))::bit(28)::int`;
 
-// In memory a breed has a small number instead, to look up in an array. 0 is one that only another
-// release knows.
+// In memory a breed has a small number instead, to look up in an array. 0 is none, or one that
+// only another release knows.
 
 export const BREED_SLOTS = BREEDS.length + 1;
 
@@ -66,3 +91,4 @@ const slotsByCode = new Map([...slotsById].map(([id, slot]) => [breedCode(id), s
 
 export const slotOfBreed = (id: string): number => slotsById.get(id) ?? 0;
 export const slotOfBreedCode = (code: number): number => slotsByCode.get(code) ?? 0;
+export const MIXED_SLOT = slotOfBreed(MIXED_BREED);

@@ -3,8 +3,8 @@ import { RADII_KM, type DogFilters, type OccupiedCell, type RadiusKm } from '@do
 import { cellDistance, distanceBand } from '@dos/core/places/distance';
 import type { Cell } from '@dos/core/places/grid';
 import { circleAround } from './circle';
-import { Matcher } from './filters';
-import { countInCell, findInCell } from './search';
+import { Matcher } from './matcher';
+import { countInCell, firstInCell } from './search';
 import type { Strip } from './strip';
 import type { View } from './view';
 
@@ -21,16 +21,18 @@ interface CountedCell {
 }
 
 async function countByCell(
-  { origin, strips, relations }: View,
+  { origin, strips }: View,
   radiusKm: number,
   matcher: Matcher,
 ): Promise<CountedCell[]> {
   if (origin === null) return [];
   const counted: CountedCell[] = [];
-  await strips.walk(circleAround(origin, radiusKm), matcher, (strip, cell) => {
-    const count = countInCell(strip, cell, { matcher, relations });
-    if (count === 0) return;
-    counted.push({ strip, cell, count, distanceKm: distanceBand(cellDistance(origin, cell)) });
+  await strips.walk(circleAround(origin, radiusKm), 0, matcher, (strip, cell) => {
+    const count = countInCell(strip, cell, matcher);
+    if (count > 0) {
+      counted.push({ strip, cell, count, distanceKm: distanceBand(cellDistance(origin, cell)) });
+    }
+    return false;
   });
   return counted;
 }
@@ -40,13 +42,10 @@ export async function listOccupiedCells(
   { radiusKm, ...filters }: CellsQuery,
   now: Date,
 ): Promise<Page<OccupiedCell>> {
-  const counted = await countByCell(view, radiusKm, new Matcher(filters, now));
+  const counted = await countByCell(view, radiusKm, new Matcher(filters, view.relations, now));
 
-  const withPhoto = {
-    matcher: new Matcher(filters, now, ['has-photo']),
-    relations: view.relations,
-  };
-  const pictured = counted.flatMap(({ strip, cell }) => findInCell(strip, cell, withPhoto, 1));
+  const withPhoto = new Matcher(filters, view.relations, now, ['has-photo']);
+  const pictured = counted.flatMap(({ strip, cell }) => firstInCell(strip, cell, withPhoto) ?? []);
   const cards = await view.cards.read(pictured);
   const covers = new Map(cards.map(({ dog, cover }) => [dog.cell, cover]));
 
@@ -64,7 +63,11 @@ export async function countByRadius(
   filters: DogFilters,
   now: Date,
 ): Promise<RadiusCounts> {
-  const cells = await countByCell(view, WIDEST_RADIUS_KM, new Matcher(filters, now));
+  const cells = await countByCell(
+    view,
+    WIDEST_RADIUS_KM,
+    new Matcher(filters, view.relations, now),
+  );
   const items = RADII_KM.map((radiusKm) => ({
     radiusKm,
     count: cells.reduce(

@@ -4,6 +4,7 @@
 import type { Page } from '@dos/core/api/common';
 import type { DogFilters, NearbyDog, OccupiedCell } from '@dos/core/api/nearby';
 import type { Authenticator, Viewer } from '../../../access/viewer';
+import type { Context } from '../../../context';
 import type { ReadyJson } from '../../../ready-json';
 import { countByRadius, listOccupiedCells, type CellsQuery, type RadiusCounts } from './counts';
 import { readPage, type PageQuery } from './page';
@@ -11,12 +12,13 @@ import { authenticateWithView } from './view';
 
 export { trimChanges } from './changes';
 export { nearbyTables, startRebuilding } from './rebuild';
+export { warmUpNearby } from './warm-up';
 
-/** The dogs around one viewer, as of one request. Ages count from `now`, unless the query says. */
+/** The dogs around one viewer, as of one request. */
 export interface NearbyIndex {
-  page: (query: PageQuery, now: Date) => Promise<ReadyJson<Page<NearbyDog>>>;
-  counts: (query: DogFilters, now: Date) => Promise<RadiusCounts>;
-  cells: (query: CellsQuery, now: Date) => Promise<Page<OccupiedCell>>;
+  page: (context: Context, query: PageQuery) => Promise<ReadyJson<Page<NearbyDog>>>;
+  counts: (context: Context, query: DogFilters) => Promise<RadiusCounts>;
+  cells: (context: Context, query: CellsQuery) => Promise<Page<OccupiedCell>>;
 }
 
 /** The only way to the index, because the query that checks the session also brings it up to date. */
@@ -27,9 +29,9 @@ export const authenticateNearbyViewer: Authenticator<Viewer & { nearby: NearbyIn
   const viewer = await authenticateWithView(db, token);
   const { view } = viewer;
   const nearby: NearbyIndex = {
-    page: (query, now) => readPage(view, query, now),
-    counts: (query, now) => countByRadius(view, query, now),
-    cells: (query, now) => listOccupiedCells(view, query, now),
+    page: (context, query) => readPage(context, view, query),
+    counts: ({ clock }, query) => countByRadius(view, query, clock.now()),
+    cells: ({ clock }, query) => listOccupiedCells(view, query, clock.now()),
   };
   return Object.assign(viewer, { nearby });
 };

@@ -1,41 +1,46 @@
-import { id, type Page } from '@dos/core/api/common';
-import type { NearbyDog } from '@dos/core/api/nearby';
+import type { Page } from '@dos/core/api/common';
 import type { ParsedRequestOf } from '@dos/core/api/endpoint';
-import type { nearbyApi } from '@dos/core/api/nearby';
+import type { NearbyDog, nearbyApi } from '@dos/core/api/nearby';
+import { limits } from '@dos/core/limits';
 import { cellDistance, distanceBand } from '@dos/core/places/distance';
 import type { Cell } from '@dos/core/places/grid';
-import { z } from 'zod';
-import { readCursor, toPage } from '../../../db/paging';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Context } from '../../../context';
+import { toPage } from '../../../db/paging';
 import { ReadyJson } from '../../../ready-json';
 import type { ByteString, Card } from './card-cache';
 import { circleAround } from './circle';
-import { Matcher } from './filters';
+import { keyOfPlace, readPlace } from './cursor';
+import { Matcher } from './matcher';
+import { orderFor } from './orders';
+import { AT } from './record';
 import type { Relations } from './relations';
-import { findInCell, withoutRepeats, type FoundDog } from './search';
-import { DOG_IDS } from './strip';
+import { findBest, withoutRepeats } from './search';
 import type { View } from './view';
 
 export type PageQuery = ParsedRequestOf<typeof nearbyApi.dogs>['query'];
 
-/** The last dog's cell and id. */
-export const cursorKey = z.tuple([z.int(), id]);
-
-function cellsToSearch(origin: Cell, query: PageQuery, firstCell: Cell | undefined): Cell[] {
-  const circle = circleAround(origin, query.radiusKm);
-  const first = firstCell === undefined ? 0 : circle.indexOf(firstCell);
-  // A cursor from outside the circle, left by a move, ends the list.
-  const unread = first < 0 ? [] : circle.slice(first);
-  const chosen = new Set(query.cell);
-  return chosen.size > 0 ? unread.filter((cell) => chosen.has(cell)) : unread;
+function cellsToSearch(origin: Cell, { radiusKm, cell }: PageQuery): Cell[] {
+  const circle = circleAround(origin, radiusKm);
+  if (cell.length === 0) return circle;
+  const chosen = new Set(cell);
+  return circle.filter((other) => chosen.has(other));
 }
 
-/** Adds what depends on who is looking, which makes the JSON of a `NearbyDog`. */
-function personalise({ dog, json }: Card, origin: Cell, relations: Relations): ByteString {
+/** Adds what depends on who is looking and when, which makes the JSON of a `NearbyDog`. */
+function personalise(
+  { dog, json }: Card,
+  origin: Cell,
+  relations: Relations,
+  now: Date,
+): ByteString {
   const distanceKm = distanceBand(cellDistance(origin, dog.cell));
   const link = relations.friendshipWithOwner(dog);
+  const ageMs = now.getTime() - dog.strip.numberAt(AT.createdAt, dog.index);
   return (
     `${json.slice(0, -1)},"distanceKm":${distanceKm},"isFavourite":${relations.isFavourite(dog)},` +
-    `"friendship":${link ? JSON.stringify(link) : 'null'}}`
+    `"friendship":${link ? JSON.stringify(link) : 'null'},` +
+    `"isNew":${ageMs < limits.newDogDays * millisecondsInDay}}`
   );
 }
 
@@ -45,31 +50,26 @@ function toJson(items: ByteString[], nextCursor: string | null): ReadyJson<Page<
 }
 
 export async function readPage(
+  context: Context,
   { origin, relations, strips, cards }: View,
   query: PageQuery,
-  now: Date,
 ): Promise<ReadyJson<Page<NearbyDog>>> {
   if (origin === null) return toJson([], null);
-  const [lastCell, lastId] = query.cursor ? readCursor(cursorKey, query.cursor) : [];
-  const search = { matcher: new Matcher(query, now), relations };
+  const { sort, cursor, limit } = query;
+  const now = context.clock.now();
+  const matcher = new Matcher(query, relations, now);
+  const after = cursor ? readPlace(context, sort, cursor) : null;
+  const cells = cellsToSearch(origin, query);
+  // A cursor from outside the circle, left by a move, ends the list.
+  if (after && !cells.includes(after.cell)) return toJson([], null);
 
-  const found: FoundDog[] = [];
-  await strips.walk(
-    cellsToSearch(origin, query, lastCell),
-    search.matcher,
-    (strip, cell) => {
-      const room = query.limit + 1 - found.length;
-      found.push(...findInCell(strip, cell, search, room, cell === lastCell ? lastId : undefined));
-    },
-    () => found.length > query.limit,
+  const order = orderFor(sort, matcher);
+  const found = await findBest(strips, { cells, matcher, order, after, most: limit + 1 });
+  const page = toPage(found, limit, ({ strip, index, cell, score }) =>
+    keyOfPlace(context, sort, { cell, score, id: strip.idAt(AT.id, index) }),
   );
-
-  const page = toPage(found, query.limit, ({ strip, index, cell }) => [
-    cell,
-    strip.idAt(DOG_IDS, index),
-  ]);
   const items = (await cards.read(withoutRepeats(page.items))).map((card) =>
-    personalise(card, origin, relations),
+    personalise(card, origin, relations, now),
   );
   return toJson(items, page.nextCursor);
 }

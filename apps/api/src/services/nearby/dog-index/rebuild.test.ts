@@ -111,7 +111,7 @@ it('answers when another release replaces the table in the middle of a request',
   const before = await answers();
   // The request finds the index ready, and the columns gone only when it reads them.
   await db.execute(sql`delete from nearby.changes`);
-  await db.execute(sql`alter table nearby.dogs drop column card, drop column traits`);
+  await db.execute(sql`alter table nearby.dogs drop column card, drop column record`);
   expect(await answers()).toEqual(before);
   await beginRebuild();
   await finishRebuild();

@@ -1,18 +1,40 @@
 import type { FriendshipLink } from '@dos/core/api/friends';
+import type { FitDog } from '@dos/core/dogs/facts';
 import { sql } from 'drizzle-orm';
-import { keptFromNearby } from '../../../access/dogs';
+import { isCaredForBy, keptFromNearby } from '../../../access/dogs';
+import { found } from '../../../access/found';
+import { jsonObject } from '../../../db/json';
 import { users } from '../../../db/schema/account/users';
+import { dogs } from '../../../db/schema/dogs';
 import { friendshipLinksOf } from '../../friends/links';
-import { DOG_IDS, OWNER_IDS, idPrefix, type DogInStrip, type IdColumn, type Strip } from './strip';
+import { IdList } from './id-list';
+import { AT } from './record';
+import type { DogInStrip, Strip } from './strip';
+
+type OwnDog = FitDog & { id: string };
 
 export interface RelationsRow {
   keptOutOwners: string[];
   keptOutDogs: string[];
   favourites: string[];
   links: [userId: string, link: FriendshipLink][];
+  ownDogs: OwnDog[];
 }
 
 const { ownerIds, dogIds } = keptFromNearby(users.id);
+
+const ownDog = jsonObject({
+  id: dogs.id,
+  temperament: dogs.temperament,
+  sex: dogs.sex,
+  size: dogs.size,
+  birthDate: dogs.birthDate,
+  isNeutered: dogs.isNeutered,
+  inSeasonUntil: dogs.inSeasonUntil,
+  meetsDogsFrom: dogs.meetsDogsFrom,
+  walkTimes: dogs.walkTimes,
+  pace: dogs.pace,
+} satisfies Record<keyof OwnDog, unknown>);
 
 /** Selects a `RelationsRow` for a joined `users`. */
 export const relationsOfUser = {
@@ -20,61 +42,48 @@ export const relationsOfUser = {
   keptOutDogs: dogIds,
   favourites: sql`array(select dog_id from favourites where user_id = ${users.id})`,
   links: friendshipLinksOf(users.id),
+  ownDogs: sql`array(
+    select ${ownDog} from ${dogs} where ${isCaredForBy(users.id)} and not ${dogs.hasDied})`,
 } satisfies Record<keyof RelationsRow, unknown>;
 
-/** Ids to hold against every dog in a city, so two cheap tests come before the exact one. */
-class IdList {
-  private readonly prefixes = new Set<number>();
-  private readonly bitmap: number = 0;
-
-  constructor(
-    private readonly column: IdColumn,
-    private readonly ids: string[],
-  ) {
-    for (const prefix of ids.map(idPrefix)) {
-      this.prefixes.add(prefix);
-      this.bitmap |= 1 << (prefix % 32);
-    }
-  }
-
-  /** Where this dog's id in the column comes in the list, or -1. */
-  placeOf(strip: Strip, index: number): number {
-    if (this.bitmap === 0) return -1;
-    const prefix = strip.idPrefixAt(this.column, index);
-    const isLikely = this.bitmap & (1 << (prefix % 32)) && this.prefixes.has(prefix);
-    return isLikely ? this.ids.indexOf(strip.idAt(this.column, index)) : -1;
-  }
-}
+export type KeepsOut = (strip: Strip, index: number) => boolean;
 
 /** What makes one viewer's Nearby differ from their neighbour's. It is read for each request. */
 export class Relations {
-  private readonly keptOutOwners: IdList;
-  private readonly keptOutDogs: IdList;
   private readonly favourites: IdList;
   private readonly linkedOwners: IdList;
 
   constructor(private readonly row: RelationsRow) {
-    this.keptOutOwners = new IdList(OWNER_IDS, row.keptOutOwners);
-    this.keptOutDogs = new IdList(DOG_IDS, row.keptOutDogs);
-    this.favourites = new IdList(DOG_IDS, row.favourites);
+    this.favourites = new IdList(AT.id, row.favourites);
     this.linkedOwners = new IdList(
-      OWNER_IDS,
+      AT.ownerId,
       row.links.map(([userId]) => userId),
     );
   }
 
-  keepsOut(strip: Strip, index: number): boolean {
-    return (
-      this.keptOutOwners.placeOf(strip, index) >= 0 || this.keptOutDogs.placeOf(strip, index) >= 0
-    );
+  /** The dogs that fit is judged for. */
+  ownDogs(chosenId: string | undefined): FitDog[] {
+    const { ownDogs } = this.row;
+    if (chosenId === undefined) return ownDogs;
+    const chosen = ownDogs.filter(({ id }) => id === chosenId);
+    return [found(chosen, 'dog')];
+  }
+
+  keepingOut({ hideFriends }: { hideFriends?: boolean | undefined }): KeepsOut {
+    const { keptOutOwners, keptOutDogs, links } = this.row;
+    const friends = hideFriends ? links.filter(([, { state }]) => state === 'friends') : [];
+    const owners = new IdList(AT.ownerId, [...keptOutOwners, ...friends.map(([id]) => id)]);
+    const dogs = new IdList(AT.id, keptOutDogs);
+    return (strip, index) => owners.has(strip, index) || dogs.has(strip, index);
   }
 
   isFavourite({ strip, index }: DogInStrip): boolean {
-    return this.favourites.placeOf(strip, index) >= 0;
+    return this.favourites.has(strip, index);
   }
 
   friendshipWithOwner({ strip, index }: DogInStrip): FriendshipLink | undefined {
-    const place = this.linkedOwners.placeOf(strip, index);
-    return place < 0 ? undefined : this.row.links[place]?.[1];
+    if (!this.linkedOwners.has(strip, index)) return undefined;
+    const ownerId = strip.idAt(AT.ownerId, index);
+    return this.row.links.find(([userId]) => userId === ownerId)?.[1];
   }
 }

@@ -6,12 +6,13 @@ import { drizzleOptions } from '../../../db/database';
 import { jsonObject } from '../../../db/json';
 import { users } from '../../../db/schema/account/users';
 import { dogs } from '../../../db/schema/dogs';
-import { TRAITS, breedCodeSql } from './codes';
+import { TRAITS } from './codes';
+import { recordOfDog } from './record';
 
 // What the index holds of a dog, as SQL over `dogs` and its owner's `users`. Triggers, rebuilds and
 // live reads all use this one definition, and it follows the schema when a column is renamed.
 
-/** Servers read and forget dogs a strip at a time: this many cells, side by side in a row. */
+/** Servers read and keep dogs a strip at a time: this many cells, side by side in a row. */
 export const STRIP_CELLS = 32;
 
 const dialect = new PgDialect(drizzleOptions);
@@ -19,9 +20,6 @@ const text = (value: SQLWrapper): string => dialect.sqlToQuery(sql`${value}`).sq
 
 export const IS_LISTED = text(sql`${isOnShow} and ${users.cell} is not null
   and ${users.deletedAt} is null and ${users.suspendedAt} is null`);
-
-const TRAITS_OF_DOG = text(sql`${dogs.temperament} || array[
-  ${dogs.sex}, ${dogs.size}, case when ${dogs.photoUrls} <> '{}' then 'has-photo' end]`);
 
 export const TRAIT_NAMES = `'{${TRAITS.join()}}'::text[]`;
 
@@ -35,14 +33,9 @@ export function columnsWith(traitNames: string): Record<string, Column> {
   return {
     id: { type: 'uuid', value: text(dogs.id) },
     owner_id: { type: 'uuid', value: text(dogs.ownerId) },
-    traits: {
-      type: 'bigint',
-      value: `(select bit_or(1::bigint << (array_position(${traitNames}, trait) - 1))
-        from unnest(${TRAITS_OF_DOG}) trait)`,
-    },
     cell: { type: 'integer', value: text(users.cell) },
-    birth_date: { type: 'date', value: text(dogs.birthDate) },
-    breed: { type: 'integer', value: breedCodeSql(text(dogs.breed)) },
+    record: { type: 'bytea', value: text(recordOfDog(sql.raw(traitNames))) },
+    name: { type: 'text', value: text(dogs.name) },
     // The cover's URL, a tab, and the JSON that every neighbour gets.
     card: {
       type: 'text',

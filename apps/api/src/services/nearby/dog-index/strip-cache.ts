@@ -1,59 +1,58 @@
 import type { Cell } from '@dos/core/places/grid';
-import { sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { opaqueParameter } from '../../../db/database';
-import type { Matcher } from './filters';
-import { STRIP_CELLS } from './rows';
+import type { Change } from './changes';
+import { IdList } from './id-list';
+import { KIND_BYTES } from './kinds';
+import type { Matcher } from './matcher';
+import { AT } from './record';
 import type { Source } from './source';
-import { Strip, packedStrip, stripOf } from './strip';
+import { Strip, stripOf } from './strip';
+import { StripReader, type Strips } from './strip-reader';
 
-const MAX_BYTES = 46_000_000;
+const MAX_BYTES = 130_000_000;
 /** What keeping a strip costs beyond its own bytes. */
-const OVERHEAD_BYTES = 300;
-const EMPTY = new Strip(0, '');
-
-type Strips = Map<number, Strip>;
-
-const WIDTH = sql.raw(String(STRIP_CELLS));
-
-/** Each strip that has dogs as its number, its count and its bytes, with commas between strips. */
-const occupiedStrips = (rows: SQL): SQL<string | null> => sql`(
-  select string_agg(concat_ws(' ', number, count, packed), ',')
-  from unnest(${opaqueParameter('numbers', 'int[]')}) number, lateral (
-    select count(*), ${packedStrip} as packed from (
-      select * from ${rows} listed
-      where cell >= number * ${WIDTH} and cell < (number + 1) * ${WIDTH} order by cell, id) dogs
-  ) strip
-  where count > 0)`;
-
-function unpack(text: string | null): Strips {
-  const strips: Strips = new Map();
-  for (const entry of text?.split(',') ?? []) {
-    const [number, count, packed = ''] = entry.split(' ');
-    strips.set(Number(number), new Strip(Number(count), packed));
-  }
-  return strips;
-}
+const OVERHEAD_BYTES = 400;
+/** About as many as fit in `MAX_BYTES`. */
+export const MOST_DOGS = 1_000_000;
 
 /** The strips that are in use, by number. */
 export class StripCache {
   private readonly kept = new LRUCache<number, Strip>({
     maxSize: MAX_BYTES,
-    sizeCalculation: (strip) => strip.byteLength + OVERHEAD_BYTES,
+    sizeCalculation: (strip) => strip.byteLength + strip.count * KIND_BYTES + OVERHEAD_BYTES,
   });
-  /** A load that was under way when its strip changed may be out of date, so it is not kept. */
+  /** A strip's latest load. An earlier one may be out of date, so it is not kept when it ends. */
   private readonly loading = new Map<number, Promise<Strips>>();
-  private readonly readStrips: (parameters: { numbers: number[] }) => Promise<string | null>;
+  readonly reader: StripReader;
 
   constructor(source: Source) {
-    this.readStrips = source.prepare('nearby_strips', occupiedStrips);
+    this.reader = new StripReader(source);
   }
 
-  forget(numbers: number[]): void {
-    for (const number of numbers) {
+  /** Reads the changed dogs again, and only them. A search that needs their strips waits for it. */
+  apply(changes: Change[]): void {
+    for (const [number, dogId] of changes) {
+      if (dogId !== null) continue;
       this.kept.delete(number);
       this.loading.delete(number);
     }
+    const held = changes.filter(([number]) => this.kept.has(number) || this.loading.has(number));
+    if (held.length === 0) return;
+
+    const numbers = [...new Set(held.map(([number]) => number))];
+    const ids = [...new Set(held.flatMap(([, dogId]) => dogId ?? []))];
+    const patching = Promise.all([this.read(numbers), this.reader.dogs(ids)]).then(
+      ([former, current]): Strips => {
+        const changed = new IdList(AT.id, ids);
+        const patch = ([number, strip]: [number, Strip]): [number, Strip] => [
+          number,
+          strip.patched(changed, current.get(number) ?? Strip.EMPTY),
+        ];
+        return new Map([...former].map(patch));
+      },
+    );
+    for (const number of numbers) this.kept.delete(number);
+    this.keepWhenLoaded(numbers, patching);
   }
 
   clear(): void {
@@ -62,51 +61,52 @@ export class StripCache {
   }
 
   /**
-   * Visits the cells that may have a match, in order, until `isDone` says so. The first strip that
-   * is missing is loaded with all the others that may yet be needed.
+   * Visits the cells from `first` on that may have a match, in order, until a visit returns true.
+   * The first strip that is missing is loaded with all the others that may yet be needed.
    */
   async walk(
     cells: Cell[],
-    matcher: Matcher,
-    visit: (strip: Strip, cell: Cell) => void,
-    isDone: () => boolean = () => false,
+    first: number,
+    { breeds }: Matcher,
+    visit: (strip: Strip, cell: Cell, place: number) => boolean,
   ): Promise<void> {
     let held: Strips = new Map();
-    for (let place = 0; place < cells.length && !isDone(); place++) {
+    for (let place = first; place < cells.length; place++) {
       const cell = cells[place] as Cell;
       const number = stripOf(cell);
-      let strip = held.get(number) ?? this.kept.get(number);
-      if (strip) held.set(number, strip);
-      else {
-        held = await this.read(new Set(cells.slice(place).map(stripOf)));
-        strip = held.get(number) as Strip;
+      let strip = held.get(number);
+      if (!strip) {
+        strip = this.kept.get(number);
+        if (strip) held.set(number, strip);
+        else {
+          held = await this.read([...new Set(cells.slice(place).map(stripOf))]);
+          strip = held.get(number) as Strip;
+        }
       }
-      if (strip.mayHaveMatch(cell, matcher)) visit(strip, cell);
+      if (strip.mayHave(cell, breeds) && visit(strip, cell, place)) return;
     }
   }
 
-  private async read(numbers: Set<number>): Promise<Strips> {
-    const missing = [...numbers].filter(
-      (number) => !this.kept.has(number) && !this.loading.has(number),
-    );
-    if (missing.length > 0) this.startLoading(missing);
-    const entries = [...numbers].map(async (number) => {
+  /** Takes what is kept or loading at the moment of the call, and loads the rest. */
+  async read(numbers: number[]): Promise<Strips> {
+    const missing = numbers.filter((number) => !this.kept.has(number) && !this.loading.has(number));
+    if (missing.length > 0) this.keepWhenLoaded(missing, this.reader.strips(missing));
+    const entries = numbers.map(async (number) => {
       const strip = this.kept.get(number) ?? (await this.loading.get(number))?.get(number);
-      return [number, strip ?? EMPTY] as const;
+      return [number, strip ?? Strip.EMPTY] as const;
     });
     return new Map(await Promise.all(entries));
   }
 
-  private startLoading(numbers: number[]): void {
-    const stillWanted = (): number[] =>
-      numbers.filter((number) => this.loading.get(number) === load);
-    const load: Promise<Strips> = this.readStrips({ numbers })
-      .then((text) => {
-        const strips = unpack(text);
-        for (const number of stillWanted()) this.kept.set(number, strips.get(number) ?? EMPTY);
-        return strips;
-      })
-      .finally(() => stillWanted().forEach((number) => this.loading.delete(number)));
+  private keepWhenLoaded(numbers: number[], load: Promise<Strips>): void {
     for (const number of numbers) this.loading.set(number, load);
+    const settle = (strips: Strips | null): void => {
+      for (const number of numbers.filter((other) => this.loading.get(other) === load)) {
+        this.loading.delete(number);
+        if (strips) this.kept.set(number, strips.get(number) ?? Strip.EMPTY);
+      }
+    };
+    // A search that waits for a failed load gets its error, and the next one loads the strips anew.
+    load.then(settle, () => settle(null));
   }
 }

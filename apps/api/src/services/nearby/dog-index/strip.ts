@@ -1,55 +1,23 @@
+import { foldName } from '@dos/core/nearby/names';
 import type { Cell } from '@dos/core/places/grid';
 import { sql } from 'drizzle-orm';
-import { BREED_SLOTS, slotOfBreedCode } from './codes';
-import type { Matcher } from './filters';
+import { BREED_SLOTS, MIXED_SLOT, slotOfBreedCode, traitMask } from './codes';
+import type { IdList } from './id-list';
+import { AT, RECORD_WORDS, recordWithRevision } from './record';
 import { STRIP_CELLS } from './rows';
 
-/** Each column holds one value for every dog in turn. */
-const COLUMNS = {
-  places: { width: 2, value: sql`int2send((cell % ${sql.raw(String(STRIP_CELLS))})::smallint)` },
-  /** Arrives as codes, and is kept as slots. */
-  breeds: { width: 4, value: sql`int4send(breed)` },
-  traits: { width: 8, value: sql`int8send(traits)` },
-  birthDays: { width: 4, value: sql`int4send(birth_date - '1970-01-01'::date)` },
-  revisions: { width: 8, value: sql`float8send(revision)` },
-  dogIds: { width: 16, value: sql`uuid_send(id)` },
-  ownerIds: { width: 16, value: sql`uuid_send(owner_id)` },
-};
-
-/** The bytes that one dog takes in the columns before this one, or in all of them. */
-function widthBefore(name?: keyof typeof COLUMNS): number {
-  const columns = Object.values(COLUMNS);
-  const before = name ? columns.slice(0, columns.indexOf(COLUMNS[name])) : columns;
-  return before.reduce((sum, { width }) => sum + width, 0);
-}
-
-const PLACES = widthBefore('places');
-const BREEDS = widthBefore('breeds');
-const TRAITS = widthBefore('traits');
-const BIRTH_DAYS = widthBefore('birthDays');
-const REVISIONS = widthBefore('revisions');
-export const DOG_IDS = widthBefore('dogIds');
-export const OWNER_IDS = widthBefore('ownerIds');
-const DOG_BYTES = widthBefore();
-
-/** `DOG_IDS` or `OWNER_IDS`. */
-export type IdColumn = number;
-
-/** The index of each cell's first dog, and one for the end, come before the columns. */
-const DIRECTORY_BYTES = 4 * (STRIP_CELLS + 1);
 /** With this many dogs, it pays to know which cells have which breeds. */
 const CROWD = 200;
+const MIX = traitMask(['mix']);
+/** No text in PostgreSQL holds it. */
+const END_OF_NAME = '\0';
+const idBytes = Buffer.alloc(16);
 
-/** Aggregates a strip's rows, taken in order of cell and id, column by column. */
-export const packedStrip = sql`encode(${sql.join(
-  Object.values(COLUMNS).map(({ value }) => sql`string_agg(${value}, '')`),
-  sql` || `,
-)}, 'base64')`;
+/** Aggregates a strip's rows, taken in order of cell and id: the records, a space, and the names. */
+export const packedStrip = sql`encode(string_agg(${recordWithRevision}, ''), 'base64') || ' '
+  || encode(string_agg(convert_to(name, 'UTF8'), decode('00', 'hex')), 'base64')`;
 
 export const stripOf = (cell: Cell): number => Math.floor(cell / STRIP_CELLS);
-
-/** Tells most ids apart without spelling them out. */
-export const idPrefix = (id: string): number => Number.parseInt(id.slice(0, 7), 16);
 
 /** One dog, as the place where its values are. */
 export interface DogInStrip {
@@ -57,84 +25,145 @@ export interface DogInStrip {
   index: number;
 }
 
-/** The listed dogs in a strip of cells, packed so that a city takes a few megabytes. */
+type Run = [strip: Strip, from: number, to: number];
+
+/**
+ * The listed dogs in a strip of cells, packed so that a city takes a few megabytes. It never
+ * changes, so a search can hold it while the dogs do.
+ */
 export class Strip {
-  private readonly view: DataView;
+  /** The records, then the index of each cell's first dog, then where each name starts. */
+  readonly words: Int32Array;
+  private readonly cellStarts: number;
+  private readonly nameStarts: number;
   /** By breed slot: a bit for each of the 32 cells that has one. */
   private readonly cellsWithBreed: Int32Array | null;
 
-  constructor(
-    private readonly count: number,
-    packed: string,
+  private constructor(
+    readonly count: number,
+    /** Folded for search, each followed by `END_OF_NAME`. */
+    private readonly names: string,
+    writeRecords: (words: Int32Array) => void,
   ) {
-    this.view = new DataView(new ArrayBuffer(DIRECTORY_BYTES + count * DOG_BYTES));
-    Buffer.from(this.view.buffer).write(packed, DIRECTORY_BYTES, 'base64');
+    this.cellStarts = count * RECORD_WORDS;
+    this.nameStarts = this.cellStarts + STRIP_CELLS + 1;
+    const words = (this.words = new Int32Array(this.nameStarts + count + 1));
+    writeRecords(words);
     for (let place = 0, index = 0; place <= STRIP_CELLS; place++) {
-      while (index < count && this.placeAt(index) < place) index++;
-      this.view.setInt32(4 * place, index);
+      while (index < count && this.cellAt(index) % STRIP_CELLS < place) index++;
+      words[this.cellStarts + place] = index;
     }
-    for (let at = this.column(BREEDS), end = at + 4 * count; at < end; at += 4) {
-      this.view.setInt32(at, slotOfBreedCode(this.view.getInt32(at)));
+    for (let index = 1, start = 0; index <= count; index++) {
+      words[this.nameStarts + index] = start = names.indexOf(END_OF_NAME, start) + 1;
     }
     this.cellsWithBreed = count < CROWD ? null : this.mapBreeds();
   }
 
+  static readonly EMPTY = new Strip(0, '', () => undefined);
+
+  /** From the two halves of `packedStrip`. */
+  static unpack(count: number, records: string, names: string): Strip {
+    const folded = foldName(Buffer.from(names, 'base64').toString() + END_OF_NAME);
+    return new Strip(count, folded, (words) => {
+      const bytes = Buffer.from(words.buffer, 0, 4 * count * RECORD_WORDS);
+      bytes.write(records, 'base64');
+      bytes.swap32();
+      for (let at = 0; at < count * RECORD_WORDS; at += RECORD_WORDS) {
+        words[at + AT.breed] = slotOfBreedCode(words[at + AT.breed] as number);
+        words[at + AT.secondBreed] = slotOfBreedCode(words[at + AT.secondBreed] as number);
+      }
+    });
+  }
+
+  private static join(runs: Run[]): Strip {
+    const count = runs.reduce((sum, [, from, to]) => sum + to - from, 0);
+    const names = runs.map(([strip, from, to]) => strip.namesOf(from, to)).join('');
+    return new Strip(count, names, (words) => {
+      let at = 0;
+      for (const [strip, from, to] of runs) {
+        words.set(strip.words.subarray(from * RECORD_WORDS, to * RECORD_WORDS), at);
+        at += (to - from) * RECORD_WORDS;
+      }
+    });
+  }
+
+  /** A copy without the changed dogs, and with `current`: those of them that are here now. */
+  patched(changed: IdList, current: Strip): Strip {
+    const places = Array.from({ length: current.count }, (_, index) =>
+      this.indexAfter(current.cellAt(index), current.idAt(AT.id, index)),
+    );
+    const runs: Run[] = [];
+    for (let index = 0, from = 0, next = 0; index <= this.count; index++) {
+      const isLeftOut = index === this.count || changed.has(this, index);
+      if (!isLeftOut && places[next] !== index) continue;
+      runs.push([this, from, index]);
+      for (; places[next] === index; next++) runs.push([current, next, next + 1]);
+      from = isLeftOut ? index + 1 : index;
+    }
+    return Strip.join(runs);
+  }
+
   private mapBreeds(): Int32Array {
     const cells = new Int32Array(BREED_SLOTS);
+    const mark = (slot: number, index: number): void => {
+      cells[slot] = (cells[slot] as number) | (1 << (this.cellAt(index) % STRIP_CELLS));
+    };
     for (let index = 0; index < this.count; index++) {
-      const slot = this.view.getInt32(this.column(BREEDS) + 4 * index);
-      cells[slot] = (cells[slot] ?? 0) | (1 << this.placeAt(index));
+      mark(this.wordAt(AT.breed, index), index);
+      mark(this.wordAt(AT.secondBreed, index), index);
+      const isMix =
+        (this.wordAt(AT.traits, index) & MIX.high) | (this.wordAt(AT.traits + 1, index) & MIX.low);
+      if (isMix) mark(MIXED_SLOT, index);
     }
     return cells;
   }
 
   get byteLength(): number {
-    return this.view.byteLength + (this.cellsWithBreed?.byteLength ?? 0);
+    return this.words.byteLength + this.names.length + (this.cellsWithBreed?.byteLength ?? 0);
   }
 
   /** A cell's dogs have the indexes from its start up to its end, in order of id. */
   startOf(cell: Cell): number {
-    return this.view.getInt32(4 * (cell % STRIP_CELLS));
+    return this.words[this.cellStarts + (cell % STRIP_CELLS)] as number;
   }
 
   endOf(cell: Cell): number {
-    return this.view.getInt32(4 * (cell % STRIP_CELLS) + 4);
+    return this.words[this.cellStarts + (cell % STRIP_CELLS) + 1] as number;
   }
 
-  /** False rules the cell out without a look at its dogs. */
-  mayHaveMatch(cell: Cell, { breeds }: Matcher): boolean {
+  /** False rules the cell out without a look at its dogs. No slots allows any breed. */
+  mayHave(cell: Cell, breedSlots: readonly number[]): boolean {
     const { cellsWithBreed } = this;
-    if (!cellsWithBreed || breeds.length === 0) return this.startOf(cell) < this.endOf(cell);
-    for (const slot of breeds) {
-      if ((cellsWithBreed[slot] ?? 0) & (1 << (cell % STRIP_CELLS))) return true;
+    if (!cellsWithBreed || breedSlots.length === 0) return this.startOf(cell) < this.endOf(cell);
+    for (const slot of breedSlots) {
+      if ((cellsWithBreed[slot] as number) & (1 << (cell % STRIP_CELLS))) return true;
     }
     return false;
   }
 
-  private column(bytesBefore: number): number {
-    return DIRECTORY_BYTES + bytesBefore * this.count;
+  wordAt(field: number, index: number): number {
+    return this.words[index * RECORD_WORDS + field] as number;
   }
 
-  /** Which of the strip's cells the dog is in. */
-  private placeAt(index: number): number {
-    return this.view.getUint16(this.column(PLACES) + 2 * index);
+  /** For a field of two words. */
+  numberAt(field: number, index: number): number {
+    return this.wordAt(field, index) * 2 ** 32 + (this.wordAt(field + 1, index) >>> 0);
   }
 
-  revisionAt(index: number): number {
-    return this.view.getFloat64(this.column(REVISIONS) + 8 * index);
-  }
-
-  idPrefixAt(ids: IdColumn, index: number): number {
-    return this.view.getUint32(this.column(ids) + 16 * index) >>> 4;
+  cellAt(index: number): Cell {
+    return this.wordAt(AT.cell, index);
   }
 
   /** The id without its dashes, which PostgreSQL reads as well. */
-  hexAt(ids: IdColumn, index: number): string {
-    return Buffer.from(this.view.buffer, this.column(ids) + 16 * index, 16).toString('hex');
+  hexAt(field: number, index: number): string {
+    for (let word = 0; word < 4; word++) {
+      idBytes.writeInt32BE(this.wordAt(field + word, index), 4 * word);
+    }
+    return idBytes.toString('hex');
   }
 
-  idAt(ids: IdColumn, index: number): string {
-    const hex = this.hexAt(ids, index);
+  idAt(field: number, index: number): string {
+    const hex = this.hexAt(field, index);
     return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
   }
 
@@ -143,32 +172,27 @@ export class Strip {
     let [low, high] = [this.startOf(cell), this.endOf(cell)];
     while (low < high) {
       const middle = (low + high) >>> 1;
-      if (this.idAt(DOG_IDS, middle) <= id) low = middle + 1;
+      if (this.idAt(AT.id, middle) <= id) low = middle + 1;
       else high = middle;
     }
     return low;
   }
 
-  /** The index of the first match from `from` on, or `end` if there is none before it. */
-  nextMatch(matcher: Matcher, from: number, end: number): number {
-    if (matcher.allowsAll) return from;
-    const { view } = this;
-    const { breedTable } = matcher;
-    const breeds = this.column(BREEDS);
-    const traits = this.column(TRAITS);
-    const birthDays = this.column(BIRTH_DAYS);
-    for (let index = from; index < end; index++) {
-      if (
-        breedTable[view.getInt32(breeds + 4 * index)] === 1 &&
-        matcher.allowsTraits(
-          view.getInt32(traits + 8 * index),
-          view.getInt32(traits + 8 * index + 4),
-        ) &&
-        matcher.allowsBirthDay(view.getInt32(birthDays + 4 * index))
-      ) {
-        return index;
-      }
-    }
-    return end;
+  private nameStart(index: number): number {
+    return this.words[this.nameStarts + index] as number;
+  }
+
+  private namesOf(from: number, to: number): string {
+    return this.names.slice(this.nameStart(from), this.nameStart(to));
+  }
+
+  /** The first index from `from` on whose name holds the folded text, or else `end`. */
+  nextNamed(text: string, from: number, end: number): number {
+    const offset = this.namesOf(from, end).indexOf(text);
+    if (offset < 0) return end;
+    const position = this.nameStart(from) + offset;
+    let index = from;
+    while (this.nameStart(index + 1) <= position) index++;
+    return index;
   }
 }

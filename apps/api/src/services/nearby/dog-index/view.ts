@@ -1,36 +1,51 @@
 import type { Cell } from '@dos/core/places/grid';
+import { sql } from 'drizzle-orm';
 import {
   authenticator,
   viewersOfHashes,
   type Authenticator,
   type Viewer,
 } from '../../../access/viewer';
-import { ONE_ROW, onlyRow } from '../../../db/database';
+import { ONE_ROW, onlyRow, prepared } from '../../../db/database';
+import { users } from '../../../db/schema/account/users';
 import { CardCache } from './card-cache';
-import { changedStrips, changesSinceSnapshot, type Bookmark } from './changes';
+import { changesSince, changesSinceSnapshot, type Bookmark } from './changes';
 import { Relations, relationsOfUser, type RelationsRow } from './relations';
 import { Source, isIndexReady } from './source';
 import { StripCache } from './strip-cache';
 
 /** This server's copy of the listed dogs, as one viewer sees it in one request. */
 export interface View {
-  /** Null until the viewer has an area. */
+  /** The area that the viewer is visiting, or else home. Null until there is one. */
   origin: Cell | null;
   relations: Relations;
   strips: StripCache;
   cards: CardCache;
 }
 
+/** The cell that the viewer's Nearby is centred on, for a joined `users`. */
+export const originOfUser = sql<Cell | null>`coalesce(${users.visitingCell}, ${users.cell})`;
+
+interface Copy {
+  source: Source;
+  strips: StripCache;
+  /** Checks sessions, and brings the copy up to date. */
+  readViewers: (hashes: readonly string[]) => Promise<((Viewer & { view: View }) | null)[]>;
+}
+
 /**
  * The query that checks the session also learns what any server has changed, so nothing that a
  * request reads from the copy is older than the request.
  */
-export const authenticateWithView: Authenticator<Viewer & { view: View }> = authenticator((db) => {
+export const copyOn = prepared((db): Copy => {
   const statement = db
     .select({
-      changes: changesSinceSnapshot,
+      log: changesSinceSnapshot,
       isReady: isIndexReady,
-      viewers: viewersOfHashes<{ relations: RelationsRow }>({ relations: relationsOfUser }),
+      viewers: viewersOfHashes<RelationsRow & Pick<View, 'origin'>>({
+        ...relationsOfUser,
+        origin: originOfUser,
+      }),
     })
     .from(ONE_ROW)
     .prepare('nearby_viewers');
@@ -39,31 +54,31 @@ export const authenticateWithView: Authenticator<Viewer & { view: View }> = auth
   const cards = new CardCache(source);
   let bookmark: Bookmark | null = null;
 
-  // Queries may end in any order: an older bookmark only makes the next one forget a strip twice.
-  return async (hashes) => {
+  // Queries may end in any order: an older bookmark only makes the next one apply a change twice.
+  const readViewers: Copy['readViewers'] = async (hashes) => {
     const since = bookmark;
-    const { changes, isReady, viewers } = onlyRow(
+    const { log, isReady, viewers } = onlyRow(
       await statement.execute({ hashes, snapshot: since?.snapshot ?? null }),
     );
-    const changed = changedStrips(since, changes);
+    const changes = changesSince(since, log);
     // Strips that were read live have no revisions, so they go once the index is back.
-    if (changed && isReady === source.isReady) strips.forget(changed);
+    if (changes && isReady === source.isReady) strips.apply(changes);
     else {
       strips.clear();
       cards.clear();
     }
     source.isReady = isReady;
-    bookmark = changes.bookmark;
+    bookmark = log.bookmark;
 
     return viewers.map((viewer) => {
       if (!viewer) return null;
-      const view = {
-        origin: viewer.cell,
-        relations: new Relations(viewer.relations),
-        strips,
-        cards,
-      };
+      const view = { origin: viewer.origin, relations: new Relations(viewer), strips, cards };
       return Object.assign(viewer, { view });
     });
   };
+  return { source, strips, readViewers };
 });
+
+export const authenticateWithView: Authenticator<Viewer & { view: View }> = authenticator(
+  (db) => copyOn(db).readViewers,
+);

@@ -1,0 +1,95 @@
+import { DATED_FACTS, type Fact, type Kind, type LastingFact } from '@dos/core/dogs/facts';
+import { REASONS, SAFETY_CAUTIONS, TASTE_CAUTIONS } from '@dos/core/dogs/fit-rules';
+import { traitMask } from './codes';
+import type { Day } from './days';
+import { AT } from './record';
+import type { Strip } from './strip';
+
+// Which of the kinds in core's rules each dog is, as a bit for each kind. It is the half of fit that
+// does not depend on the viewer, so it is worked out once for a strip and a day.
+
+const keyOf = (kind: Kind): string => JSON.stringify(kind);
+
+export const KINDS = [
+  ...new Map(
+    [...SAFETY_CAUTIONS, ...TASTE_CAUTIONS, ...REASONS].map(({ theirs }) => [
+      keyOf(theirs),
+      theirs,
+    ]),
+  ).values(),
+];
+
+export const KIND_BYTES = Math.ceil(KINDS.length / 8);
+
+export const bitOfKind = (kind: Kind): number => KINDS.map(keyOf).indexOf(keyOf(kind));
+
+const datedBit = (fact: Fact): number => {
+  const place = (DATED_FACTS as readonly Fact[]).indexOf(fact);
+  return place < 0 ? 0 : 1 << place;
+};
+const IN_SEASON = datedBit('in-season');
+const NOT_READY = datedBit('not-ready');
+
+/** Three words for each dog: its traits, and its dated facts. */
+function factsIn(strip: Strip, day: Day): Int32Array {
+  const facts = new Int32Array(3 * strip.count);
+  for (let index = 0; index < strip.count; index++) {
+    facts[3 * index] = strip.wordAt(AT.traits, index);
+    facts[3 * index + 1] = strip.wordAt(AT.traits + 1, index);
+    facts[3 * index + 2] =
+      (1 << day.ageBandOf(strip.wordAt(AT.birthDate, index))) |
+      (day.number <= strip.wordAt(AT.inSeasonUntil, index) ? IN_SEASON : 0) |
+      (day.number < strip.wordAt(AT.meetsDogsFrom, index) ? NOT_READY : 0);
+  }
+  return facts;
+}
+
+/** A dog is not of the kind at `bit` if its having any of these facts equals `failsIfAny`. */
+interface Condition {
+  bit: number;
+  high: number;
+  low: number;
+  dated: number;
+  failsIfAny: number;
+}
+
+function toCondition(bit: number, facts: readonly Fact[], failsIfAny: number): Condition {
+  const { high, low } = traitMask(facts.filter((fact): fact is LastingFact => !datedBit(fact)));
+  const dated = facts.reduce((bits, fact) => bits | datedBit(fact), 0);
+  return { bit, high, low, dated, failsIfAny };
+}
+
+const CONDITIONS = KINDS.flatMap(({ needs, lacks }, bit) => [
+  ...needs.map((anyOf) => toCondition(bit, anyOf, 0)),
+  ...(lacks.length > 0 ? [toCondition(bit, lacks, 1)] : []),
+]);
+
+function classify(strip: Strip, day: Day): Uint8Array {
+  const facts = factsIn(strip, day);
+  const kinds = new Uint8Array(strip.count * KIND_BYTES).fill(0xff);
+  for (const { bit, high, low, dated, failsIfAny } of CONDITIONS) {
+    for (let from = 0, to = bit >> 3; from < facts.length; from += 3, to += KIND_BYTES) {
+      const shared =
+        ((facts[from] as number) & high) |
+        ((facts[from + 1] as number) & low) |
+        ((facts[from + 2] as number) & dated);
+      // Without a branch, which would be guessed wrong for every other dog.
+      const fails = (Math.clz32(shared) >> 5) ^ failsIfAny;
+      kinds[to] = (kinds[to] as number) & ~(fails << (bit & 7));
+    }
+  }
+  return kinds;
+}
+
+/** Two days are kept, since neighbours can be on either side of midnight. */
+const known = new WeakMap<Strip, { day: number; kinds: Uint8Array }[]>();
+
+/** `KIND_BYTES` for each dog in turn. */
+export function kindsIn(strip: Strip, day: Day): Uint8Array {
+  const entries = known.get(strip) ?? [];
+  const entry = entries.find((other) => other.day === day.number);
+  if (entry) return entry.kinds;
+  const kinds = classify(strip, day);
+  known.set(strip, [{ day: day.number, kinds }, ...entries.slice(0, 1)]);
+  return kinds;
+}
