@@ -3,7 +3,15 @@ import { carers } from '../src/db/schema/carers';
 import { messages } from '../src/db/schema/chat';
 import { healthEntries } from '../src/db/schema/health';
 import { setPhotos } from '../src/services/photos/attachments';
-import { BERLIN, addDog, ok, uploadPhoto, type TestServer, type TestUser } from './harness';
+import {
+  BERLIN,
+  DOG_DETAILS,
+  addDog,
+  ok,
+  uploadPhoto,
+  type TestServer,
+  type TestUser,
+} from './harness';
 import { addWalk } from './walks';
 
 /** Every text that the user writes holds this, so a scan can find it. */
@@ -32,7 +40,7 @@ export async function addFullAccount(server: TestServer) {
   const friendsPhoto = await uploadPhoto(friend);
   await ok(user.patch('/me', { avatarUrl: photos.avatar }));
 
-  const dog = await addDog(user, { name: `${MARK} dog`, photoUrls: [photos.dog] });
+  const dog = await addDog(user, { name: `${MARK} dog`, photoUrls: [photos.dog], ...DOG_DETAILS });
   const friendsDog = await addDog(friend, { name: 'Pip', photoUrls: [friendsPhoto] });
   const carersDog = await addDog(carer, { name: 'Bo' });
   const rivalsDog = await addDog(rival);

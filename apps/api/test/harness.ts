@@ -149,6 +149,13 @@ export const DOG = {
   size: 'M',
 };
 
+/** An answer to each optional question, with dates that no test outlives. */
+export const DOG_DETAILS = {
+  ...{ sex: 'female', secondBreed: 'pug', isNeutered: false },
+  ...{ inSeasonUntil: '2199-02-01', meetsDogsFrom: '2199-03-01' },
+  ...{ walkTimes: ['weekday-early', 'weekend-evening'], pace: 'brisk' },
+};
+
 export function addDog(owner: Client, fields: object = {}) {
   return ok(owner.post('/dogs', { ...DOG, ...fields }));
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { createClient } from '../../test/client';
-import { addDog, ok, startTestServer, uploadPhoto } from '../../test/harness';
+import { DOG_DETAILS, addDog, ok, startTestServer, uploadPhoto } from '../../test/harness';
 import { runCommand } from '../../test/process';
 import { createStorage } from '../../test/storage';
 import { restoreBackup } from './restore-backup';
@@ -28,6 +28,7 @@ const owner = await source.signUp({ name: 'Zoë 🐕' });
 const neighbour = await source.signUp();
 const photoUrl = await uploadPhoto(owner);
 await addDog(owner, {
+  ...DOG_DETAILS,
   photoUrls: [photoUrl],
   notes: 'Says "woof"\\\n\u2028twice',
   coverFocus: { x: 1 / 3, y: 0.1 },

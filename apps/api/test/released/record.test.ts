@@ -30,6 +30,7 @@ async function populate(server) {
     }),
   );
   await addDog(user, { name: 'Hidden', sex: 'female', size: 'S', isHidden: true });
+  await ok(user.patch(`/dogs/${(await addDog(user, { name: 'Old' })).id}`, { hasDied: true }));
   await ok(user.post(`/dogs/${dog.id}/carers`, { phone: newPhone() }));
 
   const addEntry = (fields) =>

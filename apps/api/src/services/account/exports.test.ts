@@ -5,7 +5,7 @@ import { parsePhotoUrl } from '@dos/core/photos';
 import { afterAll, expect, it } from 'vitest';
 import { addListing, reportSubscription } from '../../../test/businesses';
 import { MARK, addFullAccount } from '../../../test/full-account';
-import { ok, startTestServer } from '../../../test/harness';
+import { DOG_DETAILS, ok, startTestServer } from '../../../test/harness';
 import { MEETING } from '../../../test/walks';
 import { messages } from '../../db/schema/chat';
 
@@ -65,6 +65,7 @@ it("matches the account, and holds nobody else's number or position", async () =
     'blocks.json': [{ displayName: 'Rival' }],
     'reports.json': [{ reason: MARK }],
   });
+  expect(files['dogs.json']).toContainEqual(expect.objectContaining(DOG_DETAILS));
   expect(sorted('health.json', 'title')).toEqual(['Limp', `${MARK} check-up`]);
   expect(sorted('health.json', 'date')).toEqual(['2024-02-29', '2024-02-29']);
   expect(sorted('walks.json', 'title')).toEqual(['River loop', 'Unanswered', `${MARK} walk`]);
