@@ -73,12 +73,12 @@ test('a second phone follows the first, up to the deletion of the account', asyn
   await expect(button(page, /^Biscuit/)).toBeVisible();
 
   await openTab(page, 'Map');
-  await button(page, 'Show list').click();
   await expect(page.getByText(/^Nothing is listed/)).toBeVisible();
   await openTab(page, 'Me');
   const listing = await addListing(near);
   await far.call('PUT', `/businesses/${listing.id}/review`, { stars: 4 });
   await openTab(page, 'Map');
+  await button(page, 'Show list').click();
   await expect(button(page, /^Suds & Snouts/)).toContainText('4.0 (1)');
 
   await openTab(page, 'Nearby');

@@ -8,11 +8,9 @@ import { useApiPages, type PagedQuery } from '@/hooks/api/use-api';
 import { askForNotifications } from '@/hooks/inbox/use-push';
 import { editCachedPages } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
-import { isRefusal } from '@/lib/api/failures';
 import { confirm } from '@/lib/device/confirm/confirm';
 import { newClientId } from '@/lib/ids';
 import { showFailure } from '@/lib/toast';
-import { noteChanges } from '@/stores/account/outdated-reads';
 import { cacheLink } from './link-cache';
 
 /** Where the viewer came across someone. */
@@ -69,8 +67,6 @@ export function useFriendshipActions(
     },
     onError: (error, change) => {
       cacheLink(change.person.id, change.before);
-      // The link that the tap began from was out of date, wherever it shows.
-      if (isRefusal(error, 'conflict')) noteChanges({ subject: 'person' });
       showFailure(error);
     },
   });

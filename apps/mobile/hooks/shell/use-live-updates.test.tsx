@@ -3,7 +3,7 @@ import { businessesApi } from '@dos/core/api/businesses/listings';
 import { chatApi } from '@dos/core/api/chat';
 import { dogsApi } from '@dos/core/api/dogs';
 import { healthApi } from '@dos/core/api/health';
-import { favouritesApi } from '@dos/core/api/nearby';
+import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
 import { walksApi } from '@dos/core/api/walks';
 import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
@@ -13,6 +13,7 @@ import { useListingSearch } from '@/hooks/businesses/use-listings';
 import { useConversation, useConversations } from '@/hooks/chat/use-chat';
 import { useMyDogs } from '@/hooks/dogs/use-dogs';
 import { useHealthDues } from '@/hooks/health/use-health-reminders';
+import { useNearbyDogs } from '@/hooks/nearby/use-nearby';
 import { useWalkQuery } from '@/hooks/walks/use-walks';
 import { request } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/query-client';
@@ -136,11 +137,22 @@ it('fetches what is on screen after the socket was down', async () => {
   expect(await readsDuring(acceptSocket)).toEqual([dogsApi.mine.path]);
 });
 
-it("fetches what this phone's own write outdates, even when it is refused", async () => {
+it("fetches what this phone's own write outdates", async () => {
   const { takeAway } = serveRecord();
   const dogs = await show(() => useMyDogs().data?.items);
-  takeAway();
-  server.on(dogsApi.remove, new FakeRefusal('not_found'));
-  await expect(request(dogsApi.remove, { params: { id: rex.id } })).rejects.toThrow();
+  server.on(dogsApi.remove, takeAway);
+  await request(dogsApi.remove, { params: { id: rex.id } });
+  await waitFor(() => expect(dogs.current).toEqual([]));
+});
+
+it('drops the card of a dog that a heart finds to be gone', async () => {
+  const gone = neighbour(1, 'Rex');
+  server.on(nearbyApi.dogs, pageOf(gone));
+  const dogs = await show(() => useNearbyDogs().data);
+  await waitFor(() => expect(dogs.current).toHaveLength(1));
+
+  server.on(nearbyApi.dogs, pageOf());
+  server.on(favouritesApi.add, new FakeRefusal('not_found'));
+  await expect(request(favouritesApi.add, { params: { dogId: gone.id } })).rejects.toThrow();
   await waitFor(() => expect(dogs.current).toEqual([]));
 });

@@ -7,11 +7,11 @@ import { useEffect } from 'react';
 import { cacheMessage, cacheReceipt } from '@/hooks/chat/thread-cache';
 import { cacheLink } from '@/hooks/friends/link-cache';
 import { push } from '@/hooks/inbox/push/local-push';
-import { refresh, refreshQueries } from '@/lib/api/cache';
+import { queriesOf, refresh, refreshQueries } from '@/lib/api/cache';
 import { changeableQueries } from '@/lib/api/cache-news';
 import { navigationRef } from '@/lib/navigation-ref';
 import { serverSocket, type SocketEvent } from '@/lib/socket/socket';
-import { isPublicRead, noteChanges } from '@/stores/account/outdated-reads';
+import { NEARBY, noteChanges } from '@/stores/account/outdated-reads';
 import { useSession } from '@/stores/account/session';
 
 function isWatchingThread(conversationId: string): boolean {
@@ -65,11 +65,9 @@ export function useLiveUpdates(): void {
     const unsubscribe = serverSocket.subscribe((event) => {
       hasBeenDown ||= event.type === 'closed';
       if (event.type !== 'ready') return apply(event, session.userId);
-      // Reads from the app's first moments may have missed a frame too, unless none tells of them.
-      const missed = changeableQueries().filter(
-        ({ queryKey }) => hasBeenDown || !isPublicRead(queryKey),
-      );
-      void refreshQueries(missed);
+      // The app's first reads may have missed a frame too, but Nearby is not worth fetching twice.
+      const spared = hasBeenDown ? [] : NEARBY.flatMap((read) => queriesOf(read));
+      void refreshQueries(changeableQueries().filter((query) => !spared.includes(query)));
     });
     const close = serverSocket.keepOpen(session.token);
     return () => {

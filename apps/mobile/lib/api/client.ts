@@ -114,10 +114,12 @@ export function request<E extends Endpoint>(
   const parts = input as RequestParts;
   const result = exchange<ResponseOf<E>>((headers) => send(endpoint, parts, headers));
   if (endpoint.method !== 'GET') {
-    const note = (reply?: unknown): void =>
-      noteAnsweredWrite({ endpoint, params: parts.params, reply });
-    // After a lost reply, everything is fetched again when the connection returns.
-    result.then(note, (error) => error instanceof OfflineError || note());
+    const write = { endpoint, params: parts.params };
+    result.then(
+      (reply) => noteAnsweredWrite({ ...write, reply }),
+      // After a lost reply, everything is fetched again when the connection returns.
+      (refusal) => refusal instanceof OfflineError || noteAnsweredWrite({ ...write, refusal }),
+    );
   }
   return result;
 }

@@ -3,8 +3,8 @@ import type { Endpoint } from '@dos/core/api/endpoint';
 export interface AnsweredWrite {
   endpoint: Endpoint;
   params: unknown;
-  /** Undefined after a refusal, which often means that the screen was out of date. */
-  reply: unknown;
+  reply?: unknown;
+  refusal?: unknown;
 }
 
 type WriteListener = (write: AnsweredWrite) => void;

@@ -3,10 +3,11 @@ import { changesOfCall } from '@dos/core/api/changes';
 import type { Endpoint } from '@dos/core/api/endpoint';
 import type { Query, QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { discardQueries, keyOf, queriesOf, refresh, refreshQueries } from '@/lib/api/cache';
+import { changeableQueries } from '@/lib/api/cache-news';
 import { dropFromLists } from '@/lib/api/cached-records';
 import { isRefusal } from '@/lib/api/failures';
 import { queryClient } from '@/lib/api/query-client';
-import { onAnsweredWrite } from '@/lib/api/writes';
+import { onAnsweredWrite, type AnsweredWrite } from '@/lib/api/writes';
 import { AREA_BOUND_READS, NEARBY, NEARBY_TALLIES, noteChanges } from './outdated-reads';
 
 type Area = Pick<Account, 'approxLat' | 'approxLng'>;
@@ -49,11 +50,15 @@ export function startCacheUpkeep(me: string): () => void {
     discardQueries(moved.flatMap((read) => queriesOf(read)));
   }
 
+  function onWrite({ endpoint, params, reply, refusal }: AnsweredWrite): void {
+    // Whichever screen offered that action was out of date.
+    if (isRefusal(refusal, 'not_found', 'conflict')) void refreshQueries(changeableQueries());
+    else noteChanges(...changesOfCall(endpoint, { me, params, reply }));
+  }
+
   const subscriptions = [
     queryClient.getQueryCache().subscribe(onCacheEvent),
-    onAnsweredWrite(({ endpoint, ...call }) =>
-      noteChanges(...changesOfCall(endpoint, { me, ...call })),
-    ),
+    onAnsweredWrite(onWrite),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
