@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { use, useEffect } from 'react';
-import { refreshQuery } from '@/lib/api/cache-news';
+import { coveredReaders, refreshQuery } from '@/lib/api/cache-news';
 import { queryClient } from '@/lib/api/query-client';
 import { isPublicRead } from '@/stores/account/outdated-reads';
 
@@ -13,16 +13,30 @@ export function useRefreshOnFocus(queryKey: QueryKey): void {
 
   useEffect(() => {
     if (!navigation) return;
+    const reader = Symbol();
     // A new screen's first focus comes after its first fetch has begun.
-    let hasBeenAway = !navigation.isFocused();
+    let hasBeenAway = false;
+
+    function onBlur(): void {
+      hasBeenAway = true;
+      if (isPublic) coveredReaders.set(reader, hash);
+    }
+
+    function onFocus(): void {
+      coveredReaders.delete(reader);
+      const query = queryClient.getQueryCache().get(hash);
+      if (!hasBeenAway || query?.state.fetchStatus !== 'idle') return;
+      if (isPublic || query.isStale()) void refreshQuery(query);
+    }
+
+    if (!navigation.isFocused()) onBlur();
     const subscriptions = [
-      navigation.addListener('blur', () => (hasBeenAway = true)),
-      navigation.addListener('focus', () => {
-        const query = queryClient.getQueryCache().get(hash);
-        if (!hasBeenAway || query?.state.fetchStatus !== 'idle') return;
-        if (isPublic || query.isStale()) void refreshQuery(query);
-      }),
+      navigation.addListener('blur', onBlur),
+      navigation.addListener('focus', onFocus),
     ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    return () => {
+      coveredReaders.delete(reader);
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    };
   }, [navigation, hash, isPublic]);
 }

@@ -109,7 +109,7 @@ it("follows another device's name and area, and never shows the old area's dogs 
   );
 });
 
-it('fetches a public view on each return to it, and leaves fresh private ones', async () => {
+it('fetches a public view on each return to it and not before, and leaves fresh private ones', async () => {
   const listeners = { focus: new Set(), blur: new Set() };
   const navigation = {
     isFocused: () => true,
@@ -128,6 +128,7 @@ it('fetches a public view on each return to it, and leaves fresh private ones', 
 
   expect(await readsDuring(() => emit('focus'))).toEqual([]);
   await emit('blur');
+  expect(await readsDuring(() => hear('business', 'listing'))).toEqual([]);
   expect(await readsDuring(() => emit('focus'))).toEqual([businessesApi.search.path]);
 });
 

@@ -15,6 +15,14 @@ interface News {
 const cache = queryClient.getQueryCache();
 const readsUnderWay = new WeakMap<Query, News>();
 
+/** The query hashes of readers that are behind another screen, and fetch anew when they come back. */
+export const coveredReaders = new Map<symbol, string>();
+
+function isOnScreen(query: Query): boolean {
+  const covered = [...coveredReaders.values()].filter((hash) => hash === query.queryHash);
+  return query.isActive() && query.getObserversCount() > covered.length;
+}
+
 /** An edit is no fetch, so the reply keeps its age and staleness. */
 function apply(query: Query, edit: Edit): void {
   const { data, dataUpdatedAt, isInvalidated } = query.state;
@@ -39,7 +47,7 @@ export async function refreshQuery(query: Query): Promise<void> {
   query.invalidate();
   if (news) news.isOutdated = true;
   // Joins the read under way, if there is one. Screens learn of a failure from the query.
-  if (news || query.isActive()) await query.fetch().catch(() => undefined);
+  if (news || isOnScreen(query)) await query.fetch().catch(() => undefined);
   if (news && readsUnderWay.has(query)) await query.fetch().catch(() => undefined);
 }
 

@@ -29,7 +29,10 @@ async function openWith(latest) {
 
 it('waits for the export and then offers it', async () => {
   await openWith(null);
-  server.on(accountDataApi.requestExport, preparing);
+  server.on(accountDataApi.requestExport, () => {
+    server.on(accountDataApi.latestExport, preparing);
+    return preparing;
+  });
   await press('Prepare my data');
   await screen.findByRole('heading', { name: 'Preparing your data' });
 
