@@ -57,3 +57,14 @@ export async function holdRequests(page, fits) {
     await Promise.all(finished);
   };
 }
+
+/** Waits until the cards stand in this order. The list recycles them, so the page's order is none. */
+export async function expectOrder(page, ...names) {
+  const shown = () =>
+    cards(page).evaluateAll((all) =>
+      all
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map((card) => card.ariaLabel.split(',')[0]),
+    );
+  await expect.poll(shown).toEqual(names);
+}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NearbySheetProps } from '@/components/nearby/sheets/NearbySheet';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { TabBar } from '@/components/shell/TabBar';
 import { NearbyScreen } from '@/screens/nearby/NearbyScreen';
@@ -9,7 +10,7 @@ import type { TabParams } from './params';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const FilterSheet = laterScreen<{ onClose: () => void }>('FilterSheet');
+const NearbySheet = laterScreen<NearbySheetProps>('NearbySheet');
 const NearbyMap = laterScreen('NearbyMap');
 
 const LATER_TABS = (['Walks', 'Businesses', 'Chats', 'Me'] as const).map((name) => (
@@ -25,7 +26,7 @@ export function Tabs(): ReactNode {
       screenOptions={({ route }) => ({ headerShown: false, title: t(`navigation.${route.name}`) })}
     >
       <Tab.Screen name="Nearby">
-        {(props) => <NearbyScreen {...props} FilterSheet={FilterSheet} NearbyMap={NearbyMap} />}
+        {(props) => <NearbyScreen {...props} NearbySheet={NearbySheet} NearbyMap={NearbyMap} />}
       </Tab.Screen>
       {LATER_TABS}
     </Tab.Navigator>

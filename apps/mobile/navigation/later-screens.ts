@@ -18,6 +18,7 @@ export { HealthRecordScreen as Health } from '@/screens/health/HealthRecordScree
 export { InboxScreen as Inbox } from '@/screens/inbox/InboxScreen';
 export { MeScreen as Me } from '@/screens/account/MeScreen';
 export { FavouritesScreen as Favourites } from '@/screens/nearby/FavouritesScreen';
+export { PassesScreen as Passes } from '@/screens/nearby/PassesScreen';
 export { ReportScreen as Report } from '@/screens/safety/ReportScreen';
 export { ListingScreen as Listing } from '@/screens/businesses/ListingScreen';
 export { ReviewScreen as Review } from '@/screens/businesses/ReviewScreen';
@@ -33,5 +34,5 @@ export { WalkOverviewScreen as Walk } from '@/screens/walks/WalkOverviewScreen';
 export { WalksScreen as Walks } from '@/screens/walks/WalksScreen';
 
 // So do the parts of Nearby that its first paint does not show.
-export { FilterSheet } from '@/components/nearby/FilterSheet';
+export { NearbySheet } from '@/components/nearby/sheets/NearbySheet';
 export { NearbyMap } from '@/components/nearby/NearbyMap';

@@ -30,6 +30,7 @@ export const PUSHED_PATHS: Record<PushedRoute, string> = {
   Statistics: 'business/:businessId/statistics',
   Settings: 'settings',
   EditProfile: 'settings/profile',
+  Passes: 'settings/not-for-us',
   BlockedUsers: 'settings/blocked',
   DataExport: 'settings/export',
   Credits: 'settings/credits',

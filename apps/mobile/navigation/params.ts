@@ -42,6 +42,7 @@ export type StackParams = {
 
   Settings: undefined;
   EditProfile: undefined;
+  Passes: undefined;
   BlockedUsers: undefined;
   DataExport: undefined;
   Credits: undefined;

@@ -30,7 +30,7 @@ test('a card shows the dog, its distance band and how it fits yours', async ({
 
   await expectDogs(page, 'Bella');
   await expect(cards(page)).toHaveAccessibleName(
-    /^Bella, Beagle · \d+ years, ~3 km, Prefers small dogs/,
+    /^Bella, Beagle · \d+ years, ~3 km, Male · Medium, New, Prefers small dogs/,
   );
   await expect(page.getByText('Both love to chase')).toBeVisible();
   await expect(page.getByRole('img', { name: 'Caution' })).toBeVisible();
@@ -145,8 +145,9 @@ test('failed and offline are told apart, and both recover', async ({ newUser, op
 
   const reconnect = await cutOffApi(page);
   await radius(page, 10).click();
-  await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
+  await expect(page.getByText('1 saved dog within 10 km')).toBeVisible();
   await reconnect();
+  await expect(page.getByText('1 dog within 10 km')).toBeVisible();
   await expectDogs(page, 'Rex');
 });
 
@@ -303,11 +304,12 @@ test('the map moves a tapped marker clear of its sheet', async ({ newUser, openA
   }).toPass({ timeout: 15_000 });
 });
 
-test('the town in the header opens "Your area"', async ({ newUser, openApp }) => {
+test('the town in the header leads to "Your area"', async ({ newUser, openApp }) => {
   const viewer = await newUser('Owner A');
   const { areaName } = await viewer.call('GET', '/me');
   const page = await openApp(viewer);
   await button(page, `Your area: ${areaName}`).click();
+  await page.getByRole('button', { name: /^Change your area/ }).click();
   await expect(page.getByRole('heading', { name: 'Your area', exact: true })).toBeVisible();
 });
 

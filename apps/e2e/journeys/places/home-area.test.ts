@@ -22,6 +22,7 @@ test('changing city changes label, position and list together', async ({ openApp
   await page.route('**/nearby/dogs*', (route) => released.then(() => route.continue()));
 
   await page.getByRole('button', { name: 'Your area: Bath' }).click();
+  await page.getByRole('button', { name: /^Change your area/ }).click();
   await page.getByRole('button', { name: 'Choose a city' }).click();
   await searchPlace(page, 'porto portugal', 'Porto, Porto');
   await page.getByRole('button', { name: 'Use this place' }).click();

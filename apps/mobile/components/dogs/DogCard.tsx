@@ -1,29 +1,28 @@
-import type { DogProfile } from '@dos/core/api/dogs';
-import { mostImportantFirst } from '@dos/core/dogs/temperament';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Inline } from '@/components/ui/Inline';
 import { Photo } from '@/components/ui/Photo';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { breedAndAge, temperamentLabel } from '@/hooks/dogs/wording';
-import { distanceLabel } from '@/lib/i18n/distance-label';
+import { cardWording, type CardDog } from '@/hooks/dogs/card-wording';
+import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import { paletteStyles } from '@/theme/styles';
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 import { DogPlaceholder } from './DogPlaceholder';
-import { TemperamentTags } from './TemperamentTags';
 
 const MOST_TAGS = 3;
-/** Enough for the distance tag at the largest text size. */
-const DISTANCE_ROOM = 64;
+const TAG_LOOKS = {
+  warning: { tone: 'amber', icon: 'alert-circle-outline' },
+  care: { tone: 'blue', icon: 'hand-left-outline' },
+  trait: {},
+} as const;
 
 interface Props {
-  dog: Omit<DogProfile, 'ownerId' | 'owner' | 'sex' | 'size' | 'notes'> & {
-    distanceKm: number | null;
-  };
+  dog: CardDog;
   onPress?: () => void;
-  /** On the photo's top right corner. */
+  /** In the top right corner. */
   heart?: ReactNode;
   /** Under the tags. */
   hints?: ReactNode;
@@ -34,23 +33,14 @@ interface Props {
 /** The slots sit beside the tappable part, never inside it, so that they can hold buttons. */
 export function DogCard({ dog, onPress, heart, hints, action }: Props): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [cover] = dog.photoUrls;
-  const summary = breedAndAge(dog);
-  const distance = dog.distanceKm === null ? '' : distanceLabel(dog.distanceKm);
-  const tags = mostImportantFirst(dog.temperament).slice(0, MOST_TAGS);
-  const name = [dog.name, summary, distance, ...tags.map(temperamentLabel)].filter(Boolean);
+  const { summary, distance, build, marks, tags, spoken } = cardWording(dog, MOST_TAGS);
 
   const face = (
     <>
-      <View style={styles.picture}>
-        {cover ? (
-          <Photo url={cover} size="card" focus={dog.coverFocus} style={StyleSheet.absoluteFill} />
-        ) : (
-          <DogPlaceholder dogId={dog.id} frame="bust" />
-        )}
-      </View>
-      <View style={styles.words}>
-        <View>
+      <View style={!hasLargeText && styles.photoFirst}>
+        <View style={[styles.title, hasLargeText && styles.besideHeart]}>
           <Text variant="heading" numberOfLines={2}>
             {dog.name}
           </Text>
@@ -60,20 +50,37 @@ export function DogCard({ dog, onPress, heart, hints, action }: Props): ReactNod
             </Text>
           )}
         </View>
-        {distance !== '' && (
-          <View style={styles.distance}>
-            <Tag label={distance} tone="overPhoto" icon="location" />
-          </View>
-        )}
-        <TemperamentTags tags={tags} />
+        <View style={styles.picture}>
+          {cover ? (
+            <Photo url={cover} size="card" focus={dog.coverFocus} style={StyleSheet.absoluteFill} />
+          ) : (
+            <DogPlaceholder dogId={dog.id} frame="bust" />
+          )}
+          <Inline wrap gap="xs" style={styles.facts}>
+            {distance !== '' && <Tag label={distance} tone="overPhoto" icon="location" />}
+            {build !== '' && <Tag label={build} tone="overPhoto" />}
+          </Inline>
+          <Inline gap="xs" style={styles.marks}>
+            {marks.map((mark) => (
+              <Tag key={mark.label} {...mark} />
+            ))}
+          </Inline>
+        </View>
       </View>
+      {tags.length > 0 && (
+        <Inline wrap style={[styles.tags, hasLargeText && styles.underPhoto]}>
+          {tags.map(({ label, kind }) => (
+            <Tag key={label} label={label} {...TAG_LOOKS[kind]} />
+          ))}
+        </Inline>
+      )}
     </>
   );
 
   return (
     <Card flush>
       {onPress ? (
-        <Tappable aria-label={name.join(', ')} onPress={() => onPress()}>
+        <Tappable aria-label={spoken} onPress={() => onPress()}>
           {face}
         </Tappable>
       ) : (
@@ -81,7 +88,7 @@ export function DogCard({ dog, onPress, heart, hints, action }: Props): ReactNod
       )}
       {heart && <View style={styles.heart}>{heart}</View>}
       {(hints || action) && (
-        <View style={styles.foot}>
+        <View style={[styles.foot, hasLargeText && tags.length === 0 && styles.underPhoto]}>
           {hints}
           {action}
         </View>
@@ -91,19 +98,15 @@ export function DogCard({ dog, onPress, heart, hints, action }: Props): ReactNod
 }
 
 const useStyles = paletteStyles((palette) => ({
-  picture: {
-    aspectRatio: 4 / 3,
-    backgroundColor: palette.fill,
-  },
-  words: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
-  // Drawn on the photo, but read after the name, in the order of the button's label.
-  distance: {
-    position: 'absolute',
-    top: -DISTANCE_ROOM,
-    left: space.md,
-    height: DISTANCE_ROOM - space.md,
-    justifyContent: 'flex-end',
-  },
+  // The name is always read first. In large text it is drawn first too, to stay on the first screen.
+  photoFirst: { flexDirection: 'column-reverse' },
+  title: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  besideHeart: { paddingRight: size.touch + space.sm },
+  picture: { aspectRatio: 4 / 3, backgroundColor: palette.fill },
+  facts: { position: 'absolute', right: space.md, bottom: space.md, left: space.md },
+  marks: { position: 'absolute', top: space.md, left: space.md },
+  tags: { marginTop: -space.xs, paddingHorizontal: space.lg, paddingBottom: space.md },
+  underPhoto: { marginTop: space.md },
   heart: { position: 'absolute', top: space.sm, right: space.sm },
   foot: { gap: space.md, padding: space.lg, paddingTop: 0 },
 }));

@@ -4,18 +4,28 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { useFriendshipActions, type Via } from '@/hooks/friends/use-friendships';
 
 type ButtonProps = ComponentProps<typeof Button>;
+
+const ICON_LOOKS = {
+  none: { colour: 'blue', ground: 'blueTint' },
+  requested: { colour: 'text', ground: 'fill' },
+  incoming: { colour: 'white', ground: 'solidBlue' },
+  friends: { colour: 'white', ground: 'solidBlue' },
+} as const;
 
 interface Props extends Pick<ButtonProps, 'compact' | 'style'> {
   person: Person;
   link: FriendshipLink | null;
   via: Via;
+  /** For a row with no room for words. */
+  iconOnly?: boolean;
 }
 
 /** The next step with someone: ask, withdraw, accept, or write to a friend. */
-export function FriendButton({ person, link, via, ...rest }: Props): ReactNode {
+export function FriendButton({ person, link, via, iconOnly, ...rest }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions = useFriendshipActions(person, link);
@@ -44,5 +54,11 @@ export function FriendButton({ person, link, via, ...rest }: Props): ReactNode {
   } satisfies Record<string, ButtonProps>;
   const step = steps[link?.state ?? 'none'];
 
-  return <Button {...step} {...rest} accessibleName={`${step.label}, ${person.displayName}`} />;
+  const name = `${step.label}, ${person.displayName}`;
+
+  if (iconOnly) {
+    const look = ICON_LOOKS[link?.state ?? 'none'];
+    return <IconButton {...look} icon={step.icon} label={name} onPress={step.onPress} />;
+  }
+  return <Button {...step} {...rest} accessibleName={name} />;
 }

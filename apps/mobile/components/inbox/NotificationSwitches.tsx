@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { NewDogsSwitch } from '@/components/nearby/NewDogsSwitch';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -47,6 +48,7 @@ export function NotificationSwitches(): ReactNode {
             onChange={(isWanted) => setWanted(topic, isWanted)}
           />
         ))}
+        <NewDogsSwitch />
       </RowGroup>
     </Section>
   );

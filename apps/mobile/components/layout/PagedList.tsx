@@ -23,6 +23,8 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraD
   /** A `Notice` with the next step. */
   empty: ReactNode;
   header?: ReactNode;
+  /** After the last item, when no more pages follow. */
+  footer?: ReactNode;
   skeleton?: ReactNode;
   ref?: Ref<FlashListRef<Item>>;
 }
@@ -33,6 +35,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  footer,
   skeleton,
   ...rest
 }: Props<Item>): ReactNode {
@@ -78,7 +81,9 @@ export function PagedList<Item extends { id: string }>({
           <Button variant="plain" label={t('common.loadMore')} onPress={loadMore} />
         ) : hasNextPage ? (
           <Skeleton count={1} />
-        ) : null
+        ) : (
+          <>{footer}</>
+        )
       }
       onEndReached={() => setLengthAtEnd(data?.length)}
       onEndReachedThreshold={2}

@@ -1,28 +1,26 @@
 import type { OccupiedCell } from '@dos/core/api/nearby';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DogAvatar } from '@/components/dogs/DogAvatar';
 import { PagedList } from '@/components/layout/PagedList';
 import { useBottomClearance } from '@/components/layout/use-bottom-clearance';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
-import { Row } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { breedAndAge } from '@/hooks/dogs/wording';
+import { useOwnDogs } from '@/hooks/nearby/use-own-dogs';
 import { summariseArea } from '@/hooks/nearby/areas';
-import { refreshNearby, useNearbyDogs } from '@/hooks/nearby/use-nearby';
+import { refreshNearby } from '@/hooks/nearby/use-nearby';
+import { useNearbyDogs } from '@/hooks/nearby/use-nearby-dogs';
 import { useAndroidBack } from '@/hooks/ui/use-android-back';
 import { paletteStyles } from '@/theme/styles';
 import { radius, shadow, space } from '@/theme/tokens';
-import { Heart } from './Heart';
+import { NeighbourRow } from './NeighbourRow';
 
-const ROW_HEIGHT = 76;
-const ROWS_IN_VIEW = 3.5;
+const ROW_HEIGHT = 88;
+const ROWS_IN_VIEW = 2.6;
 
 interface Props {
   cells: OccupiedCell[];
@@ -34,7 +32,7 @@ interface Props {
 export function AreaSheet({ cells, onHeight, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const ownDogs = useOwnDogs();
   const query = useNearbyDogs(cells.map(({ cell }) => cell));
   const { count, distance } = summariseArea(cells);
   const title = t('nearby.map.sheet', { count });
@@ -69,17 +67,7 @@ export function AreaSheet({ cells, onHeight, onClose }: Props): ReactNode {
       <View style={[styles.list, { height }]}>
         <PagedList
           query={query}
-          renderItem={(dog) => (
-            <Card flush>
-              <Row
-                leading={<DogAvatar dog={dog} />}
-                label={dog.name}
-                detail={breedAndAge(dog)}
-                trailing={<Heart dog={dog} />}
-                onPress={() => navigation.navigate('Dog', { dogId: dog.id })}
-              />
-            </Card>
-          )}
+          renderItem={(dog) => <NeighbourRow dog={dog} ownDogs={ownDogs} />}
           skeleton={<Skeleton count={Math.ceil(rows)} height={ROW_HEIGHT} />}
           empty={
             <Button

@@ -1,5 +1,5 @@
 import type { NeighbourDog } from '@dos/core/api/dogs';
-import { fitHints } from '@dos/core/dogs/fit';
+import { fitHints, summariseFit } from '@dos/core/dogs/fit';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useMyDogs } from '@/hooks/dogs/use-dogs';
+import { useOwnDogs } from '@/hooks/nearby/use-own-dogs';
 import { today } from '@/lib/i18n/dates';
 import { FitLines } from './FitLines';
 
@@ -19,9 +19,9 @@ interface Props {
 export function FitSection({ dog }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ownDogs = useMyDogs().data?.items;
+  const { living, isKnown } = useOwnDogs();
 
-  if (ownDogs?.length === 0) {
+  if (isKnown && living.length === 0) {
     return (
       <RowGroup>
         <Row
@@ -33,14 +33,14 @@ export function FitSection({ dog }: Props): ReactNode {
       </RowGroup>
     );
   }
-  return fitHints(dog, ownDogs ?? [], today()).map((fit, index, all) => (
+  return fitHints(dog, living, today()).map((fit, index, all) => (
     <Section
       key={fit.ownDog.id}
       title={t('nearby.fit.with', { name: fit.ownDog.name })}
       footer={index === all.length - 1 ? t('nearby.fit.source') : undefined}
     >
       <Card>
-        <FitLines fit={fit} />
+        <FitLines fit={summariseFit([fit])} />
       </Card>
     </Section>
   ));

@@ -1,58 +1,106 @@
-import type { NeighbourDog } from '@dos/core/api/dogs';
+import type { NearbyDog } from '@dos/core/api/nearby';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FirstDogCard } from '@/components/dogs/FirstDogCard';
 import { PagedList } from '@/components/layout/PagedList';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { OpenWalks } from '@/components/walks/OpenWalks';
-import { useMyDogs } from '@/hooks/dogs/use-dogs';
-import { refreshNearby, useMatches, useNearbyDogs } from '@/hooks/nearby/use-nearby';
+import { refreshNearby, useMatches } from '@/hooks/nearby/use-nearby';
+import { useNearbyDogs } from '@/hooks/nearby/use-nearby-dogs';
+import { useOwnDogs } from '@/hooks/nearby/use-own-dogs';
 import { useSavedCovers } from '@/hooks/nearby/use-saved-covers';
+import { useListQuery } from '@/hooks/nearby/use-search';
+import { useNearbyOrigin } from '@/hooks/nearby/use-visiting';
+import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import { useNearbySearch } from '@/stores/nearby/search';
-import { space } from '@/theme/tokens';
 import { CardSkeleton } from './CardSkeleton';
+import { ListControls } from './ListControls';
 import { NeighbourCard } from './NeighbourCard';
+import { NeighbourRow } from './NeighbourRow';
 import { NoDogs } from './NoDogs';
 
-export function NearbyList(): ReactNode {
+/** The first screen is for dogs, so open walks come after this many. */
+const DOGS_BEFORE_WALKS = { cards: 1, rows: 6 };
+
+type Props = Pick<ComponentProps<typeof ListControls>, 'onOpen'>;
+
+export function NearbyList({ onOpen }: Props): ReactNode {
   const { t } = useTranslation();
-  const { radiusKm: km, filters } = useNearbySearch();
+  const { radiusKm: km, filters, isCompact } = useNearbySearch();
+  const search = useListQuery();
   const query = useNearbyDogs();
-  const { count } = useMatches(filters);
-  const ownDogs = useMyDogs().data?.items;
-  const list = useRef<FlashListRef<NeighbourDog>>(null);
+  const { data: dogs, isPartial } = query;
+  const matches = useMatches(filters);
+  const ownDogs = useOwnDogs();
+  const hasLargeText = useHasLargeText();
+  const list = useRef<FlashListRef<NearbyDog>>(null);
   useScrollToTop(list);
-  useSavedCovers(query.data);
+  useSavedCovers(dogs, isCompact ? 'thumb' : 'card');
+
+  // Another search or area is another list, which starts at its top.
+  const listKey = JSON.stringify([search, useNearbyOrigin()]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+
+  const isBrowsing = search.q === undefined;
+  const prompt = isBrowsing && <FirstDogCard />;
+  const walks = isBrowsing && <OpenWalks />;
+  const lastBeforeWalks = dogs?.slice(0, DOGS_BEFORE_WALKS[isCompact ? 'rows' : 'cards']).at(-1);
+  const count = matches.isPartial ? dogs?.length : matches.count;
+  const summary = count
+    ? t(isPartial ? 'nearby.saved.count' : 'nearby.summary', { count, km })
+    : '';
+
+  function renderDog(dog: NearbyDog): ReactElement {
+    const isLast = dog.id === lastBeforeWalks?.id;
+    return (
+      <Stack>
+        {isCompact ? (
+          <NeighbourRow dog={dog} ownDogs={ownDogs} />
+        ) : (
+          <NeighbourCard dog={dog} ownDogs={ownDogs} offersPass />
+        )}
+        {isLast && hasLargeText && prompt}
+        {isLast && walks}
+      </Stack>
+    );
+  }
 
   return (
     <PagedList
       ref={list}
       testID="nearby-list"
       query={{ ...query, refetch: refreshNearby }}
-      renderItem={(dog) => <NeighbourCard dog={dog} ownDogs={ownDogs} />}
-      header={
-        <>
-          {query.data?.length !== 0 && <OpenWalks />}
-          {(query.isPending || Boolean(query.data?.length)) && (
-            <Text aria-live="polite" variant="footnote" colour="secondary" style={styles.summary}>
-              {count ? t('nearby.summary', { count, km }) : t('nearby.order')}
-            </Text>
-          )}
-        </>
+      renderItem={renderDog}
+      getItemType={({ id }) =>
+        (isCompact ? 'row' : 'card') + (id === lastBeforeWalks?.id ? '+' : '')
       }
-      skeleton={<CardSkeleton />}
+      header={
+        dogs?.length !== 0 && (
+          <>
+            {!hasLargeText && prompt}
+            <ListControls summary={summary} onOpen={onOpen} />
+          </>
+        )
+      }
+      footer={
+        isPartial &&
+        dogs?.length !== 0 && (
+          <Text variant="footnote" colour="secondary" centred>
+            {t('nearby.saved.end')}
+          </Text>
+        )
+      }
+      skeleton={isCompact ? <Skeleton count={6} height={88} /> : <CardSkeleton />}
       empty={
-        <>
-          <NoDogs />
-          <OpenWalks />
-        </>
+        <Stack>
+          <NoDogs isPartial={isPartial} prompt={prompt} />
+          {walks}
+        </Stack>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { marginVertical: -space.xs, paddingHorizontal: space.xs },
-});

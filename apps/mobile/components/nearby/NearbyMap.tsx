@@ -9,7 +9,7 @@ import { useBottomClearance } from '@/components/layout/use-bottom-clearance';
 import { PlaceMap } from '@/components/places/map/PlaceMap';
 import { summariseArea } from '@/hooks/nearby/areas';
 import { useOccupiedCells } from '@/hooks/nearby/use-nearby';
-import { useHomePosition } from '@/hooks/places/use-home-area';
+import { useNearbyOrigin } from '@/hooks/nearby/use-visiting';
 import { useNearbySearch } from '@/stores/nearby/search';
 import { size, space } from '@/theme/tokens';
 import { AreaMarker } from './AreaMarker';
@@ -21,21 +21,22 @@ const NARROWEST_VIEW_KM = 1.8;
 
 export function NearbyMap(): ReactNode {
   const { t } = useTranslation();
-  const home = useHomePosition();
+  const origin = useNearbyOrigin();
   const { radiusKm } = useNearbySearch();
   const query = useOccupiedCells();
   const coveredBottom = useBottomClearance() - space.md;
   const [chosenCells, setChosenCells] = useState<Cell[]>([]);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const cells = query.data?.items ?? [];
+  const cells = query.data ?? [];
+  const isPending = !query.data && !query.error;
 
-  if (!home) return null;
-  if (cells.length === 0 && !query.isPending) {
-    return <QueryPage query={query}>{() => <NoDogs />}</QueryPage>;
+  if (!origin) return null;
+  if (cells.length === 0 && !isPending) {
+    return <QueryPage query={query}>{() => <NoDogs isPartial={query.isPartial} />}</QueryPage>;
   }
 
   // Distances run between cell centres, so the rings start from one too.
-  const circle = { centre: cellCentre(cellOf(home)), radiusKm };
+  const circle = { centre: cellCentre(cellOf(origin)), radiusKm };
   const markers = cells
     .map((one) => ({
       ...one,
@@ -67,9 +68,7 @@ export function NearbyMap(): ReactNode {
         keptInView={chosen[0] && { position: chosen[0].position, coveredBottom: sheetHeight }}
       />
       <View style={styles.note}>
-        {query.isPending && (
-          <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />
-        )}
+        {isPending && <ActivityIndicator aria-label={t('common.loading')} style={styles.spinner} />}
         <StaleNote query={query} />
       </View>
       {chosen.length > 0 && (

@@ -1,48 +1,59 @@
-import type { CaredDog, NeighbourDog } from '@dos/core/api/dogs';
-import { fitHints } from '@dos/core/dogs/fit';
+import type { NeighbourDog } from '@dos/core/api/dogs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { DogCard } from '@/components/dogs/DogCard';
 import { FriendButton } from '@/components/friends/FriendButton';
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { today } from '@/lib/i18n/dates';
-import { FitLines } from './FitLines';
+import { Button } from '@/components/ui/Button';
+import { Inline } from '@/components/ui/Inline';
+import { passOn } from '@/hooks/nearby/passes';
+import type { OwnDogs } from '@/hooks/nearby/use-own-dogs';
+import { FitHints } from './FitHints';
 import { Heart } from './Heart';
-
-const HINT_LINES = 2;
 
 interface Props {
   dog: NeighbourDog;
-  ownDogs: readonly CaredDog[] | undefined;
+  ownDogs: OwnDogs;
   offersUndo?: boolean;
+  offersPass?: boolean;
 }
 
-export function NeighbourCard({ dog, ownDogs = [], offersUndo }: Props): ReactNode {
+export function NeighbourCard({ dog, ownDogs, offersUndo, offersPass }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [bestFit] = fitHints(dog, ownDogs, today());
   return (
     <DogCard
       dog={dog}
       onPress={() => navigation.navigate('Dog', { dogId: dog.id })}
       heart={<Heart dog={dog} place="onPhoto" offersUndo={offersUndo} />}
-      hints={
-        bestFit && (
-          <Stack gap="xs">
-            {ownDogs.length > 1 && (
-              <Text variant="label" colour="secondary">
-                {t('nearby.fit.with', { name: bestFit.ownDog.name })}
-              </Text>
-            )}
-            <FitLines fit={bestFit} room={HINT_LINES} />
-          </Stack>
-        )
-      }
+      hints={<FitHints dog={dog} ownDogs={ownDogs} />}
       action={
-        <FriendButton compact person={dog.owner} link={dog.friendship} via={{ viaDogId: dog.id }} />
+        <Inline wrap>
+          <FriendButton
+            compact
+            person={dog.owner}
+            link={dog.friendship}
+            via={{ viaDogId: dog.id }}
+            style={styles.friend}
+          />
+          {offersPass && (
+            <Button
+              compact
+              variant="neutral"
+              label={t('nearby.passes.add')}
+              accessibleName={t('nearby.passes.addNamed', { name: dog.name })}
+              onPress={() => void passOn(dog)}
+              style={styles.pass}
+            />
+          )}
+        </Inline>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  friend: { flexGrow: 100, maxWidth: '100%' },
+  pass: { flexGrow: 1, maxWidth: '100%' },
+});

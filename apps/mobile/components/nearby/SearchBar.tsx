@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { Segments } from '@/components/ui/Segments';
 import { activeFilters } from '@/hooks/nearby/filters';
+import { useOwnDogs } from '@/hooks/nearby/use-own-dogs';
 import { setFilters, setRadius, useNearbySearch } from '@/stores/nearby/search';
 import { space } from '@/theme/tokens';
 import { RemovableChip } from './RemovableChip';
@@ -18,7 +19,7 @@ interface Props {
 export function SearchBar({ onOpenFilters }: Props): ReactNode {
   const { t } = useTranslation();
   const { radiusKm, filters } = useNearbySearch();
-  const active = activeFilters(filters);
+  const active = activeFilters(filters, useOwnDogs().seeking);
   const count = active.length;
 
   return (

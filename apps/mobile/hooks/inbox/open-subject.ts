@@ -1,5 +1,6 @@
 import type { PushSubject } from '@/hooks/inbox/push/push';
 import { navigationRef } from '@/lib/navigation-ref';
+import { showNewestDogs } from '@/stores/nearby/search';
 
 const OPENERS: Record<PushSubject['type'], (id: string) => void> = {
   conversation: (conversationId) => navigationRef.navigate('Thread', { conversationId }),
@@ -10,7 +11,10 @@ const OPENERS: Record<PushSubject['type'], (id: string) => void> = {
   health: (dogId) => navigationRef.navigate('Health', { dogId }),
   business: (businessId) => navigationRef.navigate('Listing', { businessId }),
   export: () => navigationRef.navigate('DataExport'),
-  nearby: () => navigationRef.navigate('Tabs', { screen: 'Nearby' }, { pop: true }),
+  nearby() {
+    showNewestDogs();
+    navigationRef.navigate('Tabs', { screen: 'Nearby' }, { pop: true });
+  },
 };
 
 /** Opens what a notification is about. At a cold start it waits for the navigator. */

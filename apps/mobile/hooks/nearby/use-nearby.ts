@@ -1,42 +1,55 @@
-import type { NeighbourDog } from '@dos/core/api/dogs';
-import { nearbyApi, type RadiusKm } from '@dos/core/api/nearby';
+import { RADII_KM, nearbyApi, type OccupiedCell, type RadiusKm } from '@dos/core/api/nearby';
 import { walksApi } from '@dos/core/api/walks';
-import type { Cell } from '@dos/core/places/grid';
-import { useApiPages, useApiQuery, type ApiQuery, type PagedQuery } from '@/hooks/api/use-api';
+import type { Loadable } from '@/hooks/api/loadable';
+import { useApiQuery } from '@/hooks/api/use-api';
+import { useIsOnline } from '@/hooks/api/use-is-online';
 import { refresh } from '@/lib/api/cache';
-import { today } from '@/lib/i18n/dates';
 import type { Filters } from '@/stores/nearby/filters';
 import { useNearbySearch } from '@/stores/nearby/search';
+import { occupiedBy, useSavedDogs, within } from './saved-dogs';
+import { searchReadOptions, useFilterQuery } from './use-search';
 
 interface Matches {
-  /** Within the chosen radius. Undefined until the server has said. */
+  /** Within the chosen radius. Undefined until it is known. */
   count: number | undefined;
   /** The nearest wider radius that has any. */
   wider: { radiusKm: RadiusKm; count: number } | undefined;
+  /** Offline, so these are counts of the saved dogs. */
+  isPartial: boolean;
   hasFailed: boolean;
 }
 
-// Ages count from the user's today, but yesterday's list must still open offline.
-const FROM_TODAY = { unkeyedQuery: () => ({ today: today() }) };
-
-/** The dogs that fit the remembered search, optionally in some cells only. */
-export function useNearbyDogs(cell?: Cell[]): PagedQuery<NeighbourDog> {
+/** Offline, a map of the saved dogs, so that every marker opens to the dogs that it counts. */
+export function useOccupiedCells(): Loadable<OccupiedCell[]> & { isPartial: boolean } {
   const { radiusKm, filters } = useNearbySearch();
-  return useApiPages(nearbyApi.dogs, { query: { radiusKm, ...filters, cell } }, FROM_TODAY);
-}
-
-export function useOccupiedCells(): ApiQuery<typeof nearbyApi.cells> {
-  const { radiusKm, filters } = useNearbySearch();
-  return useApiQuery(nearbyApi.cells, { query: { radiusKm, ...filters } }, FROM_TODAY);
+  const query = { ...useFilterQuery(filters), radiusKm };
+  const { data, error, refetch } = useApiQuery(
+    nearbyApi.cells,
+    { query },
+    searchReadOptions(query),
+  );
+  const saved = useSavedDogs(query, !useIsOnline());
+  return {
+    data: saved ? occupiedBy(within(radiusKm, saved)) : data?.items,
+    isPartial: saved !== undefined,
+    error,
+    refetch,
+  };
 }
 
 export function useMatches(filters: Filters): Matches {
   const radiusKm = useNearbySearch((search) => search.radiusKm);
-  const { data, isError } = useApiQuery(nearbyApi.counts, { query: filters }, FROM_TODAY);
+  const query = useFilterQuery(filters);
+  const { data, isError } = useApiQuery(nearbyApi.counts, { query }, searchReadOptions(query));
+  const saved = useSavedDogs(query, !useIsOnline());
+  const rings = saved
+    ? RADII_KM.map((km) => ({ radiusKm: km, count: within(km, saved).length }))
+    : data?.items;
   return {
-    count: data?.items.find((ring) => ring.radiusKm === radiusKm)?.count,
-    wider: data?.items.find((ring) => ring.radiusKm > radiusKm && ring.count > 0),
-    hasFailed: isError && !data,
+    count: rings?.find((ring) => ring.radiusKm === radiusKm)?.count,
+    wider: rings?.find((ring) => ring.radiusKm > radiusKm && ring.count > 0),
+    isPartial: saved !== undefined,
+    hasFailed: isError && !rings,
   };
 }
 

@@ -12,6 +12,7 @@ import { useSignOut } from '@/hooks/account/use-leaving';
 import type { ScreenProps } from '@/navigation/params';
 
 const PRIVACY_LINKS = [
+  { route: 'Passes', icon: 'eye-off' },
   { route: 'BlockedUsers', icon: 'ban' },
   { route: 'DataExport', icon: 'download' },
   { route: 'Credits', icon: 'information-circle' },

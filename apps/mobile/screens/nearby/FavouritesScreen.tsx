@@ -4,16 +4,17 @@ import { PagedList } from '@/components/layout/PagedList';
 import { CardSkeleton } from '@/components/nearby/CardSkeleton';
 import { NeighbourCard } from '@/components/nearby/NeighbourCard';
 import { Notice } from '@/components/ui/Notice';
-import { useMyDogs } from '@/hooks/dogs/use-dogs';
 import { useFavourites } from '@/hooks/nearby/use-favourites';
+import { useOwnDogs } from '@/hooks/nearby/use-own-dogs';
 import { useSavedCovers } from '@/hooks/nearby/use-saved-covers';
 import type { ScreenProps } from '@/navigation/params';
 
 export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): ReactNode {
   const { t } = useTranslation();
   const query = useFavourites();
-  const ownDogs = useMyDogs().data?.items;
-  useSavedCovers(query.data);
+  const own = useOwnDogs();
+  const ownDogs = { ...own, seeking: own.living };
+  useSavedCovers(query.data, 'card');
   return (
     <PagedList
       query={query}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DogPlaceholder } from '@/components/dogs/DogPlaceholder';
 import { Page } from '@/components/layout/Page';
 import { NeighbourActions } from '@/components/nearby/NeighbourActions';
+import { PassRow } from '@/components/nearby/PassRow';
 import { HeaderOverPhoto } from '@/components/photos/HeaderOverPhoto';
 import { PhotoHero } from '@/components/photos/PhotoHero';
 import { Inline } from '@/components/ui/Inline';
@@ -69,6 +70,7 @@ export function DogProfilePage({ dog, staleNote }: Props): ReactNode {
         {isCaredFor(dog) ? <CarerActions dog={dog} /> : <NeighbourActions dog={dog} />}
         {isLiving && <UsualWalks dog={dog} />}
         <DogFacts dog={dog} />
+        {!isCaredFor(dog) && <PassRow dog={dog} />}
       </Stack>
     </Page>
   );

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { activeFilters } from '@/hooks/nearby/filters';
+import { hasFilters } from '@/hooks/nearby/filters';
 import { useMatches } from '@/hooks/nearby/use-nearby';
 import { NO_FILTERS } from '@/stores/nearby/filters';
 import { setFilters, useNearbySearch } from '@/stores/nearby/search';
@@ -20,7 +20,7 @@ export function FilterSheet({ onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { radiusKm: km, filters } = useNearbySearch();
   const [draft, setDraft] = useState(filters);
-  const { count, wider } = useMatches(draft);
+  const { count, wider, isPartial } = useMatches(draft);
 
   function apply(): void {
     setFilters(draft);
@@ -29,7 +29,7 @@ export function FilterSheet({ onClose }: Props): ReactNode {
 
   const footer = (
     <>
-      {count === 0 && (
+      {count === 0 && !isPartial && (
         <Text role="status" aria-live="polite" variant="footnote" colour="secondary" centred>
           {wider
             ? t('nearby.filters.further', { km, count: wider.count, widerKm: wider.radiusKm })
@@ -40,11 +40,15 @@ export function FilterSheet({ onClose }: Props): ReactNode {
         <Button
           variant="plain"
           label={t('nearby.filters.reset')}
-          disabled={activeFilters(draft).length === 0}
+          disabled={!hasFilters(draft)}
           onPress={() => setDraft(NO_FILTERS)}
         />
         <Button
-          label={count ? t('nearby.filters.show', { count }) : t('nearby.filters.apply')}
+          label={
+            count
+              ? t(isPartial ? 'nearby.saved.show' : 'nearby.filters.show', { count })
+              : t('nearby.filters.apply')
+          }
           onPress={apply}
           style={styles.apply}
         />

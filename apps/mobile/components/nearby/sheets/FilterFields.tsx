@@ -2,15 +2,18 @@ import { AGE_BANDS, SEXES, SIZES } from '@dos/core/dogs/traits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BreedPicker } from '@/components/dogs/BreedPicker';
-import { TemperamentPicker } from '@/components/dogs/TemperamentPicker';
+import { WalkTimesGrid } from '@/components/dogs/WalkTimesGrid';
+import { RemovableChip } from '@/components/nearby/RemovableChip';
 import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Inline';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
-import { Text } from '@/components/ui/Text';
-import { ageBandWithYears, breedName, toggled } from '@/hooks/nearby/filters';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ageBandWithYears, breedName, suitsLabel, toggled } from '@/hooks/nearby/filters';
+import { useOwnDogs } from '@/hooks/nearby/use-own-dogs';
 import type { Filters } from '@/stores/nearby/filters';
-import { RemovableChip } from './RemovableChip';
+import { TagFilters } from './TagFilters';
 
 interface Props {
   value: Filters;
@@ -20,9 +23,25 @@ interface Props {
 export function FilterFields({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [isChoosingBreeds, setIsChoosingBreeds] = useState(false);
-  const { breed, size, ageBand, sex, temperament } = value;
+  const { breed, size, ageBand, sex, walkTime } = value;
+  const { seeking } = useOwnDogs();
   return (
     <>
+      <RowGroup>
+        {(seeking.length > 0 || value.suits) && (
+          <SwitchRow
+            label={suitsLabel(seeking)}
+            detail={t('nearby.filters.suitsHint')}
+            value={value.suits}
+            onChange={(suits) => onChange({ suits })}
+          />
+        )}
+        <SwitchRow
+          label={t('nearby.filters.hideFriends')}
+          value={value.hideFriends}
+          onChange={(hideFriends) => onChange({ hideFriends })}
+        />
+      </RowGroup>
       <Section title={t('nearby.filters.breed')}>
         <Inline wrap="chips">
           {breed.map((id) => (
@@ -75,14 +94,11 @@ export function FilterFields({ value, onChange }: Props): ReactNode {
           onChange={(choice) => onChange({ sex: choice === 'any' ? undefined : choice })}
         />
       </Section>
+      <Section title={t('dogs.walks.times')}>
+        <WalkTimesGrid value={walkTime} onChange={(times) => onChange({ walkTime: times })} />
+      </Section>
       <Section title={t('nearby.filters.temperament')}>
-        <Text variant="footnote" colour="secondary">
-          {t('nearby.filters.temperamentHint')}
-        </Text>
-        <TemperamentPicker
-          value={temperament}
-          onChange={(tags) => onChange({ temperament: tags })}
-        />
+        <TagFilters value={value} onChange={onChange} />
       </Section>
       {isChoosingBreeds && (
         <BreedPicker

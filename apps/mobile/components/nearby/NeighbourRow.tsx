@@ -1,0 +1,113 @@
+import type { NearbyDog } from '@dos/core/api/nearby';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DogPlaceholder } from '@/components/dogs/DogPlaceholder';
+import { FriendButton } from '@/components/friends/FriendButton';
+import { Card } from '@/components/ui/Card';
+import { Photo } from '@/components/ui/Photo';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { cardWording } from '@/hooks/dogs/card-wording';
+import type { OwnDogs } from '@/hooks/nearby/use-own-dogs';
+import { paletteStyles } from '@/theme/styles';
+import { radius, space } from '@/theme/tokens';
+import { FitHints } from './FitHints';
+import { Heart } from './Heart';
+
+const PHOTO_SIDE = 72;
+const MOST_TAGS = 2;
+const TAG_INKS = { warning: 'amber', care: 'blue', trait: 'text' } as const;
+
+interface Props {
+  dog: NearbyDog;
+  ownDogs: OwnDogs;
+}
+
+/** All that a card says, in a fifth of its height. */
+export function NeighbourRow({ dog, ownDogs }: Props): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [cover] = dog.photoUrls;
+  const { summary, distance, build, marks, tags, spoken } = cardWording(dog, MOST_TAGS);
+  const open = (): void => navigation.navigate('Dog', { dogId: dog.id });
+
+  return (
+    <Card flush style={styles.row}>
+      <Tappable aria-hidden tabIndex={-1} onPress={open} style={styles.picture}>
+        {cover ? (
+          <Photo url={cover} size="thumb" focus={dog.coverFocus} style={StyleSheet.absoluteFill} />
+        ) : (
+          <DogPlaceholder dogId={dog.id} frame="head" />
+        )}
+        {marks.map(({ label, tone }) => (
+          <View key={label} style={[styles.mark, styles[tone]]}>
+            <Text variant="caption" colour={tone} strong maxFontSizeMultiplier={1.4}>
+              {label}
+            </Text>
+          </View>
+        ))}
+      </Tappable>
+      <View style={styles.words}>
+        <Tappable aria-label={spoken} onPress={open}>
+          <View style={styles.title}>
+            <Text strong numberOfLines={1} style={styles.name}>
+              {dog.name}
+            </Text>
+            <Text variant="caption" colour="secondary">
+              {distance} · {build}
+            </Text>
+          </View>
+          <Text variant="caption" colour="secondary">
+            {summary}
+          </Text>
+          {tags.length > 0 && (
+            <Text variant="caption">
+              {tags.map(({ label, kind }, place) => (
+                <Fragment key={label}>
+                  {place > 0 && ' · '}
+                  <Text variant="caption" colour={TAG_INKS[kind]} strong={kind !== 'trait'}>
+                    {label}
+                  </Text>
+                </Fragment>
+              ))}
+            </Text>
+          )}
+        </Tappable>
+        <FitHints small dog={dog} ownDogs={ownDogs} />
+      </View>
+      <View style={styles.actions}>
+        <Heart dog={dog} />
+        <FriendButton
+          iconOnly
+          person={dog.owner}
+          link={dog.friendship}
+          via={{ viaDogId: dog.id }}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = paletteStyles((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: -space.xs, paddingRight: 2 },
+  picture: {
+    width: PHOTO_SIDE,
+    height: PHOTO_SIDE,
+    alignSelf: 'flex-start',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    margin: space.sm,
+    marginRight: 0,
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    backgroundColor: palette.fill,
+  },
+  mark: { paddingHorizontal: 6, borderTopRightRadius: 6 },
+  blue: { backgroundColor: palette.blueTint },
+  green: { backgroundColor: palette.greenTint },
+  words: { flex: 1, paddingVertical: space.xs, paddingLeft: 10 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  actions: { alignSelf: 'flex-start' },
+  name: { maxWidth: '100%' },
+}));
