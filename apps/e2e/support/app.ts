@@ -43,3 +43,17 @@ export async function cutOffApi(page) {
   await page.route(isApi, (route) => route.abort('internetdisconnected'));
   return () => page.unroute(isApi);
 }
+
+/** The server gets the next POST to `path`, and then the connection goes. Resolves to `reconnect`. */
+export async function loseReplyTo(page, path, submit) {
+  let reconnect;
+  await page.route(`**/${path}`, async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    await route.fetch();
+    reconnect = await cutOffApi(page);
+    await route.abort('connectionreset');
+  });
+  await submit.click();
+  await page.getByText(/^No answer came/).waitFor();
+  return () => page.unroute(`**/${path}`).then(reconnect);
+}

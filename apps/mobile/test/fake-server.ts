@@ -1,11 +1,20 @@
 import { ERROR_STATUS } from '@dos/core/api/errors';
 import { inboxApi } from '@dos/core/api/inbox';
+import { mergeEdit } from '@dos/core/edits';
 import { failTest } from './faults';
 
 export class FakeRefusal {
   constructor(code, message = code, details = {}) {
     this.body = { code, message, ...details };
   }
+}
+
+/** Changes `record` as a PATCH would, and gives the server's answer. */
+export function patch(record, body, present = (it) => it, schema = undefined) {
+  const { changes, conflicts } = mergeEdit(record, body, schema);
+  if (conflicts.length === 0) return present(Object.assign(record, changes));
+  const fields = Object.fromEntries(conflicts.map((field) => [field, 'Changed']));
+  return new FakeRefusal('conflict', 'Changed', { fields, current: present(record) });
 }
 
 /**

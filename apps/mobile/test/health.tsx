@@ -5,7 +5,7 @@ import { useHealthRecord } from '@/hooks/health/use-health-record';
 import { useHealthAlertCount } from '@/hooks/health/use-health-reminders';
 import { useHealthUpkeep } from '@/hooks/health/use-health-upkeep';
 import { usePushUpkeep } from '@/hooks/inbox/use-push';
-import { FakeRefusal } from './fake-server';
+import { FakeRefusal, patch } from './fake-server';
 import { Providers, account, server } from './phone';
 
 export const rex = {
@@ -58,7 +58,7 @@ export function serveRecord(...initial) {
     create: ({ body }) => present(entries.get(body.id) ?? entries.set(body.id, body).get(body.id)),
     update: (request) => {
       const entry = entries.get(idIn(request));
-      return entry ? present(Object.assign(entry, request.body)) : missing;
+      return entry ? patch(entry, request.body, present) : missing;
     },
     remove: (request) => (entries.delete(idIn(request)) ? undefined : missing),
   };

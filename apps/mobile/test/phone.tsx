@@ -77,7 +77,7 @@ const Stack = createNativeStackNavigator();
 /** Shows one screen in a real stack, without loading the rest of the app. */
 export function renderScreen(Screen, params) {
   return render(
-    <NavigationContainer>
+    <NavigationContainer onUnhandledAction={() => {}}>
       <Stack.Navigator>
         <Stack.Screen name="Screen" component={Screen} initialParams={params} />
       </Stack.Navigator>

@@ -54,12 +54,13 @@ export function differences<Values extends object>(
   return pick(values, changed);
 }
 
-/** The body of a PATCH that turns `before` into `after`. */
+/** The body of a PATCH that turns `before` into `after`. `checked` is `after` as a schema reads it. */
 export function editBetween<Values extends object>(
   before: Values,
   after: Values,
+  checked: Values = after,
 ): Partial<Values> & Edit {
-  const changes = differences(before, after);
+  const changes = pick(checked, fieldsIn(differences(before, after)));
   const { [PHOTOS]: basePhotoUrls, ...base }: Fields = pick(before, fieldsIn(changes));
   return {
     ...changes,

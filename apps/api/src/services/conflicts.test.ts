@@ -116,7 +116,7 @@ it('keeps both phones’ notification switches, and puts a second avatar to its 
 it('compares a listing’s phone as it is stored, and merges its photos', async () => {
   const user = await server.signUp();
   const [a, b, c] = [await uploadPhoto(user), await uploadPhoto(user), await uploadPhoto(user)];
-  const { id, phone } = await addListing(user, { photoUrls: [a] });
+  const { id, phoneLabel: phone } = await addListing(user, { photoUrls: [a] });
   const edit = { phone: '+44 20 7946 0001', base: { phone }, basePhotoUrls: [a] };
   await ok(user.patch(`/businesses/${id}`, { ...edit, photoUrls: [b] }));
   const saved = await ok(user.patch(`/businesses/${id}`, { ...edit, photoUrls: [a, c] }));

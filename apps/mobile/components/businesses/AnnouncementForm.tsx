@@ -1,20 +1,23 @@
-import { newAnnouncement, nextAnnouncementAt } from '@dos/core/api/businesses/announcements';
+import {
+  newAnnouncement,
+  nextAnnouncementAt,
+  type Announcement,
+} from '@dos/core/api/businesses/announcements';
 import { RADII_KM } from '@dos/core/api/nearby';
 import { limits } from '@dos/core/limits';
 import { useState, type ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/forms/Field';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { SaveState } from '@/components/saving/SaveState';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Segments';
-import { useAnnouncing } from '@/hooks/businesses/use-announcements';
-import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
-import { useSchemaForm } from '@/hooks/forms/use-schema-form';
+import { announcementSave } from '@/hooks/businesses/announcement-save';
+import { useSavedForm } from '@/hooks/saving/use-saved-form';
 import { useSecondsUntil } from '@/hooks/ui/use-seconds-until';
 import { formatMoment } from '@/lib/i18n/dates';
-import { newClientId } from '@/lib/ids';
 import { showToast } from '@/lib/toast';
 
 interface Props {
@@ -22,37 +25,44 @@ interface Props {
   lastSentAt: string | undefined;
 }
 
-export function AnnouncementForm({ businessId, lastSentAt }: Props): ReactNode {
+type Typed = Pick<Announcement, 'text' | 'radiusKm'>;
+
+const BLANK: Typed = { text: '', radiusKm: limits.announcementKm };
+
+/** Each announcement gets a form, and so an id, of its own. */
+export function AnnouncementForm(props: Props): ReactNode {
+  const [{ turn, initial }, setNext] = useState({ turn: 0, initial: BLANK });
+  const startOver = (kept = BLANK): void => setNext({ turn: turn + 1, initial: kept });
+  return <OneAnnouncement key={turn} {...props} initial={initial} startOver={startOver} />;
+}
+
+function OneAnnouncement({
+  businessId,
+  lastSentAt,
+  initial,
+  startOver,
+}: Props & { initial: Typed; startOver: (kept?: Typed) => void }): ReactNode {
   const { t } = useTranslation();
-  const [id, setId] = useState(newClientId);
-  const { control, handleSubmit, reset, showFailure } = useSchemaForm(newAnnouncement, {
-    text: '',
-    radiusKm: limits.announcementKm,
+  const { form, values, saving } = useSavedForm({
+    kind: announcementSave,
+    schema: newAnnouncement,
+    subject: businessId,
+    initial: BLANK,
+    typed: initial,
+    toInput: (fields, { id }) => ({ params: { id: businessId }, body: { ...fields, id } }),
+    onDone: ({ text, radiusKm }): void => {
+      const typed = newAnnouncement.parse(form.getValues());
+      // A try whose reply was lost went out before the form was changed.
+      const isAsTyped = text === typed.text && radiusKm === typed.radiusKm;
+      showToast(t(`businesses.console.announcements.${isAsTyped ? 'sent' : 'sentBefore'}`));
+      startOver(isAsTyped ? undefined : typed);
+    },
   });
+  const { control } = form;
   const { field: radiusKm } = useController({ control, name: 'radiusKm' });
-  const announcing = useAnnouncing(showFailure);
-  const hasText = useWatch({ control, name: 'text' }) !== '';
-  useDiscardGuard(hasText);
+  const hasText = values.text !== '';
   const nextAt = nextAnnouncementAt(lastSentAt ?? new Date(0));
   const mustWait = useSecondsUntil(nextAt.getTime()) > 0;
-
-  function startOver(isSentAsTyped: boolean): void {
-    setId(newClientId());
-    // A try whose reply was lost went out before the form was changed.
-    if (!isSentAsTyped) return showToast(t('businesses.console.announcements.sentBefore'));
-    reset();
-    showToast(t('businesses.console.announcements.sent'));
-  }
-
-  const send = handleSubmit((fields) =>
-    announcing.mutate(
-      { params: { id: businessId }, body: { ...fields, id } },
-      {
-        onSuccess: ({ text, radiusKm }) =>
-          startOver(text === fields.text && radiusKm === fields.radiusKm),
-      },
-    ),
-  );
 
   return (
     <>
@@ -80,10 +90,11 @@ export function AnnouncementForm({ businessId, lastSentAt }: Props): ReactNode {
               onChange={radiusKm.onChange}
             />
           </Field>
+          <SaveState saving={saving} />
           <Button
             label={t('businesses.console.announcements.send')}
-            busy={announcing.isPending}
-            onPress={send}
+            busy={saving.isSaving}
+            onPress={saving.submit}
           />
         </>
       )}

@@ -7,6 +7,7 @@ import { Field } from '@/components/forms/Field';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { PhotoEditor } from '@/components/photos/PhotoEditor';
 import { PlacePickerSheet } from '@/components/places/map/PlacePickerSheet';
+import { SaveState } from '@/components/saving/SaveState';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
@@ -22,7 +23,7 @@ interface Props {
 
 export function ListingForm({ saved, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, photos, pin, picker, save, isSaving } = useListingEditor(saved, onSaved);
+  const { control, photos, pin, picker, saving, choice } = useListingEditor(saved, onSaved);
   const category = useController({ control, name: 'category' });
 
   return (
@@ -78,10 +79,11 @@ export function ListingForm({ saved, onSaved }: Props): ReactNode {
         multiline
       />
       <PhotoEditor label={t('businesses.console.form.photos')} list={photos} />
+      <SaveState saving={saving} choice={choice} />
       <Button
         label={t(saved ? 'common.save' : 'businesses.console.create')}
-        busy={isSaving}
-        onPress={save}
+        busy={saving.isSaving}
+        onPress={saving.submit}
       />
       {picker.isOpen && (
         <PlacePickerSheet

@@ -1,14 +1,14 @@
 import { replyFields, type Review } from '@dos/core/api/businesses/reviews';
 import { limits } from '@dos/core/limits';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { SaveState } from '@/components/saving/SaveState';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useReplying } from '@/hooks/businesses/use-reviews';
+import { replySave } from '@/hooks/businesses/review-saves';
 import { confirmDiscard } from '@/hooks/forms/use-discard-guard';
-import { useSchemaForm } from '@/hooks/forms/use-schema-form';
+import { useSavedForm } from '@/hooks/saving/use-saved-form';
 
 interface Props {
   review: Review;
@@ -18,17 +18,19 @@ interface Props {
 /** Mount it to open it. */
 export function ReplySheet({ review, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, showFailure } = useSchemaForm(replyFields, {
-    reply: review.reply ?? '',
+  const { form, saving, isDirty, discard } = useSavedForm({
+    kind: replySave,
+    schema: replyFields,
+    id: review.id,
+    initial: { reply: review.reply ?? '' },
+    toInput: ({ reply }, { id }) => ({ businessId: review.businessId, id, reply }),
+    onDone: onClose,
   });
-  const { isDirty } = useFormState({ control });
-  const replying = useReplying(showFailure);
-  const save = handleSubmit((body) =>
-    replying.mutate({ params: { id: review.id }, body }, { onSuccess: onClose }),
-  );
 
   async function askAndClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
+    if (isDirty && !(await confirmDiscard())) return;
+    discard();
+    onClose();
   }
 
   return (
@@ -42,19 +44,20 @@ export function ReplySheet({ review, onClose }: Props): ReactNode {
       footer={
         <Button
           label={t('businesses.directory.saveReply')}
-          busy={replying.isPending}
-          onPress={save}
+          busy={saving.isSaving}
+          onPress={saving.submit}
         />
       }
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="reply"
         label={t('businesses.directory.yourReply')}
         hint={t('businesses.directory.yourReplyHint')}
         limit={limits.review}
         multiline
       />
+      <SaveState saving={saving} />
     </Sheet>
   );
 }

@@ -1,16 +1,16 @@
 import type { VisitedListing } from '@dos/core/api/businesses/listings';
-import { reviewFields } from '@dos/core/api/businesses/reviews';
+import { reviewFields, type Stars } from '@dos/core/api/businesses/reviews';
 import { limits } from '@dos/core/limits';
 import type { ReactNode } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { HeaderOptions } from '@/components/layout/HeaderOptions';
+import { SaveState } from '@/components/saving/SaveState';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useReviewWriting } from '@/hooks/businesses/use-reviews';
-import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
-import { useSchemaForm } from '@/hooks/forms/use-schema-form';
+import { reviewSave } from '@/hooks/businesses/review-saves';
+import { useSavedForm } from '@/hooks/saving/use-saved-form';
 import { StarPicker } from './StarPicker';
 
 interface Props {
@@ -20,18 +20,16 @@ interface Props {
 
 export function ReviewForm({ listing: { id, name, myReview }, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, showFailure } = useSchemaForm(reviewFields, {
-    stars: myReview?.stars,
-    text: myReview?.text ?? '',
+  const { form, saving } = useSavedForm({
+    kind: reviewSave,
+    schema: reviewFields,
+    id,
+    initial: { stars: myReview?.stars as Stars, text: myReview?.text ?? '' },
+    toInput: (body) => ({ params: { id }, body }),
+    onDone: onSaved,
   });
+  const { control } = form;
   const stars = useController({ control, name: 'stars' });
-  const allowLeaving = useDiscardGuard(useFormState({ control }).isDirty);
-  const writing = useReviewWriting(showFailure);
-
-  function leave(): void {
-    allowLeaving();
-    onSaved();
-  }
 
   return (
     <>
@@ -55,12 +53,11 @@ export function ReviewForm({ listing: { id, name, myReview }, onSaved }: Props):
         limit={limits.review}
         multiline
       />
+      <SaveState saving={saving} />
       <Button
         label={t('businesses.directory.submit')}
-        busy={writing.isPending}
-        onPress={handleSubmit((body) =>
-          writing.mutate({ params: { id }, body }, { onSuccess: leave }),
-        )}
+        busy={saving.isSaving}
+        onPress={saving.submit}
       />
     </>
   );

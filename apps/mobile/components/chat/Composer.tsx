@@ -30,11 +30,7 @@ export function Composer({ conversationId, messages }: Props): ReactNode {
   const inputStyles = useInputStyles();
   const palette = usePalette();
   const [isChoosing, setIsChoosing] = useState(false);
-  const { draft, photo, length, canSend, setText, removePhoto, send } = useComposer(
-    conversationId,
-    messages,
-  );
-  const photoUrl = photo.previewUrl ?? draft.photoUrl;
+  const { draft, photo, length, canSend, setText, send } = useComposer(conversationId, messages);
   const isTooLong = length > limits.message;
 
   return (
@@ -47,10 +43,14 @@ export function Composer({ conversationId, messages }: Props): ReactNode {
           action={photo.retry && { label: t('common.retry'), onPress: photo.retry }}
         />
       )}
-      {photoUrl && (
+      {draft.photoUrl !== null && (
         <Inline style={styles.attachment}>
           <View>
-            <Photo url={photoUrl} size="thumb" label={t('chat.attached')} style={styles.thumb} />
+            {photo.url ? (
+              <Photo url={photo.url} size="thumb" label={t('chat.attached')} style={styles.thumb} />
+            ) : (
+              <View style={styles.thumb} />
+            )}
             {photo.progress !== null && (
               <UploadBar label={t('chat.attached')} progress={photo.progress} style={styles.bar} />
             )}
@@ -60,7 +60,7 @@ export function Composer({ conversationId, messages }: Props): ReactNode {
             ground="fill"
             colour="text"
             label={t('photos.remove')}
-            onPress={removePhoto}
+            onPress={photo.remove}
           />
         </Inline>
       )}

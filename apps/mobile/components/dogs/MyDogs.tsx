@@ -7,18 +7,17 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useUnfinishedDog } from '@/hooks/dogs/use-dog-drafts';
+import { useStrandedDrafts, useUnfinishedDogs } from '@/hooks/dogs/use-dog-drafts';
 import { useMyDogs } from '@/hooks/dogs/use-dogs';
-import { usePhotoUrl } from '@/hooks/photos/use-photo-state';
-import { DogRow } from './DogRow';
 import { SavedDogRow } from './SavedDogRow';
+import { UnfinishedDogRow } from './UnfinishedDogRow';
 
 export function MyDogs(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useMyDogs();
-  const unfinished = useUnfinishedDog();
-  const unfinishedCover = usePhotoUrl(unfinished?.values.photoKeys[0]);
+  const unfinished = useUnfinishedDogs();
+  const stranded = useStrandedDrafts();
   const openEditor = (): void => navigation.navigate('DogEditor');
 
   const invitation = (
@@ -37,25 +36,19 @@ export function MyDogs(): ReactNode {
       <StaleNote query={query} />
       <Loaded query={query} skeleton={<Skeleton count={2} height={80} />}>
         {({ items }) =>
-          items.length === 0 && !unfinished
+          items.length === 0 && unfinished.length === 0
             ? invitation
             : [...items]
                 .sort((a, b) => Number(a.hasDied) - Number(b.hasDied))
                 .map((dog) => <SavedDogRow key={dog.id} dog={dog} />)
         }
       </Loaded>
-      {unfinished && (
-        <DogRow
-          dog={{
-            id: unfinished.id,
-            name: unfinished.values.name.trim() || t('dogs.editor.unnamed'),
-            photoUrls: unfinishedCover ? [unfinishedCover] : [],
-          }}
-          summary={t('account.me.finishDraft')}
-          marks={[{ label: t('dogs.mark.draft'), icon: 'create', tone: 'amber' }]}
-          onPress={openEditor}
-        />
-      )}
+      {unfinished.map((dog) => (
+        <UnfinishedDogRow key={dog.id} {...dog} />
+      ))}
+      {stranded.map((dog) => (
+        <UnfinishedDogRow key={dog.id} {...dog} isStranded />
+      ))}
     </Section>
   );
 }

@@ -1,17 +1,31 @@
-import { BLANK_DETAILS, entryContent, wholeEntry, type HealthType } from '@dos/core/api/health';
+import {
+  BLANK_DETAILS,
+  entryContent,
+  wholeEntry,
+  type EntryContent,
+  type HealthType,
+} from '@dos/core/api/health';
 import type { LocalEntry } from '@dos/core/health/queue';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderOptions } from '@/components/layout/HeaderOptions';
 import { Page } from '@/components/layout/Page';
+import { ConflictSheet } from '@/components/saving/ConflictSheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
 import { useSchemaForm } from '@/hooks/forms/use-schema-form';
-import { discardRefused, queueAdd, queueChange, queueDelete } from '@/hooks/health/edits';
-import { fieldsOf } from '@/hooks/health/fields';
+import {
+  discardRefused,
+  queueAdd,
+  queueChange,
+  queueDelete,
+  useBaseOfRefused,
+} from '@/hooks/health/edits';
+import { fieldLabel, fieldsOf, shownValue } from '@/hooks/health/fields';
 import { askForNotifications } from '@/hooks/inbox/use-push';
+import { useEditBase } from '@/hooks/saving/use-edit-base';
 import { confirm } from '@/lib/device/confirm/confirm';
 import type { Question } from '@/lib/device/confirm/question';
 import { today } from '@/lib/i18n/dates';
@@ -21,13 +35,15 @@ import { EntryInput } from './EntryInput';
 interface Props {
   dogId: string;
   type: HealthType;
-  /** As it was when the form opened, so that only the user's own changes are sent. */
+  /** As it was when the form opened. */
   entry?: LocalEntry;
+  /** As it is now, without the refused edits. */
+  saved?: EntryContent;
   /** Why the entry's earlier edits were refused. */
   problem?: string;
 }
 
-export function EntryForm({ dogId, type, entry, problem }: Props): ReactNode {
+export function EntryForm({ dogId, type, entry, saved, problem }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [start] = useState(() =>
@@ -35,8 +51,19 @@ export function EntryForm({ dogId, type, entry, problem }: Props): ReactNode {
       entry ?? { ...BLANK_DETAILS, id: newClientId(), type, title: '', date: today() },
     ),
   );
-  const { control, handleSubmit, formState } = useSchemaForm(wholeEntry, start);
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const form = useSchemaForm(wholeEntry, start);
+  const edit = useEditBase(form, {
+    start,
+    returned: useBaseOfRefused(start.id, saved),
+    current: saved && entryContent.parse(saved),
+    describe: (field, values) => ({
+      label: fieldLabel(type, field),
+      value: shownValue(values, field),
+    }),
+    onResolved: () => void save(),
+  });
+  // A refused edit stays in the queue, so only what was typed over it can be lost.
+  const allowLeaving = useDiscardGuard(edit.isDirty && form.formState.isDirty);
 
   function finish(change: () => void): void {
     // A second tap finds the screen already leaving.
@@ -46,13 +73,14 @@ export function EntryForm({ dogId, type, entry, problem }: Props): ReactNode {
     navigation.goBack();
   }
 
-  const save = handleSubmit((fields) =>
+  const save: () => Promise<void> = form.handleSubmit((fields) => {
+    if (edit.hasConflicts()) return edit.offerChoice();
     finish(() => {
-      if (entry) queueChange(dogId, start, fields);
+      if (entry) queueChange(dogId, { ...start, ...edit.bases.getState() }, fields);
       else queueAdd(dogId, { ...start, ...fields });
       if (fields.nextDueDate) void askForNotifications();
-    }),
-  );
+    });
+  });
 
   async function finishIfSure(question: Question, change: () => void): Promise<void> {
     if (await confirm(question)) finish(change);
@@ -85,13 +113,14 @@ export function EntryForm({ dogId, type, entry, problem }: Props): ReactNode {
       </HeaderOptions>
       {problem !== undefined && <Banner icon="alert-circle-outline" tone="red" message={problem} />}
       {fieldsOf(start).map((name) => (
-        <EntryInput key={name} control={control} type={type} name={name} />
+        <EntryInput key={name} control={form.control} type={type} name={name} />
       ))}
       {problem !== undefined ? (
         <Button variant="plainDanger" label={t('health.discard')} onPress={discard} />
       ) : (
         entry && <Button variant="plainDanger" label={t('health.delete')} onPress={remove} />
       )}
+      {edit.choice && <ConflictSheet {...edit.choice} />}
     </Page>
   );
 }

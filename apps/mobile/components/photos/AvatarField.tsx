@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -7,40 +7,30 @@ import { Photo } from '@/components/ui/Photo';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useSinglePhoto } from '@/hooks/photos/use-single-photo';
+import type { PhotoKey } from '@/stores/photos/keys';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { UploadBar } from './UploadBar';
 
 interface Props {
-  value: string | null;
-  onChange: (url: string | null) => void;
-  /** True while the photo on show is not yet `value`, so that Save can wait for it. */
-  onPendingChange?: (isPending: boolean) => void;
+  value: PhotoKey | null;
+  onChange: (key: PhotoKey | null) => void;
 }
 
-export function AvatarField({ value, onChange, onPendingChange }: Props): ReactNode {
+export function AvatarField({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { choose, cancel, retry, previewUrl, progress, problem } = useSinglePhoto(onChange);
-  const shown = previewUrl ?? value;
-  const label = t(shown ? 'photos.avatar.change' : 'photos.avatar.add');
-  const isPending = previewUrl !== undefined;
-
-  useEffect(() => onPendingChange?.(isPending), [isPending, onPendingChange]);
-
-  function remove(): void {
-    cancel();
-    onChange(null);
-  }
+  const { choose, remove, retry, url, progress, problem } = useSinglePhoto(value, onChange);
+  const label = t(value ? 'photos.avatar.change' : 'photos.avatar.add');
 
   return (
     <View style={styles.field}>
       <Tappable aria-label={label} onPress={() => setIsMenuOpen(true)} style={styles.field}>
         <View style={styles.disc}>
-          {shown ? (
-            <Photo url={shown} size="thumb" style={StyleSheet.absoluteFill} />
+          {url ? (
+            <Photo url={url} size="thumb" style={StyleSheet.absoluteFill} />
           ) : (
             <Icon name="camera" size={36} colour="blue" />
           )}
@@ -63,7 +53,7 @@ export function AvatarField({ value, onChange, onPendingChange }: Props): ReactN
         visible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         onChoose={choose}
-        onRemove={shown ? remove : undefined}
+        onRemove={value ? remove : undefined}
       />
     </View>
   );

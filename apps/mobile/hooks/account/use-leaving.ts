@@ -1,13 +1,15 @@
 import { accountDataApi } from '@dos/core/api/account/data';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from '@/hooks/api/use-api';
+import { useApiMutation, useApiQuery, type ApiQuery } from '@/hooks/api/use-api';
 import { usePendingEditCount } from '@/hooks/health/use-pending-edit-count';
+import { isFinal, isRefusal } from '@/lib/api/failures';
 import { confirm } from '@/lib/device/confirm/confirm';
-import { showToast } from '@/lib/toast';
+import { showFailure, showToast } from '@/lib/toast';
 import { leaveSession } from '@/stores/account/left-sessions';
 import { useSession } from '@/stores/account/session';
 import { forgetAccount } from './forget-account';
-import { useAccount } from './use-account';
+import { useAccount, useAccountQuery } from './use-account';
 
 /** Asks first, and says so if unsynced edits would be lost. */
 export function useSignOut(): () => Promise<void> {
@@ -40,13 +42,41 @@ export function useDogsAtStake(): ApiQuery<typeof accountDataApi.dogsAtStake> {
   return useApiQuery(accountDataApi.dogsAtStake, {}, { retention: 'never', staleTime: 0 });
 }
 
-export function useAccountDeletion(): ApiMutation<typeof accountDataApi.remove> {
+interface AccountDeletion {
+  deleteAccount: (confirm: string) => void;
+  isPending: boolean;
+  /** What is known of a try that got no answer. */
+  note: string | undefined;
+}
+
+/** It is never sent again by itself. The next request tells whether the account is still there. */
+export function useAccountDeletion(): AccountDeletion {
   const { t } = useTranslation();
   const { id } = useAccount();
-  return useApiMutation(accountDataApi.remove, {
+  const { dataUpdatedAt: seenAt, refetch } = useAccountQuery();
+  const [unansweredAt, setUnansweredAt] = useState<number>();
+  const { mutate, isPending } = useApiMutation(accountDataApi.remove, {
+    onMutate: () => setUnansweredAt(undefined),
     onSuccess: async () => {
       await forgetAccount(id);
       showToast(t('account.settings.deletion.done'));
     },
+    onError: (error) => {
+      // An earlier try went through, and the app has already said so.
+      if (isRefusal(error) && error.details.accountDeleted) return;
+      if (isFinal(error) || isRefusal(error, 'unauthenticated', 'rate_limited')) {
+        return showFailure(error);
+      }
+      setUnansweredAt(Date.now());
+      if (useSession.getState().session) void refetch();
+    },
   });
+  return {
+    deleteAccount: (confirm) => mutate({ body: { confirm } }),
+    isPending,
+    note:
+      unansweredAt === undefined
+        ? undefined
+        : t(seenAt > unansweredAt ? 'saving.deletionMissed' : 'saving.deletionInDoubt'),
+  };
 }

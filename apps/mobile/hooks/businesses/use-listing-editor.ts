@@ -1,29 +1,33 @@
 import {
-  businessesApi,
   listingFields,
+  type Category,
   type Listing,
   type OwnListing,
 } from '@dos/core/api/businesses/listings';
+import { editBetween, isSame } from '@dos/core/edits';
 import type { Position } from '@dos/core/places/grid';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useWatch, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
-import { useApiMutation } from '@/hooks/api/use-api';
-import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
-import { useSchemaForm, type SchemaForm } from '@/hooks/forms/use-schema-form';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
 import { usePhotoList, type PhotoList } from '@/hooks/photos/use-photo-list';
-import { cacheReply } from '@/lib/api/cache';
+import type { ConflictChoice } from '@/hooks/saving/conflicts';
+import type { Describe } from '@/hooks/saving/use-edit-base';
+import type { Saving } from '@/hooks/saving/use-save';
+import { useSavedForm } from '@/hooks/saving/use-saved-form';
 import { isRefusal } from '@/lib/api/failures';
-import { newClientId } from '@/lib/ids';
-import { showToast } from '@/lib/toast';
-import { releasePhotos } from '@/stores/photos/cleanup';
-import { useListingPin, type ListingPin } from './use-listing-pin';
+import { showFailure } from '@/lib/toast';
+import { listingSave, type ListingInput } from './listing-save';
+import { useListingPin, type ListingPin, type Pin } from './use-listing-pin';
 
-type Fields = z.output<typeof listingFields>;
+const listingForm = listingFields.extend({
+  photoUrls: z.array(z.string()),
+  pin: z.custom<Pin | null>(),
+});
+type Values = z.output<typeof listingForm>;
 
 interface ListingEditor {
-  control: SchemaForm<Fields, Fields>['control'];
+  control: Control<Values>;
   photos: PhotoList;
   pin: ListingPin;
   picker: {
@@ -32,80 +36,91 @@ interface ListingEditor {
     close: () => void;
     confirm: (position: Position) => void;
   };
-  save: () => void;
-  isSaving: boolean;
+  saving: Saving;
+  choice: ConflictChoice | undefined;
 }
+
+function valuesOf(saved: Listing | undefined): Values {
+  return {
+    name: saved?.name ?? '',
+    category: saved?.category as Category,
+    address: saved?.address ?? '',
+    phone: saved?.phoneLabel ?? '',
+    hours: saved?.hours ?? '',
+    description: saved?.description ?? '',
+    photoUrls: saved?.photoUrls ?? [],
+    pin: saved ? { lat: saved.lat, lng: saved.lng, address: saved.address } : null,
+  };
+}
+
+function toInput(
+  { pin, ...checked }: Values,
+  edit: { id: string; values: Values; base: Values },
+): ListingInput {
+  const { id } = edit;
+  const [{ pin: basePin, ...base }, { pin: _, ...values }] = [edit.base, edit.values];
+  const isMoved = pin?.address === edit.values.address.trim() && !isSame(pin, basePin);
+  const position = isMoved ? { lat: pin.lat, lng: pin.lng } : undefined;
+  if (base.name === '') return { id, fields: { ...checked, ...position } };
+  const changes = editBetween(base, values, checked);
+  const pinBase = position && basePin && { lat: basePin.lat, lng: basePin.lng };
+  return { id, changes: { ...changes, ...position, base: { ...changes.base, ...pinBase } } };
+}
+
+const describe: Describe<Values> = (field, values) => {
+  if (field === 'category') {
+    const value = t(`businesses.directory.category.${values.category}`);
+    return { label: t('businesses.directory.categories'), value };
+  }
+  if (field === 'pin' || field === 'photoUrls') {
+    const { pin } = values;
+    const value = pin ? `${pin.address} (${pin.lat.toFixed(4)}, ${pin.lng.toFixed(4)})` : '';
+    return { label: t('businesses.console.pin.label'), value };
+  }
+  return { label: t(`businesses.console.form.${field}`), value: values[field] };
+};
 
 /** Edits `saved`, or makes a new listing when there is none. */
 export function useListingEditor(
   saved: Listing | undefined,
   onSaved: (listing: OwnListing) => void,
 ): ListingEditor {
-  const { t } = useTranslation();
-  const [id] = useState(() => saved?.id ?? newClientId());
-  const form = useSchemaForm<Fields, Fields>(listingFields, {
-    name: saved?.name ?? '',
-    category: saved?.category,
-    address: saved?.address ?? '',
-    phone: saved?.phoneLabel ?? '',
-    hours: saved?.hours ?? '',
-    description: saved?.description ?? '',
-  });
-  const { control } = form;
-  const { isDirty, dirtyFields, isSubmitting } = useFormState({ control });
-  const [firstPhotos] = useState(saved?.photoUrls ?? []);
-  const [photoKeys, editPhotoKeys] = useState(firstPhotos);
-  const photos = usePhotoList(photoKeys, editPhotoKeys);
-  const pin = useListingPin(useWatch({ control, name: 'address' }), saved);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const arePhotosChanged = photoKeys.join() !== firstPhotos.join();
-  const movedPin = pin.state.kind === 'placed' ? pin.state.position : null;
-  const allowLeaving = useDiscardGuard(isDirty || arePhotosChanged || movedPin !== null);
-
-  const outcome = {
-    onSuccess(listing: OwnListing): void {
-      cacheReply(businessesApi.read, { params: { id } }, listing);
-      allowLeaving();
-      onSaved(listing);
-      void releasePhotos(photoKeys);
-    },
-    onError(error: Error): void {
+  const initial = valuesOf(saved);
+  const { form, values, saving, choice } = useSavedForm({
+    kind: listingSave,
+    schema: listingForm,
+    id: saved?.id,
+    initial,
+    toInput,
+    photosIn: ({ photoUrls }) => photoUrls,
+    describe,
+    onDone: onSaved,
+    onFailure: (error): void => {
+      // The photos have no place for an error of their own.
+      if (isRefusal(error) && error.details.fields?.photoUrls) return showFailure(error);
       form.showFailure(error);
       if (isRefusal(error, 'address_unknown')) setIsPickerOpen(true);
     },
-  };
-  const create = useApiMutation(businessesApi.create, outcome);
-  const update = useApiMutation(businessesApi.update, outcome);
-
-  async function send(fields: Fields): Promise<void> {
-    const photoUrls = await photos.urlsToSave();
-    if (!photoUrls) return showToast(t('photos.notAllUploaded'), { tone: 'error' });
-    if (!saved) return create.mutate({ body: { id, ...fields, ...movedPin, photoUrls } });
-    // Only what changed, since the form may have opened on an old cached copy.
-    const changed = Object.entries(fields).filter(([name]) => dirtyFields[name as keyof Fields]);
-    const body = {
-      ...Object.fromEntries(changed),
-      ...movedPin,
-      ...(arePhotosChanged && { photoUrls }),
-    };
-    update.mutate({ params: { id }, body });
-  }
+  });
 
   return {
-    control,
-    photos,
-    pin,
+    control: form.control,
+    photos: usePhotoList(values.photoUrls, (change) =>
+      form.setValue('photoUrls', change(form.getValues('photoUrls'))),
+    ),
+    pin: useListingPin(values.address, values.pin, !isSame(values.pin, initial.pin)),
     picker: {
       isOpen: isPickerOpen,
       open: () => setIsPickerOpen(true),
       close: () => setIsPickerOpen(false),
-      confirm: (position) => {
-        pin.place(position);
+      confirm: ({ lat, lng }) => {
+        form.setValue('pin', { lat, lng, address: values.address.trim() });
         form.clearErrors('address');
         setIsPickerOpen(false);
       },
     },
-    save: () => void form.handleSubmit(send)(),
-    isSaving: isSubmitting || create.isPending || update.isPending,
+    saving,
+    choice,
   };
 }

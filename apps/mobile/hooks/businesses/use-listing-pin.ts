@@ -1,7 +1,5 @@
-import type { Listing } from '@dos/core/api/businesses/listings';
 import { placesApi, type Geocoded } from '@dos/core/api/places';
 import type { Position } from '@dos/core/places/grid';
-import { useState } from 'react';
 import { useApiQuery } from '@/hooks/api/use-api';
 import { useSettled } from '@/hooks/ui/use-settled';
 
@@ -17,20 +15,18 @@ export interface ListingPin {
   state: PinState;
   /** Where the picker opens. */
   start: Position | undefined;
-  place: (position: Position) => void;
 }
 
-/** Where a listing will stand. A pin belongs to the address that it was placed for. */
-export function useListingPin(typedAddress: string, saved: Listing | undefined): ListingPin {
+/** A pin belongs to the address that it was placed for. */
+export interface Pin extends Position {
+  address: string;
+}
+
+/** Where a listing will stand. `pin` is the form's, and `isMoved` says that it is not yet saved. */
+export function useListingPin(typedAddress: string, pin: Pin | null, isMoved: boolean): ListingPin {
   const address = typedAddress.trim();
-  const [pin, setPin] = useState(
-    saved && {
-      kind: 'saved' as 'saved' | 'placed',
-      position: { lat: saved.lat, lng: saved.lng },
-      address: saved.address,
-    },
-  );
-  const ownPin = pin?.address === address ? pin : undefined;
+  const position = pin ? { lat: pin.lat, lng: pin.lng } : undefined;
+  const ownPin = pin?.address === address ? position : undefined;
   const isSettled = useSettled(address, TYPING_PAUSE_MS) === address;
   const { data: found, error } = useApiQuery(
     placesApi.geocode,
@@ -39,7 +35,7 @@ export function useListingPin(typedAddress: string, saved: Listing | undefined):
   );
 
   function describe(): PinState {
-    if (ownPin) return ownPin;
+    if (ownPin) return { kind: isMoved ? 'placed' : 'saved', position: ownPin };
     if (found) return { kind: 'found', position: found };
     if (error) return { kind: 'failed', error };
     return { kind: address === '' ? 'empty' : 'finding' };
@@ -47,7 +43,6 @@ export function useListingPin(typedAddress: string, saved: Listing | undefined):
 
   return {
     state: describe(),
-    start: ownPin?.position ?? found ?? pin?.position,
-    place: ({ lat, lng }) => setPin({ kind: 'placed', position: { lat, lng }, address }),
+    start: ownPin ?? found ?? position,
   };
 }

@@ -1,21 +1,23 @@
 import { chatApi, type Message } from '@dos/core/api/chat';
 import { limits } from '@dos/core/limits';
 import { textLength } from '@dos/core/text';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { askForNotifications } from '@/hooks/inbox/use-push';
 import { useSinglePhoto, type SinglePhoto } from '@/hooks/photos/use-single-photo';
+import { FailedUploadError } from '@/hooks/saving/save-kind';
+import { useSave } from '@/hooks/saving/use-save';
 import { refresh } from '@/lib/api/cache';
 import { isRefusal } from '@/lib/api/failures';
 import { showFailure } from '@/lib/toast';
 import {
   beginAttempt,
   editDraft,
+  readDraft,
   settleAttempt,
   useChatDraft,
   type ChatDraft,
 } from '@/stores/chat/drafts';
-import { sendMessage } from './send-message';
+import { messageSave } from './message-save';
 
 interface Composer {
   draft: ChatDraft;
@@ -23,25 +25,35 @@ interface Composer {
   length: number;
   canSend: boolean;
   setText: (text: string) => void;
-  removePhoto: () => void;
   send: () => void;
 }
 
-/** What is typed stays in the draft until the server has it. */
+function isSendable({ text, photoUrl }: ChatDraft): boolean {
+  const length = textLength(text.trim());
+  return (length > 0 || photoUrl !== null) && length <= limits.message;
+}
+
+/** What is typed or picked stays in the draft until the server has it. */
 export function useComposer(conversationId: string, messages: Message[] | undefined): Composer {
   const draft = useChatDraft(conversationId);
-  const photo = useSinglePhoto((photoUrl) => editDraft(conversationId, { photoUrl }));
-  const { mutate, isPending } = useMutation({
-    mutationFn: async () => {
-      const attempt = beginAttempt(conversationId);
-      await sendMessage({ type: 'message:send', conversationId, ...attempt });
-      settleAttempt(conversationId, attempt.id);
+  const saving = useSave(messageSave, conversationId, {
+    prepare: () => {
+      if (!isSendable(readDraft(conversationId))) return null;
+      const input = { ...beginAttempt(conversationId), conversationId };
+      return { input, photoKeys: input.photoUrl ? [input.photoUrl] : [] };
     },
-    onSuccess: () => void askForNotifications(),
-    onError: (error) => {
-      showFailure(error);
+    // What was typed since is the next message.
+    settle: () => false,
+    onDone: () => void askForNotifications(),
+    onFailure: (error) => {
+      // The photo says why itself.
+      if (!(error instanceof FailedUploadError)) showFailure(error);
       if (isRefusal(error, 'forbidden', 'not_found')) void refresh(chatApi.read, chatApi.list);
     },
+  });
+  const photo = useSinglePhoto(draft.photoUrl, (photoUrl) => {
+    editDraft(conversationId, { photoUrl });
+    saving.cancelIfWaiting();
   });
 
   // Its acknowledgement was lost, but catching up shows that it arrived.
@@ -50,19 +62,12 @@ export function useComposer(conversationId: string, messages: Message[] | undefi
     if (arrivedId) settleAttempt(conversationId, arrivedId);
   }, [conversationId, arrivedId]);
 
-  const length = textLength(draft.text.trim());
-  const hasContent = length > 0 || draft.photoUrl !== null;
-  const isUploading = photo.previewUrl !== undefined || photo.progress !== null;
   return {
     draft,
     photo,
-    length,
-    canSend: hasContent && length <= limits.message && !isUploading && !isPending,
+    length: textLength(draft.text.trim()),
+    canSend: isSendable(draft) && !saving.isSaving,
     setText: (text) => editDraft(conversationId, { text }),
-    removePhoto: () => {
-      photo.cancel();
-      editDraft(conversationId, { photoUrl: null });
-    },
-    send: () => mutate(),
+    send: saving.submit,
   };
 }

@@ -1,23 +1,45 @@
-import { dogsApi, type CaredDog } from '@dos/core/api/dogs';
-import { fieldRefusal } from '@dos/core/api/errors';
-import { uploadedUrls } from '@/hooks/photos/uploads';
+import { dogsApi, isCaredFor, type CaredDog } from '@dos/core/api/dogs';
+import { fieldsIn, fieldsNotIn, reversed } from '@dos/core/edits';
+import { t } from 'i18next';
+import type { SaveContent } from '@/hooks/saving/pipeline';
+import type { SaveKind } from '@/hooks/saving/save-kind';
 import { cacheReply, editCachedPages } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
-import { isRefusal } from '@/lib/api/failures';
-import { changesTo, draftValues, type DogDraft } from '@/stores/dogs/draft';
-import { discardDraft, useDogDrafts } from '@/stores/dogs/drafts';
+import { navigationRef } from '@/lib/navigation-ref';
+import {
+  changesTo,
+  draftValues,
+  otherAnswers,
+  pruned,
+  rebased,
+  type DraftChanges,
+} from '@/stores/dogs/draft';
+import { DOG_SAVE, draftOf, putDraft } from '@/stores/dogs/drafts';
 import { toFields } from '@/stores/dogs/form-values';
-import { forgetUploads } from '@/stores/photos/uploads';
-import { findErrors, firstErrorField } from './validation';
+import { withUploadedUrls } from '@/stores/photos/uploads';
+import type { Save } from '@/stores/saving/saves';
 
-/** Nothing was sent, because a photo would have been left out. */
-export class FailedUploadError extends Error {}
-
-function currentDraft(id: string): DogDraft | undefined {
-  return useDogDrafts.getState().drafts[id];
+interface DogInput {
+  id: string;
+  name: string;
+  isNew: boolean;
+  body: DraftChanges;
 }
 
-function showSaved(saved: CaredDog): void {
+/** A dog's draft as one save, of a new dog if `dog` is undefined. */
+export function draftAsSave(id: string, dog: CaredDog | undefined): SaveContent<DogInput> {
+  const draft = draftOf(id);
+  const values = draftValues(dog, draft);
+  const fields = toFields(values);
+  const body = dog ? changesTo(dog, draft) : { ...fields, photoUrls: values.photoKeys };
+  return {
+    input: { id, name: fields.name, isNew: !dog, body },
+    photoKeys: values.photoKeys,
+    form: { values: draft?.edits ?? {}, base: draft?.base ?? {} },
+  };
+}
+
+function showDog(saved: CaredDog): void {
   cacheReply(dogsApi.read, { params: { id: saved.id } }, saved);
   editCachedPages(dogsApi.mine, (dogs) =>
     dogs.some(({ id }) => id === saved.id)
@@ -26,41 +48,45 @@ function showSaved(saved: CaredDog): void {
   );
 }
 
-async function sendDraft(id: string, dog: CaredDog | undefined): Promise<CaredDog> {
-  const draft = currentDraft(id);
-  const values = draftValues(dog, draft);
-  const fields = toFields(values);
-  const errors = findErrors(fields);
-  const invalid = firstErrorField(errors);
-  if (invalid) throw fieldRefusal(invalid, errors[invalid] ?? '');
-
-  const photoUrls = await uploadedUrls(values.photoKeys);
-  // The form stays in use while photos upload, and what is saved must be what it shows.
-  if (currentDraft(id) !== draft) return sendDraft(id, dog);
-  if (!photoUrls) throw new FailedUploadError();
-
-  const saved = dog
-    ? await request(dogsApi.update, {
-        params: { id },
-        body: dogsApi.update.body.parse(changesTo(dog, draft, photoUrls)),
-      })
-    : await request(dogsApi.create, {
-        body: dogsApi.create.body.parse({ ...fields, id, photoUrls }),
-      });
-  showSaved(saved);
-  // Anything typed while the request was out stays as a draft.
-  if (currentDraft(id) === draft) discardDraft(id);
-  return saved;
+/** Whatever was typed since stays in the draft, as an edit of what was saved. */
+function settleDraft({ id, form, stage }: Save, savedFields?: string[]): void {
+  const draft = draftOf(id);
+  if (!draft || !form || stage === 'withdrawn') return;
+  const settled = rebased(draft, form.values, savedFields ?? fieldsIn(form.values));
+  const isPhotoLeft = savedFields?.includes('photoUrls') === false;
+  putDraft(id, pruned(isPhotoLeft ? settled : withUploadedUrls(settled)), false);
 }
 
-/** Saves a dog's draft, as a new dog if `dog` is undefined. On any failure the draft stays whole. */
-export async function saveDraft(id: string, dog: CaredDog | undefined): Promise<CaredDog> {
-  try {
-    return await sendDraft(id, dog);
-  } catch (error) {
-    if (!isRefusal(error, 'photo_unavailable')) throw error;
-    // The server deletes uploads that wait too long for a save. This phone still has its copies.
-    forgetUploads(currentDraft(id)?.edits.photoKeys ?? []);
-    return await sendDraft(id, dog);
-  }
-}
+export const dogSave: SaveKind<DogInput, CaredDog> = {
+  name: DOG_SAVE,
+  send: async ({ id, isNew, body }) =>
+    isNew
+      ? request(dogsApi.create, { body: dogsApi.create.body.parse({ ...body, id }) })
+      : request(dogsApi.update, { params: { id }, body: dogsApi.update.body.parse(body) }),
+  async find({ id, isNew, body }, save) {
+    const dog = await request(dogsApi.read, { params: { id } });
+    if (!isCaredFor(dog)) return null;
+    if (isNew) return dog;
+    const sent = dogsApi.update.body.parse(body);
+    const missing = fieldsNotIn(dog, sent);
+    if (missing.length === 0) return dog;
+    // It may have arrived, with another carer changing part of it since.
+    showDog(dog);
+    settleDraft(save, otherAnswers(fieldsIn(sent), missing));
+    return null;
+  },
+  undo: ({ id, isNew, body }) =>
+    isNew
+      ? request(dogsApi.remove, { params: { id } })
+      : request(dogsApi.update, {
+          params: { id },
+          body: reversed(dogsApi.update.body.parse(body)),
+        }),
+  onSaved: (dog, save) => {
+    showDog(dog);
+    settleDraft(save);
+  },
+  onConflict: showDog,
+  title: ({ input: { name } }) => t('saving.titles.dog', { name }),
+  reopen: ({ id }) => navigationRef.navigate('DogEditor', { dogId: id }),
+};

@@ -1,37 +1,43 @@
 import type { CaredDog } from '@dos/core/api/dogs';
-import { useEffect } from 'react';
-import { useAccount } from '@/hooks/account/use-account';
+import { fieldsNotIn } from '@dos/core/edits';
 import { changesTo, draftValues } from '@/stores/dogs/draft';
-import { useDogDrafts } from '@/stores/dogs/drafts';
+import { DOG_SAVE, useDogDrafts } from '@/stores/dogs/drafts';
 import type { DogValues } from '@/stores/dogs/form-values';
-import { sweepPhotos } from '@/stores/photos/cleanup';
-import { useUploadedUrls } from '@/stores/photos/uploads';
+import { withUploadedUrls } from '@/stores/photos/uploads';
+import { isAt, isOpen, useSaves } from '@/stores/saving/saves';
 import { useMyDogs } from './use-dogs';
 
-/** The dog that the user began to add and has not saved. */
-export function useUnfinishedDog(): { id: string; values: DogValues } | undefined {
-  const { newDogId: id, drafts } = useDogDrafts();
+export interface UnfinishedDog {
+  id: string;
+  values: DogValues;
+  /** Its id is taken: the next new dog must not reuse it. */
+  isBeingSaved: boolean;
+}
+
+/** The dogs that the user began to add, and that are not known to be saved. */
+export function useUnfinishedDogs(): UnfinishedDog[] {
+  const { newDogIds, drafts } = useDogDrafts();
+  const { saves } = useSaves();
   const { data } = useMyDogs();
-  // If only a save's reply was lost the dog exists, and the next new dog must not reuse its id.
-  if (!id || !drafts[id] || data?.items.some((dog) => dog.id === id)) return undefined;
-  return { id, values: draftValues(undefined, drafts[id]) };
+  return newDogIds
+    .filter((id) => drafts[id] && !data?.items.some((dog) => dog.id === id))
+    .map((id) => ({
+      id,
+      values: draftValues(undefined, drafts[id]),
+      isBeingSaved: isOpen(saves.find(isAt({ kind: DOG_SAVE, id }))),
+    }));
+}
+
+/** Drafts for dogs that the user no longer cares for. They stay until they are discarded. */
+export function useStrandedDrafts(): Omit<UnfinishedDog, 'isBeingSaved'>[] {
+  const { newDogIds, drafts } = useDogDrafts();
+  const dogs = useMyDogs().data?.items;
+  return Object.keys(drafts)
+    .filter((id) => drafts[id] && !newDogIds.includes(id) && dogs?.every((dog) => dog.id !== id))
+    .map((id) => ({ id, values: draftValues(undefined, drafts[id]) }));
 }
 
 export function useHasUnsavedChanges(dog: CaredDog): boolean {
   const draft = useDogDrafts(({ drafts }) => drafts[dog.id]);
-  const { urls } = useUploadedUrls();
-  const photoUrls = draftValues(dog, draft).photoKeys.map((key) => urls[key] ?? key);
-  return Object.keys(changesTo(dog, draft, photoUrls)).length > 0;
-}
-
-/** Once a launch, deletes the photo files that no draft needs. */
-export function useDraftPhotoSweep(): void {
-  const { id } = useAccount();
-  useEffect(() => {
-    const drafts = Object.values(useDogDrafts.getState().drafts);
-    void sweepPhotos(
-      id,
-      drafts.flatMap((draft) => draft?.edits.photoKeys ?? []),
-    );
-  }, [id]);
+  return fieldsNotIn(dog, withUploadedUrls(changesTo(dog, draft))).length > 0;
 }

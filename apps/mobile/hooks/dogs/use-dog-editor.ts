@@ -1,25 +1,32 @@
 import type { CaredDog } from '@dos/core/api/dogs';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { revealFirstError } from '@/hooks/forms/first-error';
 import { usePhotoList, type PhotoList } from '@/hooks/photos/use-photo-list';
-import { isRefusal } from '@/lib/api/failures';
+import type { ConflictChoice } from '@/hooks/saving/conflicts';
+import { FailedUploadError } from '@/hooks/saving/save-kind';
+import { useSave, type Saving } from '@/hooks/saving/use-save';
+import { currentIn, isRefusal } from '@/lib/api/failures';
 import { showFailure } from '@/lib/toast';
-import { draftValues } from '@/stores/dogs/draft';
-import { discardDraft, editDraft, useDogDrafts } from '@/stores/dogs/drafts';
+import { conflictsIn, draftValues, isBeyondRole, pruned, resolved } from '@/stores/dogs/draft';
+import { discardDraft, draftOf, editDraft, putDraft, useDogDrafts } from '@/stores/dogs/drafts';
 import { toFields, type DogFields, type DogValues } from '@/stores/dogs/form-values';
-import { FailedUploadError, saveDraft } from './save';
+import { describeAnswer } from './answer-wording';
+import { dogSave, draftAsSave } from './save';
 import { findErrors, firstErrorField, type DogErrors } from './validation';
 
 export interface DogEditor {
+  /** Undefined until a new dog has been saved. */
+  dog: CaredDog | undefined;
   values: DogValues;
   /** The values as they would be saved. */
   fields: DogFields;
   errors: DogErrors;
   photos: PhotoList;
   hasDraft: boolean;
-  isSaving: boolean;
+  /** The draft holds a change that only the owner may make, and that a save leaves out. */
+  isBeyondRole: boolean;
+  saving: Saving;
+  choice: ConflictChoice | undefined;
   edit: (change: Partial<DogValues>) => void;
   save: () => void;
   discard: () => void;
@@ -28,7 +35,7 @@ export interface DogEditor {
 interface Options {
   id: string;
   /** Undefined while adding a dog. */
-  dog: CaredDog | undefined;
+  dog?: CaredDog;
   onSaved: (dog: CaredDog) => void;
 }
 
@@ -42,56 +49,99 @@ function errorsSoFar(fields: DogFields): DogErrors {
   };
 }
 
-export function useDogEditor({ id, dog, onSaved }: Options): DogEditor {
-  const { t } = useTranslation();
+export function useDogEditor({ id, onSaved, ...given }: Options): DogEditor {
   const draft = useDogDrafts(({ drafts }) => drafts[id]);
+  const [added, setAdded] = useState<CaredDog>();
+  const dog = given.dog ?? added;
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
   const [refusals, setRefusals] = useState<DogErrors>({});
+  const [failure, setFailure] = useState<Error>();
 
-  const saving = useMutation({
-    mutationFn: () => saveDraft(id, dog),
-    onSuccess: () => setHasTriedSaving(false),
-    onError: (error) => {
+  function showErrors(refused: DogErrors): void {
+    setHasTriedSaving(true);
+    setRefusals(refused);
+    revealFirstError();
+  }
+
+  const saving = useSave(dogSave, id, {
+    prepare: (justSaved = dog) => {
+      const errors = findErrors(toFields(draftValues(justSaved, draftOf(id))));
+      if (!firstErrorField(errors)) return draftAsSave(id, justSaved);
+      showErrors({});
+      return null;
+    },
+    settle: (saved) => {
+      setAdded(saved);
+      setHasTriedSaving(false);
+      return draftOf(id) !== undefined;
+    },
+    onDone: onSaved,
+    onFailure: (error) => {
+      setFailure(error);
       if (error instanceof FailedUploadError) return revealFirstError();
+      const current = currentIn(error) as CaredDog | undefined;
+      if (current && !given.dog) setAdded(current);
+      if (current && conflictsIn(current, draftOf(id)).length > 0) return;
       const atFields = (isRefusal(error) && error.details.fields) || {};
-      if (!firstErrorField(atFields)) return showFailure(error);
-      setHasTriedSaving(true);
-      setRefusals(atFields);
-      revealFirstError();
+      if (firstErrorField(atFields)) showErrors(atFields);
+      else showFailure(error);
     },
   });
 
-  // A new dog's draft is gone once it is saved, and the form must not go blank as it slides away.
-  const values = draftValues(dog ?? saving.data, draft);
+  const values = draftValues(dog, draft);
   const fields = toFields(values);
 
   function edit(change: (current: DogValues) => Partial<DogValues>): void {
     setRefusals({});
     editDraft(id, dog, change);
+    saving.amend();
+  }
+
+  function save(): void {
+    setRefusals({});
+    setFailure(undefined);
+    saving.submit();
+  }
+
+  function choice(): ConflictChoice | undefined {
+    if (!dog || !draft || !currentIn(failure)) return undefined;
+    const conflicts = conflictsIn(dog, draft);
+    if (conflicts.length === 0) return undefined;
+    return {
+      conflicts: conflicts.map((field) => {
+        const { label, value: mine } = describeAnswer(field, fields);
+        return { field, label, mine, theirs: describeAnswer(field, dog).value };
+      }),
+      resolve: (yielded) => {
+        putDraft(id, pruned(resolved(dog, draft, yielded)));
+        save();
+      },
+      dismiss: () => setFailure(undefined),
+    };
   }
 
   const photos = usePhotoList(values.photoKeys, (change) =>
     edit(({ photoKeys }) => ({ photoKeys: change(photoKeys) })),
   );
 
-  const isHeldUp = saving.error instanceof FailedUploadError && photos.hasFailedUpload;
+  const isHeldUp = failure instanceof FailedUploadError && photos.hasFailedUpload;
 
   return {
+    dog,
     values,
     fields,
     errors: {
       ...(hasTriedSaving ? findErrors(fields) : errorsSoFar(fields)),
-      photoUrls: isHeldUp ? t('photos.notAllUploaded') : undefined,
+      photoUrls: isHeldUp ? failure.message : undefined,
       ...refusals,
     },
     photos,
     hasDraft: draft !== undefined,
-    isSaving: saving.isPending,
+    isBeyondRole: isBeyondRole(dog, draft),
+    saving,
+    choice: choice(),
     edit: (change) => edit(() => change),
-    save: () => {
-      setRefusals({});
-      saving.mutate(undefined, { onSuccess: (saved) => onSaved(saved) });
-    },
+    save,
     discard: () => discardDraft(id),
   };
 }

@@ -13,12 +13,16 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved input is left. Call the result once the input is saved. */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isSaved.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return () => {

@@ -2,6 +2,7 @@ import {
   entryField,
   type EntryContent,
   type EntryField,
+  type EntryFields,
   type HealthType,
 } from '@dos/core/api/health';
 import { t } from 'i18next';
@@ -31,12 +32,16 @@ export function fieldLabel(type: HealthType, field: EntryField): string {
     : t(`health.field.${field}`);
 }
 
+export function shownValue(entry: EntryFields, field: EntryField): string {
+  const value = entry[field];
+  return value && isDateField(field) ? formatDay(value) : (value ?? '');
+}
+
 /** A line such as "Vet: Park Vets" for each filled field that is not shown elsewhere. */
 export function detailLines(entry: EntryContent, shownElsewhere: EntryField[]): string[] {
   return fieldsOf(entry).flatMap((field) => {
-    const value = entry[field];
-    if (value === null || shownElsewhere.includes(field)) return [];
-    return `${fieldLabel(entry.type, field)}: ${isDateField(field) ? formatDay(value) : value}`;
+    if (entry[field] === null || shownElsewhere.includes(field)) return [];
+    return `${fieldLabel(entry.type, field)}: ${shownValue(entry, field)}`;
   });
 }
 

@@ -74,7 +74,11 @@ it('sends an edit made while the add is in flight after it, with only its own fi
   reply();
   await drained();
 
-  expect(writes()[1].body).toEqual({ notes: 'Sore leg', editId: expect.any(String) });
+  expect(writes()[1].body).toEqual({
+    notes: 'Sore leg',
+    base: { notes: null },
+    editId: expect.any(String),
+  });
   expect(entries.get('a').notes).toBe('Sore leg');
   await eventually(() => expect(result.current.data).toMatchObject([{ notes: 'Sore leg' }]));
 });
@@ -135,7 +139,7 @@ it('does not lose an acknowledged entry to a read that began before it', async (
   replies.forEach((reply) => reply());
 });
 
-it('flags a refused edit, syncs the next, and sends the fix with the refused fields', async () => {
+it('flags a refused edit, syncs the next, and sends the fix in its place', async () => {
   const { answers, entries } = serveRecord(entryOf('a'));
   const { result } = await launchApp();
   await setOffline(true);
@@ -148,7 +152,7 @@ it('flags a refused edit, syncs the next, and sends the fix with the refused fie
   expect(entries.has('b')).toBe(true);
   expect(result.current.data[0]).toMatchObject({ notes: 'Kept', problem: 'Check the date.' });
   expect(result.current.badge).toBe(1);
-  change(result.current.data[0], { nextDueDate: '2026-09-01' });
+  change(entryOf('a'), { notes: 'Kept', nextDueDate: '2026-09-01' });
   await drained();
   expect(entries.get('a')).toMatchObject({ nextDueDate: '2026-09-01', notes: 'Kept' });
 });

@@ -1,6 +1,6 @@
 import { dogsApi } from '@dos/core/api/dogs';
-import { ERROR_STATUS, type Refusal } from '@dos/core/api/errors';
-import { healthApi, type HealthEntry } from '@dos/core/api/health';
+import type { Refusal } from '@dos/core/api/errors';
+import { healthApi, healthEntry, type HealthEntry } from '@dos/core/api/health';
 import {
   changesOf,
   isWaiting,
@@ -8,19 +8,16 @@ import {
   withRefused,
   type QueuedEdit,
 } from '@dos/core/health/queue';
-import { onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { openSubject } from '@/hooks/inbox/open-subject';
+import { keepTrying } from '@/hooks/saving/keep-trying';
 import { refresh } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
-import { isRefusal } from '@/lib/api/failures';
+import { currentIn, isFinal, isRefusal } from '@/lib/api/failures';
 import { showToast } from '@/lib/toast';
 import { useSession } from '@/stores/account/session';
 import { updateHealthQueue, useHealthQueue } from '@/stores/health/queue';
 import { cacheEntry } from './records';
-
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 60_000;
 
 /** The entry as the server now has it, or null if it has none. */
 async function send(edit: QueuedEdit): Promise<HealthEntry | null> {
@@ -30,8 +27,11 @@ async function send(edit: QueuedEdit): Promise<HealthEntry | null> {
     if (kind === 'delete') return await request(healthApi.remove, { params }).then(() => null);
     const reply = await (kind === 'add'
       ? request(healthApi.create, { params, body: entry })
-      : request(healthApi.update, { params, body: { ...changesOf(edit), editId: edit.id } }));
-    // An empty 200 from a captive portal must not count as saved.
+      : request(healthApi.update, {
+          params,
+          body: { ...changesOf(edit), base: edit.base, editId: edit.id },
+        }));
+    // A captive portal's JSON must not count as saved.
     return healthApi.create.response.parse(reply);
   } catch (error) {
     // An earlier try went through and its reply was lost, or another carer got there first.
@@ -40,16 +40,13 @@ async function send(edit: QueuedEdit): Promise<HealthEntry | null> {
   }
 }
 
-/** The server read the edit and said no, so sending it again would not help. */
-function isFinal(error: unknown): error is Refusal {
-  if (!isRefusal(error)) return false;
-  const status = ERROR_STATUS[error.code];
-  return status < 500 && status !== 401 && status !== 429;
-}
-
-function flag({ id, dogId, entry }: QueuedEdit, { code, message }: Refusal): void {
+function flag({ id, dogId, entry }: QueuedEdit, refusal: Refusal): void {
   if (!useHealthQueue.getState().edits.some((edit) => edit.id === id)) return;
-  const problem = code === 'not_found' ? t('health.notFound') : message;
+  const { code, message } = refusal;
+  const current = healthEntry.safeParse(currentIn(refusal)).data;
+  if (current) cacheEntry(dogId, entry.id, current);
+  const reason = current ? t('saving.entryConflict') : message;
+  const problem = code === 'not_found' ? t('health.notFound') : reason;
   updateHealthQueue((queue) => withRefused(queue, id, problem));
   if (code === 'not_found') void refresh(dogsApi.mine);
   showToast(t('health.refusedToast', { title: entry.title }), {
@@ -76,38 +73,9 @@ async function replay(edit: QueuedEdit): Promise<void> {
 /** Sends this session's queued edits one at a time, in order, until the result is called. */
 export function startHealthSync(): () => void {
   const { session } = useSession.getState();
-  let isStopped = false;
-  let isSending = false;
-  let retryMs = FIRST_RETRY_MS;
-  let retry: ReturnType<typeof setTimeout> | undefined;
-
-  function nextEdit(): QueuedEdit | undefined {
-    if (isStopped || useSession.getState().session !== session) return undefined;
-    return onlineManager.isOnline() ? useHealthQueue.getState().edits.find(isWaiting) : undefined;
-  }
-
-  async function drain(): Promise<void> {
-    if (isSending) return;
-    isSending = true;
-    clearTimeout(retry);
-    try {
-      for (let edit = nextEdit(); edit; edit = nextEdit()) {
-        await replay(edit);
-        retryMs = FIRST_RETRY_MS;
-      }
-    } catch {
-      if (nextEdit()) retry = setTimeout(drain, retryMs);
-      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
-    } finally {
-      isSending = false;
-    }
-  }
-
-  const subscriptions = [useHealthQueue.subscribe(drain), onlineManager.subscribe(drain)];
-  void drain();
-  return () => {
-    isStopped = true;
-    clearTimeout(retry);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-  };
+  return keepTrying(async () => {
+    const edit = useHealthQueue.getState().edits.find(isWaiting);
+    // Its result changes the queue, which brings the next.
+    if (edit && useSession.getState().session === session) await replay(edit);
+  }, useHealthQueue.subscribe);
 }

@@ -17,15 +17,18 @@ export function useMutedTopics(): MutedTopics {
   const { mutate, isPending, variables } = useMutation({
     // In turn, so that the last of several quick changes is the one that holds.
     scope: { id: 'muted-topics' },
-    mutationFn: (mutedTopics: NotificationTopic[]) =>
-      request(profileApi.update, { body: { mutedTopics } }),
+    mutationFn: ({ was, mutedTopics }: Record<'was' | 'mutedTopics', NotificationTopic[]>) =>
+      request(profileApi.update, { body: { mutedTopics, base: { mutedTopics: was } } }),
     onSuccess: (saved) => cacheReply(profileApi.read, {}, saved),
     onError: showFailure,
   });
-  const muted = isPending ? variables : account.mutedTopics;
+  const muted = isPending ? variables.mutedTopics : account.mutedTopics;
   return {
     muted,
     setWanted: (topic, isWanted) =>
-      mutate([...muted.filter((other) => other !== topic), ...(isWanted ? [] : [topic])]),
+      mutate({
+        was: muted,
+        mutedTopics: [...muted.filter((other) => other !== topic), ...(isWanted ? [] : [topic])],
+      }),
   };
 }

@@ -7,7 +7,8 @@ import { serverUrl } from '@/lib/api/server-url';
 import { photoFiles } from '@/lib/device/images/files';
 import { sendFile } from '@/lib/device/images/send-file';
 import { shrinkPhoto } from '@/lib/device/images/shrink';
-import { isUnsaved, type PhotoKey } from '@/stores/photos/keys';
+import type { PhotoFormat } from '@/lib/device/images/types';
+import { isUnsaved, keyOfFile, originalFile, type PhotoKey } from '@/stores/photos/keys';
 import { noteUpload, updateTransfer, useTransfers, useUploadedUrls } from '@/stores/photos/uploads';
 import type { CheckedPhoto } from './choose';
 import { PhotoProblem, photoFailureMessage } from './problem';
@@ -15,13 +16,16 @@ import { PhotoProblem, photoFailureMessage } from './problem';
 /** A slow upload may take as long as it needs. One that stops moving for this long has failed. */
 const STALL_MS = 30_000;
 
+/** A connection that breaks on every upload is not worth a sixth try. */
+const MOST_INTERRUPTIONS = 5;
+
 const preparing = new Map<PhotoKey, Promise<void>>();
 const uploading = new Map<PhotoKey, Promise<string>>();
 
 /** A decoded photo can take 200 MB, so they are resized one at a time. */
 let lastInLine: Promise<unknown> = Promise.resolve();
 
-async function keepResizedCopy(key: PhotoKey, { uri, format }: CheckedPhoto): Promise<void> {
+async function keepResizedCopy(key: PhotoKey, uri: string, format: PhotoFormat): Promise<void> {
   const resized = await shrinkPhoto(uri, format).catch(() => {
     throw new PhotoProblem(format === 'heic' ? 'heic' : 'unreadable');
   });
@@ -37,23 +41,50 @@ async function showOwnCopy(key: PhotoKey): Promise<string | null> {
   return uri;
 }
 
-/** Shows a photo at once and makes the resized copy, which is all that is ever kept or sent. */
-export function preparePhoto(key: PhotoKey, photo: CheckedPhoto): Promise<void> {
-  updateTransfer(key, { uri: photo.uri });
+/** Makes the resized copy, which is all that is ever sent, and then deletes the original. */
+function resizeInTurn(
+  key: PhotoKey,
+  original: Promise<string>,
+  format: PhotoFormat,
+): Promise<void> {
   const prepared = lastInLine
-    .then(() => keepResizedCopy(key, photo))
+    .then(async () => keepResizedCopy(key, await original, format))
     .finally(() => {
       preparing.delete(key);
-      photo.release();
+      return Promise.allSettled([photoFiles.remove(originalFile(key, format))]);
     });
   preparing.set(key, prepared);
   lastInLine = Promise.allSettled([prepared]);
   return prepared;
 }
 
+/** So that a restart does not lose a photo that is waiting its turn. Resolves to where it now is. */
+async function keepOriginal(key: PhotoKey, { uri, format }: CheckedPhoto): Promise<string> {
+  const file = originalFile(key, format);
+  // With no room for the original, there may still be some for its resized copy.
+  await Promise.allSettled([photoFiles.keep(file, uri)]);
+  const kept = (await photoFiles.uriOf(file).catch(() => null)) ?? uri;
+  updateTransfer(key, { uri: kept });
+  return kept;
+}
+
+export function preparePhoto(key: PhotoKey, photo: CheckedPhoto): Promise<void> {
+  updateTransfer(key, {});
+  return resizeInTurn(key, keepOriginal(key, photo), photo.format).finally(photo.release);
+}
+
+/** Carries on with an original that an earlier launch did not get to. */
+async function resizeLeftOriginal(key: PhotoKey): Promise<string | null> {
+  const file = (await photoFiles.keys()).find((name) => keyOfFile(name) === key);
+  const uri = file && (await photoFiles.uriOf(file));
+  if (!uri) return null;
+  await resizeInTurn(key, Promise.resolve(uri), file.slice(key.length + 1) as PhotoFormat);
+  return showOwnCopy(key);
+}
+
 async function send(key: PhotoKey): Promise<string> {
   await preparing.get(key);
-  const uri = await showOwnCopy(key);
+  const uri = (await showOwnCopy(key)) ?? (await resizeLeftOriginal(key));
   if (!uri) throw new PhotoProblem('missing');
 
   const abort = new AbortController();
@@ -86,9 +117,12 @@ function uploadPhoto(key: PhotoKey): Promise<string> {
   updateTransfer(key, { progress: 0, failure: undefined });
   const upload = send(key)
     .catch((error: unknown) => {
-      const isWaitingForConnection = wasOffline && error instanceof OfflineError;
+      const interruptions =
+        (useTransfers.getState()[key]?.interruptions ?? 0) + (wasOffline ? 0 : 1);
+      const isWaitingForConnection =
+        error instanceof OfflineError && interruptions <= MOST_INTERRUPTIONS;
       const failure = { message: photoFailureMessage(error), isWaitingForConnection };
-      updateTransfer(key, { failure });
+      updateTransfer(key, { failure, interruptions });
       throw error;
     })
     .finally(() => uploading.delete(key));
@@ -109,11 +143,10 @@ export function resumeUpload(key: PhotoKey, isOnline: boolean): void {
 }
 
 /**
- * The URLs to save, in the order given. It waits for uploads under way and tries failed ones again.
- * Null if any photo is still not on the server: a save must never go ahead without it.
+ * Waits for uploads under way, and tries failed ones again. Resolves to why a photo is still not on
+ * the server, if one is not: a save must never go ahead without it.
  */
-export async function uploadedUrls(keys: readonly PhotoKey[]): Promise<string[] | null> {
+export async function uploadPhotos(keys: readonly PhotoKey[]): Promise<Error | undefined> {
   const results = await Promise.allSettled(keys.map(uploadPhoto));
-  const urls = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
-  return urls.length === keys.length ? urls : null;
+  return results.find((result) => result.status === 'rejected')?.reason;
 }

@@ -4,7 +4,7 @@ import { useIsOnline } from '@/hooks/api/use-is-online';
 import type { PhotoSource } from '@/lib/device/images/types';
 import { isUnsaved, type PhotoKey } from '@/stores/photos/keys';
 import { useTransfers } from '@/stores/photos/uploads';
-import { resumeUpload, uploadedUrls } from './uploads';
+import { resumeUpload } from './uploads';
 import { usePhotoChoice } from './use-photo-choice';
 
 export type PhotoListEdit = (keys: PhotoKey[]) => PhotoKey[];
@@ -20,8 +20,6 @@ export interface PhotoList {
   move: (key: PhotoKey, toIndex: number) => void;
   remove: (key: PhotoKey) => void;
   undoRemove: () => void;
-  /** Waits for the uploads. Null if one has failed, and then nothing should be saved. */
-  urlsToSave: () => Promise<string[] | null>;
 }
 
 function without(keys: PhotoKey[], key: PhotoKey): PhotoKey[] {
@@ -34,8 +32,8 @@ function placed(keys: PhotoKey[], key: PhotoKey, index: number): PhotoKey[] {
 }
 
 /**
- * Edits an ordered list of photos that the caller holds, in `useState(record.photoUrls)` or in a
- * draft. New photos upload in the background.
+ * Edits an ordered list of photos that the caller holds, in a form or in a draft.
+ * New photos upload in the background.
  */
 export function usePhotoList(keys: PhotoKey[], edit: (change: PhotoListEdit) => void): PhotoList {
   const isOnline = useIsOnline();
@@ -70,6 +68,5 @@ export function usePhotoList(keys: PhotoKey[], edit: (change: PhotoListEdit) => 
       setRemoved(removed.slice(0, -1));
       if (last) edit((all) => placed(all, last.key, last.index));
     },
-    urlsToSave: () => uploadedUrls(keys),
   };
 }

@@ -2,7 +2,7 @@ import type { Person } from '@dos/core/api/common';
 import { safetyApi, type ReportTarget } from '@dos/core/api/safety';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, type ApiMutation } from '@/hooks/api/use-api';
+import { useApiMutation } from '@/hooks/api/use-api';
 import type { MenuItem } from '@/hooks/ui/menu-item';
 import { dropMentionsOf } from '@/lib/api/cached-records';
 import { confirm } from '@/lib/device/confirm/confirm';
@@ -54,8 +54,4 @@ export function useSafetyMenu({ person, target, onBlocked }: SafetySubject): Men
       onPress: () => void askAndBlock(person.id),
     },
   ];
-}
-
-export function useReport(onError: (error: Error) => void): ApiMutation<typeof safetyApi.report> {
-  return useApiMutation(safetyApi.report, { onError });
 }

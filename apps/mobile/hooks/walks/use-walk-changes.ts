@@ -23,12 +23,6 @@ function noteGoing(walk: Walk): void {
   void askForNotifications();
 }
 
-export function useWalkCreation(
-  onRefused: (error: Error) => void,
-): ApiMutation<typeof walksApi.create> {
-  return useApiMutation(walksApi.create, { onSuccess: noteGoing, onError: onRefused });
-}
-
 export function useWalkChanges(): Changes {
   return {
     join: useApiMutation(walksApi.join, { onSuccess: noteGoing }),

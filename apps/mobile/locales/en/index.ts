@@ -16,6 +16,7 @@ import photos from './photos.json';
 import area from './places/area.json';
 import map from './places/map.json';
 import safety from './safety.json';
+import saving from './saving.json';
 import walks from './walks.json';
 
 export const en = {
@@ -33,5 +34,6 @@ export const en = {
   photos,
   places: { area, map },
   safety,
+  saving,
   walks,
 };

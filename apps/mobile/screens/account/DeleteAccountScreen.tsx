@@ -45,12 +45,13 @@ export function DeleteAccountScreen(): ReactNode {
         autoComplete="off"
         autoCorrect={false}
       />
+      {deletion.note !== undefined && <Banner icon="sync" tone="amber" message={deletion.note} />}
       <Button
         variant="danger"
         label={t('account.settings.deletion.submit')}
         disabled={!deletionRequest.safeParse({ confirm }).success}
         busy={deletion.isPending}
-        onPress={() => deletion.mutate({ body: { confirm } })}
+        onPress={() => deletion.deleteAccount(confirm)}
       />
     </Page>
   );

@@ -1,35 +1,42 @@
-import { displayName } from '@dos/core/api/account/profile';
+import { displayName as nameField } from '@dos/core/api/account/profile';
+import { editBetween } from '@dos/core/edits';
 import { limits } from '@dos/core/limits';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Page } from '@/components/layout/Page';
 import { AvatarField } from '@/components/photos/AvatarField';
+import { SaveState } from '@/components/saving/SaveState';
 import { Button } from '@/components/ui/Button';
-import { useAccount, useAccountUpdate } from '@/hooks/account/use-account';
-import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
-import { useSchemaForm } from '@/hooks/forms/use-schema-form';
+import { profileSave } from '@/hooks/account/profile-save';
+import { useAccount } from '@/hooks/account/use-account';
+import { useSavedForm } from '@/hooks/saving/use-saved-form';
 import type { ScreenProps } from '@/navigation/params';
 
-const profileForm = z.object({ displayName, avatarUrl: z.string().nullable() });
+const profileForm = z.object({ displayName: nameField, avatarUrl: z.string().nullable() });
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
-  const { control, formState, handleSubmit } = useSchemaForm(profileForm, {
-    displayName: account.displayName,
-    avatarUrl: account.avatarUrl,
+  const { id, displayName, avatarUrl } = useAccount();
+  const { form, saving, choice } = useSavedForm({
+    kind: profileSave,
+    schema: profileForm,
+    id,
+    initial: { displayName, avatarUrl },
+    toInput: (checked, { values, base }) => editBetween(base, values, checked),
+    photosIn: (values) => (values.avatarUrl ? [values.avatarUrl] : []),
+    describe: (field, values) =>
+      field === 'displayName'
+        ? { label: t('account.settings.profile.name'), value: values.displayName }
+        : {
+            label: t('photos.avatar.title'),
+            value: values.avatarUrl ? { photo: values.avatarUrl } : '',
+          },
+    onDone: () => navigation.goBack(),
   });
-  const [isPhotoPending, setIsPhotoPending] = useState(false);
-  const markSaved = useDiscardGuard(formState.isDirty || isPhotoPending);
-  const update = useAccountUpdate();
-
-  function close(): void {
-    markSaved();
-    navigation.goBack();
-  }
+  const { control } = form;
 
   return (
     <Page>
@@ -37,7 +44,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         control={control}
         name="avatarUrl"
         render={({ field: { value, onChange } }) => (
-          <AvatarField value={value} onChange={onChange} onPendingChange={setIsPhotoPending} />
+          <AvatarField value={value} onChange={onChange} />
         )}
       />
       <FormTextField
@@ -48,12 +55,8 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         limit={limits.name}
         autoComplete="nickname"
       />
-      <Button
-        label={t('common.save')}
-        busy={update.isPending}
-        disabled={isPhotoPending}
-        onPress={handleSubmit((body) => update.mutate({ body }, { onSuccess: close }))}
-      />
+      <SaveState saving={saving} choice={choice} />
+      <Button label={t('common.save')} busy={saving.isSaving} onPress={saving.submit} />
     </Page>
   );
 }

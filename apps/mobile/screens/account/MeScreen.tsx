@@ -10,7 +10,6 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAccount } from '@/hooks/account/use-account';
 import { useMyInvites } from '@/hooks/carers/use-carers';
-import { useDraftPhotoSweep } from '@/hooks/dogs/use-dog-drafts';
 import { useTabBadges } from '@/hooks/shell/use-tab-badges';
 
 export function MeScreen(): ReactNode {
@@ -19,7 +18,6 @@ export function MeScreen(): ReactNode {
   const account = useAccount();
   const badges = useTabBadges();
   const inviteCount = useMyInvites().data?.items.length;
-  useDraftPhotoSweep();
 
   const linkTo = (
     route:

@@ -1,7 +1,7 @@
 import { displayName } from '@dos/core/api/account/profile';
 import { limits } from '@dos/core/limits';
 import type { Position } from '@dos/core/places/grid';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -12,24 +12,25 @@ import { TabPage } from '@/components/layout/TabPage';
 import { AvatarField } from '@/components/photos/AvatarField';
 import { AreaChooser } from '@/components/places/AreaChooser';
 import { AreaPreview } from '@/components/places/AreaPreview';
+import { SaveState } from '@/components/saving/SaveState';
 import { Button } from '@/components/ui/Button';
-import { useAccount, useAccountUpdate } from '@/hooks/account/use-account';
+import { profileSave } from '@/hooks/account/profile-save';
+import { useAccount } from '@/hooks/account/use-account';
 import { useSignOut } from '@/hooks/account/use-leaving';
 import { useSchemaForm } from '@/hooks/forms/use-schema-form';
 import { useHomePosition } from '@/hooks/places/use-home-area';
 import { useNearestTown } from '@/hooks/places/use-places';
-import { isRefusal } from '@/lib/api/failures';
-import { showToast } from '@/lib/toast';
+import { useSave } from '@/hooks/saving/use-save';
+import { whenValid } from '@/hooks/saving/use-saved-form';
+import { showFailure } from '@/lib/toast';
 import { useSetupDraft } from '@/stores/account/setup-draft';
 
 export function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const home = useHomePosition();
-  const update = useAccountUpdate();
   const signOut = useSignOut();
   const { avatarUrl = account.avatarUrl, ...draft } = useSetupDraft();
-  const [isAvatarPending, setIsAvatarPending] = useState(false);
   const form = useSchemaForm(
     z.object({ displayName, area: z.custom<Position>(Boolean, t('places.area.missing')) }),
     {
@@ -51,15 +52,15 @@ export function ProfileSetupScreen(): ReactNode {
     [subscribe],
   );
 
-  const save = form.handleSubmit(async ({ area: { lat, lng }, ...profile }) => {
-    if (isAvatarPending) return showToast(t('places.area.avatarPending'));
-    try {
-      await update.mutateAsync({ body: { ...profile, avatarUrl, approxLat: lat, approxLng: lng } });
-      useSetupDraft.setState(useSetupDraft.getInitialState(), true);
-    } catch (error) {
-      // Every failure has been shown. A photo left for days has been deleted by the server.
-      if (isRefusal(error, 'photo_unavailable')) useSetupDraft.setState({ avatarUrl: null });
-    }
+  const saving = useSave(profileSave, account.id, {
+    prepare: () =>
+      whenValid(form, ({ area: { lat, lng }, ...profile }) => ({
+        input: { ...profile, avatarUrl, approxLat: lat, approxLng: lng },
+        photoKeys: avatarUrl ? [avatarUrl] : [],
+      })),
+    settle: () => false,
+    onDone: () => useSetupDraft.setState(useSetupDraft.getInitialState(), true),
+    onFailure: showFailure,
   });
 
   return (
@@ -67,8 +68,10 @@ export function ProfileSetupScreen(): ReactNode {
       <Page>
         <AvatarField
           value={avatarUrl}
-          onChange={(url) => useSetupDraft.setState({ avatarUrl: url })}
-          onPendingChange={setIsAvatarPending}
+          onChange={(key) => {
+            useSetupDraft.setState({ avatarUrl: key });
+            saving.cancelIfWaiting();
+          }}
         />
         <FormTextField
           control={form.control}
@@ -92,11 +95,8 @@ export function ProfileSetupScreen(): ReactNode {
             }}
           />
         </Field>
-        <Button
-          label={t('places.area.continue')}
-          busy={update.isPending}
-          onPress={() => void save()}
-        />
+        <SaveState saving={saving} />
+        <Button label={t('places.area.continue')} busy={saving.isSaving} onPress={saving.submit} />
         <Button
           variant="plain"
           label={t('account.settings.signOut.action')}

@@ -88,13 +88,13 @@ it('sends only what changed, not what was changed back', async () => {
   await press('Estimate', 'radio');
   await press('Exact date', 'radio');
   type(NOTES, 'Scared of bins');
-  expect(await save()).toEqual({ notes: 'Scared of bins' });
+  expect(await save()).toEqual({ notes: 'Scared of bins', base: { notes: '' } });
 });
 
 it('leaves an estimated birth date alone while other fields are edited', async () => {
   await openEditor({ ...rex, isBirthDateEstimated: true });
   type('Name', 'Rexy');
-  expect(await save()).toEqual({ name: 'Rexy' });
+  expect(await save()).toEqual({ name: 'Rexy', base: { name: 'Rex' } });
 });
 
 it('takes a refetch into untouched fields only', async () => {

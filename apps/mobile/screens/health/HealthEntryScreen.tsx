@@ -27,12 +27,17 @@ export function HealthEntryScreen({ route: { params } }: ScreenProps<'HealthEntr
     );
   }
 
+  const saved = record.expected?.find(({ id }) => id === entryId);
+
   function explainProblem(): string | undefined {
     if (current?.problem === undefined) return undefined;
     if (record.hasLostAccess) return t('health.noAccess');
-    const isGone = record.expected?.every(({ id }) => id !== entryId);
-    return isGone ? `${current.problem} ${t('health.addAgain')}` : current.problem;
+    return record.expected && !saved
+      ? `${current.problem} ${t('health.addAgain')}`
+      : current.problem;
   }
 
-  return <EntryForm dogId={dogId} type={type} entry={opened} problem={explainProblem()} />;
+  return (
+    <EntryForm dogId={dogId} type={type} entry={opened} saved={saved} problem={explainProblem()} />
+  );
 }

@@ -1,14 +1,13 @@
 import { newReport } from '@dos/core/api/safety';
 import { limits } from '@dos/core/limits';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Page } from '@/components/layout/Page';
+import { SaveState } from '@/components/saving/SaveState';
 import { Button } from '@/components/ui/Button';
-import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
-import { useSchemaForm } from '@/hooks/forms/use-schema-form';
-import { useReport } from '@/hooks/safety/use-safety';
-import { newClientId } from '@/lib/ids';
+import { reportSave } from '@/hooks/safety/report-save';
+import { useSavedForm } from '@/hooks/saving/use-saved-form';
 import { showToast } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/params';
 
@@ -16,20 +15,17 @@ const reportForm = newReport.pick({ reason: true });
 
 export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactNode {
   const { t } = useTranslation();
-  const [id] = useState(newClientId);
-  const form = useSchemaForm(reportForm, { reason: '' });
-  const report = useReport(form.showFailure);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
-
-  function finish(): void {
-    allowLeaving();
-    showToast(t('safety.reported'));
-    navigation.goBack();
-  }
-
-  const submit = form.handleSubmit(({ reason }) =>
-    report.mutate({ body: { id, ...route.params, reason } }, { onSuccess: finish }),
-  );
+  const { form, saving } = useSavedForm({
+    kind: reportSave,
+    schema: reportForm,
+    subject: route.params.targetId,
+    initial: { reason: '' },
+    toInput: ({ reason }, { id }) => ({ id, ...route.params, reason }),
+    onDone: () => {
+      showToast(t('safety.reported'));
+      navigation.goBack();
+    },
+  });
 
   return (
     <Page>
@@ -41,7 +37,8 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
         limit={limits.reportReason}
         multiline
       />
-      <Button label={t('safety.send')} busy={report.isPending} onPress={() => void submit()} />
+      <SaveState saving={saving} />
+      <Button label={t('safety.send')} busy={saving.isSaving} onPress={saving.submit} />
     </Page>
   );
 }

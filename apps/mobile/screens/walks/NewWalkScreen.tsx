@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Page } from '@/components/layout/Page';
+import { SaveState } from '@/components/saving/SaveState';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -12,33 +14,36 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { CompanionField } from '@/components/walks/CompanionField';
 import { InviteeField } from '@/components/walks/InviteeField';
 import { MeetingAreaField } from '@/components/walks/MeetingAreaField';
-import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
-import { useSchemaForm } from '@/hooks/forms/use-schema-form';
+import { askForNotifications } from '@/hooks/inbox/use-push';
+import { useSavedForm } from '@/hooks/saving/use-saved-form';
 import { BLANK_WALK, walkForm } from '@/hooks/walks/form';
-import { useCompanionChoice, useWalkCreation } from '@/hooks/walks/use-walk-changes';
+import { useCompanionChoice } from '@/hooks/walks/use-walk-changes';
+import { WalkAnsweredError, walkSave } from '@/hooks/walks/walk-save';
 import { today } from '@/lib/i18n/dates';
-import { newClientId } from '@/lib/ids';
 import type { ScreenProps } from '@/navigation/params';
 
 export function NewWalkScreen({ navigation }: ScreenProps<'NewWalk'>): ReactNode {
   const { t } = useTranslation();
-  const [id] = useState(newClientId);
-  const { control, formState, handleSubmit, showFailure } = useSchemaForm(walkForm, BLANK_WALK);
-  const markSaved = useDiscardGuard(formState.isDirty);
   const companions = useCompanionChoice();
-  const creation = useWalkCreation(showFailure);
-
-  function openCreated(): void {
-    markSaved();
-    navigation.replace('Walk', { walkId: id });
-  }
-
-  const submit = handleSubmit((walk) =>
-    creation.mutate(
-      { body: { ...walk, id, dogIds: companions.dogIds } },
-      { onSuccess: openCreated },
-    ),
-  );
+  const [isAnswered, setIsAnswered] = useState(false);
+  const { id, form, saving } = useSavedForm({
+    kind: walkSave,
+    schema: walkForm,
+    initial: BLANK_WALK,
+    toInput: (walk, { id, base }) => ({
+      ...walk,
+      id,
+      dogIds: companions.dogIds,
+      isRepeat: base.title !== BLANK_WALK.title,
+    }),
+    onDone: (walk) => {
+      navigation.replace('Walk', { walkId: walk.id });
+      void askForNotifications();
+    },
+    onFailure: (error): void =>
+      error instanceof WalkAnsweredError ? setIsAnswered(true) : form.showFailure(error),
+  });
+  const { control } = form;
 
   return (
     <Page>
@@ -111,7 +116,19 @@ export function NewWalkScreen({ navigation }: ScreenProps<'NewWalk'>): ReactNode
           />
         </RowGroup>
       </Section>
-      <Button label={t('walks.form.submit')} busy={creation.isPending} onPress={submit} />
+      <SaveState saving={saving} />
+      {isAnswered && (
+        <Banner
+          icon="alert-circle-outline"
+          tone="amber"
+          message={t('saving.walkAnswered')}
+          action={{
+            label: t('saving.openWalk'),
+            onPress: () => navigation.navigate('Walk', { walkId: id }),
+          }}
+        />
+      )}
+      <Button label={t('walks.form.submit')} busy={saving.isSaving} onPress={saving.submit} />
     </Page>
   );
 }

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { newClientId } from '@/lib/ids';
 import { createAccountStore } from '@/lib/storage/account-store';
+import type { PhotoKey } from '@/stores/photos/keys';
 
+/** `photoUrl` is a `PhotoKey` until the photo has been sent. */
 const content = z.object({ text: z.string(), photoUrl: z.string().nullable() });
 const attempt = content.extend({ id: z.string() });
 /** `attempt` is what was last sent without an acknowledgement. It may have arrived. */
@@ -16,11 +18,15 @@ const useChatDrafts = createAccountStore({
   initial: { version: 1, drafts: {} },
 });
 
+export function chatDraftPhotos(): PhotoKey[] {
+  return Object.values(useChatDrafts.getState().drafts).flatMap(({ photoUrl }) => photoUrl ?? []);
+}
+
 export function useChatDraft(conversationId: string): ChatDraft {
   return useChatDrafts(({ drafts }) => drafts[conversationId] ?? BLANK);
 }
 
-function readDraft(conversationId: string): ChatDraft {
+export function readDraft(conversationId: string): ChatDraft {
   return useChatDrafts.getState().drafts[conversationId] ?? BLANK;
 }
 

@@ -1,4 +1,13 @@
-import type { CaredDog } from '@dos/core/api/dogs';
+import { dogsApi, type CaredDog } from '@dos/core/api/dogs';
+import {
+  differences,
+  editBetween,
+  fieldsIn,
+  isSame,
+  mergeEdit,
+  pick,
+  type Fields,
+} from '@dos/core/edits';
 import { z } from 'zod';
 import { dogValues, savedValues, toFields, type DogFields, type DogValues } from './form-values';
 
@@ -8,60 +17,123 @@ import { dogValues, savedValues, toFields, type DogFields, type DogValues } from
  */
 export const dogDraft = z.object({
   edits: dogValues.partial(),
-  /** The saved photos when the user first changed them, for the server to merge against. */
-  basePhotoUrls: z.array(z.string()),
+  /** What each edited field held when the user first changed it. */
+  base: dogValues.partial(),
 });
 export type DogDraft = z.output<typeof dogDraft>;
 
-export type DraftChanges = Partial<DogFields> & { photoUrls?: string[]; basePhotoUrls?: string[] };
+export type DraftChanges = Partial<DogFields> & {
+  photoUrls?: string[];
+  basePhotoUrls?: string[];
+  base?: Fields;
+};
 
-function isSame(a: unknown, b: unknown): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
+/** The API's and the form's names for one answer. It is edited, saved and chosen between whole. */
+const ANSWERS = [
+  ['birthDate', 'isBirthDateEstimated', 'estimateUnit', 'exactBirthDate', 'estimate'],
+  ['breed', 'breedOther', 'isMix', 'secondBreed'],
+  ['size', 'chosenSize'],
+  ['photoUrls', 'photoKeys'],
+  ['coverFocus', 'focalPoints'],
+];
+
+/** A focal point belongs to its photo and follows it, so it has no base. */
+const FRAMING = ['coverFocus', 'focalPoints'];
+
+function answerTo(field: string): string[] {
+  return ANSWERS.find((names) => names.includes(field)) ?? [field];
 }
 
-function differingFrom<Values extends object>(
-  base: Values,
-  values: Partial<Values>,
-): Partial<Values> {
-  const entries = Object.entries(values) as [keyof Values, unknown][];
-  return Object.fromEntries(
-    entries.filter(([field, value]) => !isSame(value, base[field])),
-  ) as Partial<Values>;
+function firstNames(fields: string[]): string[] {
+  return [...new Set(fields.flatMap((field) => answerTo(field).slice(0, 1)))];
+}
+
+/** Those of `fields` that share no answer with one of `excluded`. */
+export function otherAnswers(fields: string[], excluded: string[]): string[] {
+  return fields.filter((field) => !answerTo(field).some((name) => excluded.includes(name)));
+}
+
+function without({ edits, base }: DogDraft, fields: string[]): DogDraft {
+  const kept = otherAnswers(fieldsIn(edits), fields);
+  return { edits: pick(edits, kept), base: pick(base, kept) };
+}
+
+/** After a hand-over, the former owner's draft may hold a change that is no longer theirs to make. */
+export function isBeyondRole(dog: CaredDog | undefined, draft: DogDraft | undefined): boolean {
+  return dog?.role === 'cocarer' && draft?.edits.isHidden === !dog.isHidden;
+}
+
+function withinRole(dog: CaredDog | undefined, draft: DogDraft | undefined): DogDraft {
+  return without(draft ?? { edits: {}, base: {} }, dog?.role === 'cocarer' ? ['isHidden'] : []);
 }
 
 export function draftValues(dog: CaredDog | undefined, draft: DogDraft | undefined): DogValues {
   const saved = savedValues(dog);
-  const focalPoints = { ...saved.focalPoints, ...draft?.edits.focalPoints };
-  return { ...saved, ...draft?.edits, focalPoints };
+  const { edits } = withinRole(dog, draft);
+  return { ...saved, ...edits, focalPoints: { ...saved.focalPoints, ...edits.focalPoints } };
 }
 
-/** Undefined once every edit has been taken back. */
+/** Drops the answers that are back where they began. Undefined once all of them are. */
+export function pruned(draft: DogDraft): DogDraft | undefined {
+  const changed = fieldsIn(differences(draft.base, draft.edits)).flatMap(answerTo);
+  if (changed.length === 0) return undefined;
+  return { edits: pick(draft.edits, changed), base: pick(draft.base, changed) };
+}
+
 export function withEdits(
   dog: CaredDog | undefined,
   draft: DogDraft | undefined,
   change: Partial<DogValues>,
-): DogDraft | undefined {
-  const saved = savedValues(dog);
-  const basePhotoUrls = draft?.edits.photoKeys ? draft.basePhotoUrls : saved.photoKeys;
-  const edits = differingFrom(
-    { ...saved, photoKeys: basePhotoUrls },
-    { ...draft?.edits, ...change },
+): DogDraft {
+  const touched = pick(
+    savedValues(dog),
+    fieldsIn({ ...draft?.edits, ...change }).flatMap(answerTo),
   );
-  return Object.keys(edits).length > 0 ? { edits, basePhotoUrls } : undefined;
+  return {
+    edits: { ...touched, ...draft?.edits, ...change },
+    base: { ...touched, ...pick(draft?.base ?? {}, fieldsIn(draft?.edits ?? {})) },
+  };
 }
 
-/** What a save must send. `photoUrls` are the draft's photos, as far as they have been uploaded. */
-export function changesTo(
-  dog: CaredDog,
-  draft: DogDraft | undefined,
-  photoUrls: string[],
-): DraftChanges {
-  const fields = toFields(draftValues(dog, draft));
-  const changes: DraftChanges = differingFrom(toFields(savedValues(dog)), fields);
-  if (draft && !isSame(photoUrls, dog.photoUrls)) {
-    const coverFocus = photoUrls[0] === dog.photoUrls[0] ? {} : { coverFocus: fields.coverFocus };
-    return { ...changes, ...coverFocus, photoUrls, basePhotoUrls: draft.basePhotoUrls };
-  }
-  // The base tells the server which cover the focal point was meant for.
-  return changes.coverFocus ? { ...changes, basePhotoUrls: dog.photoUrls } : changes;
+/** Takes these values as the starting point of their answers, which are now saved or chosen. */
+export function rebased(draft: DogDraft, values: Partial<DogValues>, fields: string[]): DogDraft {
+  return { ...draft, base: { ...draft.base, ...pick(values, fields.flatMap(answerTo)) } };
+}
+
+/** What a save must send. It names photos by their keys. */
+export function changesTo(dog: CaredDog, wholeDraft: DogDraft | undefined): DraftChanges {
+  const draft = withinRole(dog, wholeDraft);
+  const [saved, values] = [savedValues(dog), draftValues(dog, draft)];
+  const [stored, edited] = [toFields(saved), toFields(values)];
+  const began = { ...saved, ...draft.base };
+  const before = { ...toFields(began), ...pick(stored, FRAMING), photoUrls: began.photoKeys };
+  const { base = {}, ...changes } = editBetween(before, { ...edited, photoUrls: values.photoKeys });
+
+  // The form may show a stored value otherwise, as it gives a unit to an estimate that has none.
+  const unmoved = fieldsIn(base).filter((field) => isSame(base[field], (stored as Fields)[field]));
+  const compared = fieldsIn(base).filter((field) => !FRAMING.includes(field));
+  const hasNewCover = values.photoKeys[0] !== dog.photoUrls[0];
+  const isReframed = hasNewCover || fieldsIn(base).some((field) => FRAMING.includes(field));
+  return {
+    // The base tells the server which cover the focal point was meant for.
+    ...(isReframed && { coverFocus: edited.coverFocus, basePhotoUrls: dog.photoUrls }),
+    ...changes,
+    ...(compared.length > 0 && { base: pick({ ...base, ...pick(dog, unmoved) }, compared) }),
+  };
+}
+
+/** The answers that a draft has touched, each by its first name. */
+export function answersIn({ edits }: DogDraft): string[] {
+  return firstNames(fieldsIn(edits));
+}
+
+/** The answers that another carer has changed too, each by its first name. */
+export function conflictsIn(dog: CaredDog, draft: DogDraft | undefined): string[] {
+  const { conflicts } = mergeEdit(dog, changesTo(dog, draft), dogsApi.update.body);
+  return firstNames(conflicts);
+}
+
+/** The draft once the user has seen the other carer's answers, and given way on `yielded`. */
+export function resolved(dog: CaredDog, draft: DogDraft, yielded: string[]): DogDraft {
+  return without(rebased(draft, savedValues(dog), conflictsIn(dog, draft)), yielded);
 }

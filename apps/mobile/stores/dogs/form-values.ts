@@ -1,10 +1,11 @@
-import type { CaredDog, CoverFocus } from '@dos/core/api/dogs';
+import type { CaredDog, CoverFocus, FocalPoints } from '@dos/core/api/dogs';
 import { OTHER_BREED, MIXED_BREED, findBreed } from '@dos/core/breeds/catalogue';
 import { ESTIMATE_UNITS, ageOn, type EstimateUnit } from '@dos/core/dogs/age';
 import { canBeInSeason } from '@dos/core/dogs/readiness';
 import { PACES, WALK_TIMES } from '@dos/core/dogs/routine';
 import { TEMPERAMENTS } from '@dos/core/dogs/temperament';
 import { SEXES, SIZES } from '@dos/core/dogs/traits';
+import { pick } from '@dos/core/edits';
 import { CENTRE } from '@dos/core/photos';
 import { z } from 'zod';
 import { today } from '@/lib/i18n/dates';
@@ -103,6 +104,7 @@ export type DogFields = Omit<
   estimateUnit: EstimateUnit | null;
   size: DogValues['chosenSize'];
   coverFocus: CoverFocus;
+  focalPoints: FocalPoints;
 };
 
 /** The form as the API's fields, photos aside, and not yet checked. */
@@ -123,5 +125,6 @@ export function toFields(values: DogValues): DogFields {
     inSeasonUntil: canBeInSeason(rest) ? rest.inSeasonUntil : null,
     walkTimes: WALK_TIMES.filter((time) => rest.walkTimes.includes(time)),
     coverFocus: focalPoints[photoKeys[0] ?? ''] ?? CENTRE,
+    focalPoints: pick(focalPoints, photoKeys.slice(1)) as FocalPoints,
   };
 }

@@ -1,5 +1,5 @@
 import { photoFiles } from '@/lib/device/images/files';
-import { belongsTo, isUnsaved, type PhotoKey } from './keys';
+import { belongsTo, isUnsaved, keyOfFile, type PhotoKey } from './keys';
 import { forgetUploads, useTransfers, useUploadedUrls } from './uploads';
 
 /** Deletes this device's copies of photos that have been saved or given up. */
@@ -18,8 +18,8 @@ async function storedKeys(userId: string): Promise<PhotoKey[]> {
 
 /** Deletes what earlier launches left behind and no draft holds. */
 export async function sweepPhotos(userId: string, inDrafts: readonly PhotoKey[]): Promise<void> {
-  const isLeftOver = (key: PhotoKey): boolean =>
-    !inDrafts.includes(key) && !useTransfers.getState()[key];
+  const isLeftOver = (file: string): boolean =>
+    !inDrafts.includes(keyOfFile(file)) && !useTransfers.getState()[keyOfFile(file)];
   const uploaded = Object.keys(useUploadedUrls.getState().urls);
   await releasePhotos([...uploaded, ...(await storedKeys(userId))].filter(isLeftOver));
 }

@@ -12,6 +12,15 @@ export function newPhotoKey(userId: string): PhotoKey {
   return `${userId}_${newClientId()}`;
 }
 
+/** The file that holds a picked photo as it came, until it has been resized. */
+export function originalFile(key: PhotoKey, format: string): string {
+  return `${key}.${format}`;
+}
+
+export function keyOfFile(file: string): PhotoKey {
+  return file.replace(/\.\w+$/, '');
+}
+
 export function belongsTo(userId: string, key: PhotoKey): boolean {
   return key.startsWith(`${userId}_`);
 }

@@ -7,6 +7,8 @@ export interface Transfer {
   uri?: string;
   /** From 0 to 1. */
   progress: number;
+  /** How often the upload has failed although the phone seemed to be online. */
+  interruptions?: number;
   failure?: { message: string; isWaitingForConnection: boolean };
 }
 
@@ -26,6 +28,18 @@ export const useUploadedUrls = createAccountStore({
 
 export function noteUpload(key: string, url: string): void {
   useUploadedUrls.setState(({ urls }) => ({ urls: { ...urls, [key]: url } }));
+}
+
+/** Puts each uploaded photo's URL in place of its key, wherever in `data` that stands. */
+export function withUploadedUrls<Data>(data: Data): Data {
+  const urls = new Map(Object.entries(useUploadedUrls.getState().urls));
+  function replace(value: unknown): unknown {
+    if (typeof value === 'string') return urls.get(value) ?? value;
+    if (Array.isArray(value)) return value.map(replace);
+    if (typeof value !== 'object' || value === null) return value;
+    return Object.fromEntries(Object.entries(value).map((entry) => entry.map(replace)));
+  }
+  return replace(data) as Data;
 }
 
 export function forgetUploads(keys: readonly string[]): void {

@@ -19,6 +19,8 @@ export const queuedEdit = z.object({
   entry: entryContent,
   /** The fields that the author set. */
   fields: z.array(entryField),
+  /** What those fields held when the author began. Without it, the last write wins. */
+  base: entryContent.partial().optional(),
   /** Why the server refused it. It then waits for its author and is not sent again. */
   problem: z.string().optional(),
 });

@@ -8,6 +8,7 @@ import {
 } from '@dos/core/api/businesses/listings';
 import type { Page, PageQuery } from '@dos/core/api/common';
 import { fieldRefusal } from '@dos/core/api/errors';
+import type { Fields } from '@dos/core/edits';
 import { readPhone } from '@dos/core/phone';
 import { cellOf, wrapLongitude, type Position } from '@dos/core/places/grid';
 import { and, eq } from 'drizzle-orm';
@@ -30,6 +31,12 @@ function phoneNumber(typed: string): string {
   const reading = readPhone(typed);
   if ('problem' in reading) throw fieldRefusal('phone', reading.problem);
   return reading.e164;
+}
+
+/** A client may give the number that it began from as it showed it. */
+function withStoredPhone(base: Fields | undefined): Fields | undefined {
+  const reading = typeof base?.phone === 'string' ? readPhone(base.phone) : {};
+  return 'e164' in reading ? { ...base, phone: reading.e164 } : base;
 }
 
 function placeAt({ lat, lng }: Position): Place {
@@ -136,6 +143,7 @@ export async function updateListing(
     const current = await requireOwnListing(tx, viewer.id, businessId, { forUpdate: true });
     const changes = requireMergeable(businessesApi.update, toOwnListing(viewer, current, now), {
       ...typed,
+      base: withStoredPhone(typed.base),
       phone,
       ...pin,
     });

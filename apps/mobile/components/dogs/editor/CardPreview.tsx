@@ -15,8 +15,9 @@ interface Props {
 }
 
 /** The very card that Nearby shows, as a close neighbour would see it. */
-export function CardPreview({ id, editor: { values, fields, edit }, mayHide }: Props): ReactNode {
+export function CardPreview({ id, editor, mayHide }: Props): ReactNode {
   const { t } = useTranslation();
+  const { values, fields, edit } = editor;
   const cover = usePhotoUrl(values.photoKeys[0]);
   const dog = {
     ...fields,
@@ -26,12 +27,16 @@ export function CardPreview({ id, editor: { values, fields, edit }, mayHide }: P
     photoUrls: cover ? [cover] : [],
     distanceKm: 1,
   };
+
+  function footer(): string {
+    const isSaved = fields.isHidden === (editor.dog?.isHidden ?? false);
+    if (!isSaved) return t(fields.isHidden ? 'saving.willHide' : 'saving.willShow');
+    return t(fields.isHidden ? 'dogs.editor.previewHidden' : 'dogs.editor.previewHint');
+  }
+
   return (
     <>
-      <Section
-        title={t('dogs.editor.preview')}
-        footer={t(fields.isHidden ? 'dogs.editor.previewHidden' : 'dogs.editor.previewHint')}
-      >
+      <Section title={t('dogs.editor.preview')} footer={footer()}>
         <DogCard dog={dog} />
       </Section>
       {mayHide && (

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { CareRows } from '@/components/dogs/CareRows';
 import { HeaderOptions } from '@/components/layout/HeaderOptions';
 import { Page } from '@/components/layout/Page';
+import { SaveState } from '@/components/saving/SaveState';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useIsOnline } from '@/hooks/api/use-is-online';
@@ -24,10 +25,12 @@ interface Props {
   onDiscarded: () => void;
 }
 
-export function DogEditorPage({ id, dog, onSaved, onDiscarded }: Props): ReactNode {
+export function DogEditorPage({ onDiscarded, ...props }: Props): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const editor = useDogEditor({ id, dog, onSaved });
+  const editor = useDogEditor(props);
+  const { id, onSaved } = props;
+  const { dog, saving } = editor;
   const [isResumed] = useState(editor.hasDraft);
   const isOwner = dog?.role !== 'cocarer';
 
@@ -45,7 +48,7 @@ export function DogEditorPage({ id, dog, onSaved, onDiscarded }: Props): ReactNo
   return (
     <Page>
       <HeaderOptions title={dog && t('dogs.editor.title', { name: dog.name })}>
-        <Button variant="plain" label={t('common.save')} busy={editor.isSaving} onPress={save} />
+        <Button variant="plain" label={t('common.save')} busy={saving.isSaving} onPress={save} />
       </HeaderOptions>
       <View style={styles.content}>
         {isResumed && editor.hasDraft && (
@@ -58,19 +61,27 @@ export function DogEditorPage({ id, dog, onSaved, onDiscarded }: Props): ReactNo
         {!isOnline && (
           <Banner icon="cloud-offline-outline" tone="amber" message={t('dogs.editor.offline')} />
         )}
+        {dog && editor.isBeyondRole && (
+          <Banner
+            icon="lock-closed-outline"
+            tone="amber"
+            message={t('saving.ownerOnly', { name: dog.name })}
+          />
+        )}
+        <SaveState saving={saving} choice={editor.choice} />
         <ProfileFields editor={editor} />
         {!dog?.hasDied && <CardPreview id={id} editor={editor} mayHide={isOwner} />}
         {dog && <CareRows dogId={id} />}
         <Button
           label={t(dog ? 'dogs.editor.saveChanges' : 'dogs.editor.saveNew')}
-          busy={editor.isSaving}
+          busy={saving.isSaving}
           onPress={save}
         />
         {editor.hasDraft && (
           <Button
             variant="plain"
             label={t('dogs.editor.discard')}
-            disabled={editor.isSaving}
+            disabled={saving.isSaving}
             onPress={() => void askAndDiscard()}
           />
         )}
