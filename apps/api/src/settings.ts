@@ -7,6 +7,7 @@ const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
   // `fetch` refuses these, and quotes the whole address in its error.
   .refine((url) => !/^[^/]*\/\/[^/?#]*@/.test(url), 'must hold no user or password');
+const POSITIVE = 'must be a whole number from 1 to 1000000000';
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
 
 /** Every phone is given this address, and its host goes into the page's security policy. */
@@ -50,6 +51,12 @@ const environment = z
     PUBLIC_URL: webAddress.optional(),
     SMS_GATEWAY_URL: webAddress.optional(),
     SMS_GATEWAY_TOKEN: z.string().optional(),
+    SMS_DAILY_LIMIT: z.coerce
+      .number(POSITIVE)
+      .int(POSITIVE)
+      .min(1, POSITIVE)
+      .max(10 ** 9, POSITIVE)
+      .default(5000),
     GEOCODER_URL: webAddress.optional(),
     MAP_TILES_URL: tileAddress.optional(),
     MAP_TILES_ATTRIBUTION: z
@@ -77,6 +84,7 @@ const environment = z
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     smsGatewayUrl: env.SMS_GATEWAY_URL,
     smsGatewayToken: env.SMS_GATEWAY_TOKEN,
+    smsDailyLimit: env.SMS_DAILY_LIMIT,
     geocoderUrl: env.GEOCODER_URL,
     streetTiles: env.MAP_TILES_URL
       ? { urlTemplate: env.MAP_TILES_URL, attribution: env.MAP_TILES_ATTRIBUTION }

@@ -99,6 +99,7 @@ export async function createWorld(server) {
     'GET /walks/{id}': [`/walks/${walk.id}`],
     'POST /walks/{id}/join': [`/walks/${openWalk.id}/join`, { dogIds: [] }],
     'POST /walks/{id}/leave': [`/walks/${walk.id}/leave`],
+    'DELETE /walks/{id}/participants/{userId}': [`/walks/${walk.id}/participants/${friend.id}`],
     'POST /walks/{id}/cancel': [`/walks/${walk.id}/cancel`],
     'POST /businesses': ['/businesses', { ...LISTING, ...BERLIN }],
     'GET /businesses/{id}': [ofListing],

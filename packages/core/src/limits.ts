@@ -15,6 +15,9 @@ export const limits = {
   // Counts
   photos: 10,
   dogsPerAccount: 20,
+  listingsPerAccount: 10,
+  plannedWalks: 50,
+  reportedMessages: 20,
   coCarers: 5,
   favourites: 1000,
   passes: 1000,
@@ -45,6 +48,9 @@ export const limits = {
   exportDays: 7,
   newDogDays: 14,
   unusedAccountDays: 90,
+  idleSessionDays: 180,
+  reportCopyDays: 30,
+  numberHashDays: 365,
 
   // Walks and businesses
   walkMinMinutes: 15,

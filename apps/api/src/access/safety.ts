@@ -3,32 +3,62 @@ import { exists, sql, type SQL } from 'drizzle-orm';
 import { businesses, reviews } from '../db/schema/businesses';
 import { conversations, messages } from '../db/schema/chat';
 import { dogs } from '../db/schema/dogs';
-import { blocks } from '../db/schema/safety';
 import { walks } from '../db/schema/walks';
-import { hasMember, otherMemberOf } from './chat';
+import { isListedFor } from './businesses';
+import { hasMember } from './chat';
 import { isCaredForBy, isShownTo } from './dogs';
-import { isActiveUser, isVisibleTo } from './people';
+import { isActiveUser, isPair, isVisibleTo } from './people';
 import type { Viewer } from './viewer';
-import { isWalkShownTo } from './walks';
+import { attends, isWalkShownTo } from './walks';
 
-/** A block does not stop its maker reporting, nor shield anyone from the people they wrote to. */
+/** The two have had a request, a walk, a dog or a review between them. */
+function haveMet(a: string, b: string): SQL {
+  const areThey = (first: string, second: string): SQL =>
+    sql`(${sql.raw(first)}, ${sql.raw(second)}) in ((${a}, ${b}), (${b}, ${a}))`;
+  return exists(sql`(
+    select from friendships where ${isPair([sql`from_user_id`, sql`to_user_id`], a, b)}
+    union all select from walk_participants one join walk_participants other using (walk_id)
+      where one.user_id = ${a} and other.user_id = ${b}
+    union all select from carers join dogs on dogs.id = dog_id where ${areThey('user_id', 'owner_id')}
+    union all select from carers one join carers other using (dog_id)
+      where one.user_id = ${a} and other.user_id = ${b}
+    union all select from reviews join businesses on businesses.id = business_id
+      where ${areThey('author_id', 'owner_id')})`);
+}
+
+/** The viewer's Blocked users screen lists this id. */
+function isInBlockList(viewerId: string, id: string): SQL {
+  return exists(sql`(
+    select from blocks where blocker_id = ${viewerId} and blocked_id = ${id} and not is_inherited
+    union all select from kept_blocks where blocker_id = ${viewerId} and former_id = ${id})`);
+}
+
+const reviewsWithListings = sql`${reviews} join ${businesses} on ${businesses.id} = ${reviews.businessId}`;
+
+/** A block does not stop its maker reporting, nor shield anyone from the people they have met. */
 const RULES: Record<ReportTarget, (viewer: Viewer, id: string, now: Date) => SQL> = {
   user: (viewer, id) => sql`
-    select where ${isActiveUser(id)} and (${isVisibleTo(viewer.id, id)}
-      or exists (select from ${blocks} where ${blocks.blockerId} = ${viewer.id} and ${blocks.blockedId} = ${id})
-      or exists (select from ${conversations} where ${hasMember(viewer.id)} and ${otherMemberOf(viewer.id)} = ${id}))`,
+    select where ${isVisibleTo(viewer.id, id)} or ${isInBlockList(viewer.id, id)}
+      or ${haveMet(viewer.id, id)}`,
   dog: (viewer, id) => sql`
     select from ${dogs}
     where ${dogs.id} = ${id} and (${isShownTo(viewer.id)} or ${isCaredForBy(viewer.id)})`,
+  conversation: (viewer, id) => sql`
+    select from ${conversations} where ${conversations.id} = ${id} and ${hasMember(viewer.id)}`,
   message: (viewer, id) => sql`
     select from ${messages} join ${conversations} on ${conversations.id} = ${messages.conversationId}
     where ${messages.id} = ${id} and ${hasMember(viewer.id)}`,
   walk: (viewer, id, now) => sql`
-    select from ${walks} where ${walks.id} = ${id} and ${isWalkShownTo(viewer, now)}`,
+    select from ${walks} where ${walks.id} = ${id}
+      and (${isWalkShownTo(viewer, now)} or ${attends(viewer.id, 'invited', 'going', 'left')})`,
   business: (_viewer, id) => sql`
     select from ${businesses} where ${businesses.id} = ${id} and ${isActiveUser(businesses.ownerId)}`,
   review: (viewer, id) => sql`
-    select from ${reviews} where ${reviews.id} = ${id} and ${isVisibleTo(viewer.id, reviews.authorId)}`,
+    select from ${reviewsWithListings} where ${reviews.id} = ${id}
+      and (${isVisibleTo(viewer.id, reviews.authorId)} or ${businesses.ownerId} = ${viewer.id})`,
+  reply: (viewer, id) => sql`
+    select from ${reviewsWithListings} where ${reviews.id} = ${id} and ${reviews.reply} is not null
+      and (${isListedFor(viewer.id)} or ${reviews.authorId} = ${viewer.id})`,
 };
 
 export function isReportableBy(viewer: Viewer, type: ReportTarget, id: string, now: Date): SQL {

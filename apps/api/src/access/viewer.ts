@@ -14,6 +14,8 @@ import { isActive, nameInNotices } from './people';
 export interface Viewer {
   id: string;
   sessionId: string;
+  /** ISO 8601. */
+  sessionUsedAt: string;
   /** For notices, so never empty. */
   displayName: string;
   /** Null until an area is chosen. */
@@ -33,6 +35,7 @@ export function viewersOfHashes<Extra>(extra: JsonFields): SQL<((Viewer & Extra)
   const viewer = jsonObject({
     id: users.id,
     sessionId: sessions.id,
+    sessionUsedAt: sessions.lastUsedAt,
     displayName: nameInNotices,
     cell: users.cell,
     lastUsedOn: users.lastUsedOn,

@@ -37,14 +37,18 @@ export function isOpenAround(viewer: Viewer, now: Date): SQL {
     and ${walks.cell} = any(${sql.param(cells.map(({ cell }) => cell))}::integer[]))`;
 }
 
-function isOpenTo(viewer: Viewer, now: Date): SQL {
-  return sql`(${isOpenAround(viewer, now)} and ${isVisibleTo(viewer.id, walks.organizerId)})`;
+/** Neither a block nor the organiser keeps the user out of the walk. */
+export function isWelcome(userId: UserId): SQL {
+  return sql`(${isVisibleTo(userId, walks.organizerId)} and not exists (
+    select from walk_participants attendee
+    where attendee.walk_id = ${walks.id} and attendee.user_id = ${userId} and attendee.is_removed))`;
 }
 
 /** Whoever may see a walk may join it. That includes a friend who left and thought again. */
 export function isWalkShownTo(viewer: Viewer, now: Date): SQL {
-  return sql`(${isInWalk(viewer.id)} or ${isOpenTo(viewer, now)}
-    or (${attends(viewer.id, 'left')} and ${areFriends(viewer.id, walks.organizerId)}))`;
+  const mayReturn = sql`(${attends(viewer.id, 'left')} and ${areFriends(viewer.id, walks.organizerId)})`;
+  return sql`(${isInWalk(viewer.id)}
+    or ((${isOpenAround(viewer, now)} or ${mayReturn}) and ${isWelcome(viewer.id)}))`;
 }
 
 /** A participant counts for the viewer unless they have a block with the viewer or the organiser. */

@@ -22,17 +22,22 @@ function parseId(typed: string): string {
 /** Escapes control characters, so that a user's text cannot drive the terminal. */
 const quote = (text: string): string => inspect(text, { breakLength: Infinity });
 
-function describe(
-  { mediaStore }: Context,
-  { id, createdAt, targetType, reason, content }: OpenReport,
-): string {
-  const photoIds = content?.photoUrls.flatMap((url) => parsePhotoUrl(url)?.id ?? []) ?? [];
+function describe({ mediaStore }: Context, report: OpenReport): string {
+  const { id, createdAt, targetType, reason, authorId, copy } = report;
+  const copied = (copy ?? []).flatMap((item) => {
+    const writer = item.authorId === authorId ? 'the author' : 'the reporter';
+    const photoIds = item.photoUrls.flatMap((url) => parsePhotoUrl(url)?.id ?? []);
+    return [
+      ...(item.sentAt ? [`message from ${writer}, ${new Date(item.sentAt).toISOString()}`] : []),
+      ...item.words.map((words) => `text    ${quote(words)}`),
+      ...photoIds.map((photoId) => `photo   ${mediaStore.pathOf(photoId, 'full')}`),
+    ];
+  });
   return [
     `Report ${id}, about a ${targetType}, ${createdAt.toISOString()}`,
     `reason  ${quote(reason)}`,
-    content ? `author  ${content.authorId}` : 'The content is already gone.',
-    ...(content?.words ?? []).map((words) => `text    ${quote(words)}`),
-    ...photoIds.map((photoId) => `photo   ${mediaStore.pathOf(photoId, 'full')}`),
+    ...(authorId ? [`author  ${authorId}`] : []),
+    ...(copied.length > 0 ? copied : ['The content was already gone.']),
   ].join('\n  ');
 }
 
@@ -83,7 +88,7 @@ addAction(
   ['dismiss', '<report-id>', 'keep the content and close its reports'],
   'Dismissed.',
   async (context, id) =>
-    resolveReports(context.db, (await openReport(context, id)).targetId, context.clock.now()),
+    resolveReports(context.db, await openReport(context, id), context.clock.now()),
 );
 addAction(
   ['suspend', '<author-id>', 'hide an account and keep it from signing in'],

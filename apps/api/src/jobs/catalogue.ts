@@ -9,6 +9,8 @@ export interface JobData {
   'purge-accounts': object;
   'sweep-media': object;
   'forget-sign-ins': object;
+  'end-idle-sessions': object;
+  'tend-safety-records': object;
   'clear-lapsed-dates': object;
   'trim-nearby-changes': object;
   'tell-of-new-dogs': object;

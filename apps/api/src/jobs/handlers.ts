@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { buildExport } from '../services/account/exports';
 import { purgeAccounts } from '../services/account/purge';
+import { endIdleSessions } from '../services/account/sessions';
 import { forgetOldSignIns } from '../services/account/sign-in';
 import { tendExports } from '../services/account/tend-exports';
 import { deliverAnnouncement } from '../services/businesses/deliver-announcement';
@@ -8,6 +9,7 @@ import { clearLapsedDates } from '../services/dogs/lapsed-dates';
 import { trimChanges } from '../services/nearby/dog-index';
 import { tellOfNewDogs } from '../services/nearby/new-dogs';
 import { sweepMedia } from '../services/photos/sweep';
+import { tendSafetyRecords } from '../services/safety/upkeep';
 import type { JobData, JobName } from './catalogue';
 
 interface JobHandler<Data> {
@@ -27,6 +29,8 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
   'purge-accounts': { run: purgeAccounts, cron: '41 * * * *' },
   'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
   'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
+  'end-idle-sessions': { run: endIdleSessions, cron: '17 4 * * *' },
+  'tend-safety-records': { run: tendSafetyRecords, cron: '*/10 * * * *' },
   'tell-of-new-dogs': { run: tellOfNewDogs, cron: '*/20 * * * *' },
   'clear-lapsed-dates': { run: clearLapsedDates, cron: '3 * * * *' },
   'trim-nearby-changes': { run: ({ db }) => trimChanges(db), cron: '*/10 * * * *' },

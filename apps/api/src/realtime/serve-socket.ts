@@ -3,6 +3,7 @@ import { CLOSE_CODES, type ClientFrame } from '@dos/core/api/socket';
 import { authenticate } from '../access/viewer';
 import type { Context } from '../context';
 import { toRefusal } from '../http/errors';
+import { renewSession } from '../services/account/sessions';
 import { loadMessage, markMessagesRead, sendMessage } from '../services/chat/messages';
 import type { Connection } from './connection';
 import { createFrameLimit, readFrame } from './frames';
@@ -20,6 +21,7 @@ export function serveSocket(context: Context, roster: Roster, connection: Connec
 
   async function signIn(token: string): Promise<void> {
     const viewer = await authenticate(context.db, token);
+    await renewSession(context, viewer);
     if (!connection.isOpen) return;
     const member = roster.join(viewer, connection);
     // The session may have ended just before the roster could hear of it.

@@ -35,6 +35,7 @@ const TABLE = {
     ),
     'POST /geocode',
     'POST /auth/sign-out',
+    ...['POST /auth/sign-out-others', 'GET /me/closed-chats', 'GET /me/limits'],
     'PATCH /me',
     'DELETE /me',
     'POST /me/export',
@@ -91,7 +92,7 @@ const TABLE = {
     'GET /walks/{id}',
   ],
   '401 404 404 ok 404 409': ['POST /walks/{id}/leave'],
-  '401 404 404 403 404 ok': ['POST /walks/{id}/cancel'],
+  '401 404 404 403 404 ok': ['POST /walks/{id}/cancel', 'DELETE /walks/{id}/participants/{userId}'],
 
   // The owner only.
   '401 404 404 404 404 ok': ['POST /friendships/{id}/accept', 'POST /friendships/{id}/decline'],

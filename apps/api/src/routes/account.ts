@@ -8,7 +8,7 @@ import { handle, type Routes } from '../http/handle';
 import { deleteAccount, listDogsAtStake } from '../services/account/deletion';
 import { openExport, readLatestExport, requestExport } from '../services/account/exports';
 import { readAccount, updateAccount } from '../services/account/profile';
-import { endSession } from '../services/account/sessions';
+import { endOtherSessions, endSession } from '../services/account/sessions';
 import { requestCode, verifyCode } from '../services/account/sign-in';
 
 const EXPORTS_PER_MINUTE = 10;
@@ -21,6 +21,7 @@ export const accountRoutes: Routes = (app, context) => {
   );
   handle(app, signInApi.verifyCode, ({ body }) => verifyCode(context, body.phone, body.code));
   handle(app, signInApi.signOut, ({ viewer }) => endSession(context, viewer));
+  handle(app, signInApi.signOutOthers, ({ viewer }) => endOtherSessions(context, viewer));
 
   handle(app, profileApi.read, ({ viewer }) => readAccount(context.db, viewer.id));
   handle(app, profileApi.update, ({ viewer, body }) => updateAccount(context, viewer, body));

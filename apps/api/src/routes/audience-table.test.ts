@@ -43,6 +43,7 @@ const OTHERS_WHO_HEAR = {
   'POST /walks/{id}/join': 'owner:walk',
   'POST /walks/{id}/leave': 'owner:walk',
   'POST /walks/{id}/cancel': 'friend:walk',
+  'DELETE /walks/{id}/participants/{userId}': 'friend:walk',
   'PUT /businesses/{id}/review': 'owner:business',
   'PUT /reviews/{id}/reply': 'asker:review',
 };

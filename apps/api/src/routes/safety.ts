@@ -1,7 +1,8 @@
 import { safetyApi } from '@dos/core/api/safety';
 import { handle, type Routes } from '../http/handle';
 import { blockUser, listBlocked, unblockUser } from '../services/safety/blocks';
-import { fileReport } from '../services/safety/reports';
+import { readReachedLimits } from '../services/safety/caps/reached';
+import { fileReport, listClosedChats } from '../services/safety/reports';
 
 export const safetyRoutes: Routes = (app, context) => {
   handle(app, safetyApi.blocked, ({ viewer, query }) => listBlocked(context, viewer, query));
@@ -9,5 +10,9 @@ export const safetyRoutes: Routes = (app, context) => {
   handle(app, safetyApi.unblock, ({ viewer, params }) =>
     unblockUser(context, viewer, params.userId),
   );
+  handle(app, safetyApi.closedChats, ({ viewer, query }) =>
+    listClosedChats(context, viewer, query),
+  );
+  handle(app, safetyApi.reachedLimits, ({ viewer }) => readReachedLimits(context, viewer));
   handle(app, safetyApi.report, ({ viewer, body }) => fileReport(context, viewer, body));
 };

@@ -3,6 +3,7 @@ import { handle, type Routes } from '../http/handle';
 import { joinWalk, leaveWalk } from '../services/walks/attending';
 import { cancelWalk, createWalk } from '../services/walks/organising';
 import { listMyWalks, listOpenWalks, readWalk } from '../services/walks/reading';
+import { removeParticipant } from '../services/walks/removal';
 
 export const walkRoutes: Routes = (app, context) => {
   handle(app, walksApi.mine, ({ viewer, query }) => listMyWalks(context, viewer, query));
@@ -16,6 +17,9 @@ export const walkRoutes: Routes = (app, context) => {
   );
   handle(app, walksApi.leave, ({ viewer, params, query }) =>
     leaveWalk(context, viewer, params.id, query.expected),
+  );
+  handle(app, walksApi.removeParticipant, ({ viewer, params }) =>
+    removeParticipant(context, viewer, params.id, params.userId),
   );
   handle(app, walksApi.cancel, ({ viewer, params }) => cancelWalk(context, viewer, params.id));
 };

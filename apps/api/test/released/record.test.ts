@@ -72,7 +72,7 @@ async function populate(server) {
   await run(sql`update businesses set subscription_ref = 'receipt-1' where id = ${listing.id}`);
   await run(sql`update messages set photo_url = ${photos.chat}, read_at = ${now} where seq = 1`);
   await run(sql`update conversations set last_seq = 2, last_message_at = ${now}`);
-  await run(sql`insert into sent_texts (cap_key, sent_at) values ('cap', ${now})`);
+  await run(sql`insert into cap_uses (cap_key, lifts_at) values ('cap', ${now})`);
 
   // Each of these leaves a job in the queue.
   await ok(friend.post('/me/export'));

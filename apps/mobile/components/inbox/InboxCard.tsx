@@ -23,6 +23,7 @@ const ICONS: Record<InboxTopic, IconName> = {
   announcements: 'megaphone-outline',
   account: 'download-outline',
   nearby: 'paw-outline',
+  moderation: 'shield-outline',
 };
 
 export function InboxCard({ item, isNew }: Props): ReactNode {

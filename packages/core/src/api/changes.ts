@@ -41,6 +41,7 @@ export const WRITES: Partial<Record<`${Endpoint['method']} /${string}`, Declarat
   'POST /auth/code': NOBODY_HEARS,
   'POST /auth/verify': NOBODY_HEARS,
   'POST /auth/sign-out': NOBODY_HEARS,
+  'POST /auth/sign-out-others': NOBODY_HEARS,
   'PATCH /me': { account: 'me' },
   // Its sockets close, and `closeAccount` tells those who shared a record with it.
   'DELETE /me': NOBODY_HEARS,
@@ -85,6 +86,7 @@ export const WRITES: Partial<Record<`${Endpoint['method']} /${string}`, Declarat
   'POST /walks/:id/join': { walk: 'params.id' },
   'POST /walks/:id/leave': { walk: 'params.id' },
   'POST /walks/:id/cancel': { walk: 'params.id' },
+  'DELETE /walks/:id/participants/:userId': { walk: 'params.id' },
 
   'POST /businesses': { business: 'reply.id' },
   'PATCH /businesses/:id': { business: 'params.id' },

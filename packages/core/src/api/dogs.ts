@@ -63,6 +63,8 @@ export type DogProfile = z.output<typeof dogProfile>;
 const caredDog = dogProfile.extend({
   role: z.enum(['owner', 'cocarer']),
   isHidden: z.boolean(),
+  /** The moderators took it down, so it stays hidden. */
+  isRemoved: z.boolean().optional(),
   hasDied: z.boolean().default(false),
   isShared: z.boolean(),
   createdAt: z.string(),

@@ -16,8 +16,8 @@ export const NOTIFICATION_TOPICS = [
 ] as const;
 export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];
 
-/** `nearby` cannot be muted, because it is sent only to an account with `wantsNewDogs`. */
-export const INBOX_TOPICS = [...NOTIFICATION_TOPICS, 'nearby'] as const;
+/** The last two cannot be muted. `nearby` is sent only to an account with `wantsNewDogs`. */
+export const INBOX_TOPICS = [...NOTIFICATION_TOPICS, 'nearby', 'moderation'] as const;
 export type InboxTopic = (typeof INBOX_TOPICS)[number];
 
 /** What tapping a notification opens. */

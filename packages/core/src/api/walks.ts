@@ -147,6 +147,13 @@ export const walksApi = {
     summary: 'Leave a walk, or decline its invitation',
     query: expectedState('invited', 'going'),
   }),
+  removeParticipant: endpoint({
+    method: 'DELETE',
+    path: '/walks/:id/participants/:userId',
+    summary: 'Take someone off your walk. They cannot join it again',
+    access: 'session',
+    params: idParams.extend({ userId: id }),
+  }),
   cancel: endpoint({
     ...action,
     path: '/walks/:id/cancel',

@@ -44,6 +44,8 @@ export const dogs = pgTable(
     coverFocusY: doublePrecision().notNull().default(0.5),
     focalPoints: jsonb().$type<FocalPoints>().notNull().default({}),
     isHidden: boolean().notNull().default(false),
+    /** By the operator. It is then hidden too. */
+    isRemoved: boolean().notNull().default(false),
     hasDied: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },

@@ -5,6 +5,7 @@ import { businessRef } from './businesses';
 import { messages } from './chat';
 import { instant, primaryId } from './columns';
 import { dogRef } from './dogs';
+import { reports } from './safety';
 
 export const media = pgTable(
   'media',
@@ -31,17 +32,19 @@ export const mediaUses = pgTable(
     businessId: businessRef(),
     messageId: uuid().references(() => messages.id, { onDelete: 'cascade' }),
     avatarUserId: userRef(),
+    /** Keeps the files for the operator, and shows them to nobody. */
+    reportId: uuid().references(() => reports.id, { onDelete: 'cascade' }),
   },
-  ({ mediaId, dogId, businessId, messageId, avatarUserId }) => [
+  ({ mediaId, dogId, businessId, messageId, avatarUserId, reportId }) => [
     index().on(mediaId),
-    ...[dogId, businessId, messageId, avatarUserId].map((subject) =>
+    ...[dogId, businessId, messageId, avatarUserId, reportId].map((subject) =>
       index()
         .on(subject)
         .where(sql`${subject} is not null`),
     ),
     check(
       'media_uses_one_subject',
-      sql`num_nonnulls(${dogId}, ${businessId}, ${messageId}, ${avatarUserId}) = 1`,
+      sql`num_nonnulls(${dogId}, ${businessId}, ${messageId}, ${avatarUserId}, ${reportId}) = 1`,
     ),
   ],
 );

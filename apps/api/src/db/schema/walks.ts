@@ -42,6 +42,8 @@ export const walkParticipants = pgTable(
       .references(() => walks.id, { onDelete: 'cascade' }),
     userId: userRef().notNull(),
     status: text({ enum: ['invited', 'going', 'left'] }).notNull(),
+    /** With `left`: they did not choose to, and cannot come back. */
+    isRemoved: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ name: 'walk_participants_pkey', columns: [table.walkId, table.userId] }),

@@ -7,6 +7,8 @@ import { MARK, addFullAccount } from '../../../test/full-account';
 import { addDog, ok, startTestServer, uploadPhoto } from '../../../test/harness';
 import { connect } from '../../../test/socket';
 import { healthEntries } from '../../db/schema/health';
+import { trimChanges } from '../nearby/dog-index';
+import { tendSafetyRecords } from '../safety/upkeep';
 
 const CONFIRMED = { confirm: 'DELETE' };
 
@@ -167,6 +169,21 @@ it('leaves nothing of the user in any table or in the media folder', async () =>
 
   await ok(user.delete('/me', CONFIRMED));
   await server.runJobs();
+  // Nearby's log holds the ids of changed dogs until it has been trimmed twice.
+  await trimChanges(server.db);
+  await trimChanges(server.db);
+
+  // The friend had reported the account, so copies stay for their time.
+  expect((await tablesHolding(server, traces)).sort()).toEqual(
+    ['former_accounts', 'media', 'media_uses', 'reports'].map((name) => `public.${name}`),
+  );
+  expect(await tablesHolding(server, [user.phone.slice(1), `,${approxLat},`])).toEqual([]);
+  for (const url of photoUrls) expect((await server.guest.get(url)).status).toBe(404);
+  server.clock.advance({ days: 29 });
+  await tendSafetyRecords(server.context);
+  expect(await tablesHolding(server, [MARK])).toEqual(['public.reports']);
+  server.clock.advance({ days: 1, hours: 1 });
+  await tendSafetyRecords(server.context);
 
   expect(await tablesHolding(server, traces)).toEqual([]);
   expect(await mediaFiles(server)).toEqual(

@@ -8,6 +8,8 @@ import { dataExports } from '../../db/schema/account/exports';
 import { users } from '../../db/schema/account/users';
 import { carers } from '../../db/schema/carers';
 import { dogs } from '../../db/schema/dogs';
+import { keepFormerAccount } from '../safety/former-accounts';
+import { keepMissingCopies, startReportsExpiry } from '../safety/report-copies';
 import { closeAccount } from './closing';
 import { markSessionsDeleted } from './sessions';
 
@@ -37,12 +39,15 @@ export function deleteAccount({ db, clock, jobs }: Context, { id }: Viewer): Pro
   const now = clock.now();
   return db.transaction(async (tx) => {
     const [user] = await tx
-      .select({ phone: users.phone })
+      .select({ phone: users.phone, suspendedAt: users.suspendedAt })
       .from(users)
       .where(eq(users.id, id))
       .for('no key update');
     if (!user?.phone) return;
 
+    await keepMissingCopies(tx);
+    await startReportsExpiry(tx, id, now);
+    await keepFormerAccount(tx, { ...user, id, phone: user.phone }, now);
     await markSessionsDeleted(tx, id);
     await closeAccount(tx, id, { phone: null, deletedAt: now }, now);
     // Invites are bound to the number, so its next account would inherit them.

@@ -131,7 +131,7 @@ const blocked: ReadRecords = (db, userId) =>
     .select({ userId: users.id, displayName: users.displayName, createdAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
-    .where(and(eq(blocks.blockerId, userId), isActive))
+    .where(and(eq(blocks.blockerId, userId), eq(blocks.isInherited, false), isActive))
     .orderBy(blocks.createdAt);
 
 const myReports: ReadRecords = (db, userId) => {

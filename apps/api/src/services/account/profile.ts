@@ -12,6 +12,8 @@ import { users } from '../../db/schema/account/users';
 import { setWantsNewDogs } from '../nearby/new-dogs';
 import { requireMergeable } from '../conflicts';
 import { plainPhotoUrls, setPhotos } from '../photos/attachments';
+import { spend } from '../safety/caps/caps';
+import { succeedFormerAccounts } from '../safety/former-accounts';
 
 type User = typeof users.$inferSelect;
 type Area = Pick<User, 'approxLat' | 'approxLng' | 'cell' | 'areaName'> &
@@ -47,7 +49,8 @@ export async function findOrCreateAccount(
   now: Date,
 ): Promise<Account> {
   const [existing] = await tx.select().from(users).where(eq(users.phone, phone));
-  if (existing?.suspendedAt) throw new Refusal('forbidden', 'This account has been suspended.');
+  const suspension = new Refusal('forbidden', 'This account has been suspended.');
+  if (existing?.suspendedAt) throw suspension;
   if (existing) return toAccount(existing);
 
   const offset = drawOffset(() => randomInt(2 ** 32) / 2 ** 32);
@@ -61,7 +64,9 @@ export async function findOrCreateAccount(
       lastUsedOn: utcToday(now),
     })
     .returning();
-  return toAccount(onlyRow(created));
+  const account = toAccount(onlyRow(created));
+  if ((await succeedFormerAccounts(tx, account, now)).isSuspended) throw suspension;
+  return account;
 }
 
 export async function readAccount(db: Database, userId: string): Promise<Account> {
@@ -98,12 +103,16 @@ export async function updateAccount(
       ? await areaAround(context, viewer.id, { lat, lng })
       : null;
   return context.db.transaction(async (tx) => {
-    const user = await tx.select().from(users).where(eq(users.id, viewer.id)).for('no key update');
+    const held = await tx.select().from(users).where(eq(users.id, viewer.id)).for('no key update');
+    const user = found(held, 'account');
     const { displayName, avatarUrl, mutedTopics, wantsNewDogs } = requireMergeable(
       profileApi.update,
-      toAccount(found(user, 'account')),
+      toAccount(user),
       { ...edit, ...area, avatarUrl: edit.avatarUrl && plainPhotoUrls([edit.avatarUrl])[0] },
     );
+    if (area && user.cell !== null && area.cell !== user.cell) {
+      await spend(tx, context, ['areaChanges', viewer.id]);
+    }
     if (displayName || mutedTopics || area) {
       await tx
         .update(users)

@@ -5,17 +5,21 @@ import { limits } from '@dos/core/limits';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { subDays } from 'date-fns/subDays';
+import { subSeconds } from 'date-fns/subSeconds';
 import { and, eq, lt } from 'drizzle-orm';
 import { isSameHash, keyedHash } from '../../access/signing';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { lock } from '../../db/locks';
-import { sentTexts, signIns } from '../../db/schema/account/sign-in';
+import { signIns } from '../../db/schema/account/sign-in';
 import { announceInvites } from '../carers/invites';
 import { findOrCreateAccount } from './profile';
 import { startSession } from './sessions';
 import { codeText } from './text-wording';
-import { requirePhone, sendText } from './texts';
+import { countText, mayStillArrive, requirePhone, sendText } from './texts';
+
+/** Each code that works adds to a guesser's chance. */
+const MOST_EARLIER_CODES = 3;
 
 type SignIn = typeof signIns.$inferSelect;
 
@@ -39,9 +43,18 @@ async function holdSignIn(tx: Database, phoneHash: string, now: Date): Promise<S
       phoneHash,
       codeHash: null,
       sentAt: new Date(0),
+      earlierCodes: [],
       wrongAttempts: 0,
       lockedUntil: null,
     }
+  );
+}
+
+/** The codes that work now, oldest first. */
+function liveCodes({ codeHash, sentAt, earlierCodes }: SignIn, now: Date): SignIn['earlierCodes'] {
+  const newest = codeHash ? [{ hash: codeHash, sentAt: sentAt.toISOString() }] : [];
+  return [...earlierCodes, ...newest].filter(
+    (code) => addMinutes(code.sentAt, limits.codeLifetimeMinutes) > now,
   );
 }
 
@@ -54,33 +67,40 @@ export async function requestCode(
   const now = context.clock.now();
   const phoneHash = keyedHash(context, 'phone', phone);
   const code = String(randomInt(10 ** limits.codeDigits)).padStart(limits.codeDigits, '0');
-  const issued = { codeHash: keyedHash(context, 'code', phone, code), sentAt: now };
+  const codeHash = keyedHash(context, 'code', phone, code);
+  const text = { to: phone, text: codeText(code, context.settings.publicUrl), address };
 
-  const previous = await context.db.transaction(async (tx) => {
+  const { previous, counted } = await context.db.transaction(async (tx) => {
     const signIn = await holdSignIn(tx, phoneHash, now);
     const retryAfterSeconds = limits.resendSeconds - differenceInSeconds(now, signIn.sentAt);
     if (retryAfterSeconds > 0) {
       const message = `A code was just sent. You can ask for another in ${retryAfterSeconds} s.`;
       throw new Refusal('resend_too_soon', message, { retryAfterSeconds });
     }
+    const earlierCodes = liveCodes(signIn, now).slice(-MOST_EARLIER_CODES);
+    const issued = { codeHash, sentAt: now, earlierCodes };
     await tx
       .insert(signIns)
       .values({ phoneHash, ...issued })
       .onConflictDoUpdate({ target: signIns.phoneHash, set: issued });
-    return signIn;
+    return { previous: signIn, counted: await countText(tx, context, text) };
   });
 
-  try {
-    const text = codeText(code, context.settings.publicUrl);
-    await sendText(context, { to: phone, text, address });
-  } catch (error) {
-    // Nothing arrived, so the wait does not start and the earlier code still works.
-    await context.db
+  const settle = (outcome: Partial<SignIn>): Promise<unknown> =>
+    context.db
       .update(signIns)
-      .set({ codeHash: previous.codeHash, sentAt: previous.sentAt })
-      .where(and(eq(signIns.phoneHash, phoneHash), eq(signIns.codeHash, issued.codeHash)));
+      .set(outcome)
+      .where(and(eq(signIns.phoneHash, phoneHash), eq(signIns.codeHash, codeHash)));
+  try {
+    await sendText(context, counted);
+  } catch (error) {
+    // Either way the wait does not start, and the earlier codes still work.
+    const earlierCodes = liveCodes(previous, now);
+    if (mayStillArrive(error)) earlierCodes.push({ hash: codeHash, sentAt: now.toISOString() });
+    await settle({ codeHash: null, sentAt: subSeconds(now, limits.resendSeconds), earlierCodes });
     throw error;
   }
+  await settle({ earlierCodes: [] });
   return { phone, resendAfterSeconds: limits.resendSeconds };
 }
 
@@ -93,7 +113,10 @@ async function countWrongCode(tx: Database, signIn: SignIn, now: Date): Promise<
     return new Refusal('wrong_code', 'That code is not right.', { attemptsLeft });
   }
   const lockedUntil = addMinutes(now, limits.lockMinutes);
-  await tx.update(signIns).set({ wrongAttempts: 0, codeHash: null, lockedUntil }).where(thisNumber);
+  await tx
+    .update(signIns)
+    .set({ wrongAttempts: 0, codeHash: null, earlierCodes: [], lockedUntil })
+    .where(thisNumber);
   return lockedOut(lockedUntil, now);
 }
 
@@ -108,7 +131,8 @@ export async function verifyCode(
 
   const outcome = await context.db.transaction(async (tx) => {
     const signIn = await holdSignIn(tx, phoneHash, now);
-    if (!signIn.codeHash || addMinutes(signIn.sentAt, limits.codeLifetimeMinutes) <= now) {
+    const codes = liveCodes(signIn, now);
+    if (codes.length === 0) {
       throw new Refusal(
         'code_expired',
         'That code has expired or was already used. Ask for a new one.',
@@ -117,7 +141,8 @@ export async function verifyCode(
         },
       );
     }
-    if (!isSameHash(signIn.codeHash, keyedHash(context, 'code', phone, code))) {
+    const typedHash = keyedHash(context, 'code', phone, code);
+    if (!codes.some(({ hash }) => isSameHash(hash, typedHash))) {
       // Returned, because throwing would roll the count back.
       return countWrongCode(tx, signIn, now);
     }
@@ -130,9 +155,8 @@ export async function verifyCode(
   return outcome;
 }
 
-/** No code, lock or cap lasts longer than a day. */
+/** No code or lock lasts longer than a day. */
 export async function forgetOldSignIns({ db, clock }: Context): Promise<void> {
   const cutOff = subDays(clock.now(), 2);
   await db.delete(signIns).where(lt(signIns.sentAt, cutOff));
-  await db.delete(sentTexts).where(lt(sentTexts.sentAt, cutOff));
 }

@@ -1,12 +1,14 @@
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
 import { readPhone } from '@dos/core/phone';
 import { normalizeIP } from '@fastify/rate-limit';
-import { subHours } from 'date-fns/subHours';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { keyedHash } from '../../access/signing';
+import { UnconfirmedText } from '../../adapters/sms';
 import type { Context } from '../../context';
-import { lock } from '../../db/locks';
-import { sentTexts } from '../../db/schema/account/sign-in';
+import type { Database } from '../../db/database';
+import { users } from '../../db/schema/account/users';
+import { spend, type Claim } from '../safety/caps/caps';
+import { refundUses } from '../safety/caps/uses';
 
 export interface OutgoingText {
   /** E.164. */
@@ -18,11 +20,7 @@ export interface OutgoingText {
   senderId?: string;
 }
 
-interface Cap {
-  key: string[];
-  max: number;
-  hours: number;
-}
+type CountedText = OutgoingText & { useIds: string[] };
 
 /** The E.164 form of the request's `phone` field. */
 export function requirePhone(typed: string): string {
@@ -32,46 +30,49 @@ export function requirePhone(typed: string): string {
 }
 
 /** Invites and codes are counted apart, so that invites cannot keep a number from signing in. */
-function capsOn({ to, address, senderId }: OutgoingText): Cap[] {
-  const perAddress = { key: ['address', normalizeIP(address)], max: 60, hours: 1 };
-  return senderId
+async function claimsOf(tx: Database, context: Context, text: OutgoingText): Promise<Claim[]> {
+  const number = keyedHash(context, 'phone', text.to);
+  const address = keyedHash(context, 'address', normalizeIP(text.address));
+  const own: Claim[] = text.senderId
     ? [
-        perAddress,
-        { key: ['sender', senderId], max: 30, hours: 24 },
-        { key: ['invited', to], max: 10, hours: 24 },
+        ['invitesFromSender', text.senderId],
+        ['invitesFromAddress', number, address],
+        ['invitesToNumber', number],
       ]
-    : [perAddress, { key: ['code', to], max: 8, hours: 1 }];
+    : [
+        ['codesFromAddress', number, address],
+        ['codesToNumber', number],
+      ];
+  // An invite answers the same whether or not the number has an account.
+  const isToAccount = !text.senderId && (await tx.$count(users, eq(users.phone, text.to))) > 0;
+  const toNewNumbers: Claim[] = isToAccount ? [] : [['textsToNewNumbers']];
+  return [...own, ['textsFromAddress', address], ...toNewNumbers, ['texts']];
 }
 
-/** Counts the text towards its caps before it is sent, and returns the rows that do so. */
-function reserve(context: Context, text: OutgoingText): Promise<string[]> {
-  const now = context.clock.now();
-  return context.db.transaction(async (tx) => {
-    const rows = [];
-    for (const { key, max, hours } of capsOn(text)) {
-      const capKey = keyedHash(context, ...key);
-      await lock(tx, 'texts', capKey);
-      const recent = and(eq(sentTexts.capKey, capKey), gt(sentTexts.sentAt, subHours(now, hours)));
-      if ((await tx.$count(sentTexts, recent)) >= max) {
-        const wait = hours === 1 ? 'in an hour' : 'tomorrow';
-        throw new Refusal('rate_limited', `Too many texts have been sent. Try again ${wait}.`);
-      }
-      rows.push({ capKey, sentAt: now });
-    }
-    const reserved = await tx.insert(sentTexts).values(rows).returning({ id: sentTexts.id });
-    return reserved.map(({ id }) => id);
-  });
+/** Counts a text before it is sent, so that a slow gateway lets none past the caps. */
+export async function countText(
+  tx: Database,
+  context: Context,
+  text: OutgoingText,
+): Promise<CountedText> {
+  return { ...text, useIds: await spend(tx, context, ...(await claimsOf(tx, context, text))) };
 }
 
-/** Sends a text within the caps. It waits for the gateway, so call it outside any transaction. */
-export async function sendText(context: Context, text: OutgoingText): Promise<void> {
-  const { db, log, settings, sms } = context;
-  const reserved = settings.hasRateLimits ? await reserve(context, text) : [];
+/** It waits for the gateway, so call it outside any transaction. */
+export async function sendText({ db, log, sms }: Context, counted: CountedText): Promise<void> {
   try {
-    await sms.send(text.to, text.text);
+    await sms.send(counted.to, counted.text);
   } catch (err) {
     log.error({ err }, 'A text could not be sent');
-    await db.delete(sentTexts).where(inArray(sentTexts.id, reserved));
+    if (err instanceof UnconfirmedText) {
+      const message = 'The text may be late or lost. If it comes, it will work.';
+      throw new Refusal('sms_failed', message, { mayStillArrive: true });
+    }
+    await refundUses(db, counted.useIds);
     throw new Refusal('sms_failed', 'The text could not be sent. Try again.');
   }
+}
+
+export function mayStillArrive(failure: unknown): boolean {
+  return failure instanceof Refusal && failure.details.mayStillArrive === true;
 }

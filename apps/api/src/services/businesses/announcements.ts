@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  nextAnnouncementAt,
-  type Announcement,
-  type NewAnnouncement,
-} from '@dos/core/api/businesses/announcements';
+import type { Announcement, NewAnnouncement } from '@dos/core/api/businesses/announcements';
 import type { Page, PageQuery } from '@dos/core/api/common';
-import { Refusal } from '@dos/core/api/errors';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { requireOwnListing, requireSubscription } from '../../access/businesses';
 import type { Viewer } from '../../access/viewer';
@@ -14,6 +9,7 @@ import { isRepeatedCreate } from '../../db/client-ids';
 import { onlyRow, type Database } from '../../db/database';
 import { pastTimeCursor, toPage } from '../../db/paging';
 import { announcements } from '../../db/schema/businesses';
+import { spend } from '../safety/caps/caps';
 
 async function selectAnnouncements(
   db: Database,
@@ -27,16 +23,6 @@ async function selectAnnouncements(
     .orderBy(desc(announcements.sentAt), desc(announcements.id))
     .limit(limit);
   return rows.map((row) => ({ ...row, sentAt: row.sentAt.toISOString() }));
-}
-
-async function requireDaySinceLast(tx: Database, businessId: string, now: Date): Promise<void> {
-  const [last] = await selectAnnouncements(tx, eq(announcements.businessId, businessId));
-  const waitMs = last ? nextAnnouncementAt(last.sentAt).getTime() - now.getTime() : 0;
-  if (waitMs > 0) {
-    throw new Refusal('limit_reached', 'You can send one announcement every 24 hours.', {
-      retryAfterSeconds: Math.ceil(waitMs / 1000),
-    });
-  }
 }
 
 export async function listAnnouncements(
@@ -56,18 +42,19 @@ export async function listAnnouncements(
 
 /** Answers once it is stored. A job delivers it. A repeat gets the announcement as first sent. */
 export function sendAnnouncement(
-  { db, clock, jobs }: Context,
+  context: Context,
   viewer: Viewer,
   businessId: string,
   { id = randomUUID(), ...fields }: NewAnnouncement,
 ): Promise<Announcement> {
+  const { db, clock, jobs } = context;
   return db.transaction(async (tx) => {
     const business = await requireOwnListing(tx, viewer.id, businessId, { forUpdate: true });
     const isOwn = eq(announcements.businessId, businessId);
     if (!(await isRepeatedCreate(tx, announcements.id, id, isOwn))) {
       const sentAt = clock.now();
       requireSubscription(business, sentAt);
-      await requireDaySinceLast(tx, businessId, sentAt);
+      await spend(tx, context, ['announcements', businessId]);
       await tx.insert(announcements).values({ ...fields, id, businessId, sentAt });
       await jobs.enqueue(tx, 'deliver-announcement', {
         announcementId: id,

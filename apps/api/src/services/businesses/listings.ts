@@ -22,6 +22,7 @@ import { businesses } from '../../db/schema/businesses';
 import { requireMergeable } from '../conflicts';
 import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
 import { locateAddress } from '../places/places';
+import { spend } from '../safety/caps/caps';
 import { toListing, toOwnListing } from './listing-shapes';
 import { findOwnReview } from './reviews';
 
@@ -113,6 +114,7 @@ export async function createListing(
       id,
       eq(businesses.ownerId, viewer.id),
     );
+    if (!isRepeat) await spend(tx, context, ['listings', viewer.id]);
     const saved = await (isRepeat
       ? tx.update(businesses).set(fields).where(eq(businesses.id, id)).returning()
       : tx

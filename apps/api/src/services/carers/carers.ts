@@ -14,10 +14,11 @@ import { onlyRow, type Database } from '../../db/database';
 import { users } from '../../db/schema/account/users';
 import { carers } from '../../db/schema/carers';
 import { dogs } from '../../db/schema/dogs';
+import { notifications } from '../../db/schema/inbox';
 import { walkCompanions, walks } from '../../db/schema/walks';
-import { requireRoomForDog } from '../dogs/dogs';
 import { selectCaredDogs } from '../dogs/profiles';
 import { notify } from '../inbox/notify';
+import { spend } from '../safety/caps/caps';
 
 export function toInvitedCarer(row: typeof carers.$inferSelect): InvitedCarer {
   const { id, invitedPhone, invitedAt } = row;
@@ -87,7 +88,10 @@ export function removeCarer(
       active: 'That invite has already been accepted, so they are now a co-carer.',
     });
     await tx.update(carers).set({ status: 'revoked' }).where(isTarget);
-    if (userId === null) return;
+    if (userId === null) {
+      await tx.delete(notifications).where(eq(notifications.eventId, carerId));
+      return;
+    }
 
     const { name, ownerId } = access.dog;
     await takeOffWalks(tx, userId, dogId, clock.now());
@@ -107,11 +111,12 @@ export function removeCarer(
 
 /** The two swap places. Pending invites were the former owner's to make, so they are revoked. */
 export function transferDog(
-  { db, clock }: Context,
+  context: Context,
   viewer: Viewer,
   dogId: string,
   carerId: string,
 ): Promise<CaredDog> {
+  const { db, clock } = context;
   return db.transaction(async (tx) => {
     const access = await requireCarer(tx, viewer.id, dogId, { forUpdate: true });
     requireOwnerRole(access, 'transfer ownership');
@@ -122,7 +127,7 @@ export function transferDog(
       .innerJoin(users, eq(users.id, carers.userId))
       .where(and(eq(carers.id, carerId), isOfDog, isCoCarer, isVisibleTo(viewer.id, users.id)));
     const heir = found(heirs, 'co-carer');
-    await requireRoomForDog(tx, heir.id);
+    await spend(tx, context, ['dogs', heir.id]);
 
     const { phone } = onlyRow(await tx.select().from(users).where(eq(users.id, viewer.id)));
     await tx.update(dogs).set({ ownerId: heir.id }).where(eq(dogs.id, dogId));

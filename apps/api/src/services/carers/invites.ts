@@ -17,7 +17,7 @@ import { users } from '../../db/schema/account/users';
 import { carers } from '../../db/schema/carers';
 import { dogs } from '../../db/schema/dogs';
 import { inviteText } from '../account/text-wording';
-import { requirePhone, sendText } from '../account/texts';
+import { countText, mayStillArrive, requirePhone, sendText } from '../account/texts';
 import { selectCaredDogs } from '../dogs/profiles';
 import { notify } from '../inbox/notify';
 import { toInvitedCarer } from './carers';
@@ -99,17 +99,25 @@ export async function inviteCarer(
 ): Promise<InvitedCarer> {
   const { db, clock } = context;
   const invitedPhone = requirePhone(phone);
-  const { row, isNew } = await db.transaction((tx) =>
-    holdPlace(tx, viewer, { id, dogId, invitedPhone, invitedAt: clock.now() }),
-  );
-  if (isNew) {
-    const text = inviteText(id, linkOrigin);
-    try {
-      await sendText(context, { to: invitedPhone, text, address, senderId: viewer.id });
-    } catch (error) {
+  const { row, counted } = await db.transaction(async (tx) => {
+    const held = await holdPlace(tx, viewer, { id, dogId, invitedPhone, invitedAt: clock.now() });
+    const text = {
+      to: invitedPhone,
+      text: inviteText(id, linkOrigin),
+      address,
+      senderId: viewer.id,
+    };
+    return { row: held.row, counted: held.isNew ? await countText(tx, context, text) : null };
+  });
+  if (!counted) return toInvitedCarer(row);
+  try {
+    await sendText(context, counted);
+  } catch (error) {
+    if (!mayStillArrive(error)) {
       await db.delete(carers).where(and(eq(carers.id, id), eq(carers.status, 'pending')));
-      throw error;
     }
+    throw error;
+  } finally {
     await db.transaction((tx) => announceInvites(tx, invitedPhone, clock.now()));
   }
   return toInvitedCarer(row);

@@ -33,6 +33,7 @@ import { sendSignal } from '../../realtime/signals';
 import { notify } from '../inbox/notify';
 import { setPhotos } from '../photos/attachments';
 import { signPhotoUrl } from '../photos/uploads';
+import { spend } from '../safety/caps/caps';
 
 const PREVIEW_LENGTH = 140;
 const HIGHEST_SEQ = 2 ** 31 - 1;
@@ -102,15 +103,17 @@ function isInboxItemOf(userId: UserId, conversationId: string | SQLWrapper): SQL
 
 /** A new message is signalled to both members once it is committed. A repeat signals nothing. */
 export async function sendMessage(
-  { db, clock }: Context,
+  context: Context,
   viewer: Viewer,
   { id = randomUUID(), conversationId, text, photoUrl }: MessageSend,
 ): Promise<{ id: string; isRepeat: boolean }> {
+  const { db, clock } = context;
   const recipientId = await requireOtherMember(db, viewer.id, conversationId);
   return db.transaction(async (tx) => {
     const isOwn = sql`${messages.senderId} = ${viewer.id} and ${messages.conversationId} = ${conversationId}`;
     if (await isRepeatedCreate(tx, messages.id, id, isOwn)) return { id, isRepeat: true };
     await requireOpen(tx, conversationId);
+    await spend(tx, context, ['messagesToOne', viewer.id, recipientId]);
 
     const sentAt = clock.now();
     const { seq } = onlyRow(
@@ -127,8 +130,6 @@ export async function sendMessage(
     const userIds = [viewer.id, recipientId];
     await sendSignal(tx, { kind: 'message', userIds, conversationId, messageId: id });
 
-    // A chat has one inbox item, its latest, so that it cannot bury everything else.
-    await tx.delete(notifications).where(isInboxItemOf(recipientId, conversationId));
     await notify(tx, {
       recipients: [recipientId],
       topic: 'messages',

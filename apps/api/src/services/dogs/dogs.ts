@@ -4,7 +4,6 @@ import { dogsApi, type CaredDog, type Dog, type DogChanges, type NewDog } from '
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
 import { earliestToday, latestToday } from '@dos/core/calendar';
 import { BIRTH_TOO_EARLY, earliestBirthDate } from '@dos/core/dogs/age';
-import { limits } from '@dos/core/limits';
 import { eq } from 'drizzle-orm';
 import { requireCarer, requireOwnerRole } from '../../access/dogs';
 import { found } from '../../access/found';
@@ -12,10 +11,10 @@ import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
 import { isRepeatedCreate } from '../../db/client-ids';
 import type { Database } from '../../db/database';
-import { lock } from '../../db/locks';
 import { dogs } from '../../db/schema/dogs';
 import { requireMergeable } from '../conflicts';
 import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
+import { spend } from '../safety/caps/caps';
 import { settleBreeds, settleDates } from './dependent-fields';
 import { settleFraming } from './framing';
 import { selectCaredDogs, selectHousemates, selectNeighbourDogs } from './profiles';
@@ -29,17 +28,6 @@ export async function readDog({ db }: Context, viewer: Viewer, dogId: string): P
   if (cared) return cared;
   const dog = found(await selectNeighbourDogs(db, viewer, eq(dogs.id, dogId)), 'dog');
   return { ...dog, livesWith: await selectHousemates(db, dog) };
-}
-
-/** Holds the owner's count until the transaction ends. Call it before a dog becomes theirs. */
-export async function requireRoomForDog(tx: Database, ownerId: string): Promise<void> {
-  await lock(tx, 'dogs-of', ownerId);
-  if ((await tx.$count(dogs, eq(dogs.ownerId, ownerId))) >= limits.dogsPerAccount) {
-    throw new Refusal(
-      'limit_reached',
-      `An account can have ${limits.dogsPerAccount} dogs at most.`,
-    );
-  }
 }
 
 async function applyChanges(
@@ -60,6 +48,9 @@ async function applyChanges(
   );
   if ((fields.isHidden ?? dog.isHidden) !== dog.isHidden) {
     requireOwnerRole(access, 'show or hide this dog');
+    if (dog.isRemoved) {
+      throw new Refusal('forbidden', 'The moderators removed this profile, so it stays hidden.');
+    }
   }
   if ((fields.hasDied ?? dog.hasDied) !== dog.hasDied) {
     requireOwnerRole(access, 'say that this dog has died');
@@ -101,7 +92,7 @@ export async function createDog(
   checkBirthDate(context, fields.birthDate);
   return context.db.transaction(async (tx) => {
     if (!(await isRepeatedCreate(tx, dogs.id, id, eq(dogs.ownerId, viewer.id)))) {
-      await requireRoomForDog(tx, viewer.id);
+      await spend(tx, context, ['dogs', viewer.id]);
       const { name, breed, birthDate, sex, size } = fields;
       const createdAt = context.clock.now();
       await tx

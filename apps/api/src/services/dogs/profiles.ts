@@ -27,6 +27,7 @@ export async function selectCaredDogs(
     .select({
       ...profileColumns,
       isHidden: dogs.isHidden,
+      isRemoved: dogs.isRemoved,
       hasDied: dogs.hasDied,
       isShared: sql<boolean>`${hasCoCarer}`,
       createdAt: dogs.createdAt,

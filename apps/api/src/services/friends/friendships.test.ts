@@ -123,7 +123,7 @@ it('hides blocked people from each other, and unblocking restores no friendship'
     expect(await inboxOf(viewer)).toEqual([]);
   }
   expect((await ok(a.get('/blocks'))).items).toEqual([
-    { id: b.id, displayName: 'Owner B', avatarUrl: null },
+    { id: b.id, displayName: 'Owner B', avatarUrl: null, isDeleted: false },
   ]);
   expect((await ok(b.get('/blocks'))).items).toEqual([]);
 

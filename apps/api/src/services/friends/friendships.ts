@@ -6,7 +6,7 @@ import { addHours, formatDistanceStrict } from 'date-fns';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { requireExpected } from '../../access/expected-state';
 import { notFound } from '../../access/found';
-import { holds, isActiveUser, isPair, isVisibleTo } from '../../access/people';
+import { holds, isPair, isVisibleTo } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
 import { isRepeatedCreate } from '../../db/client-ids';
@@ -17,6 +17,7 @@ import { friendships } from '../../db/schema/friends';
 import { notifications } from '../../db/schema/inbox';
 import { sendSignal } from '../../realtime/signals';
 import { notify } from '../inbox/notify';
+import { spend } from '../safety/caps/caps';
 import { findIntroduction, requestNotice } from './introductions';
 import { isLive, readFriendship } from './rows';
 
@@ -105,37 +106,20 @@ function requireWaitIsOver(declinedAt: Date, now: Date): void {
   throw new Refusal('conflict', `You can send this person another request in ${wait}.`);
 }
 
-async function requireRoomForRequest(tx: Database, viewerId: string): Promise<void> {
-  const pending = await tx.$count(
-    friendships,
-    and(
-      eq(friendships.fromUserId, viewerId),
-      eq(friendships.status, 'pending'),
-      isActiveUser(friendships.toUserId),
-    ),
-  );
-  if (pending < limits.pendingFriendRequests) return;
-  throw new Refusal(
-    'limit_reached',
-    `You can have ${limits.pendingFriendRequests} requests waiting at once. Cancel one first.`,
-  );
-}
-
 export function requestFriendship(
-  { db, clock }: Context,
+  context: Context,
   viewer: Viewer,
   input: NewFriendRequest,
 ): Promise<Friendship> {
   const { id = randomUUID() } = input;
-  const now = clock.now();
-  return db.transaction(async (tx) => {
+  const now = context.clock.now();
+  return context.db.transaction(async (tx) => {
     if (await isRepeatedCreate(tx, friendships.id, id, eq(friendships.fromUserId, viewer.id))) {
       return readFriendship(tx, viewer, id);
     }
     const introduction = await findIntroduction(tx, viewer.id, input);
     const { userId, viaDog, fromDog, reason } = introduction;
     if (userId === viewer.id) throw new Refusal('invalid', 'You cannot send yourself a request.');
-    await lock(tx, 'friend-requests', viewer.id);
     await lockPair(tx, viewer.id, userId);
     if (!(await holds(tx, isVisibleTo(viewer.id, userId)))) throw notFound('person');
 
@@ -146,20 +130,24 @@ export function requestFriendship(
       return readFriendship(tx, viewer, last.id);
     }
     if (last?.status === 'declined' && wasMine) requireWaitIsOver(last.updatedAt, now);
-    await requireRoomForRequest(tx, viewer.id);
+    await spend(
+      tx,
+      context,
+      ['pendingRequests', viewer.id],
+      ['friendRequests', viewer.id],
+      ['requestsToOne', viewer.id, userId],
+    );
 
     const request = { id, fromUserId: viewer.id, toUserId: userId };
     if (last) await tx.delete(friendships).where(eq(friendships.id, last.id));
-    await tx
-      .insert(friendships)
-      .values({
-        ...request,
-        viaDogId: viaDog?.id,
-        fromDogId: fromDog?.id,
-        reason,
-        status: 'pending',
-        updatedAt: now,
-      });
+    await tx.insert(friendships).values({
+      ...request,
+      viaDogId: viaDog?.id,
+      fromDogId: fromDog?.id,
+      reason,
+      status: 'pending',
+      updatedAt: now,
+    });
     await signalChange(tx, request);
     await notify(tx, {
       recipients: [userId],

@@ -1,37 +1,26 @@
 import type { Page, PageQuery } from '@dos/core/api/common';
 import type { NeighbourDog } from '@dos/core/api/dogs';
-import { Refusal } from '@dos/core/api/errors';
-import { limits } from '@dos/core/limits';
-import { and, desc, eq, getTableName, ne } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { isShownTo } from '../../access/dogs';
 import { found } from '../../access/found';
 import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
-import type { Database } from '../../db/database';
 import { lock } from '../../db/locks';
 import { mapPage, pastTimeCursor, toPage } from '../../db/paging';
 import { users } from '../../db/schema/account/users';
 import { dogs, favourites, passes } from '../../db/schema/dogs';
 import { neighbourRow, toNeighbourDog } from '../dogs/profiles';
+import { spend } from '../safety/caps/caps';
+import type { CapName } from '../safety/caps/table';
 
-/** Dogs that a user has marked in private. Nearby reads each list whole, so each has a limit. */
+/** Dogs that a user has marked in private. Nearby reads each list whole, so each has a cap. */
 interface DogList {
   table: typeof favourites;
-  limit: number;
-  whenFull: string;
+  cap: CapName;
 }
 
-export const FAVOURITES: DogList = {
-  table: favourites,
-  limit: limits.favourites,
-  whenFull: `You can keep ${limits.favourites} favourites at most. Remove one first.`,
-};
-
-export const PASSES: DogList = {
-  table: passes,
-  limit: limits.passes,
-  whenFull: `You can pass on ${limits.passes} dogs at most. Bring one back in Settings first.`,
-};
+export const FAVOURITES: DogList = { table: favourites, cap: 'favourites' };
+export const PASSES: DogList = { table: passes, cap: 'passes' };
 
 export async function readDogList(
   { db }: Context,
@@ -57,33 +46,28 @@ export async function readDogList(
   return mapPage(page, ({ dog }) => toNeighbourDog(viewer, dog));
 }
 
-async function requireRoom(
-  tx: Database,
-  { table, limit, whenFull }: DogList,
-  userId: string,
-  dogId: string,
-): Promise<void> {
-  await lock(tx, `${getTableName(table)}-of`, userId);
-  const isAnother = and(eq(table.userId, userId), ne(table.dogId, dogId));
-  if ((await tx.$count(table, isAnother)) >= limit) throw new Refusal('limit_reached', whenFull);
-}
-
 export function addToDogList(
-  { db, clock }: Context,
+  context: Context,
   viewer: Viewer,
-  list: DogList,
+  { table, cap }: DogList,
   dogId: string,
 ): Promise<void> {
-  return db.transaction(async (tx) => {
-    await requireRoom(tx, list, viewer.id, dogId);
+  return context.db.transaction(async (tx) => {
+    // A double tap on the last place that is free must not be refused.
+    await lock(tx, cap, viewer.id, dogId);
+    const isListed = await tx.$count(
+      table,
+      and(eq(table.userId, viewer.id), eq(table.dogId, dogId)),
+    );
+    if (!isListed) await spend(tx, context, [cap, viewer.id]);
     const shown = await tx
       .select({ id: dogs.id })
       .from(dogs)
       .where(and(eq(dogs.id, dogId), isShownTo(viewer.id)))
       .for('key share');
     await tx
-      .insert(list.table)
-      .values({ userId: viewer.id, dogId: found(shown, 'dog').id, createdAt: clock.now() })
+      .insert(table)
+      .values({ userId: viewer.id, dogId: found(shown, 'dog').id, createdAt: context.clock.now() })
       .onConflictDoNothing();
   });
 }

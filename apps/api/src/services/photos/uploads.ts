@@ -8,26 +8,31 @@ import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
 import { onlyRow } from '../../db/database';
 import { media } from '../../db/schema/photos';
+import { refusalFor, spend, type Claim } from '../safety/caps/caps';
 
 const YEAR_SECONDS = 365 * 24 * 60 * 60;
 const HOUR_SECONDS = 60 * 60;
 
 export async function uploadPhoto(
-  { db, clock, mediaStore }: Context,
+  context: Context,
   uploader: Pick<Viewer, 'id'>,
   bytes: Buffer,
 ): Promise<{ url: string }> {
+  const { db, clock, mediaStore } = context;
+  const claim: Claim = ['uploads', uploader.id];
+  const refusal = await refusalFor(db, context, claim);
+  if (refusal) throw refusal;
+
   // The image library is large, so it loads with the first upload and not at start.
   const { processPhoto } = await import('../../adapters/images');
   const { files, thumbhash } = await processPhoto(bytes);
 
   // The row comes first: after a crash, it leads the sweep to whatever was written.
-  const { id } = onlyRow(
-    await db
-      .insert(media)
-      .values({ uploaderId: uploader.id, thumbhash, createdAt: clock.now() })
-      .returning({ id: media.id }),
-  );
+  const { id } = await db.transaction(async (tx) => {
+    await spend(tx, context, claim);
+    const row = { uploaderId: uploader.id, thumbhash, createdAt: clock.now() };
+    return onlyRow(await tx.insert(media).values(row).returning({ id: media.id }));
+  });
   try {
     await mediaStore.save(id, files);
   } catch (error) {

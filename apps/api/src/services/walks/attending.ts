@@ -12,6 +12,7 @@ import { lock } from '../../db/locks';
 import { dogs } from '../../db/schema/dogs';
 import { walkCompanions, walkParticipants, walks } from '../../db/schema/walks';
 import { notify } from '../inbox/notify';
+import { spend } from '../safety/caps/caps';
 import { readWalk, statusOf } from './reading';
 
 type HeldWalk = typeof walks.$inferSelect & Pick<Walk, 'status' | 'myStatus'>;
@@ -43,15 +44,15 @@ export function requirePlanned({ status }: HeldWalk): void {
 
 export async function setAttendance(
   tx: Database,
-  { walkId, userId, status }: typeof walkParticipants.$inferInsert,
+  { walkId, userId, status, isRemoved = false }: typeof walkParticipants.$inferInsert,
   dogIds: string[] = [],
 ): Promise<void> {
   await tx
     .insert(walkParticipants)
-    .values({ walkId, userId, status })
+    .values({ walkId, userId, status, isRemoved })
     .onConflictDoUpdate({
       target: [walkParticipants.walkId, walkParticipants.userId],
-      set: { status },
+      set: { status, isRemoved },
     });
   await tx
     .delete(walkCompanions)
@@ -88,17 +89,20 @@ function tellOrganizer(
 }
 
 export function joinWalk(
-  { db, clock }: Context,
+  context: Context,
   viewer: Viewer,
   walkId: string,
   dogIds?: string[],
 ): Promise<Walk> {
-  const now = clock.now();
-  return db.transaction(async (tx) => {
+  const now = context.clock.now();
+  return context.db.transaction(async (tx) => {
     const walk = await holdWalk(tx, viewer, walkId, now);
     requirePlanned(walk);
     await setAttendance(tx, { walkId, userId: viewer.id, status: 'going' }, dogIds);
-    if (walk.myStatus !== 'going') await tellOrganizer(tx, viewer, walk, 'joined your walk', now);
+    if (walk.myStatus !== 'going') {
+      await spend(tx, context, ['joinsOfWalk', viewer.id, walkId]);
+      await tellOrganizer(tx, viewer, walk, 'joined your walk', now);
+    }
     return readWalk(tx, viewer, walkId, now);
   });
 }

@@ -13,6 +13,7 @@ import { users } from '../../db/schema/account/users';
 import { notifications } from '../../db/schema/inbox';
 import { walkParticipants, walks } from '../../db/schema/walks';
 import { eventSubjectId, notify, notifyOfEach } from '../inbox/notify';
+import { spend } from '../safety/caps/caps';
 import { holdWalk, requirePlanned, setAttendance } from './attending';
 import { readWalk } from './reading';
 
@@ -73,10 +74,11 @@ async function withdrawOutdatedNotices(
 }
 
 export async function createWalk(
-  { db, clock, gazetteer }: Context,
+  context: Context,
   viewer: Viewer,
   { id = randomUUID(), inviteeIds, dogIds, ...fields }: NewWalk,
 ): Promise<Walk> {
+  const { db, clock, gazetteer } = context;
   const now = clock.now();
   const startAt = new Date(fields.startAt);
   const problem = startProblem(startAt, now);
@@ -91,6 +93,7 @@ export async function createWalk(
     if (isRepeat && !(await withdrawFirstTry(tx, viewer, id, now))) {
       return readWalk(tx, viewer, id, now);
     }
+    await spend(tx, context, ['plannedWalks', viewer.id]);
     await tx.insert(walks).values({
       ...fields,
       id,
@@ -130,6 +133,8 @@ export function cancelWalk({ db, clock }: Context, viewer: Viewer, walkId: strin
       await tx.update(walks).set({ cancelledAt: now }).where(eq(walks.id, walkId));
       await notify(tx, {
         recipients: everyoneIn(walkId),
+        owedTo: sql`${users.id} in (
+          select user_id from walk_participants where walk_id = ${walkId} and status = 'going')`,
         topic: 'walks',
         title: `${viewer.displayName} cancelled a walk`,
         body: walk.title,

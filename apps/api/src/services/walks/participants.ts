@@ -29,6 +29,7 @@ export async function selectParticipants(
       and(
         eq(walks.id, walkId),
         isFellowWalker(viewerId, users.id),
+        eq(walkParticipants.isRemoved, false),
         or(eq(walkParticipants.status, 'going'), eq(walks.organizerId, viewerId)),
       ),
     )

@@ -5,7 +5,7 @@ import { approximate, cellCentre, type Position } from '@dos/core/places/grid';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, asc, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import { found } from '../../access/found';
-import { isVisibleTo, personColumns } from '../../access/people';
+import { personColumns } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
 import {
   attends,
@@ -14,6 +14,7 @@ import {
   isNotOver,
   isOpenAround,
   isWalkShownTo,
+  isWelcome,
 } from '../../access/walks';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
@@ -146,7 +147,7 @@ export function listOpenWalks(
 ): Promise<Page<WalkPreview>> {
   return listPreviews(context, viewer, paging, {
     among: [isOpenAround(viewer, context.clock.now())],
-    isShown: isVisibleTo(viewer.id, walks.organizerId),
+    isShown: isWelcome(viewer.id),
     direction: 'asc',
   });
 }

@@ -33,4 +33,10 @@ export const signInApi = {
     summary: 'End this session',
     access: 'session',
   }),
+  signOutOthers: endpoint({
+    method: 'POST',
+    path: '/auth/sign-out-others',
+    summary: 'End every other session of your account',
+    access: 'session',
+  }),
 };

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../columns';
 import { userRef } from './users';
 
@@ -9,6 +9,8 @@ export const sessions = pgTable(
     userId: userRef().notNull(),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     createdAt: instant().notNull(),
+    /** To the hour. The default starts the count for sessions from before it was kept. */
+    lastUsedAt: instant().notNull().defaultNow(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -20,17 +22,12 @@ export const signIns = pgTable(
     phoneHash: text().primaryKey(),
     codeHash: text(),
     sentAt: instant().notNull(),
+    /** They work too, while it is not known that a newer one was sent. */
+    earlierCodes: jsonb().$type<{ hash: string; sentAt: string }[]>().notNull().default([]),
     wrongAttempts: integer().notNull().default(0),
     lockedUntil: instant(),
   },
   (table) => [index().on(table.sentAt)],
-);
-
-/** Recent texts, for the caps. Each is counted under several keys, which are hashes. */
-export const sentTexts = pgTable(
-  'sent_texts',
-  { id: primaryId(), capKey: text().notNull(), sentAt: instant().notNull() },
-  (table) => [index().on(table.capKey, table.sentAt), index().on(table.sentAt)],
 );
 
 /** Lets a phone learn, however late, that its account was deleted. Nothing here leads to anyone. */

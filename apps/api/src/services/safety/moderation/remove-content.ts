@@ -1,15 +1,18 @@
+import type { Subject } from '@dos/core/api/changes';
 import type { ReportTarget } from '@dos/core/api/safety';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../../context';
-import { onlyRow, type Database } from '../../../db/database';
+import type { Database } from '../../../db/database';
 import { users } from '../../../db/schema/account/users';
 import { businesses, reviews } from '../../../db/schema/businesses';
 import { messages } from '../../../db/schema/chat';
 import { dogs } from '../../../db/schema/dogs';
 import { notifications } from '../../../db/schema/inbox';
+import type { CopiedItem } from '../../../db/schema/safety';
 import { walks } from '../../../db/schema/walks';
 import { recalculateRatings } from '../../businesses/ratings';
 import { signalChange } from '../../changes';
+import { notify } from '../../inbox/notify';
 import { setPhotos } from '../../photos/attachments';
 import { cancelWalksUnsigned } from '../../walks/organising';
 import { resolveReports, type OpenReport } from './open-reports';
@@ -19,6 +22,7 @@ const REMOVED = 'Removed by the moderators';
 interface Removal {
   id: string;
   authorId: string;
+  copy: CopiedItem[];
   now: Date;
 }
 
@@ -34,6 +38,20 @@ async function removeQuotes(tx: Database, authorId: string, subjectId?: string):
     );
 }
 
+/** The rows stay, because a gap in a thread means a missed message. */
+async function removeMessages(
+  tx: Database,
+  { authorId, now }: Removal,
+  which: SQL | undefined,
+): Promise<void> {
+  const removed = await tx.update(messages).set({ text: REMOVED }).where(which).returning();
+  for (const { id } of removed) await setPhotos(tx, authorId, { type: 'message', id }, []);
+  const conversationId = removed[0]?.conversationId;
+  if (!conversationId) return;
+  await removeQuotes(tx, authorId, conversationId);
+  await signalChange(tx, { subject: 'conversation', id: conversationId }, now);
+}
+
 const REMOVERS: Record<ReportTarget, (tx: Database, removal: Removal) => Promise<void>> = {
   async user(tx, { id }) {
     await tx.update(users).set({ displayName: 'Dog owner' }).where(eq(users.id, id));
@@ -41,19 +59,38 @@ const REMOVERS: Record<ReportTarget, (tx: Database, removal: Removal) => Promise
     await removeQuotes(tx, id);
   },
   // The dog stays, because deleting it would take its health record too.
-  async dog(tx, { id, authorId }) {
-    await tx.update(dogs).set({ notes: '', breedOther: '', isHidden: true }).where(eq(dogs.id, id));
+  async dog(tx, { id, authorId, now }) {
+    const [dog] = await tx
+      .update(dogs)
+      .set({ notes: '', breedOther: '', isHidden: true, isRemoved: true })
+      .where(eq(dogs.id, id))
+      .returning();
+    if (!dog) return;
     await setPhotos(tx, authorId, { type: 'dog', id }, []);
+    await notify(tx, {
+      recipients: [dog.ownerId],
+      topic: 'moderation',
+      title: `${dog.name}'s profile was removed`,
+      body: 'The moderators took it down after a report. You keep the health record.',
+      subject: { type: 'dog', id },
+      actorId: null,
+      at: now,
+    });
   },
-  // The row stays, because a gap in a thread means a missed message.
-  async message(tx, { id, authorId, now }) {
-    const { conversationId } = onlyRow(
-      await tx.update(messages).set({ text: REMOVED }).where(eq(messages.id, id)).returning(),
-    );
-    await setPhotos(tx, authorId, { type: 'message', id }, []);
-    await removeQuotes(tx, authorId, conversationId);
-    await signalChange(tx, { subject: 'conversation', id: conversationId }, now);
-  },
+  conversation: (tx, removal) =>
+    removeMessages(
+      tx,
+      removal,
+      and(
+        eq(messages.conversationId, removal.id),
+        eq(messages.senderId, removal.authorId),
+        inArray(
+          messages.sentAt,
+          removal.copy.flatMap(({ sentAt }) => (sentAt ? new Date(sentAt) : [])),
+        ),
+      ),
+    ),
+  message: (tx, removal) => removeMessages(tx, removal, eq(messages.id, removal.id)),
   async walk(tx, { id, authorId, now }) {
     await tx.update(walks).set({ title: REMOVED, areaLabel: REMOVED }).where(eq(walks.id, id));
     await removeQuotes(tx, authorId, id);
@@ -64,24 +101,37 @@ const REMOVERS: Record<ReportTarget, (tx: Database, removal: Removal) => Promise
     await removeQuotes(tx, authorId, id);
   },
   async review(tx, { id }) {
-    const { businessId } = onlyRow(await tx.delete(reviews).where(eq(reviews.id, id)).returning());
-    await recalculateRatings(tx, [businessId]);
+    const [review] = await tx.delete(reviews).where(eq(reviews.id, id)).returning();
+    if (review) await recalculateRatings(tx, [review.businessId]);
+  },
+  async reply(tx, { id, authorId }) {
+    const [review] = await tx
+      .update(reviews)
+      .set({ reply: null })
+      .where(eq(reviews.id, id))
+      .returning();
+    if (review) await removeQuotes(tx, authorId, review.businessId);
   },
 };
 
-export function removeReportedContent(
-  { db, clock }: Context,
-  { targetType, targetId: id, content }: OpenReport,
-): Promise<void> {
+/** What open screens are told has changed. A chat tells of its own. */
+const SUBJECTS: Partial<Record<ReportTarget, Subject>> = {
+  user: 'account',
+  dog: 'dog',
+  walk: 'walk',
+  business: 'business',
+  review: 'review',
+  reply: 'review',
+};
+
+/** Whatever is already gone is passed over. The report's copy stays. */
+export function removeReportedContent({ db, clock }: Context, report: OpenReport): Promise<void> {
+  const { targetType, targetId: id, authorId, copy } = report;
   const now = clock.now();
   return db.transaction(async (tx) => {
-    if (content) {
-      if (targetType !== 'message') {
-        const subject = targetType === 'user' ? 'account' : targetType;
-        await signalChange(tx, { subject, id }, now);
-      }
-      await REMOVERS[targetType](tx, { id, authorId: content.authorId, now });
-    }
-    await resolveReports(tx, id, now);
+    const subject = SUBJECTS[targetType];
+    if (subject) await signalChange(tx, { subject, id }, now);
+    if (authorId) await REMOVERS[targetType](tx, { id, authorId, copy: copy ?? [], now });
+    await resolveReports(tx, report, now);
   });
 }
