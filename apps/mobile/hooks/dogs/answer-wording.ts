@@ -1,6 +1,7 @@
 import { breedLabel } from '@dos/core/breeds/label';
 import type { Fields } from '@dos/core/edits';
 import { t } from 'i18next';
+import type { Conflict } from '@/hooks/saving/conflicts';
 import { formatDay } from '@/lib/i18n/dates';
 import type { DogFields } from '@/stores/dogs/form-values';
 import { neuteredText, temperamentSummary, walkTimesText } from './detail-wording';
@@ -36,4 +37,9 @@ export function hasWording(field: string): boolean {
 export function describeAnswer(field: string, dog: Answers): { label: string; value: string } {
   const [label, value] = WORDINGS[field]?.(dog) ?? [field, String((dog as Fields)[field] ?? '')];
   return { label, value: value ?? '' };
+}
+
+export function conflictOver(field: string, mine: Answers, theirs: Answers): Conflict {
+  const { label, value } = describeAnswer(field, mine);
+  return { field, label, mine: value, theirs: describeAnswer(field, theirs).value };
 }

@@ -39,7 +39,7 @@ export function draftAsSave(id: string, dog: CaredDog | undefined): SaveContent<
   };
 }
 
-function showDog(saved: CaredDog): void {
+export function showDog(saved: CaredDog): void {
   cacheReply(dogsApi.read, { params: { id: saved.id } }, saved);
   editCachedPages(dogsApi.mine, (dogs) =>
     dogs.some(({ id }) => id === saved.id)

@@ -10,7 +10,7 @@ import { showFailure } from '@/lib/toast';
 import { conflictsIn, draftValues, isBeyondRole, pruned, resolved } from '@/stores/dogs/draft';
 import { discardDraft, draftOf, editDraft, putDraft, useDogDrafts } from '@/stores/dogs/drafts';
 import { toFields, type DogFields, type DogValues } from '@/stores/dogs/form-values';
-import { describeAnswer } from './answer-wording';
+import { conflictOver } from './answer-wording';
 import { dogSave, draftAsSave } from './save';
 import { findErrors, firstErrorField, type DogErrors } from './validation';
 
@@ -108,10 +108,7 @@ export function useDogEditor({ id, onSaved, ...given }: Options): DogEditor {
     const conflicts = conflictsIn(dog, draft);
     if (conflicts.length === 0) return undefined;
     return {
-      conflicts: conflicts.map((field) => {
-        const { label, value: mine } = describeAnswer(field, fields);
-        return { field, label, mine, theirs: describeAnswer(field, dog).value };
-      }),
+      conflicts: conflicts.map((field) => conflictOver(field, fields, dog)),
       resolve: (yielded) => {
         putDraft(id, pruned(resolved(dog, draft, yielded)));
         save();

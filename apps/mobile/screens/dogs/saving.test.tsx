@@ -2,6 +2,7 @@
 import { dogsApi } from '@dos/core/api/dogs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Alert, Switch } from 'react-native';
+import { QuestionSheet } from '@/components/dogs/profile/QuestionSheet';
 import { useSavingUpkeep } from '@/hooks/saving/use-saving-upkeep';
 import { refresh } from '@/lib/api/cache';
 import { noteReachability } from '@/lib/api/connection';
@@ -100,6 +101,20 @@ describe('when another carer has edited too', () => {
     await press('Save these choices');
     await closed();
     expect(dog).toMatchObject({ name: 'Their name', notes: 'My notes', pace: 'run' });
+  });
+
+  it('also asks about a single question that both have answered', async () => {
+    screen.unmount();
+    const asked = { ...dog };
+    renderScreen(() => <QuestionSheet dog={asked} question="pace" onClose={goBack} />);
+    await press('Stroll', 'radio');
+    dog.pace = 'run';
+    await press('Save');
+    await screen.findByRole('radio', { name: 'Saved now, Run' });
+    await press('Yours, Stroll', 'radio');
+    await press('Save this choice');
+    await closed();
+    expect(dog.pace).toBe('stroll');
   });
 
   it('keeps a draft that a hand-over has outdated saveable, and says what is left out', async () => {

@@ -8,6 +8,7 @@ import { NeuteredField } from '@/components/dogs/answers/NeuteredField';
 import { PaceField } from '@/components/dogs/answers/PaceField';
 import { TagsField } from '@/components/dogs/answers/TagsField';
 import { WalkTimesField } from '@/components/dogs/answers/WalkTimesField';
+import { ConflictSheet } from '@/components/saving/ConflictSheet';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -34,7 +35,7 @@ export function QuestionSheet({ dog, question, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const [dogAsAsked] = useState(dog);
   const [answer, setAnswer] = useState<Partial<ControlProps['value']>>({});
-  const { change, isPending } = useDogChange(dogAsAsked);
+  const { change, isPending, choice } = useDogChange(dogAsAsked);
   const value = { ...dogAsAsked, ...answer };
   const Control = CONTROLS[question];
   return (
@@ -55,6 +56,7 @@ export function QuestionSheet({ dog, question, onClose }: Props): ReactNode {
       <Text variant="footnote" colour="secondary" centred>
         {t('dogs.questions.visibility')}
       </Text>
+      {choice && <ConflictSheet {...choice} />}
     </Sheet>
   );
 }
