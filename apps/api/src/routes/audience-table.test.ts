@@ -115,7 +115,7 @@ it('tells a co-carer who muted carer notices that they were removed, and then no
   const { owner, coCarer } = world.users;
   await ok(coCarer.patch('/me', { mutedTopics: ['carers', 'health'] }));
   const { url } = world.requestFor('GET /dogs/{id}/carers');
-  const [, carer] = (await ok(owner.get(url))).items;
+  const carer = (await ok(owner.get(url))).items.find(({ person }) => person?.id === coCarer.id);
 
   const remove = () => ok(owner.delete(`${url}/${carer.id}`));
   expect(await heardDuring(world, remove)).toContain('coCarer:dog');
