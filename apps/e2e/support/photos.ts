@@ -80,7 +80,7 @@ export async function busyPhoto(width: number, height: number): Promise<TestFile
 }
 
 /** The colour at a point, given as fractions from the top left. */
-async function pixelAt(image: Buffer, x = 0.5, y = 0.5): Promise<number[]> {
+export async function pixelAt(image: Buffer, x = 0.5, y = 0.5): Promise<number[]> {
   const { data, info } = await sharp(image).raw().toBuffer({ resolveWithObject: true });
   const at =
     (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * info.channels;

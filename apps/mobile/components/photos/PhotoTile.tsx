@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { Photo } from '@/components/ui/Photo';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +12,7 @@ import type { PhotoKey } from '@/stores/photos/keys';
 import { paletteStyles } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
 import { DRAG_DELAY_MS } from './tile-grid';
+import { TilePicture } from './TilePicture';
 import { UploadBar } from './UploadBar';
 
 interface Props {
@@ -46,7 +46,11 @@ export function PhotoTile({
         delayLongPress={DRAG_DELAY_MS}
         style={StyleSheet.absoluteFill}
       >
-        {url && <Photo url={url} size="card" focus={focus} style={styles.photo} />}
+        {url && (
+          <View style={styles.photo}>
+            <TilePicture url={url} focus={focus} />
+          </View>
+        )}
       </Tappable>
       {failure !== undefined && (
         <Tappable

@@ -1,3 +1,4 @@
+import type { CoverFocus } from '@dos/core/api/dogs';
 import type { ReactElement } from 'react';
 
 export const GRID_COLUMNS = 3;
@@ -8,4 +9,9 @@ export interface TileGridProps {
   keys: string[];
   renderTile: (key: string, index: number) => ReactElement;
   onMove: (key: string, toIndex: number) => void;
+}
+
+export interface TilePictureProps {
+  url: string;
+  focus?: CoverFocus;
 }
