@@ -14,6 +14,7 @@ export async function tourOf({ owner, business, newcomer }) {
   const dog = await firstId(owner, '/nearby/dogs', ({ photoUrls }) => photoUrls.length > 0);
   const inSeason = await firstId(owner, '/nearby/dogs', (one) => one.inSeasonUntil);
   const thread = await firstId(owner, '/conversations');
+  const friend = (await owner.call('GET', `/conversations/${thread}`)).person.id;
   const ownWalk = await firstId(owner, '/walks', ({ myStatus }) => myStatus === 'going');
   const openWalk = await firstId(owner, '/nearby/walks', ({ myStatus }) => myStatus !== 'going');
   const listing = await firstId(business, '/me/businesses');
@@ -45,6 +46,8 @@ export async function tourOf({ owner, business, newcomer }) {
     ['favourites', 'favourites'],
     ['dog', `dogs/${dog}`],
     ['dog-menu', `dogs/${dog}`, button('Report or block')],
+    ['friend-request', 'nearby', button(/^Friend request/)],
+    ['share-dog', `dogs/${dog}`, button(/^Share /)],
     ['photo-viewer', `dogs/${dog}`, button(/view full screen/)],
     ['report', `report/dog/${dog}`],
     ['me', 'me'],
@@ -74,6 +77,8 @@ export async function tourOf({ owner, business, newcomer }) {
     ['chats', 'chats'],
     ['thread', `chats/${thread}`],
     ['friends', 'friends'],
+    ['person', `people/${friend}`],
+    ['meeting-tips', `chats/${thread}`, button('Tips for a first meeting')],
     ['inbox', 'inbox'],
     ['services', 'services'],
     ['services-list', 'services', button('Show list')],

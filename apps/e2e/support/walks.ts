@@ -20,6 +20,10 @@ export async function fillNewWalk(page, { title, date }) {
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('Date').fill(date);
   await page.getByLabel('Time').fill('10:30');
+  await pickMeetingPlace(page);
+}
+
+export async function pickMeetingPlace(page) {
   await page.getByRole('button', { name: /^Meeting area/ }).click();
   await page.getByRole('dialog').getByRole('group').first().click();
   await page.getByRole('button', { name: 'Meet here' }).click();

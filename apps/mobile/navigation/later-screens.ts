@@ -13,6 +13,7 @@ export { ThreadScreen as Thread } from '@/screens/chat/ThreadScreen';
 export { DogEditorScreen as DogEditor } from '@/screens/dogs/DogEditorScreen';
 export { DogProfileScreen as Dog } from '@/screens/dogs/DogProfileScreen';
 export { FriendsScreen as Friends } from '@/screens/friends/FriendsScreen';
+export { PersonScreen as Person } from '@/screens/friends/PersonScreen';
 export { HealthEntryScreen as HealthEntry } from '@/screens/health/HealthEntryScreen';
 export { HealthRecordScreen as Health } from '@/screens/health/HealthRecordScreen';
 export { InboxScreen as Inbox } from '@/screens/inbox/InboxScreen';

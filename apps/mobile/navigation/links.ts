@@ -13,6 +13,7 @@ export const PUSHED_PATHS: Record<PushedRoute, string> = {
   HomeArea: 'area',
   Report: 'report/:targetType/:targetId',
   Friends: 'friends',
+  Person: 'people/:userId',
   Thread: 'chats/:conversationId',
   Inbox: 'inbox',
   Walk: 'walks/:walkId',

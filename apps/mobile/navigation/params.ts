@@ -21,11 +21,13 @@ export type StackParams = {
   Report: { targetType: ReportTarget; targetId: string };
 
   Friends: undefined;
+  /** `walkId` is a walk that both are on. */
+  Person: { userId: string; walkId?: string };
   Thread: { conversationId: string };
   Inbox: undefined;
 
   Walk: { walkId: string };
-  NewWalk: undefined;
+  NewWalk: { inviteeId?: string; dogId?: string; title?: string; startAt?: string } | undefined;
 
   Health: { dogId: string };
   HealthEntry: { dogId: string; type: string; entryId?: string };

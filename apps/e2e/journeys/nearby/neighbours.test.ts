@@ -63,6 +63,7 @@ test('a request shows its state on both sides, and only friends get "Message"', 
   await b.addDog({ name: 'Bella' });
   const pageA = await openApp(a);
   await button(pageA, 'Friend request, Owner B').click();
+  await button(pageA, 'Send without a reason').click();
   await dogButton(pageA, 'Bella').click();
   await expect(pageA.getByRole('button', { name: /^Requested/ })).toBeVisible();
   await expect(pageA.getByRole('button', { name: /^Message/ })).toBeHidden();

@@ -3,6 +3,7 @@ import { toCalendarDate } from '@dos/core/calendar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PersonLink } from '@/components/friends/PersonLink';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -29,30 +30,32 @@ export function ReviewCard({ review, onReply, onMore }: Props): ReactNode {
   return (
     <Card>
       <Inline gap="md">
-        <Avatar person={author} />
-        <View style={styles.byline}>
-          <Text strong>{name}</Text>
-          <Inline wrap>
-            <View
-              accessible
-              role="img"
-              aria-label={t('businesses.directory.stars', { count: stars })}
-              style={styles.stars}
-            >
-              {STARS.map((star) => (
-                <Icon
-                  key={star}
-                  name={star <= stars ? 'star' : 'star-outline'}
-                  size={14}
-                  colour="amber"
-                />
-              ))}
-            </View>
-            <Text variant="footnote" colour="secondary">
-              {formatDay(toCalendarDate(new Date(createdAt)))}
-            </Text>
-          </Inline>
-        </View>
+        <PersonLink person={author} style={styles.author}>
+          <Avatar person={author} />
+          <View style={styles.byline}>
+            <Text strong>{name}</Text>
+            <Inline wrap>
+              <View
+                accessible
+                role="img"
+                aria-label={t('businesses.directory.stars', { count: stars })}
+                style={styles.stars}
+              >
+                {STARS.map((star) => (
+                  <Icon
+                    key={star}
+                    name={star <= stars ? 'star' : 'star-outline'}
+                    size={14}
+                    colour="amber"
+                  />
+                ))}
+              </View>
+              <Text variant="footnote" colour="secondary">
+                {formatDay(toCalendarDate(new Date(createdAt)))}
+              </Text>
+            </Inline>
+          </View>
+        </PersonLink>
         {onMore && (
           <IconButton
             icon="ellipsis-horizontal"
@@ -85,6 +88,7 @@ export function ReviewCard({ review, onReply, onMore }: Props): ReactNode {
 }
 
 const useStyles = paletteStyles((palette) => ({
+  author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   byline: { flex: 1, gap: 2 },
   stars: { flexDirection: 'row', gap: 1 },
   reply: {

@@ -1,5 +1,6 @@
 import type { ActiveCarer } from '@dos/core/api/carers';
 import type { CaredDog } from '@dos/core/api/dogs';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
@@ -18,6 +19,7 @@ interface Props {
 
 export function CarerRow({ dog, carer, isManageable }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const removal = useCarerRemoval();
   const transfer = useOwnershipTransfer();
@@ -48,6 +50,7 @@ export function CarerRow({ dog, carer, isManageable }: Props): ReactNode {
         leading={<Avatar person={person} />}
         label={isMe ? t('carers.you', names) : person.displayName}
         detail={t(`carers.${role}`)}
+        onPress={() => navigation.navigate('Person', { userId: person.id })}
         trailing={
           isManageable && (
             <IconButton

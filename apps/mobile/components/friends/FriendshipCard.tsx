@@ -2,7 +2,8 @@ import { linkOf, type Friendship } from '@dos/core/api/friends';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { DogCard } from '@/components/dogs/DogCard';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,9 +12,11 @@ import { Inline } from '@/components/ui/Inline';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Row } from '@/components/ui/Row';
 import { useFriendshipActions } from '@/hooks/friends/use-friendships';
+import { describeFriendship } from '@/hooks/friends/wording';
 import { useSafetyMenu } from '@/hooks/safety/use-safety';
 import type { MenuItem } from '@/hooks/ui/menu-item';
 import { space } from '@/theme/tokens';
+import { HouseholdFit } from './HouseholdFit';
 
 interface Props {
   friendship: Friendship;
@@ -23,7 +26,7 @@ export function FriendshipCard({ friendship }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { person, viaDogName, conversationId } = friendship;
+  const { person, theirDog, conversationId } = friendship;
   const link = linkOf(friendship);
   const actions = useFriendshipActions(person, link);
   const safety = useSafetyMenu({ person, target: { type: 'user', id: person.id } });
@@ -44,13 +47,14 @@ export function FriendshipCard({ friendship }: Props): ReactNode {
     />
   );
 
-  return (
-    <Card flush>
+  const body = (
+    <>
       <Row
         leading={<Avatar person={person} size={48} />}
         label={person.displayName}
         labelLines={2}
-        detail={viaDogName ? t('friends.via', { dog: viaDogName }) : undefined}
+        detail={describeFriendship(friendship)}
+        onPress={() => navigation.navigate('Person', { userId: person.id })}
         trailing={
           <>
             {conversationId && (
@@ -86,11 +90,22 @@ export function FriendshipCard({ friendship }: Props): ReactNode {
         onClose={() => setIsMenuOpen(false)}
         items={link?.state === 'friends' ? [unfriend, ...safety] : safety}
       />
-    </Card>
+    </>
+  );
+
+  if (link?.state !== 'incoming' || !theirDog) return <Card flush>{body}</Card>;
+  return (
+    <DogCard
+      dog={theirDog}
+      onPress={() => navigation.navigate('Dog', { dogId: theirDog.id })}
+      hints={<HouseholdFit dog={theirDog} />}
+      action={<View style={styles.toEdges}>{body}</View>}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   answers: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  toEdges: { marginHorizontal: -space.lg, marginTop: -space.sm, marginBottom: -space.md },
   button: { flexGrow: 1 },
 });

@@ -18,6 +18,7 @@ export function HeaderOptions({ title, children }: Props): ReactNode {
       ...(title !== undefined && { title }),
       headerRight: children ? () => <Inline style={edgeGap}>{children}</Inline> : undefined,
     });
+    return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, title, children]);
   return null;
 }

@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { FirstMeeting } from '@/components/friends/FirstMeeting';
 import { FriendButton } from '@/components/friends/FriendButton';
+import { InviteToWalk } from '@/components/friends/InviteToWalk';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
@@ -26,6 +28,8 @@ export function NeighbourActions({ dog }: Props): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { owner, friendship } = dog;
   const name = owner.displayName;
+  // An acceptance has no conversation until the server confirms it.
+  const isFriend = Boolean(friendship?.conversationId);
   const { decline } = useFriendshipActions(owner, friendship);
   const safetyItems = useSafetyMenu({
     person: owner,
@@ -46,11 +50,11 @@ export function NeighbourActions({ dog }: Props): ReactNode {
             action={{ label: t('friends.decline'), onPress: decline }}
           />
         )}
-        <Inline gap="xs">
+        <Inline wrap gap="xs">
           <FriendButton
             person={owner}
             link={friendship}
-            via={{ viaDogId: dog.id }}
+            via={{ dogs: [dog] }}
             style={styles.friend}
           />
           <Heart dog={dog} />
@@ -62,8 +66,10 @@ export function NeighbourActions({ dog }: Props): ReactNode {
             onPress={() => setIsMenuOpen(true)}
           />
         </Inline>
+        {isFriend && <InviteToWalk friendId={owner.id} dogIds={[dog.id]} />}
       </Stack>
       <FitSection dog={dog} />
+      {isFriend && <FirstMeeting friendId={owner.id} dogIds={[dog.id]} />}
       <MenuSheet
         title={dog.name}
         visible={isMenuOpen}
@@ -74,4 +80,6 @@ export function NeighbourActions({ dog }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ friend: { flex: 1, marginRight: space.xs } });
+const styles = StyleSheet.create({
+  friend: { flexGrow: 1, maxWidth: '100%', marginRight: space.xs },
+});

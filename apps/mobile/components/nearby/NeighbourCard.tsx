@@ -34,7 +34,7 @@ export function NeighbourCard({ dog, ownDogs, offersUndo, offersPass }: Props): 
             compact
             person={dog.owner}
             link={dog.friendship}
-            via={{ viaDogId: dog.id }}
+            via={{ dogs: [dog] }}
             style={styles.friend}
           />
           {offersPass && (

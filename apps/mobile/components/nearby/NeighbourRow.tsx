@@ -78,12 +78,7 @@ export function NeighbourRow({ dog, ownDogs }: Props): ReactNode {
       </View>
       <View style={styles.actions}>
         <Heart dog={dog} />
-        <FriendButton
-          iconOnly
-          person={dog.owner}
-          link={dog.friendship}
-          via={{ viaDogId: dog.id }}
-        />
+        <FriendButton iconOnly person={dog.owner} link={dog.friendship} via={{ dogs: [dog] }} />
       </View>
     </Card>
   );

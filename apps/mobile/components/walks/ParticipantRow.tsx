@@ -10,6 +10,7 @@ import { Inline } from '@/components/ui/Inline';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { useAccount } from '@/hooks/account/use-account';
+import { useOwnListedDogs } from '@/hooks/friends/own-listed-dogs';
 import { STANDING_TONES } from '@/hooks/walks/wording';
 import { space } from '@/theme/tokens';
 
@@ -23,7 +24,10 @@ export function ParticipantRow({ walk, participant }: Props): ReactNode {
   const navigation = useNavigation();
   const { person, status, dogs, friendship } = participant;
   const name = person.displayName;
-  const isMe = person.id === useAccount().id;
+  const me = useAccount().id;
+  const isMe = person.id === me;
+  const brought = walk.participants.find(({ userId }) => userId === me)?.dogIds;
+  const ownDog = useOwnListedDogs().find(({ id }) => brought?.includes(id));
   const canBefriend = !isMe && status === 'going' && friendship?.state !== 'friends';
   return (
     <View role="group" aria-label={name}>
@@ -31,6 +35,12 @@ export function ParticipantRow({ walk, participant }: Props): ReactNode {
         leading={<Avatar person={person} />}
         label={isMe ? t('walks.you', { name }) : name}
         detail={person.id === walk.organizerId ? t('walks.organiser') : undefined}
+        onPress={() =>
+          navigation.navigate('Person', {
+            userId: person.id,
+            ...(canBefriend && { walkId: walk.id }),
+          })
+        }
         trailing={<Tag label={t(`walks.standing.${status}`)} tone={STANDING_TONES[status]} />}
       />
       {(dogs.length > 0 || canBefriend) && (
@@ -45,7 +55,12 @@ export function ParticipantRow({ walk, participant }: Props): ReactNode {
             />
           ))}
           {canBefriend && (
-            <FriendButton compact person={person} link={friendship} via={{ viaWalkId: walk.id }} />
+            <FriendButton
+              compact
+              person={person}
+              link={friendship}
+              via={{ viaWalkId: walk.id, fromDogId: ownDog?.id }}
+            />
           )}
         </Inline>
       )}

@@ -1,7 +1,9 @@
 import { dogsApi, type Dog } from '@dos/core/api/dogs';
+import { friendsApi } from '@dos/core/api/friends';
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
+import { peopleApi, type PersonPage } from '@dos/core/api/people';
 import { useApiQuery, type ApiQuery } from '@/hooks/api/use-api';
-import { cachedItems } from '@/lib/api/cache';
+import { cachedItems, queriesOf } from '@/lib/api/cache';
 
 export function useMyDogs(): ApiQuery<typeof dogsApi.mine> {
   return useApiQuery(dogsApi.mine, {}, { retention: 'always' });
@@ -12,6 +14,10 @@ function findInLists(id: string): Dog | undefined {
     ...cachedItems(dogsApi.mine),
     ...cachedItems(nearbyApi.dogs),
     ...cachedItems(favouritesApi.list),
+    ...cachedItems(friendsApi.list).flatMap(({ theirDog }) => theirDog ?? []),
+    ...queriesOf(peopleApi.read).flatMap(
+      ({ state }) => (state.data as PersonPage | undefined)?.dogs ?? [],
+    ),
   ].find((dog) => dog.id === id);
 }
 

@@ -1,5 +1,11 @@
 import type { Person } from '@dos/core/api/common';
-import { friendsApi, linkOf, type Friendship, type FriendshipLink } from '@dos/core/api/friends';
+import {
+  friendsApi,
+  linkOf,
+  type Friendship,
+  type FriendshipLink,
+  type NewFriendRequest,
+} from '@dos/core/api/friends';
 import { limits } from '@dos/core/limits';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -13,8 +19,9 @@ import { newClientId } from '@/lib/ids';
 import { showFailure } from '@/lib/toast';
 import { cacheLink } from './link-cache';
 
-/** Where the viewer came across someone. */
-export type Via = { viaDogId: string } | { viaWalkId: string };
+/** Where the viewer came across someone, and how the viewer introduces themselves. */
+export type Via = ({ viaDogId: string } | { viaWalkId: string }) &
+  Pick<NewFriendRequest, 'fromDogId' | 'reason'>;
 
 interface Change {
   send: () => Promise<Friendship>;

@@ -1,7 +1,7 @@
-import { BLANK_WALK, walkForm } from './form';
+import { startingWalk, walkForm } from './form';
 
 const filled = {
-  ...BLANK_WALK,
+  ...startingWalk(),
   title: 'Park loop',
   date: '2100-06-01',
   time: '09:30',
@@ -20,7 +20,7 @@ it('turns the local date and time into an instant', () => {
 });
 
 it('names every missing field', () => {
-  expect(faultsOf(BLANK_WALK).sort()).toEqual(['area', 'areaLabel', 'date', 'time', 'title']);
+  expect(faultsOf(startingWalk()).sort()).toEqual(['area', 'areaLabel', 'date', 'time', 'title']);
 });
 
 it.each(['', '14', '241', '1,5', '30.5', 'an hour'])(
@@ -37,4 +37,14 @@ it.each([
   ['date', { date: '20270-01-01' }],
 ])('puts a start that cannot be at its %s', (field, changes) => {
   expect(faultsOf({ ...filled, ...changes })).toEqual([field]);
+});
+
+it("starts at an invitation's time in local terms, and ignores one that is no time", () => {
+  const startAt = new Date(2030, 5, 1, 7).toISOString();
+  expect(startingWalk({ inviteeId: 'friend', startAt })).toMatchObject({
+    inviteeIds: ['friend'],
+    date: '2030-06-01',
+    time: '07:00',
+  });
+  expect(startingWalk({ startAt: 'soon' })).toEqual(startingWalk());
 });

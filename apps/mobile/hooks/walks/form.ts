@@ -1,10 +1,12 @@
 import { newWalk, startProblem } from '@dos/core/api/walks';
-import { calendarDate } from '@dos/core/calendar';
+import { calendarDate, toCalendarDate } from '@dos/core/calendar';
 import type { Position } from '@dos/core/places/grid';
 import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
 import { t } from 'i18next';
 import { asciiDigits } from '@dos/core/digits';
 import { z } from 'zod';
+import type { StackParams } from '@/navigation/params';
 
 /** The API's rules, on a walk as it is typed: a local date and time, and a point on the map. */
 export const walkForm = newWalk
@@ -33,7 +35,7 @@ export const walkForm = newWalk
     return { ...rest, startAt: start.toISOString(), areaLat: area.lat, areaLng: area.lng };
   });
 
-export const BLANK_WALK: z.input<typeof walkForm> = {
+const BLANK_WALK: z.input<typeof walkForm> = {
   title: '',
   date: '',
   time: '',
@@ -43,3 +45,18 @@ export const BLANK_WALK: z.input<typeof walkForm> = {
   inviteeIds: [],
   isOpen: false,
 };
+
+/** A blank form, filled in with what an invitation to a friend brings. */
+export function startingWalk({
+  inviteeId,
+  title = '',
+  startAt = '',
+}: StackParams['NewWalk'] = {}): z.input<typeof walkForm> {
+  const start = new Date(startAt);
+  return {
+    ...BLANK_WALK,
+    title,
+    inviteeIds: inviteeId ? [inviteeId] : [],
+    ...(isValid(start) && { date: toCalendarDate(start), time: format(start, 'HH:mm') }),
+  };
+}

@@ -31,10 +31,10 @@ export function useWalkChanges(): Changes {
   };
 }
 
-/** Which dogs come along. An only dog does, unless the user says otherwise. */
-export function useCompanionChoice(): CompanionChoice {
+/** Which dogs come along. The suggested or only dog does, unless the user says otherwise. */
+export function useCompanionChoice(suggestedId?: string): CompanionChoice {
   const dogs = useMyDogs().data?.items.filter(({ hasDied }) => !hasDied) ?? [];
-  const [chosen, setDogIds] = useState<string[]>();
+  const [chosen, setDogIds] = useState(suggestedId ? [suggestedId] : undefined);
   const ids = dogs.map(({ id }) => id);
   const dogIds = ids.filter((id) => chosen?.includes(id) ?? ids.length === 1);
   return { dogs, dogIds, setDogIds };

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Composer } from '@/components/chat/Composer';
+import { MeetingBar } from '@/components/chat/MeetingBar';
 import { MessageList } from '@/components/chat/MessageList';
+import { PersonTitle } from '@/components/chat/PersonTitle';
+import { FirstMeeting } from '@/components/friends/FirstMeeting';
 import { HeaderOptions } from '@/components/layout/HeaderOptions';
 import { KeyboardAvoidingView } from '@/components/layout/keyboard';
 import { Page } from '@/components/layout/Page';
@@ -52,6 +55,8 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
           theirMessage ? { type: 'message', id: theirMessage.id } : { type: 'user', id: person.id }
         }
       />
+      <PersonTitle person={person} />
+      {isOpen && <MeetingBar friendId={person.id} />}
       {messages.data?.length ? (
         <>
           <View style={styles.note}>
@@ -63,11 +68,14 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
         <QueryPage query={messages}>
           {() =>
             isOpen && (
-              <Notice
-                icon="chatbubble-outline"
-                title={t('chat.sayHello')}
-                message={t('chat.sayHelloHint', { name: person.displayName })}
-              />
+              <>
+                <Notice
+                  icon="chatbubble-outline"
+                  title={t('chat.sayHello')}
+                  message={t('chat.sayHelloHint', { name: person.displayName })}
+                />
+                <FirstMeeting friendId={person.id} />
+              </>
             )
           }
         </QueryPage>

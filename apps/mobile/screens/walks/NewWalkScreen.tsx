@@ -16,25 +16,26 @@ import { InviteeField } from '@/components/walks/InviteeField';
 import { MeetingAreaField } from '@/components/walks/MeetingAreaField';
 import { askForNotifications } from '@/hooks/inbox/use-push';
 import { useSavedForm } from '@/hooks/saving/use-saved-form';
-import { BLANK_WALK, walkForm } from '@/hooks/walks/form';
+import { startingWalk, walkForm } from '@/hooks/walks/form';
 import { useCompanionChoice } from '@/hooks/walks/use-walk-changes';
 import { WalkAnsweredError, walkSave } from '@/hooks/walks/walk-save';
 import { today } from '@/lib/i18n/dates';
 import type { ScreenProps } from '@/navigation/params';
 
-export function NewWalkScreen({ navigation }: ScreenProps<'NewWalk'>): ReactNode {
+export function NewWalkScreen({ navigation, route }: ScreenProps<'NewWalk'>): ReactNode {
   const { t } = useTranslation();
-  const companions = useCompanionChoice();
+  const companions = useCompanionChoice(route.params?.dogId);
   const [isAnswered, setIsAnswered] = useState(false);
   const { id, form, saving } = useSavedForm({
     kind: walkSave,
     schema: walkForm,
-    initial: BLANK_WALK,
+    initial: startingWalk(route.params),
     toInput: (walk, { id, base }) => ({
       ...walk,
       id,
       dogIds: companions.dogIds,
-      isRepeat: base.title !== BLANK_WALK.title,
+      // Only a save gives the base an area: it is never filled in beforehand.
+      isRepeat: base.area !== null,
     }),
     onDone: (walk) => {
       navigation.replace('Walk', { walkId: walk.id });

@@ -2,8 +2,11 @@ import { hasJoined } from '@dos/core/api/walks';
 import { limits } from '@dos/core/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PersonLink } from '@/components/friends/PersonLink';
 import { QueryPage } from '@/components/layout/QueryPage';
 import { SafetyHeader } from '@/components/safety/SafetyHeader';
+import { Inline } from '@/components/ui/Inline';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
@@ -12,6 +15,7 @@ import { MeetingPlace } from '@/components/walks/MeetingPlace';
 import { ParticipantRow } from '@/components/walks/ParticipantRow';
 import { StandingTag } from '@/components/walks/StandingTag';
 import { WalkActions } from '@/components/walks/WalkActions';
+import { WalkTips } from '@/components/walks/WalkTips';
 import { useAccount } from '@/hooks/account/use-account';
 import { useWalkQuery } from '@/hooks/walks/use-walks';
 import { describeTime } from '@/hooks/walks/wording';
@@ -34,11 +38,18 @@ export function WalkOverviewScreen({ route }: ScreenProps<'Walk'>): ReactNode {
               {walk.title}
             </Text>
             <Text>{describeTime(walk)}</Text>
-            <Text variant="detail" colour="secondary">
-              {t('walks.organisedBy', { name: walk.organizer.displayName })}
-              {walk.status === 'planned' &&
-                ` · ${t('walks.goingCount', { count: walk.goingCount })}`}
-            </Text>
+            <Inline wrap="chips">
+              <PersonLink person={walk.organizer} style={styles.organiser}>
+                <Text variant="detail" colour="blue">
+                  {t('walks.organisedBy', { name: walk.organizer.displayName })}
+                </Text>
+              </PersonLink>
+              {walk.status === 'planned' && (
+                <Text variant="detail" colour="secondary">
+                  {t('walks.goingCount', { count: walk.goingCount })}
+                </Text>
+              )}
+            </Inline>
           </Stack>
           <MeetingPlace walk={walk} />
           {hasJoined(walk) && (
@@ -58,8 +69,11 @@ export function WalkOverviewScreen({ route }: ScreenProps<'Walk'>): ReactNode {
             </Section>
           )}
           {walk.status === 'planned' && <WalkActions walk={walk} />}
+          {walk.status === 'planned' && hasJoined(walk) && <WalkTips walk={walk} />}
         </>
       )}
     </QueryPage>
   );
 }
+
+const styles = StyleSheet.create({ organiser: { maxWidth: '100%' } });

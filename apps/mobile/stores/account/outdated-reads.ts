@@ -13,6 +13,7 @@ import { friendsApi } from '@dos/core/api/friends';
 import { healthApi } from '@dos/core/api/health';
 import { inboxApi } from '@dos/core/api/inbox';
 import { favouritesApi, nearbyApi, passesApi } from '@dos/core/api/nearby';
+import { peopleApi } from '@dos/core/api/people';
 import { walksApi } from '@dos/core/api/walks';
 import type { Query, QueryKey } from '@tanstack/react-query';
 import { queriesOf, refreshQueries } from '@/lib/api/cache';
@@ -40,11 +41,20 @@ const OUTDATED_READS: Record<Subject, Reads | 'everything'> = {
   dog: {
     byId: [dogsApi.read, carersApi.list],
     // Nearby leaves out the user's own dogs, and judges the others against them.
-    all: [dogsApi.mine, accountDataApi.dogsAtStake, ...NEARBY],
+    all: [dogsApi.mine, peopleApi.read, friendsApi.list, accountDataApi.dogsAtStake, ...NEARBY],
   },
   health: { byId: [healthApi.list], all: [] },
   invite: { all: [invitesApi.mine, carersApi.list] },
-  friendship: { all: [friendsApi.list, chatApi.list, chatApi.read, ...INBOX] },
+  friendship: {
+    all: [
+      friendsApi.list,
+      chatApi.list,
+      chatApi.read,
+      peopleApi.read,
+      peopleApi.acquaintance,
+      ...INBOX,
+    ],
+  },
   conversation: { byId: [chatApi.read, chatApi.messages], all: [chatApi.list, ...INBOX] },
   walk: { byId: [walksApi.read], all: [walksApi.mine, walksApi.nearby] },
   business: {
@@ -67,6 +77,8 @@ const PUBLIC_READS: Endpoint[] = [
   favouritesApi.list,
   passesApi.list,
   dogsApi.read,
+  peopleApi.read,
+  friendsApi.list,
   walksApi.nearby,
   walksApi.read,
   businessesApi.read,

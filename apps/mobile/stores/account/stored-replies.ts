@@ -11,6 +11,7 @@ import { friendsApi } from '@dos/core/api/friends';
 import { healthApi, healthEntry } from '@dos/core/api/health';
 import { inboxApi } from '@dos/core/api/inbox';
 import { favouritesApi, nearbyApi, passesApi } from '@dos/core/api/nearby';
+import { peopleApi } from '@dos/core/api/people';
 import { safetyApi } from '@dos/core/api/safety';
 import { walksApi } from '@dos/core/api/walks';
 import { z } from 'zod';
@@ -29,6 +30,7 @@ const APIS: Record<string, Endpoint>[] = [
   invitesApi,
   nearbyApi,
   passesApi,
+  peopleApi,
   profileApi,
   reviewsApi,
   safetyApi,

@@ -163,6 +163,8 @@ it('pairs the dogs that suit each other, unless others are preferred', () => {
   const theirs = [dog('tiny', { size: 'S' })];
   const ours = [dog('giant', { size: 'XL' }), dog('small', { size: 'S' })];
   expect(bestPair(theirs, ours, [], TODAY).ours.id).toBe('small');
-  expect(bestPair(theirs, ours, ['giant', 'gone'], TODAY).ours.id).toBe('giant');
+  expect(bestPair(theirs, ours, [['tiny', 'gone'], ['giant'], ['small']], TODAY).ours.id).toBe(
+    'giant',
+  );
   expect(bestPair(theirs, [], [], TODAY)).toBeUndefined();
 });

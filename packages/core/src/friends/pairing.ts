@@ -8,19 +8,19 @@ export interface Pair<Dog> {
 }
 
 /**
- * The two dogs that a meeting is about: on each side a preferred one if there is any, and then the
- * best match. Undefined if either side has no dog.
+ * The two dogs that a meeting is about: the best match among each side's preferred dogs, which
+ * are those in the first list of ids that has any. Undefined if either side has no dog.
  */
 export function bestPair<Dog extends FitDog & { id: string }>(
   theirDogs: readonly Dog[],
   ownDogs: readonly Dog[],
-  preferredIds: readonly string[],
+  preferences: readonly (readonly string[])[],
   today: CalendarDate,
 ): Pair<Dog> | undefined {
-  function candidates(dogs: readonly Dog[]): readonly Dog[] {
-    const preferred = dogs.filter(({ id }) => preferredIds.includes(id));
-    return preferred.length > 0 ? preferred : dogs;
-  }
+  const candidates = (dogs: readonly Dog[]): readonly Dog[] =>
+    preferences
+      .map((ids) => dogs.filter(({ id }) => ids.includes(id)))
+      .find((preferred) => preferred.length > 0) ?? dogs;
   const [best] = candidates(theirDogs)
     .flatMap((theirs) => candidates(ownDogs).map((ours) => ({ theirs, ours })))
     .map((pair) => ({ pair, rank: fitRank(fitHints(pair.theirs, [pair.ours], today)) }))

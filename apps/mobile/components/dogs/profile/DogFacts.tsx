@@ -1,5 +1,6 @@
 import type { Dog } from '@dos/core/api/dogs';
 import { GROUPS_BY_IMPORTANCE, tagsInGroup } from '@dos/core/dogs/temperament';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TemperamentTags } from '@/components/dogs/TemperamentTags';
@@ -23,6 +24,7 @@ interface Props {
 
 export function DogFacts({ dog }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const groups = GROUPS.map((group) => ({
     title: t(`dogs.temperamentGroup.${group}`),
     tags: tagsInGroup(dog.temperament, group),
@@ -71,7 +73,11 @@ export function DogFacts({ dog }: Props): ReactNode {
       <LivesWith dog={dog} />
       <Section title={t('dogs.profile.owner')}>
         <RowGroup>
-          <Row leading={<Avatar person={dog.owner} />} label={dog.owner.displayName} />
+          <Row
+            leading={<Avatar person={dog.owner} />}
+            label={dog.owner.displayName}
+            onPress={() => navigation.navigate('Person', { userId: dog.ownerId })}
+          />
         </RowGroup>
       </Section>
     </>

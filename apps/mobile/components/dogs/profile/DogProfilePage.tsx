@@ -18,6 +18,7 @@ import { size, space } from '@/theme/tokens';
 import { BeforeMeeting } from './BeforeMeeting';
 import { CarerActions } from './CarerActions';
 import { DogFacts } from './DogFacts';
+import { ShareDog } from './ShareDog';
 import { UsualWalks } from './UsualWalks';
 
 const HERO = { least: 300, most: 440 };
@@ -43,6 +44,7 @@ export function DogProfilePage({ dog, staleNote }: Props): ReactNode {
       }
     >
       <HeaderOverPhoto title={dog.name} isPastPhoto={isPastHero} />
+      <ShareDog dog={dog} />
       <PhotoHero
         fades
         urls={dog.photoUrls}

@@ -1,0 +1,6 @@
+import { peopleApi } from '@dos/core/api/people';
+import { useApiQuery, type ApiQuery } from '@/hooks/api/use-api';
+
+export function usePerson(id: string): ApiQuery<typeof peopleApi.read> {
+  return useApiQuery(peopleApi.read, { params: { id } });
+}
