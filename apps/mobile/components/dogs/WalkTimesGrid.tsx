@@ -66,7 +66,7 @@ export function WalkTimesGrid({ value, onChange, shared = [] }: Props): ReactNod
     const face = (
       <>
         <Icon name={look === 'shared' ? 'checkmark-circle' : icon} colour={ink} />
-        <Text variant="caption" colour={ink}>
+        <Text variant="caption" colour={ink} centred style={styles.label}>
           {label}
         </Text>
       </>
@@ -111,7 +111,7 @@ export function WalkTimesGrid({ value, onChange, shared = [] }: Props): ReactNod
 
 const GAP = 6;
 /** Fits the longest label at the usual text size, so that the tiles come out equal. */
-const TILE_WIDTH = 66;
+const LABEL_WIDTH = 58;
 
 const styles = StyleSheet.create({
   day: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
@@ -120,11 +120,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: space.xs,
-    minWidth: TILE_WIDTH,
     paddingVertical: space.sm,
     paddingHorizontal: 2,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  label: { minWidth: LABEL_WIDTH },
 });

@@ -62,7 +62,9 @@ const useStyles = paletteStyles((palette) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   option: {
     flexGrow: 1,
-    flexBasis: '40%',
+    // Two to a line, until large text needs a line for each.
+    minWidth: '48%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -74,5 +76,5 @@ const useStyles = paletteStyles((palette) => ({
   },
   chosen: { borderColor: palette.blue, backgroundColor: palette.blueTint },
   paw: { width: PAW_SIZES.XL, alignItems: 'center' },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
 }));

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Inline';
 import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { notReadyText, seasonText } from '@/hooks/dogs/detail-wording';
 import { temperamentLabel } from '@/hooks/dogs/wording';
@@ -23,6 +24,7 @@ export function BeforeMeeting({ dog }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const approach = tagsInGroup(dog.temperament, 'approach');
+  const approachTitle = t('dogs.temperamentGroup.approach');
   const reactive = dog.temperament.includes('reactive') ? temperamentLabel('reactive') : '';
   const warnings = (
     [
@@ -52,9 +54,12 @@ export function BeforeMeeting({ dog }: Props): ReactNode {
           </Inline>
         ))}
         {approach.length > 0 && (
-          <View role="group" aria-label={t('dogs.temperamentGroup.approach')}>
+          <Stack role="group" aria-label={approachTitle} gap="xs">
+            <Text variant="footnote" colour="secondary">
+              {approachTitle}
+            </Text>
             <TemperamentTags tags={approach} />
-          </View>
+          </Stack>
         )}
       </Card>
     </Section>
