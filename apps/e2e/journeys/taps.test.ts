@@ -141,7 +141,7 @@ test('only messages that came into view are read, and a form goes to its first e
   await expect(page.getByRole('alert').first()).toBeInViewport();
 
   await page.goto('listing-editor');
-  await page.getByLabel('Name').fill('Corner Vets');
+  await page.getByLabel('Name', { exact: true }).fill('Corner Vets');
   await button(page, 'Create listing').click();
   await expect(page.getByRole('radio').first()).toBeFocused();
   await expect(page.getByRole('alert').first()).toBeInViewport();

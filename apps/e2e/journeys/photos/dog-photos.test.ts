@@ -142,7 +142,7 @@ test('photos keep the order picked when the first uploads slowest, and Save wait
   expect((await owner.call('GET', '/me/dogs')).items).toEqual([]);
 
   await held[0].continue();
-  await expect(page.getByRole('heading', { name: 'Rex' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Rex', exact: true })).toBeVisible();
   const [dog] = (await owner.call('GET', '/me/dogs')).items;
   expect(await photoColours(backend, dog)).toEqual(['blue', 'red', 'green']);
   expect(dog.notes).toBe('Typed while waiting');

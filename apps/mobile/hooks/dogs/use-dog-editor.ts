@@ -1,4 +1,5 @@
 import type { CaredDog } from '@dos/core/api/dogs';
+import { t } from 'i18next';
 import { useState } from 'react';
 import { revealFirstError } from '@/hooks/forms/first-error';
 import { usePhotoList, type PhotoList } from '@/hooks/photos/use-photo-list';
@@ -6,7 +7,7 @@ import type { ConflictChoice } from '@/hooks/saving/conflicts';
 import { FailedUploadError } from '@/hooks/saving/save-kind';
 import { useSave, type Saving } from '@/hooks/saving/use-save';
 import { currentIn, isRefusal } from '@/lib/api/failures';
-import { showFailure } from '@/lib/toast';
+import { showFailure, showToast } from '@/lib/toast';
 import { conflictsIn, draftValues, isBeyondRole, pruned, resolved } from '@/stores/dogs/draft';
 import { discardDraft, draftOf, editDraft, putDraft, useDogDrafts } from '@/stores/dogs/drafts';
 import { toFields, type DogFields, type DogValues } from '@/stores/dogs/form-values';
@@ -29,7 +30,8 @@ export interface DogEditor {
   choice: ConflictChoice | undefined;
   edit: (change: Partial<DogValues>) => void;
   save: () => void;
-  discard: () => void;
+  /** False if the draft turned out to be saved while the user was being asked. */
+  discard: () => boolean;
 }
 
 interface Options {
@@ -103,6 +105,13 @@ export function useDogEditor({ id, onSaved, ...given }: Options): DogEditor {
     saving.submit();
   }
 
+  function discard(): boolean {
+    const isUnsaved = draftOf(id) !== undefined;
+    if (isUnsaved) discardDraft(id);
+    else showToast(t('saving.savedMeanwhile'));
+    return isUnsaved;
+  }
+
   function choice(): ConflictChoice | undefined {
     if (!dog || !draft || !currentIn(failure)) return undefined;
     const conflicts = conflictsIn(dog, draft);
@@ -139,6 +148,6 @@ export function useDogEditor({ id, onSaved, ...given }: Options): DogEditor {
     choice: choice(),
     edit: (change) => edit(() => change),
     save,
-    discard: () => discardDraft(id),
+    discard,
   };
 }

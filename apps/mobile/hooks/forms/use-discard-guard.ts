@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useRef } from 'react';
 import { confirm } from '@/lib/device/confirm/confirm';
+import { showToast } from '@/lib/toast';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
@@ -20,6 +21,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (!isSaved.current) {
       if (!(await confirmDiscard())) return;
+      if (isSaved.current) return showToast(t('saving.savedMeanwhile'));
       onDiscard?.();
     }
     navigation.dispatch(data.action);

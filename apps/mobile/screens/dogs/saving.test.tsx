@@ -214,6 +214,21 @@ it('takes back a save that was discarded before its result was known', async () 
   await waitFor(() => expect(dog.notes).toBe('Old'));
 });
 
+it('says so if the save is found while the user is asked about discarding it', async () => {
+  const alert = jest.spyOn(Alert, 'alert');
+  await type(NOTES, 'Mine');
+  loseNextReply();
+  await press('Save changes');
+  await screen.findByText(/^No answer came/);
+  await press('Discard draft');
+  await reconnect();
+  await closed();
+  await act(async () => alert.mock.lastCall[2].find(({ text }) => text === 'Discard').onPress());
+
+  await screen.findByText(/^It had been saved by then/);
+  expect(goBack).toHaveBeenCalledTimes(1);
+});
+
 it('tells the result of a lost reply after a restart, without sending again', async () => {
   await type(NOTES, 'Mine');
   loseNextReply();

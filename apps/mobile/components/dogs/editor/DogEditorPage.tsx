@@ -41,8 +41,7 @@ export function DogEditorPage({ onDiscarded, ...props }: Props): ReactNode {
 
   async function askAndDiscard(): Promise<void> {
     if (!(await confirmDiscard())) return;
-    editor.discard();
-    onDiscarded();
+    if (editor.discard()) onDiscarded();
   }
 
   return (
@@ -58,7 +57,7 @@ export function DogEditorPage({ onDiscarded, ...props }: Props): ReactNode {
             action={{ label: t('common.discard'), onPress: () => void askAndDiscard() }}
           />
         )}
-        {!isOnline && (
+        {!isOnline && saving.note === undefined && (
           <Banner icon="cloud-offline-outline" tone="amber" message={t('dogs.editor.offline')} />
         )}
         {dog && editor.isBeyondRole && (
