@@ -50,6 +50,17 @@ it('says that a code has expired, and not that it is wrong', async () => {
   await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
 });
 
+it('takes a code whose text may be late, and says so', async () => {
+  const late = new FakeRefusal('sms_failed', 'It may be late.', { mayStillArrive: true });
+  server.on(signInApi.requestCode, late);
+  render(<App />);
+  fireEvent.changeText(await screen.findByLabelText('Phone number'), account.phone);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+
+  await screen.findByLabelText('6-digit code');
+  expect(screen.getByText('It may be late.')).toBeOnTheScreen();
+});
+
 it("returns from the code to the number on Android's Back", async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   server.on(signInApi.requestCode, { phone: account.phone, resendAfterSeconds: 60 });

@@ -87,6 +87,8 @@ export async function tourOf({ owner, business, newcomer }) {
     ['no-listings', 'business'],
     ['settings', 'settings'],
     ['sign-out', 'settings', button('Sign out')],
+    ['sign-out-others', 'settings', button('Sign out other devices')],
+    ['report-chat', `report/conversation/${thread}`],
     ['edit-profile', 'settings/profile'],
     ['passes', 'settings/not-for-us'],
     ['blocked', 'settings/blocked'],

@@ -6,10 +6,10 @@ import { dogs } from '../db/schema/dogs';
 import { walks } from '../db/schema/walks';
 import { isListedFor } from './businesses';
 import { hasMember } from './chat';
-import { isCaredForBy, isShownTo } from './dogs';
-import { isActiveUser, isPair, isVisibleTo } from './people';
+import { isCaredForBy, isOnShow } from './dogs';
+import { isActiveUser, isPair, isVisibleTo, type UserId } from './people';
 import type { Viewer } from './viewer';
-import { attends, isWalkShownTo } from './walks';
+import { attends, isOpenAround } from './walks';
 
 /** The two have had a request, a walk, a dog or a review between them. */
 function haveMet(a: string, b: string): SQL {
@@ -27,10 +27,15 @@ function haveMet(a: string, b: string): SQL {
 }
 
 /** The viewer's Blocked users screen lists this id. */
-function isInBlockList(viewerId: string, id: string): SQL {
+function isInBlockList(viewerId: string, id: UserId): SQL {
   return exists(sql`(
     select from blocks where blocker_id = ${viewerId} and blocked_id = ${id} and not is_inherited
     union all select from kept_blocks where blocker_id = ${viewerId} and former_id = ${id})`);
+}
+
+/** "Block and report" blocks first, so the viewer's own block hides nothing from a report. */
+function isOrWasVisible(viewerId: string, id: UserId): SQL {
+  return sql`(${isVisibleTo(viewerId, id)} or ${isInBlockList(viewerId, id)})`;
 }
 
 const reviewsWithListings = sql`${reviews} join ${businesses} on ${businesses.id} = ${reviews.businessId}`;
@@ -38,11 +43,11 @@ const reviewsWithListings = sql`${reviews} join ${businesses} on ${businesses.id
 /** A block does not stop its maker reporting, nor shield anyone from the people they have met. */
 const RULES: Record<ReportTarget, (viewer: Viewer, id: string, now: Date) => SQL> = {
   user: (viewer, id) => sql`
-    select where ${isVisibleTo(viewer.id, id)} or ${isInBlockList(viewer.id, id)}
-      or ${haveMet(viewer.id, id)}`,
+    select where ${isOrWasVisible(viewer.id, id)} or ${haveMet(viewer.id, id)}`,
   dog: (viewer, id) => sql`
     select from ${dogs}
-    where ${dogs.id} = ${id} and (${isShownTo(viewer.id)} or ${isCaredForBy(viewer.id)})`,
+    where ${dogs.id} = ${id} and (${isCaredForBy(viewer.id)}
+      or (${isOnShow} and ${isOrWasVisible(viewer.id, dogs.ownerId)}))`,
   conversation: (viewer, id) => sql`
     select from ${conversations} where ${conversations.id} = ${id} and ${hasMember(viewer.id)}`,
   message: (viewer, id) => sql`
@@ -50,12 +55,13 @@ const RULES: Record<ReportTarget, (viewer: Viewer, id: string, now: Date) => SQL
     where ${messages.id} = ${id} and ${hasMember(viewer.id)}`,
   walk: (viewer, id, now) => sql`
     select from ${walks} where ${walks.id} = ${id}
-      and (${isWalkShownTo(viewer, now)} or ${attends(viewer.id, 'invited', 'going', 'left')})`,
+      and (${attends(viewer.id, 'invited', 'going', 'left')}
+        or (${isOpenAround(viewer, now)} and ${isOrWasVisible(viewer.id, walks.organizerId)}))`,
   business: (_viewer, id) => sql`
     select from ${businesses} where ${businesses.id} = ${id} and ${isActiveUser(businesses.ownerId)}`,
   review: (viewer, id) => sql`
     select from ${reviewsWithListings} where ${reviews.id} = ${id}
-      and (${isVisibleTo(viewer.id, reviews.authorId)} or ${businesses.ownerId} = ${viewer.id})`,
+      and (${isOrWasVisible(viewer.id, reviews.authorId)} or ${businesses.ownerId} = ${viewer.id})`,
   reply: (viewer, id) => sql`
     select from ${reviewsWithListings} where ${reviews.id} = ${id} and ${reviews.reply} is not null
       and (${isListedFor(viewer.id)} or ${reviews.authorId} = ${viewer.id})`,

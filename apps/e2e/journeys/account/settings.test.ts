@@ -70,7 +70,7 @@ for (const isOffline of [false, true]) {
   }) => {
     const a = await newUser('Owner A');
     const page = await openApp(a, 'settings');
-    await page.getByRole('button', { name: 'Sign out' }).click();
+    await page.getByRole('button', { name: 'Sign out', exact: true }).click();
     const reconnect = isOffline && (await cutOffApi(page));
     await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 

@@ -9,6 +9,7 @@ import { Stack } from '@/components/ui/Stack';
 import { useAccount } from '@/hooks/account/use-account';
 import { useReviews } from '@/hooks/businesses/use-reviews';
 import { useSafetyMenu } from '@/hooks/safety/use-safety';
+import type { MenuItem } from '@/hooks/ui/menu-item';
 import { HintCard } from './HintCard';
 import { ReplySheet } from './ReplySheet';
 import { ReviewCard } from './ReviewCard';
@@ -25,10 +26,16 @@ export function ReviewList({ listing, children }: Props): ReactNode {
   const reviews = useReviews(listing.id);
   const [answering, setAnswering] = useState<Review>();
   const [menu, setMenu] = useState<{ review?: Review; isOpen: boolean }>({ isOpen: false });
-  const menuItems = useSafetyMenu({
+  const reviewId = menu.review?.id ?? '';
+  const aboutReply = useSafetyMenu({ target: { type: 'reply', id: reviewId } });
+  const aboutReview = useSafetyMenu({
     person: menu.review?.author,
-    target: { type: 'review', id: menu.review?.id ?? '' },
+    target: { type: 'review', id: reviewId },
   });
+  const itemsFor = ({ authorId, reply }: Review): MenuItem[] => [
+    ...(reply !== null && !listing.isMine ? aboutReply : []),
+    ...(authorId === account.id ? [] : aboutReview),
+  ];
 
   return (
     <>
@@ -45,7 +52,7 @@ export function ReviewList({ listing, children }: Props): ReactNode {
             review={review}
             onReply={listing.isMine ? () => setAnswering(review) : undefined}
             onMore={
-              review.authorId === account.id ? undefined : () => setMenu({ review, isOpen: true })
+              itemsFor(review).length > 0 ? () => setMenu({ review, isOpen: true }) : undefined
             }
           />
         )}
@@ -64,7 +71,7 @@ export function ReviewList({ listing, children }: Props): ReactNode {
         title={t('businesses.directory.reviewMenu', { name: menu.review?.author.displayName })}
         visible={menu.isOpen}
         onClose={() => setMenu({ ...menu, isOpen: false })}
-        items={menuItems}
+        items={menu.review ? itemsFor(menu.review) : []}
       />
     </>
   );

@@ -10,7 +10,7 @@ export function ConfirmHost(): ReactNode {
   const { t } = useTranslation();
   const { open } = useOpenQuestion();
   if (!open) return null;
-  const { title, message, confirmLabel, cancelLabel, destructive = true, answer } = open;
+  const { title, message, confirmLabel, cancelLabel, destructive = true, also, answer } = open;
   return (
     <Sheet visible title={title} onClose={() => answer(false)}>
       <Text>{message}</Text>
@@ -20,6 +20,16 @@ export function ConfirmHost(): ReactNode {
           variant={destructive ? 'danger' : 'filled'}
           onPress={() => answer(true)}
         />
+        {also && (
+          <Button
+            label={also.label}
+            variant="tinted"
+            onPress={() => {
+              also.onChoose();
+              answer(true);
+            }}
+          />
+        )}
         <Button
           label={cancelLabel ?? t('common.cancel')}
           variant="neutral"

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FriendButton } from '@/components/friends/FriendButton';
+import { ParticipantMenu } from '@/components/safety/ParticipantMenu';
 import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Inline';
@@ -41,7 +42,12 @@ export function ParticipantRow({ walk, participant }: Props): ReactNode {
             ...(canBefriend && { walkId: walk.id }),
           })
         }
-        trailing={<Tag label={t(`walks.standing.${status}`)} tone={STANDING_TONES[status]} />}
+        trailing={
+          <>
+            <Tag label={t(`walks.standing.${status}`)} tone={STANDING_TONES[status]} />
+            {!isMe && <ParticipantMenu walk={walk} person={person} />}
+          </>
+        }
       />
       {(dogs.length > 0 || canBefriend) && (
         <Inline wrap="chips" style={styles.extras}>

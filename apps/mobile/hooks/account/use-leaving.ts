@@ -1,4 +1,5 @@
 import { accountDataApi } from '@dos/core/api/account/data';
+import { signInApi } from '@dos/core/api/account/sign-in';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useApiQuery, type ApiQuery } from '@/hooks/api/use-api';
@@ -35,6 +36,21 @@ export function useSignOut(): () => Promise<void> {
     const { session } = useSession.getState();
     if (session) await leaveSession(session.token);
     await forgetAccount(id);
+  };
+}
+
+export function useSignOutOthers(): () => Promise<void> {
+  const { t } = useTranslation();
+  const { mutate } = useApiMutation(signInApi.signOutOthers, {
+    onSuccess: () => showToast(t('account.settings.signOutOthers.done')),
+  });
+  return async () => {
+    const isSure = await confirm({
+      title: t('account.settings.signOutOthers.title'),
+      message: t('account.settings.signOutOthers.hint'),
+      confirmLabel: t('account.settings.signOutOthers.action'),
+    });
+    if (isSure) mutate({});
   };
 }
 

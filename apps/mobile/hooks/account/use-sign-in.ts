@@ -44,11 +44,14 @@ export function useSignIn(): SignInFlow {
   const sending = useApiMutation(signInApi.requestCode, {
     onMutate: clearProblem,
     onSuccess: ({ phone, resendAfterSeconds }) => awaitCode(phone, resendAfterSeconds),
-    // "Too soon" means that a code is already out, so the user needs somewhere to enter it.
-    onError: (error, { body }) =>
-      isRefusal(error, 'resend_too_soon')
-        ? awaitCode(body.phone, error.details.retryAfterSeconds ?? 0)
-        : explain(error),
+    // In these two cases a code may be out, so the user needs somewhere to enter it.
+    onError: (error, { body }) => {
+      if (isRefusal(error, 'resend_too_soon')) {
+        return awaitCode(body.phone, error.details.retryAfterSeconds ?? 0);
+      }
+      if (isRefusal(error) && error.details.mayStillArrive) awaitCode(body.phone, 0);
+      explain(error);
+    },
   });
   const verifying = useApiMutation(signInApi.verifyCode, {
     onMutate: clearProblem,

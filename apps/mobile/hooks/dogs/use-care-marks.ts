@@ -16,7 +16,9 @@ export function useCareMarks(dog: CaredDog): CareMark[] {
   const marks: (CareMark | false)[] = [
     dog.hasDied && { label: t('dogs.mark.died'), icon: 'heart', tone: 'neutral' },
     dog.isShared && { label: t('dogs.mark.shared'), icon: 'people', tone: 'blue' },
+    dog.isRemoved === true && { label: t('safety.dogRemoved'), icon: 'shield', tone: 'amber' },
     dog.isHidden &&
+      !dog.isRemoved &&
       !dog.hasDied && { label: t('dogs.mark.hidden'), icon: 'eye-off', tone: 'neutral' },
     hasUnsavedChanges && { label: t('dogs.mark.unsaved'), icon: 'create', tone: 'amber' },
   ];

@@ -1,5 +1,4 @@
-import type { Person } from '@dos/core/api/common';
-import { safetyApi } from '@dos/core/api/safety';
+import { safetyApi, type BlockedPerson, type ClosedChat } from '@dos/core/api/safety';
 import {
   useApiMutation,
   useApiPages,
@@ -8,8 +7,12 @@ import {
 } from '@/hooks/api/use-api';
 import { editCachedPages } from '@/lib/api/cache';
 
-export function useBlockedPeople(): PagedQuery<Person> {
+export function useBlockedPeople(): PagedQuery<BlockedPerson> {
   return useApiPages(safetyApi.blocked, { query: {} });
+}
+
+export function useClosedChats(): PagedQuery<ClosedChat> {
+  return useApiPages(safetyApi.closedChats, { query: {} }, { retention: 'never', staleTime: 0 });
 }
 
 export function useUnblock(): ApiMutation<typeof safetyApi.unblock> {

@@ -1,11 +1,11 @@
 import type { Person } from '@dos/core/api/common';
 import { safetyApi, type ReportTarget } from '@dos/core/api/safety';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/hooks/api/use-api';
 import type { MenuItem } from '@/hooks/ui/menu-item';
 import { dropMentionsOf } from '@/lib/api/cached-records';
 import { confirm } from '@/lib/device/confirm/confirm';
+import { navigationRef } from '@/lib/navigation-ref';
 import { showToast } from '@/lib/toast';
 
 export interface SafetySubject {
@@ -17,10 +17,14 @@ export interface SafetySubject {
   onBlocked?: () => void;
 }
 
+/** Not through the screen's own navigation, since a block may have closed that screen. */
+export function openReport({ type, id }: SafetySubject['target']): void {
+  navigationRef.navigate('Report', { targetType: type, targetId: id });
+}
+
 /** "Report" and "Block", for a `MenuSheet`. */
 export function useSafetyMenu({ person, target, onBlocked }: SafetySubject): MenuItem[] {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const name = person?.displayName;
   const block = useApiMutation(safetyApi.block, {
     onSuccess: (_reply, { params }) => {
@@ -31,18 +35,26 @@ export function useSafetyMenu({ person, target, onBlocked }: SafetySubject): Men
   });
 
   async function askAndBlock(userId: string): Promise<void> {
+    let isReportingToo = false;
     const isSure = await confirm({
       title: t('safety.blockTitle', { name }),
       message: t('safety.blockHint'),
       confirmLabel: t('safety.blockConfirm'),
+      also: { label: t('safety.blockAndReport'), onChoose: () => (isReportingToo = true) },
     });
-    if (isSure) block.mutate({ params: { userId } });
+    if (!isSure) return;
+    // A failure has had its toast.
+    const isBlocked = await block.mutateAsync({ params: { userId } }).then(
+      () => true,
+      () => false,
+    );
+    if (isBlocked && isReportingToo) openReport(target);
   }
 
   const report: MenuItem = {
     label: t(`safety.report.${target.type}`),
     icon: 'flag-outline',
-    onPress: () => navigation.navigate('Report', { targetType: target.type, targetId: target.id }),
+    onPress: () => openReport(target),
   };
   if (!person) return [report];
   return [

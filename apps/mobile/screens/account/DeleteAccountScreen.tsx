@@ -1,4 +1,5 @@
 import { DELETION_WORD, deletionRequest } from '@dos/core/api/account/data';
+import { limits } from '@dos/core/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CarersAtStake } from '@/components/account/CarersAtStake';
@@ -19,6 +20,12 @@ const LOSSES = [
   { key: 'business', icon: 'storefront' },
 ] as const;
 
+const KEPT = [
+  { key: 'keptEntries', icon: 'medkit' },
+  { key: 'keptBlocks', icon: 'ban' },
+  { key: 'keptReports', icon: 'flag' },
+] as const;
+
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const [confirm, setConfirm] = useState('');
@@ -26,13 +33,22 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <Page>
       <Banner icon="warning" tone="red" message={t('account.settings.deletion.warning')} />
-      <Section
-        title={t('account.settings.deletion.goes')}
-        footer={t('account.settings.deletion.stays')}
-      >
+      <Section title={t('account.settings.deletion.goes')}>
         <RowGroup>
           {LOSSES.map(({ key, icon }) => (
             <Row key={key} icon={icon} label={t(`account.settings.deletion.${key}`)} />
+          ))}
+        </RowGroup>
+      </Section>
+      <Section title={t('account.settings.deletion.kept')}>
+        <RowGroup>
+          {KEPT.map(({ key, icon }) => (
+            <Row
+              key={key}
+              icon={icon}
+              label={t(`account.settings.deletion.${key}`, { days: limits.reportCopyDays })}
+              detail={t(`account.settings.deletion.${key}Hint`)}
+            />
           ))}
         </RowGroup>
       </Section>

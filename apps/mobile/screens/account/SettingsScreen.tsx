@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useAccount } from '@/hooks/account/use-account';
-import { useSignOut } from '@/hooks/account/use-leaving';
+import { useSignOut, useSignOutOthers } from '@/hooks/account/use-leaving';
 import type { ScreenProps } from '@/navigation/params';
 
 const PRIVACY_LINKS = [
@@ -22,6 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const { t } = useTranslation();
   const account = useAccount();
   const signOut = useSignOut();
+  const signOutOthers = useSignOutOthers();
   return (
     <Page>
       <RowGroup>
@@ -65,6 +66,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           icon="log-out"
           label={t('account.settings.signOut.action')}
           onPress={signOut}
+        />
+        <Row
+          kind="action"
+          icon="phone-portrait"
+          label={t('account.settings.signOutOthers.action')}
+          onPress={signOutOthers}
         />
         <Row
           kind="danger"

@@ -4,6 +4,7 @@ import { ListingForm } from '@/components/businesses/ListingForm';
 import { HeaderOptions } from '@/components/layout/HeaderOptions';
 import { Page } from '@/components/layout/Page';
 import { QueryPage } from '@/components/layout/QueryPage';
+import { LimitNote } from '@/components/safety/LimitNote';
 import { useOwnListing } from '@/hooks/businesses/use-listings';
 import type { ScreenProps } from '@/navigation/params';
 
@@ -27,6 +28,7 @@ export function ListingEditorScreen({
   if (businessId) return <SavedListingEditor id={businessId} onSaved={navigation.goBack} />;
   return (
     <Page>
+      <LimitNote limit="listings" />
       <ListingForm onSaved={({ id }) => navigation.replace('ListingConsole', { businessId: id })} />
     </Page>
   );

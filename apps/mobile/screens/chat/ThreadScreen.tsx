@@ -16,6 +16,7 @@ import { SafetyHeader } from '@/components/safety/SafetyHeader';
 import { Banner } from '@/components/ui/Banner';
 import { Notice } from '@/components/ui/Notice';
 import { useConversation, useMessages } from '@/hooks/chat/use-chat';
+import { openReport } from '@/hooks/safety/use-safety';
 import { isRefusal } from '@/lib/api/failures';
 import type { ScreenProps } from '@/navigation/params';
 import { space } from '@/theme/tokens';
@@ -26,20 +27,24 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
   const { conversationId } = route.params;
   const conversation = useConversation(conversationId);
   const messages = useMessages(conversationId);
+  const chat = { type: 'conversation', id: conversationId } as const;
 
   if (isRefusal(conversation.error, 'not_found')) {
     return (
       <Page>
         <HeaderOptions title={t('navigation.Thread')} />
-        <Notice icon="lock-closed-outline" title={t('chat.closed')} message={t('chat.goneHint')} />
+        <Notice
+          icon="lock-closed-outline"
+          title={t('chat.closed')}
+          message={t('chat.goneHint')}
+          action={{ label: t('safety.report.conversation'), onPress: () => openReport(chat) }}
+        />
       </Page>
     );
   }
   if (!conversation.data) return <QueryPage query={conversation}>{() => null}</QueryPage>;
 
   const { person, isOpen } = conversation.data;
-  // A report of their latest message points the operator at the chat.
-  const theirMessage = messages.data?.find(({ senderId }) => senderId === person.id);
   return (
     // The keyboard covers the home bar, so the room that is left for it goes under the keyboard.
     <KeyboardAvoidingView
@@ -48,13 +53,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
       keyboardVerticalOffset={-bottom}
       style={styles.fill}
     >
-      <SafetyHeader
-        title={person.displayName}
-        person={person}
-        target={
-          theirMessage ? { type: 'message', id: theirMessage.id } : { type: 'user', id: person.id }
-        }
-      />
+      <SafetyHeader title={person.displayName} person={person} target={chat} />
       <PersonTitle person={person} />
       {isOpen && <MeetingBar friendId={person.id} />}
       {messages.data?.length ? (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/forms/DateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Page } from '@/components/layout/Page';
+import { LimitNote } from '@/components/safety/LimitNote';
 import { SaveState } from '@/components/saving/SaveState';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -48,6 +49,7 @@ export function NewWalkScreen({ navigation, route }: ScreenProps<'NewWalk'>): Re
 
   return (
     <Page>
+      <LimitNote limit="plannedWalks" />
       <FormTextField
         control={control}
         name="title"

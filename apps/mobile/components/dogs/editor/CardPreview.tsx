@@ -29,6 +29,7 @@ export function CardPreview({ id, editor, mayHide }: Props): ReactNode {
   };
 
   function footer(): string {
+    if (editor.dog?.isRemoved) return t('safety.dogRemovedHint');
     const isSaved = fields.isHidden === (editor.dog?.isHidden ?? false);
     if (!isSaved) return t(fields.isHidden ? 'saving.willHide' : 'saving.willShow');
     return t(fields.isHidden ? 'dogs.editor.previewHidden' : 'dogs.editor.previewHint');
@@ -39,7 +40,7 @@ export function CardPreview({ id, editor, mayHide }: Props): ReactNode {
       <Section title={t('dogs.editor.preview')} footer={footer()}>
         <DogCard dog={dog} />
       </Section>
-      {mayHide && (
+      {mayHide && !editor.dog?.isRemoved && (
         <RowGroup>
           <SwitchRow
             icon="location-outline"

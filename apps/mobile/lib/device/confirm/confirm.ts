@@ -8,6 +8,7 @@ export function confirm({
   confirmLabel,
   cancelLabel = t('common.cancel'),
   destructive = true,
+  also,
 }: Question): Promise<boolean> {
   return new Promise((answer) =>
     Alert.alert(
@@ -20,6 +21,17 @@ export function confirm({
           style: destructive ? 'destructive' : 'default',
           onPress: () => answer(true),
         },
+        ...(also
+          ? [
+              {
+                text: also.label,
+                onPress: () => {
+                  also.onChoose();
+                  answer(true);
+                },
+              },
+            ]
+          : []),
       ],
       { cancelable: true, onDismiss: () => answer(false) },
     ),
