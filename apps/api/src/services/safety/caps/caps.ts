@@ -4,7 +4,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../../context';
-import type { Database } from '../../../db/database';
+import { onlyRow, type Database } from '../../../db/database';
 import { lock } from '../../../db/locks';
 import { capUses } from '../../../db/schema/safety';
 import { CAPS, TEXT_SHARES, isTextCap, type Cap, type CapName } from './table';
@@ -47,12 +47,12 @@ export async function refusalFor(
   const now = context.clock.now();
   const counted =
     'held' in cap ? cap.held(holders.join(), now) : liveUses(capKey(name, holders), now);
-  // The cap is full if there is a `max`th latest, and has room again once that one lifts.
-  const { rows } = await db.execute<{ liftsAt: string | null }>(sql`
-    select to_json(lifts_at) as "liftsAt" from (${counted}) counted (lifts_at)
-    order by lifts_at desc offset ${cap.max - 1} limit 1`);
-  const [last] = rows;
-  return last ? refusalOf(name, cap, last.liftsAt ? new Date(last.liftsAt) : null, now) : null;
+  // An account may be over a limit, so room comes when the earliest of the latest `max` lifts.
+  const { rows } = await db.execute<{ count: number; liftsAt: string | null }>(sql`
+    select count(*)::int, to_json(min(lifts_at)) as "liftsAt" from (
+      select * from (${counted}) counted (lifts_at) order by lifts_at desc limit ${cap.max}) latest`);
+  const { count, liftsAt } = onlyRow(rows);
+  return count < cap.max ? null : refusalOf(name, cap, liftsAt ? new Date(liftsAt) : null, now);
 }
 
 /**
