@@ -8,13 +8,13 @@ import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useMutedTopics } from '@/hooks/inbox/use-muted-topics';
+import { useAccountSetting } from '@/hooks/account/use-account-setting';
 import { askForNotifications, usePushPermission } from '@/hooks/inbox/use-push';
 
 export function NotificationSwitches(): ReactNode {
   const { t } = useTranslation();
   const permission = usePushPermission();
-  const { muted, setWanted } = useMutedTopics();
+  const [muted, setMuted] = useAccountSetting('mutedTopics');
   const remedies = {
     undetermined: {
       label: t('account.settings.notifications.allow'),
@@ -45,7 +45,9 @@ export function NotificationSwitches(): ReactNode {
             key={topic}
             label={t(`account.settings.topics.${topic}`)}
             value={!muted.includes(topic)}
-            onChange={(isWanted) => setWanted(topic, isWanted)}
+            onChange={(isWanted) =>
+              setMuted([...muted.filter((other) => other !== topic), ...(isWanted ? [] : [topic])])
+            }
           />
         ))}
         <NewDogsSwitch />

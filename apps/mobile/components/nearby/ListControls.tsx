@@ -70,7 +70,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.lg,
+    // Into the empty edge of the icon's target, which keeps both menus on one line at 320 wide.
+    marginRight: -space.md,
+    columnGap: space.md,
   },
   ownLine: { width: '100%', marginTop: -space.sm, marginBottom: space.sm, pointerEvents: 'none' },
 });

@@ -10,8 +10,8 @@ interface Props {
   /** The current choice. */
   label: string;
   accessibleName?: string;
-  /** In place of the chevron. */
-  icon?: IconName;
+  /** In place of the chevron. Null for neither. */
+  icon?: IconName | null;
   onPress: () => void;
 }
 
@@ -23,7 +23,7 @@ export function MenuButton({ label, accessibleName = label, icon, onPress }: Pro
       <Text variant="detail" colour="blue" strong numberOfLines={1} style={styles.label}>
         {label}
       </Text>
-      {!icon && <Icon name="chevron-down" size={14} colour="blue" />}
+      {icon === undefined && <Icon name="chevron-down" size={14} colour="blue" />}
     </Tappable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useNewDogNews } from '@/hooks/nearby/use-new-dog-news';
+import { useAccountSetting } from '@/hooks/account/use-account-setting';
 import type { IconName } from '@/theme/icons';
 
 interface Props {
@@ -10,7 +10,7 @@ interface Props {
 
 export function NewDogsSwitch({ icon }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isWanted, setWanted } = useNewDogNews();
+  const [isWanted, setWanted] = useAccountSetting('wantsNewDogs');
   return (
     <SwitchRow
       icon={icon}
