@@ -6,7 +6,7 @@ import { Photo } from '@/components/ui/Photo';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { cardWording, type CardDog } from '@/hooks/dogs/card-wording';
+import { cardWording, spokenName, type CardDog } from '@/hooks/dogs/card-wording';
 import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import { paletteStyles } from '@/theme/styles';
 import { size, space } from '@/theme/tokens';
@@ -35,7 +35,8 @@ export function DogCard({ dog, onPress, heart, hints, action }: Props): ReactNod
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const [cover] = dog.photoUrls;
-  const { summary, distance, build, marks, tags, spoken } = cardWording(dog, MOST_TAGS);
+  const { summary, distance, build, marks, tags } = cardWording(dog, MOST_TAGS);
+  const spoken = spokenName(dog.name, summary, distance, build, ...marks, ...tags);
 
   const face = (
     <>

@@ -6,16 +6,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme/tokens';
 
-interface OwnDog {
-  id: string;
-  name: string;
-}
-
 interface Props {
-  fit: FitSummary<OwnDog>;
+  fit: FitSummary<{ name: string }>;
   /** Reasons give way to fit this many lines. Cautions never do. */
   room?: number;
-  /** Every line says which of the viewer's dogs it is about. */
+  /** Every reason says which of the viewer's dogs it is about. */
   namesDogs?: boolean;
   small?: boolean;
 }
@@ -23,12 +18,18 @@ interface Props {
 export function FitLines({ fit, room = Infinity, namesDogs, small }: Props): ReactNode {
   const { t } = useTranslation();
 
-  function line(hint: FitReason | FitCaution, ownDog: OwnDog, isCaution: boolean): ReactNode {
-    const { name } = ownDog;
-    const words = t(`nearby.fit.hint.${hint}`, { name });
-    const isAnonymous = words === t(`nearby.fit.hint.${hint}`, { name: '' });
+  const say = (hint: FitReason | FitCaution, name: string): string =>
+    t(`nearby.fit.hint.${hint}`, { name });
+
+  function reason(hint: FitReason, name: string): string {
+    const words = say(hint, name);
+    const isAnonymous = words === say(hint, '');
+    return namesDogs && isAnonymous ? t('nearby.fit.about', { words, name }) : words;
+  }
+
+  function line(words: string, isCaution: boolean): ReactNode {
     return (
-      <View key={hint + ownDog.id} style={[styles.line, small && styles.smallLine]}>
+      <View key={words} style={[styles.line, small && styles.smallLine]}>
         <View
           role={isCaution ? 'img' : undefined}
           accessible={isCaution}
@@ -41,17 +42,19 @@ export function FitLines({ fit, room = Infinity, namesDogs, small }: Props): Rea
           />
         </View>
         <Text variant={small ? 'caption' : 'detail'} style={styles.words}>
-          {namesDogs && isAnonymous ? t('nearby.fit.about', { words, name }) : words}
+          {words}
         </Text>
       </View>
     );
   }
 
-  const reasons = fit.reasons.slice(0, Math.max(0, room - fit.cautions.length));
+  // A caution that names nobody is about the other dog alone, so it is said once.
+  const cautions = [...new Set(fit.cautions.map(({ hint, ownDog }) => say(hint, ownDog.name)))];
+  const reasons = [...new Set(fit.reasons.map(({ hint, ownDog }) => reason(hint, ownDog.name)))];
   return (
     <View style={!small && styles.lines}>
-      {fit.cautions.map(({ hint, ownDog }) => line(hint, ownDog, true))}
-      {reasons.map(({ hint, ownDog }) => line(hint, ownDog, false))}
+      {cautions.map((words) => line(words, true))}
+      {reasons.slice(0, Math.max(0, room - cautions.length)).map((words) => line(words, false))}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { cardWording } from '@/hooks/dogs/card-wording';
+import { cardWording, spokenName } from '@/hooks/dogs/card-wording';
 import type { OwnDogs } from '@/hooks/nearby/use-own-dogs';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
@@ -29,7 +29,9 @@ export function NeighbourRow({ dog, ownDogs }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const [cover] = dog.photoUrls;
-  const { summary, distance, build, marks, tags, spoken } = cardWording(dog, MOST_TAGS);
+  const { summary, distance, build, marks, tags } = cardWording(dog, MOST_TAGS);
+  const glance = `${distance} · ${build}`;
+  const spoken = spokenName(dog.name, glance, summary, ...tags, ...marks);
   const open = (): void => navigation.navigate('Dog', { dogId: dog.id });
 
   return (
@@ -55,7 +57,7 @@ export function NeighbourRow({ dog, ownDogs }: Props): ReactNode {
               {dog.name}
             </Text>
             <Text variant="caption" colour="secondary">
-              {distance} · {build}
+              {glance}
             </Text>
           </View>
           <Text variant="caption" colour="secondary">

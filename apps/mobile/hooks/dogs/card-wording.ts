@@ -26,8 +26,6 @@ export interface CardWording {
   marks: { label: string; tone: 'blue' | 'green' }[];
   /** What asks something of others comes first, and is never left out. */
   tags: { label: string; kind: 'warning' | 'care' | 'trait' }[];
-  /** All of it in reading order, for a screen reader. */
-  spoken: string;
 }
 
 /** What every view of a dog's card says, so that the compact one cannot say less. */
@@ -54,8 +52,13 @@ export function cardWording(dog: CardDog, roomForTags: number): CardWording {
       label: temperamentLabel(tag),
       kind: CARE_TAGS.includes(tag) ? ('care' as const) : ('trait' as const),
     }));
-  const tags = [...warnings, ...temperament];
-  const labels = [...marks, ...tags].map(({ label }) => label);
-  const spoken = [dog.name, summary, distance, build, ...labels].filter(Boolean).join(', ');
-  return { summary, distance, build, marks, tags, spoken };
+  return { summary, distance, build, marks, tags: [...warnings, ...temperament] };
+}
+
+/** A card's name for a screen reader. Voice control needs the parts in the order that they show. */
+export function spokenName(...parts: (string | { label: string })[]): string {
+  return parts
+    .map((part) => (typeof part === 'string' ? part : part.label))
+    .filter(Boolean)
+    .join(', ');
 }

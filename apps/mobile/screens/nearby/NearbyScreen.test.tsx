@@ -142,5 +142,7 @@ it("lists a marker's dogs by asking for its cells", async () => {
 
   await press('1 dog, ~2 km');
   const sheet = within(screen.getByLabelText('1 dog in this area'));
-  expect(await sheet.findByRole('button', { name: /^Rex, Beagle/ })).toBeOnTheScreen();
+  expect(
+    await sheet.findByRole('button', { name: /^Rex, ~2 km · Male · Medium, Beagle/ }),
+  ).toBeOnTheScreen();
 });

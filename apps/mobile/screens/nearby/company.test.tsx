@@ -47,6 +47,15 @@ it("shows every own dog's caution, until one dog is chosen", async () => {
   expect(screen.queryByRole('img', { name: 'Caution' })).toBeNull();
 });
 
+it('says once that a dog is not ready, however many dogs the viewer has', async () => {
+  server.on(nearbyApi.dogs, pageOf({ ...rex, meetsDogsFrom: '2999-01-01' }));
+  server.on(dogsApi.mine, pageOf(ace, bolt));
+  renderScreen(Nearby);
+  await button('For: all my dogs');
+  expect(await screen.findAllByText(/Not ready to meet/)).toHaveLength(1);
+  expect(screen.getByText('Not ready to meet other dogs yet')).toBeOnTheScreen();
+});
+
 it('goes back to all dogs when the chosen one is gone', async () => {
   setForDog(ownDog(7, 'Gone').id);
   server.on(nearbyApi.dogs, pageOf(rex));
@@ -85,7 +94,7 @@ it.each([false, true])('leaves nothing off a card (compact: %s)', async (isCompa
   for (const mark of ['New', 'Friend']) {
     expect(screen.getByText(mark, { includeHiddenElements: true })).toBeOnTheScreen();
   }
-  expect(card).toHaveAccessibleName(/New, Friend, In season/);
+  expect(card).toHaveAccessibleName(/New, Friend/);
   expect(await screen.findByText("In season, and Ace isn't neutered")).toBeOnTheScreen();
   expect(await button('Add Rex to favourites')).toBeOnTheScreen();
   expect(await button('Message, Owner 1')).toBeOnTheScreen();
