@@ -52,6 +52,8 @@ export function viewersOfHashes<Extra>(extra: JsonFields): SQL<((Viewer & Extra)
 export type Authenticator<Found extends Viewer = Viewer> = (
   db: Database,
   token: string | undefined,
+  /** The request's query, not yet validated, for one that reads more when it will be needed. */
+  query?: object,
 ) => Promise<Found>;
 
 /** Checks sessions with a reader of `viewersOfHashes`. Requests that come together share a query. */

@@ -63,7 +63,8 @@ export async function addProtection(app: FastifyInstance, context: Context): Pro
     const { config } = request.routeOptions;
     if (request.is404 || config.access === 'public') return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.viewer = await (config.authenticate ?? authenticate)(context.db, token);
+    const checkSession = config.authenticate ?? authenticate;
+    request.viewer = await checkSession(context.db, token, request.query as object);
     await noteUse(context, request.viewer);
   });
 }

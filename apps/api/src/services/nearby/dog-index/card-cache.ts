@@ -54,7 +54,10 @@ const revisionOf = ({ strip, index }: FoundDog): number => strip.numberAt(AT.rev
 const emptyCache = (): LRUCache<number, ByteString> =>
   new LRUCache({ maxSize: MAX_BYTES, sizeCalculation: ({ length }) => length + OVERHEAD_BYTES });
 
-/** Cards by revision, so a changed dog's old card is simply never asked for again. */
+/**
+ * Cards by revision, so a changed dog's old card is simply never asked for again. The oldest go
+ * first: noting each use would cost more than reading a popular card again now and then.
+ */
 export class CardCache {
   private kept = emptyCache();
   private readonly readLines: (parameters: Record<string, string>) => Promise<string>;
@@ -71,7 +74,7 @@ export class CardCache {
   /** In order, for each dog that is still as it was found. */
   async read(found: FoundDog[]): Promise<Card[]> {
     const { kept } = this;
-    const entries = found.map((dog) => ({ dog, line: kept.get(revisionOf(dog)) }));
+    const entries = found.map((dog) => ({ dog, line: kept.peek(revisionOf(dog)) }));
     const missing = entries.filter(({ line }) => !line);
     if (missing.length > 0) {
       const lines = (await this.readLines(toParameters(missing.map(({ dog }) => dog)))).split('\n');

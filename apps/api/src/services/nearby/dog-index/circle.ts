@@ -22,8 +22,11 @@ const shapes = new LRUCache<string, Cell[], { row: number; radiusKm: number }>({
 /** Every cell within the radius, nearest first. */
 export function circleAround(origin: Cell, radiusKm: number): Cell[] {
   const context = { row: cellRow(origin), radiusKm };
+  const shape = shapes.memo(`${context.row}:${radiusKm}`, { context });
   const eastward = cellColumn(origin) - MIDDLE_COLUMN;
-  return shapes
-    .memo(`${context.row}:${radiusKm}`, { context })
-    .map((cell) => cellAt(cellRow(cell), cellColumn(cell) + eastward));
+  // No row of the shape is as long as all of it.
+  const mayCrossDateLine = Math.abs(eastward) + shape.length >= MIDDLE_COLUMN;
+  return mayCrossDateLine
+    ? shape.map((cell) => cellAt(cellRow(cell), cellColumn(cell) + eastward))
+    : shape.map((cell) => cell + eastward);
 }

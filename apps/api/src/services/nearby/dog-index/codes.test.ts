@@ -4,10 +4,12 @@ import { PACES, WALK_TIMES } from '@dos/core/dogs/routine';
 import { TEMPERAMENTS } from '@dos/core/dogs/temperament';
 import { SEXES, SIZES } from '@dos/core/dogs/traits';
 import { expect, it } from 'vitest';
-import { TRAITS, breedCode } from './codes';
+import { BREED_SLOTS, SLOT_BITS, TRAITS, breedCode } from './codes';
+import { KINDS, KIND_BYTES } from './kinds';
 
 it('gives every breed a code of its own', () => {
   expect(new Set(BREEDS.map(({ id }) => breedCode(id))).size).toBe(BREEDS.length);
+  expect(BREED_SLOTS).toBeLessThanOrEqual(2 ** SLOT_BITS);
 });
 
 it('gives every tag, sex, size, walk time and pace a bit of its own', () => {
@@ -29,4 +31,8 @@ it('keeps the bits that databases already hold', () => {
 
 it("has room in one word for a pairing's three kinds of hint on every topic", () => {
   expect(3 * TOPICS.length).toBeLessThan(32);
+});
+
+it('has a bit for every kind of dog that the rules of fit name', () => {
+  expect(KINDS.length).toBeLessThanOrEqual(8 * KIND_BYTES);
 });

@@ -85,6 +85,8 @@ export const breedCodeSql = (breed: SQLWrapper): SQL =>
 // only another release knows.
 
 export const BREED_SLOTS = BREEDS.length + 1;
+/** Three slots fit in a word. */
+export const SLOT_BITS = 10;
 
 const slotsById = new Map(BREEDS.map(({ id }, place) => [id, place + 1]));
 const slotsByCode = new Map([...slotsById].map(([id, slot]) => [breedCode(id), slot]));

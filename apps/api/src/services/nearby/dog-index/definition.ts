@@ -80,7 +80,7 @@ const TRANSITION_TABLES = {
 type Change = keyof typeof CHANGED_ROWS;
 
 /** Fires once for a statement, so bulk loads stay fast, and in a replica's session too. */
-function trigger(table: string, change: Change, body: string): string {
+function trigger(table: string, change: Change, body: string, afterwards = ''): string {
   const name = `nearby_${table}_${change}`;
   return `
     create or replace function nearby.${name}() returns trigger ${PLPGSQL} as $$
@@ -90,12 +90,18 @@ function trigger(table: string, change: Change, body: string): string {
     begin
       ${body}
       perform nearby.refresh(dog_ids);
+      ${afterwards}
       return null;
     end $$;
     create or replace trigger ${name} after ${change} on public.${table}
       referencing ${TRANSITION_TABLES[change]} execute function nearby.${name}();
     alter table public.${table} enable always trigger ${name};`;
 }
+
+/** Nothing may be left of a deleted dog, so the log names its strip instead. */
+const FORGET_IDS = `if dog_ids is not null then
+  update nearby.changes set dog_id = null where dog_id = any(dog_ids);
+end if;`;
 
 /** Locking the owners makes a change to a dog and its owner's move take turns. */
 function onDogs(change: Change): string {
@@ -105,6 +111,7 @@ function onDogs(change: Change): string {
     `select array_agg(distinct id), array_agg(distinct owner_id) into dog_ids, owner_ids
        from (${CHANGED_ROWS[change]}) changed;
      perform from public.users where id = any(owner_ids) order by id for share;`,
+    change === 'delete' ? FORGET_IDS : '',
   );
 }
 

@@ -25,8 +25,9 @@ export interface NearbyIndex {
 export const authenticateNearbyViewer: Authenticator<Viewer & { nearby: NearbyIndex }> = async (
   db,
   token,
+  rawQuery,
 ) => {
-  const viewer = await authenticateWithView(db, token);
+  const viewer = await authenticateWithView(db, token, rawQuery);
   const { view } = viewer;
   const nearby: NearbyIndex = {
     page: (context, query) => readPage(context, view, query),

@@ -19,7 +19,8 @@ export const KINDS = [
   ).values(),
 ];
 
-export const KIND_BYTES = Math.ceil(KINDS.length / 8);
+/** Two words for each dog, the low one first. */
+export const KIND_BYTES = 8;
 
 export const bitOfKind = (kind: Kind): number => KINDS.map(keyOf).indexOf(keyOf(kind));
 
@@ -64,28 +65,27 @@ const CONDITIONS = KINDS.flatMap(({ needs, lacks }, bit) => [
   ...(lacks.length > 0 ? [toCondition(bit, lacks, 1)] : []),
 ]);
 
-function classify(strip: Strip, day: Day): Uint8Array {
+function classify(strip: Strip, day: Day): Int32Array {
   const facts = factsIn(strip, day);
-  const kinds = new Uint8Array(strip.count * KIND_BYTES).fill(0xff);
+  const kinds = new Int32Array(2 * strip.count).fill(-1);
   for (const { bit, high, low, dated, failsIfAny } of CONDITIONS) {
-    for (let from = 0, to = bit >> 3; from < facts.length; from += 3, to += KIND_BYTES) {
+    for (let from = 0, to = bit >> 5; from < facts.length; from += 3, to += 2) {
       const shared =
         ((facts[from] as number) & high) |
         ((facts[from + 1] as number) & low) |
         ((facts[from + 2] as number) & dated);
       // Without a branch, which would be guessed wrong for every other dog.
       const fails = (Math.clz32(shared) >> 5) ^ failsIfAny;
-      kinds[to] = (kinds[to] as number) & ~(fails << (bit & 7));
+      kinds[to] = (kinds[to] as number) & ~(fails << (bit % 32));
     }
   }
   return kinds;
 }
 
 /** Two days are kept, since neighbours can be on either side of midnight. */
-const known = new WeakMap<Strip, { day: number; kinds: Uint8Array }[]>();
+const known = new WeakMap<Strip, { day: number; kinds: Int32Array }[]>();
 
-/** `KIND_BYTES` for each dog in turn. */
-export function kindsIn(strip: Strip, day: Day): Uint8Array {
+export function kindsIn(strip: Strip, day: Day): Int32Array {
   const entries = known.get(strip) ?? [];
   const entry = entries.find((other) => other.day === day.number);
   if (entry) return entry.kinds;

@@ -4,14 +4,7 @@ import { AGE_BANDS, SIZES } from '@dos/core/dogs/traits';
 import { limits } from '@dos/core/limits';
 import { foldName } from '@dos/core/nearby/names';
 import { millisecondsInDay } from 'date-fns/constants';
-import {
-  BREED_SLOTS,
-  MIXED_SLOT,
-  slotOfBreed,
-  traitMask,
-  type Trait,
-  type TraitMask,
-} from './codes';
+import { BREED_SLOTS, slotOfBreed, traitMask, type Trait, type TraitMask } from './codes';
 import { dayOf, type Day } from './days';
 import { Ranker } from './ranker';
 import { AT } from './record';
@@ -37,8 +30,6 @@ export class Matcher {
   readonly breeds: number[];
   /** By slot: 1 where the breed is allowed. */
   private readonly breedTable: Uint8Array | null = null;
-  /** The traits that make up for another breed. */
-  private readonly mixes: TraitMask;
   private readonly required: TraitMask;
   private readonly forbidden: TraitMask;
   private readonly choices: TraitMask[];
@@ -60,7 +51,6 @@ export class Matcher {
       this.breedTable = new Uint8Array(BREED_SLOTS);
       for (const slot of this.breeds) this.breedTable[slot] = 1;
     }
-    this.mixes = traitMask(this.breeds.includes(MIXED_SLOT) ? ['mix'] : []);
     const { required, forbidden, choices } = traitsAsked(filters, extraTraits);
     this.required = traitMask(required);
     this.forbidden = traitMask(forbidden);
@@ -85,26 +75,23 @@ export class Matcher {
 
   /** The index of the first match from `from` on, or `end` if there is none before it. */
   next(strip: Strip, from: number, end: number): number {
-    const { name } = this;
-    for (let index = from; index < end; index++) {
-      if (name) index = strip.nextNamed(name, index, end);
-      if (index < end && this.allows(strip, index)) return index;
+    const { name, breedTable } = this;
+    for (let index = from; index < end;) {
+      // The quick scans take turns until they agree on a dog.
+      const ofBreed = breedTable ? strip.nextOfBreed(breedTable, index, end) : index;
+      index = name ? strip.nextNamed(name, ofBreed, end) : ofBreed;
+      if (index !== ofBreed || index === end) continue;
+      if (this.allows(strip, index)) return index;
+      index++;
     }
     return end;
   }
 
+  /** All but the breed and the name. */
   private allows(strip: Strip, index: number): boolean {
-    const { breedTable, mixes, required, forbidden, ageBands } = this;
+    const { required, forbidden, ageBands } = this;
     const high = strip.wordAt(AT.traits, index);
     const low = strip.wordAt(AT.traits + 1, index);
-    const isBreed =
-      breedTable === null ||
-      ((breedTable[strip.wordAt(AT.breed, index)] as number) |
-        (breedTable[strip.wordAt(AT.secondBreed, index)] as number) |
-        (high & mixes.high) |
-        (low & mixes.low)) !==
-        0;
-    if (!isBreed) return false;
     if ((~high & required.high) | (~low & required.low)) return false;
     if ((high & forbidden.high) | (low & forbidden.low)) return false;
     for (const choice of this.choices) {
@@ -114,7 +101,7 @@ export class Matcher {
       return false;
     }
     if (strip.wordAt(AT.lastUsedOn, index) <= this.unusedSince) return false;
-    if (this.suits && this.ranker.rankAt(strip, index) > 0) return false;
+    if (this.suits && this.ranker.scoreAt(strip, index) > 0) return false;
     return !this.keepsOut(strip, index);
   }
 }

@@ -45,8 +45,12 @@ it('ranks every pairing as the card does, under every rule', async () => {
     const today = DAYS[turn % 2];
     const fits = inOrder.map((dog) => fitHints(dog, ownDogs, today));
     const ranker = new Ranker(ownDogs, today);
-    const ranks = inOrder.map((_, index) => ranker.rankAt(strip, index));
+    const ranks = inOrder.map((_, index) => ranker.scoreAt(strip, index));
     expect(ranks).toEqual(fits.map(fitRank));
+    for (const ceiling of new Set(ranks)) {
+      const first = ranks.findIndex((rank) => rank === ceiling);
+      expect(ranker.next(strip, 0, strip.count, ceiling, ceiling + 1)).toBe(first);
+    }
     expect(ranker.best).toBeLessThanOrEqual(Math.min(...ranks));
     for (const fit of fits.flat()) [...fit.cautions, ...fit.reasons].forEach(heard.add, heard);
   }

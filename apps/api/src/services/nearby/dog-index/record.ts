@@ -25,7 +25,6 @@ const day = (date: SQLWrapper): SQL =>
 const WIDTHS = {
   cell: 1,
   lastUsedOn: 1,
-  // These two arrive as codes, and are kept as slots.
   breed: 1,
   secondBreed: 1,
   traits: 2,

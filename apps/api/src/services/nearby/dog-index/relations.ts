@@ -36,15 +36,17 @@ const ownDog = jsonObject({
   pace: dogs.pace,
 } satisfies Record<keyof OwnDog, unknown>);
 
-/** Selects a `RelationsRow` for a joined `users`. */
+// These two select a `RelationsRow` for a joined `users`.
+
 export const relationsOfUser = {
   keptOutOwners: ownerIds,
   keptOutDogs: dogIds,
   favourites: sql`array(select dog_id from favourites where user_id = ${users.id})`,
   links: friendshipLinksOf(users.id),
-  ownDogs: sql`array(
-    select ${ownDog} from ${dogs} where ${isCaredForBy(users.id)} and not ${dogs.hasDied})`,
-} satisfies Record<keyof RelationsRow, unknown>;
+} satisfies Record<Exclude<keyof RelationsRow, 'ownDogs'>, unknown>;
+
+export const ownDogsOfUser = sql`array(
+  select ${ownDog} from ${dogs} where ${isCaredForBy(users.id)} and not ${dogs.hasDied})`;
 
 export type KeepsOut = (strip: Strip, index: number) => boolean;
 

@@ -1,10 +1,20 @@
 import type { Cell } from '@dos/core/places/grid';
 import { idPrefixAt } from './id-list';
 import type { Matcher } from './matcher';
-import type { Order } from './orders';
 import { AT } from './record';
 import type { DogInStrip, Strip } from './strip';
 import type { StripCache } from './strip-cache';
+
+/** Dogs are listed by a whole-number score, lowest first. Nearness and then id break ties. */
+export interface Order {
+  /** No score is lower. */
+  best: number;
+  /** No score is higher. */
+  worst: number;
+  scoreAt: (strip: Strip, index: number) => number;
+  /** The first index from `from` on whose score is at least `floor` and under `ceiling`, or `end`. */
+  next: (strip: Strip, from: number, end: number, floor: number, ceiling: number) => number;
+}
 
 export interface FoundDog extends DogInStrip {
   cell: Cell;

@@ -5,11 +5,12 @@ import { IdList } from './id-list';
 import { KIND_BYTES } from './kinds';
 import type { Matcher } from './matcher';
 import { AT } from './record';
+import { STRIP_CELLS } from './rows';
 import type { Source } from './source';
 import { Strip, stripOf } from './strip';
 import { StripReader, type Strips } from './strip-reader';
 
-const MAX_BYTES = 130_000_000;
+const MAX_BYTES = 135_000_000;
 /** What keeping a strip costs beyond its own bytes. */
 const OVERHEAD_BYTES = 400;
 /** About as many as fit in `MAX_BYTES`. */
@@ -70,20 +71,22 @@ export class StripCache {
     { breeds }: Matcher,
     visit: (strip: Strip, cell: Cell, place: number) => boolean,
   ): Promise<void> {
-    let held: Strips = new Map();
+    let loaded: Strips | undefined;
+    const held = new Map<number, { strip: Strip; likelyCells: number }>();
     for (let place = first; place < cells.length; place++) {
       const cell = cells[place] as Cell;
       const number = stripOf(cell);
-      let strip = held.get(number);
-      if (!strip) {
-        strip = this.kept.get(number);
-        if (strip) held.set(number, strip);
-        else {
-          held = await this.read([...new Set(cells.slice(place).map(stripOf))]);
-          strip = held.get(number) as Strip;
+      let entry = held.get(number);
+      if (!entry) {
+        let strip = loaded?.get(number) ?? this.kept.get(number);
+        if (!strip) {
+          loaded = await this.read([...new Set(cells.slice(place).map(stripOf))]);
+          strip = loaded.get(number) as Strip;
         }
+        held.set(number, (entry = { strip, likelyCells: strip.cellsWith(breeds) }));
       }
-      if (strip.mayHave(cell, breeds) && visit(strip, cell, place)) return;
+      const isLikely = entry.likelyCells & (1 << (cell - number * STRIP_CELLS));
+      if (isLikely && visit(entry.strip, cell, place)) return;
     }
   }
 

@@ -1,13 +1,14 @@
 import { foldName } from '@dos/core/nearby/names';
 import type { Cell } from '@dos/core/places/grid';
 import { sql } from 'drizzle-orm';
-import { BREED_SLOTS, MIXED_SLOT, slotOfBreedCode, traitMask } from './codes';
+import { BREED_SLOTS, MIXED_SLOT, SLOT_BITS, slotOfBreedCode, traitMask } from './codes';
 import type { IdList } from './id-list';
 import { AT, RECORD_WORDS, recordWithRevision } from './record';
 import { STRIP_CELLS } from './rows';
 
 /** With this many dogs, it pays to know which cells have which breeds. */
 const CROWD = 200;
+const SLOT_MASK = 2 ** SLOT_BITS - 1;
 const MIX = traitMask(['mix']);
 /** No text in PostgreSQL holds it. */
 const END_OF_NAME = '\0';
@@ -32,11 +33,17 @@ type Run = [strip: Strip, from: number, to: number];
  * changes, so a search can hold it while the dogs do.
  */
 export class Strip {
-  /** The records, then the index of each cell's first dog, then where each name starts. */
-  readonly words: Int32Array;
+  /** The records, and then what is worked out from them. */
+  private readonly words: Int32Array;
+  /** Where in `words` each cell has the index of its first dog. */
   private readonly cellStarts: number;
+  /** Where each dog has the start of its name. */
   private readonly nameStarts: number;
-  /** By breed slot: a bit for each of the 32 cells that has one. */
+  /** Where each dog has the slots of its breed, its second breed and, for a mix, "mixed". */
+  private readonly breeds: number;
+  /** A bit for each of the 32 cells that has a dog. */
+  private readonly occupiedCells: number = 0;
+  /** The same, by breed slot. */
   private readonly cellsWithBreed: Int32Array | null;
 
   private constructor(
@@ -47,14 +54,17 @@ export class Strip {
   ) {
     this.cellStarts = count * RECORD_WORDS;
     this.nameStarts = this.cellStarts + STRIP_CELLS + 1;
-    const words = (this.words = new Int32Array(this.nameStarts + count + 1));
+    this.breeds = this.nameStarts + count + 1;
+    const words = (this.words = new Int32Array(this.breeds + count));
     writeRecords(words);
     for (let place = 0, index = 0; place <= STRIP_CELLS; place++) {
       while (index < count && this.cellAt(index) % STRIP_CELLS < place) index++;
       words[this.cellStarts + place] = index;
     }
-    for (let index = 1, start = 0; index <= count; index++) {
-      words[this.nameStarts + index] = start = names.indexOf(END_OF_NAME, start) + 1;
+    for (let index = 0, start = 0; index < count; index++) {
+      words[this.nameStarts + index + 1] = start = names.indexOf(END_OF_NAME, start) + 1;
+      words[this.breeds + index] = this.breedSlotsAt(index);
+      this.occupiedCells |= 1 << (this.cellAt(index) % STRIP_CELLS);
     }
     this.cellsWithBreed = count < CROWD ? null : this.mapBreeds();
   }
@@ -68,10 +78,6 @@ export class Strip {
       const bytes = Buffer.from(words.buffer, 0, 4 * count * RECORD_WORDS);
       bytes.write(records, 'base64');
       bytes.swap32();
-      for (let at = 0; at < count * RECORD_WORDS; at += RECORD_WORDS) {
-        words[at + AT.breed] = slotOfBreedCode(words[at + AT.breed] as number);
-        words[at + AT.secondBreed] = slotOfBreedCode(words[at + AT.secondBreed] as number);
-      }
     });
   }
 
@@ -103,17 +109,23 @@ export class Strip {
     return Strip.join(runs);
   }
 
+  private breedSlotsAt(index: number): number {
+    const isMix =
+      (this.wordAt(AT.traits, index) & MIX.high) | (this.wordAt(AT.traits + 1, index) & MIX.low);
+    return (
+      slotOfBreedCode(this.wordAt(AT.breed, index)) |
+      (slotOfBreedCode(this.wordAt(AT.secondBreed, index)) << SLOT_BITS) |
+      (isMix ? MIXED_SLOT << (2 * SLOT_BITS) : 0)
+    );
+  }
+
   private mapBreeds(): Int32Array {
     const cells = new Int32Array(BREED_SLOTS);
-    const mark = (slot: number, index: number): void => {
-      cells[slot] = (cells[slot] as number) | (1 << (this.cellAt(index) % STRIP_CELLS));
-    };
     for (let index = 0; index < this.count; index++) {
-      mark(this.wordAt(AT.breed, index), index);
-      mark(this.wordAt(AT.secondBreed, index), index);
-      const isMix =
-        (this.wordAt(AT.traits, index) & MIX.high) | (this.wordAt(AT.traits + 1, index) & MIX.low);
-      if (isMix) mark(MIXED_SLOT, index);
+      const bit = 1 << (this.cellAt(index) % STRIP_CELLS);
+      for (let slots = this.words[this.breeds + index] as number; slots > 0; slots >>= SLOT_BITS) {
+        cells[slots & SLOT_MASK] = (cells[slots & SLOT_MASK] as number) | bit;
+      }
     }
     return cells;
   }
@@ -131,14 +143,23 @@ export class Strip {
     return this.words[this.cellStarts + (cell % STRIP_CELLS) + 1] as number;
   }
 
-  /** False rules the cell out without a look at its dogs. No slots allows any breed. */
-  mayHave(cell: Cell, breedSlots: readonly number[]): boolean {
+  /** A bit for each cell that may have a dog of these breed slots. No slots allows any breed. */
+  cellsWith(slots: readonly number[]): number {
     const { cellsWithBreed } = this;
-    if (!cellsWithBreed || breedSlots.length === 0) return this.startOf(cell) < this.endOf(cell);
-    for (const slot of breedSlots) {
-      if ((cellsWithBreed[slot] as number) & (1 << (cell % STRIP_CELLS))) return true;
+    if (!cellsWithBreed || slots.length === 0) return this.occupiedCells;
+    return slots.reduce((cells, slot) => cells | (cellsWithBreed[slot] as number), 0);
+  }
+
+  /** The first index from `from` on with a breed whose slot is set in the table, or else `end`. */
+  nextOfBreed(table: Uint8Array, from: number, end: number): number {
+    const { words, breeds } = this;
+    for (let index = from; index < end; index++) {
+      const slots = words[breeds + index] as number;
+      const first = table[slots & SLOT_MASK] as number;
+      const second = table[(slots >> SLOT_BITS) & SLOT_MASK] as number;
+      if (first | second | (table[slots >> (2 * SLOT_BITS)] as number)) return index;
     }
-    return false;
+    return end;
   }
 
   wordAt(field: number, index: number): number {
