@@ -35,7 +35,7 @@ describe('adding a dog', () => {
     });
     expect(seen.owner).toEqual({ id: owner.id, displayName: 'Sam', avatarUrl: null });
     expect(seen).not.toHaveProperty('createdAt');
-    expect((await ok(neighbour.get('/nearby/dogs'))).items).toEqual([seen]);
+    expect((await ok(neighbour.get('/nearby/dogs'))).items).toEqual([{ ...seen, isNew: true }]);
     expect((await ok(neighbour.get('/nearby/cells'))).items).toMatchObject([
       { count: 1, photoUrl: photoUrls[0] },
     ]);
@@ -80,8 +80,8 @@ describe('adding a dog', () => {
   });
 
   it('accepts a birth date that is today somewhere, and no later one', async () => {
-    const owner = await server.signUp();
     server.clock.set('2030-03-10T11:00:00Z');
+    const owner = await server.signUp();
     await addDog(owner, { birthDate: '2030-03-11' });
     const { body } = await owner.post('/dogs', { ...DOG, birthDate: '2030-03-12' });
     expect(body.fields.birthDate).toMatch(/future/);
