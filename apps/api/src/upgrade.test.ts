@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { sql } from 'drizzle-orm';
+import { lte, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createClient } from '../test/client';
 import { startTestServer } from '../test/harness';
@@ -12,6 +12,8 @@ import {
 } from '../test/released/formats';
 import { lostValues } from '../test/released/lost-values';
 import { restoreBackup } from './backup/restore-backup';
+import { sessions } from './db/schema/account/sign-in';
+import { listOpenReports } from './services/safety/moderation/open-reports';
 
 const PHOTO_URL = /\/media\/([\w-]{36})\/[\w-]+\/full\.webp[^"]*/g;
 
@@ -68,6 +70,13 @@ describe.each(RELEASED_FORMATS)('%s', (format) => {
 
     expect(lostValues(rows, await rowsOf(server))).toEqual([]);
     await expectSameReplies(server, format);
+    // Format 1 kept neither when a session was last used nor what a report was about.
+    expect(await server.db.$count(sessions, lte(sessions.lastUsedAt, sessions.createdAt))).toBe(
+      rows['public.sessions'].filter((row) => row.last_used_at === row.created_at).length,
+    );
+    const reports = await listOpenReports(server.db);
+    expect(reports).not.toEqual([]);
+    for (const { authorId, copy } of reports) expect(copy[0]).toMatchObject({ authorId });
 
     await server.runJobs();
     const done = await server.db.execute(sql`select id from pgboss.job where state = 'completed'`);

@@ -57,12 +57,15 @@ test('both sides of a block can report, and the block outlasts a deletion', asyn
   await expect(pageA.getByText('Owner C')).toHaveCount(0);
 });
 
-test('an organiser reports, removes and blocks walkers who have no dog', async ({
+test('an organiser reports, removes and blocks walkers, and unblocking gives no place back', async ({
   newUser,
   openApp,
 }) => {
   const [a, b, c] = [await newUser('Owner A'), await newUser('Owner B'), await newUser('Owner C')];
   const walk = await addWalk(a, { isOpen: true });
+  await a.befriend(c);
+  const closed = await addWalk(a, { inviteeIds: [c.id] });
+  await c.call('POST', `/walks/${closed.id}/join`);
   for (const walker of [b, c]) await walker.call('POST', `/walks/${walk.id}/join`);
   const [page, pageB] = [
     await openApp(a, `walks/${walk.id}`),
@@ -86,6 +89,12 @@ test('an organiser reports, removes and blocks walkers who have no dog', async (
   await button(page, 'Block').click();
   await expect(page.getByRole('group', { name: 'Owner C' })).toBeHidden();
   await expect(shown(page, 'By the green gate')).toBeVisible();
+
+  await page.goto('settings/blocked');
+  await button(page, 'Unblock Owner C').click();
+  await button(page, 'Unblock').click();
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await expect(c.call('GET', `/walks/${closed.id}`)).rejects.toThrow('404');
 });
 
 test('a reply is reported, a limit is named first, and a lost phone is signed out', async ({

@@ -44,7 +44,9 @@ export function ParticipantRow({ walk, participant }: Props): ReactNode {
         }
         trailing={
           <>
-            <Tag label={t(`walks.standing.${status}`)} tone={STANDING_TONES[status]} />
+            <View>
+              <Tag label={t(`walks.standing.${status}`)} tone={STANDING_TONES[status]} />
+            </View>
             {!isMe && <ParticipantMenu walk={walk} person={person} />}
           </>
         }

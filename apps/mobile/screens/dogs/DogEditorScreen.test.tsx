@@ -97,6 +97,12 @@ it('leaves an estimated birth date alone while other fields are edited', async (
   expect(await save()).toEqual({ name: 'Rexy', base: { name: 'Rex' } });
 });
 
+it('says that the moderators removed a dog, and offers no way to show it', async () => {
+  await openEditor({ ...rex, isHidden: true, isRemoved: true });
+  expect(screen.getByText(/^The moderators removed this profile/)).toBeOnTheScreen();
+  expect(screen.queryByText('Show in Nearby')).toBeNull();
+});
+
 it('takes a refetch into untouched fields only', async () => {
   await openEditor();
   type(NOTES, 'Mine');

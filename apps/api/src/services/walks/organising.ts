@@ -93,7 +93,7 @@ export async function createWalk(
     if (isRepeat && !(await withdrawFirstTry(tx, viewer, id, now))) {
       return readWalk(tx, viewer, id, now);
     }
-    await spend(tx, context, ['plannedWalks', viewer.id]);
+    await spend(tx, context, ['plannedWalks', viewer.id], ['newWalks', viewer.id]);
     await tx.insert(walks).values({
       ...fields,
       id,

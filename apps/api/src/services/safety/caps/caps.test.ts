@@ -50,6 +50,8 @@ it('allows 50 planned walks, and another once one is cancelled or over', async (
   await ok(plan());
   server.clock.advance({ hours: 25 });
   await ok(plan());
+  await alreadyUsed(99, 'newWalks', user.id);
+  expect((await plan()).body.message).toMatch(/^You can plan 100 walks a day/);
 });
 
 it('allows 10 listings, and a retry of the tenth', async () => {

@@ -71,6 +71,8 @@ const ACCOUNT_CAPS = {
     remedy: 'Cancel one first.',
   },
   friendRequests: { max: 100, hours: DAY, rule: 'You can send {max} friend requests a day.' },
+  // A cancelled walk frees its place, but stays in its invitees' lists.
+  newWalks: { max: 100, hours: DAY, rule: 'You can plan {max} walks a day.' },
   areaChanges: { max: 30, hours: DAY, rule: 'You can change your area {max} times a day.' },
   reports: { max: 30, hours: DAY, rule: 'You can send {max} reports a day.' },
   uploads: { max: 300, hours: DAY, rule: 'You can upload {max} photos a day.' },
