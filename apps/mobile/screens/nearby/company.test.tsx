@@ -201,10 +201,14 @@ it("drops a visited town's dogs on the way back home", async () => {
 
   server.on(visitingApi.end, account);
   server.on(profileApi.read, account);
-  server.on(nearbyApi.dogs, () => new Promise(() => undefined));
+  let answer;
+  const reply = new Promise((resolve) => (answer = resolve));
+  server.on(nearbyApi.dogs, () => reply);
   await press('Back home');
   await button('Your area: London');
   expect(shownNames()).toEqual([]);
+  await act(async () => answer(pageOf(neighbour(2, 'Pip'))));
+  await button(/^Pip, /);
 });
 
 it("gives the first owner in town the phone's share sheet, and a switch that is off", async () => {
