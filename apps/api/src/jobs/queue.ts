@@ -9,6 +9,9 @@ const JOB_NAMES = Object.keys(jobHandlers) as JobName[];
 const DEFAULT_EXPIRY_SECONDS = 60;
 /** The waits double from a second, so the last try comes weeks after the first. */
 const RETRIES = { retryLimit: 40, retryDelay: 1, retryBackoff: true };
+/** The end of the statements that complete or fail a job. db/postgres.test.ts pins it. */
+const SETTLES_A_JOB = /SELECT COUNT\(\*\) FROM results\s*$/;
+const STOP_WITHIN_MS = 3000;
 
 export interface JobQueue extends Jobs {
   startWorkers: (context: Context) => Promise<void>;
@@ -29,12 +32,26 @@ async function runJob<Name extends JobName>(
   await jobHandlers[name].run(context, data as JobData[Name]);
 }
 
+/**
+ * pg-boss's workers do not await the statement that settles a job, so its failure would end the
+ * process. The job is left as it is instead, and runs again when it expires.
+ */
+function bossDatabase(driver: Driver, log: Logger): PgBoss.Db {
+  return {
+    executeSql: (text, values) =>
+      (values?.length ? runSql(driver.db, text, values) : driver.runScript(text)).catch(
+        (err: unknown) => {
+          if (!SETTLES_A_JOB.test(text)) throw err;
+          log.error({ err }, "A job's outcome could not be recorded");
+          return { rows: [{ count: 0 }] };
+        },
+      ),
+  };
+}
+
 export async function openJobQueue(driver: Driver, log: Logger): Promise<JobQueue> {
   const boss = new PgBoss({
-    db: {
-      executeSql: (text, values) =>
-        values?.length ? runSql(driver.db, text, values) : driver.runScript(text),
-    },
+    db: bossDatabase(driver, log),
     maintenanceIntervalSeconds: 10,
     deleteAfterHours: 1,
   });
@@ -79,6 +96,6 @@ export async function openJobQueue(driver: Driver, log: Logger): Promise<JobQueu
       }
     },
 
-    stop: () => boss.stop({ timeout: 5000 }),
+    stop: () => boss.stop({ timeout: STOP_WITHIN_MS }),
   };
 }
