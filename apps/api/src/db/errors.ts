@@ -5,6 +5,8 @@ const OUTAGE_CODE =
   /^(08...|53300|57P0.|ECONN.+|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)$/;
 /** node-postgres gives these no code. */
 const OUTAGE_MESSAGE = /^Connection terminated|not queryable$|when trying to connect$/;
+/** A full or read-only disk, as the database and as the file system report it. */
+const UNWRITABLE_CODE = /^(53100|25006|ENOSPC|EDQUOT|EROFS)$/;
 
 /** The driver's own error. Drizzle's wrapper quotes the query's parameters, so is never logged. */
 export function unwrapQueryError(error: Error): NodeJS.ErrnoException {
@@ -16,6 +18,10 @@ export function unwrapQueryError(error: Error): NodeJS.ErrnoException {
 export function isDatabaseDown(error: Error): boolean {
   const { code = '', message, syscall } = unwrapQueryError(error);
   return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message) || syscall === 'connect';
+}
+
+export function isUnwritable(error: Error): boolean {
+  return UNWRITABLE_CODE.test(unwrapQueryError(error).code ?? '');
 }
 
 /** Two transactions waited for each other, and PostgreSQL undid this one. */

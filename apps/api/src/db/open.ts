@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
+import { RESERVE_BYTES, areWritable, isDiskFull } from '../adapters/disk-space';
 import { OperatorError } from '../operator-error';
-import { embeddedFolder } from '../paths';
+import { embeddedFolder, mediaFolder } from '../paths';
 import type { Settings } from '../settings';
 import type { Driver } from './database';
 import { isDenied, unwrapQueryError } from './errors';
@@ -37,13 +38,26 @@ async function connect(
   }
 }
 
+async function prepareDataFolder({ dataDir, databaseUrl }: Settings): Promise<void> {
+  const unwritable = new OperatorError(
+    `Cannot write to the data folder ${dataDir}. Make it writable, or set DATA_DIR to another.`,
+  );
+  await mkdir(dataDir, { recursive: true, mode: 0o700 }).catch(() => Promise.reject(unwritable));
+  if (!(await areWritable(dataDir, mediaFolder(dataDir)))) throw unwritable;
+  if (!databaseUrl && isDiskFull(dataDir)) {
+    throw new OperatorError(
+      `The disk that holds ${dataDir} is full. It needs ${RESERVE_BYTES.writes / 2 ** 20} MB free.`,
+    );
+  }
+}
+
 /** Creates the database if there is none, and brings it up to this release. */
 export async function openMigratedDatabase(
   settings: Settings,
   log: Logger,
   migrations: MigrationOptions,
 ): Promise<Driver> {
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+  await prepareDataFolder(settings);
   return connect(settings, log, async (driver, applied) => {
     const isUpgrade = applied > 0 && applied < countKnownMigrations(migrations.folder);
     if (isUpgrade) await driver.keepCopy?.(String(applied));

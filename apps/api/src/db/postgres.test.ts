@@ -3,7 +3,9 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { ok, startTestServer } from '../../test/harness';
 import { createStorage, postgresUrl } from '../../test/storage';
-import { sendSignal } from '../realtime/signals';
+import { jobHandlers } from '../jobs/handlers';
+import { createLog } from '../log';
+import { sendSignal, type Signal } from '../realtime/signals';
 
 /** Relays to the test database, and can drop every connection as a restart would. */
 async function startRelay(databaseUrl: string) {
@@ -24,17 +26,62 @@ async function startRelay(databaseUrl: string) {
       relay.close();
       sockets.forEach((socket) => socket.destroy());
     },
+    freeze: () => sockets.forEach((socket) => socket.pause()),
+    thaw: () => sockets.forEach((socket) => socket.resume()),
     mend: () => once(relay.listen(port, '127.0.0.1'), 'listening'),
   };
 }
 
-it.runIf(postgresUrl)('answers 503 in an outage, then recovers, signals included', async () => {
+async function startBehindRelay(options = {}) {
   const storage = await createStorage();
   onTestFinished(storage.remove);
   const relay = await startRelay(storage.env.DATABASE_URL);
   onTestFinished(relay.cut);
-  const server = await startTestServer({ env: { DATABASE_URL: relay.url, LOG_LEVEL: 'silent' } });
+  const env = { DATABASE_URL: relay.url, LOG_LEVEL: 'silent' };
+  const server = await startTestServer({ env, ...options });
   onTestFinished(server.close);
+  return { relay, server };
+}
+
+it.runIf(postgresUrl)('says that it is unhealthy while the database is frozen', async () => {
+  const { relay, server } = await startBehindRelay();
+  relay.freeze();
+  const { status, body } = await server.guest.get('/healthz').finally(relay.thaw);
+  expect([status, body.message]).toEqual([503, 'The database or the disk does not answer.']);
+  expect(await ok(server.guest.get('/healthz'))).toEqual({ status: 'ok' });
+});
+
+it.runIf(postgresUrl)('outlives a database that stops while jobs succeed and fail', async () => {
+  let logged = '';
+  const log = createLog('error', { write: (line) => void (logged += line) });
+  const { relay, server } = await startBehindRelay({ holdsJobs: false, log });
+  let stop;
+  const stopped = new Promise<void>((resolve) => (stop = resolve));
+  const runs = [
+    vi.spyOn(jobHandlers['build-export'], 'run').mockReturnValue(stopped),
+    vi
+      .spyOn(jobHandlers['deliver-announcement'], 'run')
+      .mockImplementation(() => stopped.then(() => Promise.reject(new Error('No database')))),
+  ];
+  onTestFinished(() => runs.forEach((run) => run.mockRestore()));
+  for (const name of ['build-export', 'deliver-announcement'] as const) {
+    await server.context.jobs.enqueue(server.db, name, {} as never);
+  }
+  await vi.waitFor(() => runs.forEach((run) => expect(run).toHaveBeenCalled()), 20_000);
+
+  relay.cut();
+  stop();
+  // Vitest also fails the run for a rejection that nobody handles.
+  await vi.waitFor(
+    () => expect(logged.match(/outcome could not be recorded/g)?.length).toBeGreaterThanOrEqual(2),
+    20_000,
+  );
+  await relay.mend();
+  await ok(server.guest.get('/healthz'));
+});
+
+it.runIf(postgresUrl)('answers 503 in an outage, then recovers, signals included', async () => {
+  const { relay, server } = await startBehindRelay();
   const subscriber = { onSignal: vi.fn(), onReconnect: vi.fn() };
   server.context.signals.subscribe(subscriber);
   const user = await server.signUp();
@@ -50,6 +97,7 @@ it.runIf(postgresUrl)('answers 503 in an outage, then recovers, signals included
   await relay.mend();
   await vi.waitFor(() => expect(subscriber.onReconnect).toHaveBeenCalledOnce(), 10_000);
   await ok(user.patch('/me', { displayName: 'Back' }));
-  await sendSignal(server.db, { kind: 'sessions-ended', userIds: [user.id] });
-  await vi.waitFor(() => expect(subscriber.onSignal).toHaveBeenCalledOnce());
+  const signal: Signal = { kind: 'sessions-ended', userIds: [user.id] };
+  await sendSignal(server.db, signal);
+  await vi.waitFor(() => expect(subscriber.onSignal).toHaveBeenCalledWith(signal));
 });

@@ -1,7 +1,7 @@
 import { ERROR_STATUS, Refusal } from '@dos/core/api/errors';
 import { limits } from '@dos/core/limits';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { isDanglingReference, isDatabaseDown } from '../db/errors';
+import { isDanglingReference, isDatabaseDown, isUnwritable } from '../db/errors';
 
 /** What to tell the user about anything that was thrown. */
 export function toRefusal(error: Error & { code?: string; statusCode?: number }): Refusal {
@@ -19,6 +19,9 @@ export function toRefusal(error: Error & { code?: string; statusCode?: number })
   }
   if (isDanglingReference(error)) {
     return new Refusal('conflict', 'Something that this needs has just been removed.');
+  }
+  if (isUnwritable(error)) {
+    return new Refusal('unavailable', 'The server cannot save anything just now. Try again later.');
   }
   return isDatabaseDown(error)
     ? new Refusal('unavailable', 'The service is unavailable just now. Try again in a moment.')

@@ -50,7 +50,8 @@ export async function renewSession(context: Context, viewer: Viewer): Promise<vo
   const [now, lastUsedAt] = [context.clock.now(), new Date(viewer.sessionUsedAt)];
   if (lastUsedAt > subHours(now, 1)) return;
   if (lastUsedAt <= idleSince(now)) {
-    await endSession(context, viewer);
+    // Refused even if it cannot be ended now. The daily job then does that.
+    await endSession(context, viewer).catch(() => undefined);
     throw new Refusal('unauthenticated', 'Sign in to continue.');
   }
   await context.db
