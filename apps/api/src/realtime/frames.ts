@@ -2,11 +2,7 @@ import { Refusal } from '@dos/core/api/errors';
 import { clientFrame, type ClientFrame } from '@dos/core/api/socket';
 import { limits } from '@dos/core/limits';
 import { z } from 'zod';
-import type { Clock } from '../adapters/clock';
 import { invalidInput } from '../http/validation';
-
-export const FRAMES_PER_WINDOW = 100;
-const WINDOW_SECONDS = 10;
 
 /** A frame or why it is refused, with the id that a refusal answers to. */
 export interface Incoming {
@@ -35,18 +31,4 @@ export function readFrame(bytes: Buffer): Incoming {
   }
   const { data, error } = clientFrame.safeParse(json);
   return { id, frame: error ? invalidInput(error) : data };
-}
-
-/** Counts one socket's frames. The result gives a refusal for each that is over the limit. */
-export function createFrameLimit(clock: Clock): () => Refusal | undefined {
-  let windowEnd = 0;
-  let count = 0;
-  return () => {
-    const now = clock.now().getTime();
-    if (now >= windowEnd) [windowEnd, count] = [now + WINDOW_SECONDS * 1000, 0];
-    if (++count <= FRAMES_PER_WINDOW) return undefined;
-    return new Refusal('rate_limited', 'You are sending too fast. Wait a few seconds.', {
-      retryAfterSeconds: Math.ceil((windowEnd - now) / 1000),
-    });
-  };
 }

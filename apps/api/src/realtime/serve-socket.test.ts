@@ -5,11 +5,11 @@ import { ok, startTestServer } from '../../test/harness';
 import { connect, openSocket } from '../../test/socket';
 import { endAllSessions } from '../services/account/sessions';
 import { HEARTBEAT_MS } from './connection';
-import { FRAMES_PER_WINDOW } from './frames';
+import { FRAMES_PER_WINDOW, REFUSED_FRAMES } from './frame-limit';
 import { SOCKETS_PER_USER } from './roster';
 import { AUTH_TIMEOUT_MS } from './serve-socket';
 
-const server = await startTestServer();
+const server = await startTestServer({ env: { RATE_LIMITS: 'on' } });
 afterAll(server.close);
 afterEach(() => void vi.useRealTimers());
 
@@ -105,15 +105,34 @@ it('limits the sockets of one account', async () => {
   expect(extra.frames).toMatchObject([{ code: 'limit_reached' }]);
 });
 
-it('refuses frames that come too fast, until the wait is over', async ({ onTestFinished }) => {
-  const limited = await startTestServer({ env: { RATE_LIMITS: 'on' } });
-  onTestFinished(limited.close);
-  const socket = await connect(limited, await limited.signUp());
+it("refuses an account's frames on every socket when they come too fast, for a while", async () => {
+  const user = await server.signUp();
+  const [socket, second] = [await connect(server, user), await connect(server, user)];
   for (let sent = 0; sent < FRAMES_PER_WINDOW; sent++) socket.send({ type: 'ping' });
   const { code, retryAfterSeconds } = await socket.next('error');
   expect(code).toBe('rate_limited');
+  second.send({ type: 'ping', id: 'second' });
+  expect(await second.next('error')).toMatchObject({ id: 'second', code: 'rate_limited' });
 
-  limited.clock.advance({ seconds: retryAfterSeconds });
-  socket.send({ type: 'bark' });
-  expect((await socket.next('error')).code).toBe('invalid');
+  server.clock.advance({ seconds: retryAfterSeconds });
+  await expectAlive(second);
+});
+
+it.each(['send', 'ping'])('closes a flood of %ss, and refuses a reconnect', async (method) => {
+  const user = await server.signUp();
+  const [socket, bystander] = [
+    await connect(server, user),
+    await connect(server, await server.signUp()),
+  ];
+  let answers = 0;
+  for (const event of ['message', 'pong']) socket.ws.on(event, () => answers++);
+  for (let sent = 0; sent < 5000; sent++) socket.ws[method]('{"type":"ping"}');
+
+  expect(await socket.closed).toBe(CLOSE_CODES.refused);
+  expect(answers).toBe(FRAMES_PER_WINDOW + REFUSED_FRAMES);
+  await expectAlive(bystander);
+  const again = await openSocket(server);
+  again.send({ type: 'auth', token: user.token });
+  expect(await again.closed).toBe(CLOSE_CODES.refused);
+  expect(again.frames).toMatchObject([{ code: 'rate_limited' }]);
 });

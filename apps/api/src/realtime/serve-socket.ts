@@ -1,27 +1,39 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '@dos/core/api/errors';
 import { CLOSE_CODES, type ClientFrame } from '@dos/core/api/socket';
 import { authenticate } from '../access/viewer';
 import type { Context } from '../context';
 import { toRefusal } from '../http/errors';
-import { renewSession } from '../services/account/sessions';
+import { noteUse } from '../services/account/last-use';
 import { loadMessage, markMessagesRead, sendMessage } from '../services/chat/messages';
 import type { Connection } from './connection';
-import { createFrameLimit, readFrame } from './frames';
+import type { FrameLimit } from './frame-limit';
+import { readFrame } from './frames';
 import type { Roster } from './roster';
 
 export const AUTH_TIMEOUT_MS = 10_000;
 
-/** Answers one socket's frames, one at a time so that messages keep their order. */
-export function serveSocket(context: Context, roster: Roster, connection: Connection): void {
-  const { socket } = connection;
-  const checkRate = context.settings.hasRateLimits ? createFrameLimit(context.clock) : undefined;
-  const authTimeout = setTimeout(() => socket.close(CLOSE_CODES.refused), AUTH_TIMEOUT_MS);
+/** What all of a server's sockets share. */
+interface Shared {
+  roster: Roster;
+  frameLimit: FrameLimit | undefined;
+}
+
+export function serveSocket(
+  context: Context,
+  { roster, frameLimit }: Shared,
+  connection: Connection,
+): void {
+  const authTimeout = setTimeout(() => connection.dismiss(CLOSE_CODES.refused), AUTH_TIMEOUT_MS);
   let sessionToken: string | undefined;
-  let lastFrame = Promise.resolve();
+  let sender: string = randomUUID();
 
   async function signIn(token: string): Promise<void> {
     const viewer = await authenticate(context.db, token);
-    await renewSession(context, viewer);
+    sender = viewer.id;
+    const excess = frameLimit?.(sender);
+    if (excess) throw excess.refusal;
+    await noteUse(context, viewer);
     if (!connection.isOpen) return;
     const member = roster.join(viewer, connection);
     // The session may have ended just before the roster could hear of it.
@@ -54,15 +66,20 @@ export function serveSocket(context: Context, roster: Roster, connection: Connec
     if (!(error instanceof Refusal)) context.log.error({ err: error }, 'A frame failed');
     const { code, body } = toRefusal(error);
     connection.send({ type: 'error', id, ...body });
-    if (code === 'unauthenticated') socket.close(CLOSE_CODES.unauthenticated);
-    else if (!sessionToken) socket.close(CLOSE_CODES.refused);
+    if (code === 'unauthenticated') connection.dismiss(CLOSE_CODES.unauthenticated);
+    else if (!sessionToken) connection.dismiss(CLOSE_CODES.refused);
   }
 
-  socket.on('message', (bytes: Buffer) => {
-    const { id, frame } = readFrame(bytes);
-    const overLimit = checkRate?.();
-    if (overLimit) return refuse(id, overLimit);
-    lastFrame = lastFrame.then(() => answer(frame)).catch((error: Error) => refuse(id, error));
+  connection.read({
+    async onFrame(bytes) {
+      const { id, frame } = readFrame(bytes);
+      const excess = frameLimit?.(sender);
+      await answer(excess?.refusal ?? frame).catch((error: Error) => refuse(id, error));
+      if (excess?.isFlood) connection.dismiss(CLOSE_CODES.refused);
+    },
+    onControlFrame() {
+      if (frameLimit?.(sender)?.isFlood) connection.dismiss(CLOSE_CODES.refused);
+    },
   });
-  socket.once('close', () => clearTimeout(authTimeout));
+  connection.socket.once('close', () => clearTimeout(authTimeout));
 }

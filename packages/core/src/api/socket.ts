@@ -13,7 +13,7 @@ export const SOCKET_PATH = '/ws';
 export const CLOSE_CODES = {
   /** The session is bad or has ended. */
   unauthenticated: 4401,
-  /** No `auth` frame came in time, or the account has too many sockets. */
+  /** No `auth` frame came in time, or the account has too many sockets or floods them. */
   refused: 1008,
   /** Events may have been missed: connect again and fetch them. */
   reconnect: 1012,
