@@ -1,6 +1,7 @@
+import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { plainImage } from '../../test/harness';
 import { processPhoto } from './images';
 
@@ -67,12 +68,56 @@ const wholeJpeg = await sharp({
   .jpeg()
   .toBuffer();
 
+const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
+const halfOf = (jpeg: Buffer) => Buffer.concat([jpeg.subarray(0, jpeg.length / 2), END_OF_IMAGE]);
+
+it('accepts the quirks of whole JPEGs from some cameras', async () => {
+  const scan = wholeJpeg.indexOf(Buffer.from([0xff, 0xda]));
+  const padded = Buffer.concat([
+    wholeJpeg.subarray(0, scan),
+    Buffer.alloc(3),
+    wholeJpeg.subarray(scan),
+  ]);
+  const oddScanHeader = Buffer.from(wholeJpeg).fill(0, scan + 12, scan + 13);
+  const { thumbhash } = await processPhoto(wholeJpeg);
+  for (const jpeg of [padded, oddScanHeader]) {
+    expect((await processPhoto(jpeg)).thumbhash).toBe(thumbhash);
+  }
+});
+
+it('never shows an SVG to the image library, even behind a JPEG signature', async () => {
+  const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
+  const metadata = vi.spyOn(sharp.prototype, 'metadata');
+  onTestFinished(() => metadata.mockRestore());
+  await expect(processPhoto(svg)).rejects.toThrow(/^SVG/);
+  await expect(processPhoto(gzipSync(svg))).rejects.toThrow(/not an image/);
+  expect(metadata).not.toHaveBeenCalled();
+  await expect(processPhoto(Buffer.concat([wholeJpeg.subarray(0, 3), svg]))).rejects.toThrow(
+    /not an image/,
+  );
+});
+
+it('leaves threads free for reading files, however many photos arrive', async () => {
+  let busiest = 0;
+  const note = () =>
+    (busiest = Math.max(busiest, sharp.counters().process + sharp.counters().queue));
+  await Promise.all(Array.from({ length: 8 }, () => processPhoto(wholeJpeg).then(note)));
+  expect(busiest).toBeLessThanOrEqual(2);
+});
+
 it.each([
   ['a text file', Buffer.from('not a photo'), /not an image/],
   ['an empty file', Buffer.alloc(0), /not an image/],
-  ['an SVG', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), /^SVG/],
+  ['a GIF', await plainImage().gif().toBuffer(), /^GIF/],
+  ['a TIFF', await plainImage().tiff().toBuffer(), /^TIFF/],
   ['an AVIF', await plainImage().avif().toBuffer(), /^AVIF/],
   ['a cut-off JPEG', wholeJpeg.subarray(0, wholeJpeg.length / 2), /cut off/],
+  ['a JPEG that ends properly but lacks half its data', halfOf(wholeJpeg), /cut off/],
+  [
+    'the same, progressive',
+    halfOf(await sharp(wholeJpeg).jpeg({ progressive: true }).toBuffer()),
+    /cut off/,
+  ],
   [
     'too many pixels',
     await plainImage(7100, 7100).jpeg({ quality: 1 }).toBuffer(),

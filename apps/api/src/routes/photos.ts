@@ -7,10 +7,12 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { notFound } from '../access/found';
 import { handle, type Routes } from '../http/handle';
-import { readPhoto, uploadPhoto } from '../services/photos/uploads';
+import { createIntake } from '../services/photos/intake';
+import { readPhoto } from '../services/photos/uploads';
 
 const UPLOADS_PER_MINUTE = 120;
-const FORM_OVERHEAD_BYTES = 64 * 1024;
+const LARGEST_FORM_BYTES = limits.photoBytes + 64 * 1024;
+const KEEP_FOR_A_YEAR = `private, max-age=${365 * 24 * 60 * 60}, immutable`;
 
 const photoRequest = z.object({
   id: z.string(),
@@ -24,17 +26,20 @@ function tooLarge(): Refusal {
   return new Refusal('too_large', `Use a photo of ${limits.photoBytes / 2 ** 20} MB or less.`);
 }
 
-async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  if (Number(request.headers['content-length']) > limits.photoBytes + FORM_OVERHEAD_BYTES) {
-    throw tooLarge();
-  }
+/** Reads nothing until it is asked to, and stops as soon as the photo is past the limit. */
+async function* contentOfFile(request: FastifyRequest): AsyncGenerator<Buffer> {
+  const malformed = fieldRefusal('file', 'Send one whole photo as the multipart field "file".');
+  // The parser would wait for ever on a client that has already left.
+  if (request.raw.destroyed) throw malformed;
   try {
     const part = await request.file();
-    if (part?.fieldname === 'file') return await part.toBuffer();
+    if (part?.fieldname !== 'file') throw malformed;
+    part.file.once('limit', () => part.file.destroy(tooLarge()));
+    yield* part.file;
+    if (part.file.truncated) throw tooLarge();
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
+    throw error instanceof Refusal ? error : malformed;
   }
-  throw fieldRefusal('file', 'Send one whole photo as the multipart field "file".');
 }
 
 export const photoRoutes: Routes = async (app, context) => {
@@ -42,10 +47,15 @@ export const photoRoutes: Routes = async (app, context) => {
     limits: { fileSize: limits.photoBytes, files: 1, fields: 10, fieldSize: 1024 },
   });
 
+  const takeIn = createIntake(context);
   handle(
     app,
     photosApi.upload,
-    async ({ viewer, request }) => uploadPhoto(context, viewer, await receiveFile(request)),
+    ({ viewer, request }) => {
+      const bytes = Number(request.headers['content-length'] ?? LARGEST_FORM_BYTES);
+      if (bytes > LARGEST_FORM_BYTES) throw tooLarge();
+      return takeIn(viewer, { bytes, content: contentOfFile(request) });
+    },
     { rateLimit: { max: UPLOADS_PER_MINUTE } },
   );
 
@@ -57,10 +67,10 @@ export const photoRoutes: Routes = async (app, context) => {
       const { data } = photoRequest.safeParse({ ...query, ...params });
       const photo = data && parsePhotoUrl(photoUrl(data));
       if (!photo) throw notFound('photo');
-      const { bytes, maxAgeSeconds } = await readPhoto(context, photo, data.size, data);
+      const { bytes, isPrivate } = await readPhoto(context, photo, data.size, data);
       return reply
         .type('image/webp')
-        .header('cache-control', `private, max-age=${maxAgeSeconds}, immutable`)
+        .header('cache-control', isPrivate ? 'no-store' : KEEP_FOR_A_YEAR)
         .send(bytes);
     },
   );

@@ -88,6 +88,7 @@ describe('attaching', () => {
 
     expect(await statusOf(url)).toBe(404);
     expect(await statusOf(signPhotoUrl(context, otherUrl).replace(otherUrl, url))).toBe(404);
+    expect((await guest.get(link)).headers['cache-control']).toBe('no-store');
     server.clock.advance({ minutes: 29 });
     expect(await statusOf(photoUrlAtSize(link, 'card'))).toBe(200);
     server.clock.advance({ minutes: 31 });

@@ -10,9 +10,6 @@ import { onlyRow } from '../../db/database';
 import { media } from '../../db/schema/photos';
 import { refusalFor, spend, type Claim } from '../safety/caps/caps';
 
-const YEAR_SECONDS = 365 * 24 * 60 * 60;
-const HOUR_SECONDS = 60 * 60;
-
 export async function uploadPhoto(
   context: Context,
   uploader: Pick<Viewer, 'id'>,
@@ -54,7 +51,7 @@ export async function readPhoto(
   photo: PhotoRef,
   size: PhotoSize,
   proof: LinkProof,
-): Promise<{ bytes: Buffer; maxAgeSeconds: number }> {
+): Promise<{ bytes: Buffer; isPrivate: boolean }> {
   const audience = await photoAudience(context.db, photo);
   const needsProof = audience === 'signed-links';
   if (!audience || (needsProof && !isLinkValid(context, `photo:${photo.id}`, proof))) {
@@ -65,5 +62,5 @@ export async function readPhoto(
       throw error.code === 'ENOENT' ? notFound('photo') : error;
     },
   );
-  return { bytes, maxAgeSeconds: needsProof ? HOUR_SECONDS : YEAR_SECONDS };
+  return { bytes, isPrivate: needsProof };
 }
