@@ -3,6 +3,20 @@ import { placeIndex } from '../adapters/gazetteer/gazetteer';
 import { startServer, type RunningServer, type ServerOverrides } from '../server';
 import type { Settings } from '../settings';
 
+/** Inside the 10 s that Docker allows. */
+const STOP_WITHIN_MS = 9000;
+
+/** A database that does not answer cannot be closed. Whatever was acknowledged is committed. */
+async function stop({ close, context: { log } }: RunningServer): Promise<void> {
+  const giveUp = (err?: unknown): never => {
+    log.error({ err }, 'The server could not stop cleanly');
+    process.exit(1);
+  };
+  setTimeout(giveUp, STOP_WITHIN_MS);
+  await close().catch(giveUp);
+  process.exit(0);
+}
+
 /** Starts the server, prints its address, and stops it cleanly on Ctrl+C or SIGTERM. */
 export async function serve(
   settings: Settings,
@@ -16,7 +30,7 @@ export async function serve(
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
-      stopping ??= server.close().then(() => process.exit(0));
+      stopping ??= stop(server);
     });
   }
 

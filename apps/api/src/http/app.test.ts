@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { addDog, ok, startTestServer } from '../../test/harness';
 import { createLog } from '../log';
 import { handle, type Routes } from './handle';
+import { REQUESTS_PER_WINDOW } from './request-limits';
 
 const probeRoutes: Routes = (app, { db }) => {
   const probe = { method: 'GET', summary: 'A probe', access: 'public' } as const;
@@ -57,6 +58,35 @@ it('says when to come back after too many requests', async () => {
   const { status, body, headers } = await guest.get('/scarce');
   expect([status, body.code]).toEqual([429, 'rate_limited']);
   expect(Number(headers['retry-after'])).toBeGreaterThan(0);
+});
+
+it('counts signed-in requests by account, and the rest by address', async () => {
+  const [busy, neighbour] = [await server.signUp(), await server.signUp()];
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 60_000 });
+  onTestFinished(() => void vi.useRealTimers());
+  const statusOf = async (client, url, remoteAddress = '192.0.2.1') =>
+    (await client.request({ url, remoteAddress })).status;
+  const statusesOf = async (count, client, url) =>
+    new Set(await Promise.all(Array.from({ length: count }, () => statusOf(client, url))));
+
+  expect(await statusesOf(REQUESTS_PER_WINDOW.account, busy, '/undeclared')).toEqual(
+    new Set([200]),
+  );
+  expect(await statusOf(busy, '/me', '192.0.2.2')).toBe(429);
+  expect(await statusesOf(REQUESTS_PER_WINDOW.address, guest, '/me')).toEqual(new Set([401]));
+  expect(await statusOf(guest, '/nowhere')).toBe(429);
+  expect(await statusOf(neighbour, '/me')).toBe(200);
+  expect(await statusOf(guest, '/healthz')).toBe(200);
+  expect(await statusOf(guest, '/careless', '192.0.2.2')).toBe(200);
+
+  vi.setSystemTime(Date.now() + 10_000);
+  expect(await statusOf(busy, '/me')).toBe(200);
+});
+
+it("keeps replies and refusals out of the phone's HTTP cache", async () => {
+  for (const reply of [await (await server.signUp()).get('/me'), await guest.get('/me')]) {
+    expect(reply.headers['cache-control']).toBe('no-store');
+  }
 });
 
 it("lets the dev server's pages call it, and no other site's", async () => {

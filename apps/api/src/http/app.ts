@@ -4,6 +4,11 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { notFound } from '../access/found';
 import type { Context } from '../context';
+import {
+  RequestThatUpgradesOnlyToSocket,
+  cutConnectionsAfterGrace,
+  lingerAfterEarlyReplies,
+} from './connections';
 import { replyWithError } from './errors';
 import type { Routes } from './handle';
 import { addProtection } from './protection';
@@ -23,6 +28,7 @@ export async function createHttpApp(context: Context, routes: Routes[]): Promise
   const { settings } = context;
   const loggerInstance: FastifyBaseLogger = context.log;
   const app = Fastify({
+    http: { IncomingMessage: RequestThatUpgradesOnlyToSocket },
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.jsonBytes,
@@ -38,6 +44,8 @@ export async function createHttpApp(context: Context, routes: Routes[]): Promise
     throw notFound('address');
   });
   if (settings.logLevel === 'debug') addRequestLog(app);
+  lingerAfterEarlyReplies(app);
+  cutConnectionsAfterGrace(app);
   addValidation(app);
   await addProtection(app, context);
   await app.register(swagger, {

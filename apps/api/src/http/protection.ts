@@ -1,15 +1,12 @@
-import { Refusal } from '@dos/core/api/errors';
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import helmet from 'helmet';
 import { authenticate } from '../access/viewer';
 import type { Context } from '../context';
 import { noteUse } from '../services/account/last-use';
+import { addRequestLimits } from './request-limits';
 
 const DEV_SERVER_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
-/** For each address, photos included. Many phones can share one. */
-const REQUESTS_PER_MINUTE = 3000;
 
 async function addHeaders(app: FastifyInstance, { settings }: Context): Promise<void> {
   const tileHosts = settings.streetTiles ? [new URL(settings.streetTiles.urlTemplate).origin] : [];
@@ -35,6 +32,11 @@ async function addHeaders(app: FastifyInstance, { settings }: Context): Promise<
   app.addHook('onRequest', (request, reply, done) =>
     setHeaders(request.raw, reply.raw, () => done()),
   );
+  // What a phone's HTTP cache keeps would outlast sign-out, so a route has to ask for it.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
   await app.register(cors, {
     origin: DEV_SERVER_ORIGIN,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
@@ -42,29 +44,22 @@ async function addHeaders(app: FastifyInstance, { settings }: Context): Promise<
   });
 }
 
-async function addRateLimit(app: FastifyInstance): Promise<void> {
-  await app.register(rateLimit, {
-    max: REQUESTS_PER_MINUTE,
-    timeWindow: 60_000,
-    errorResponseBuilder: (_request, { ttl }) =>
-      new Refusal('rate_limited', 'Too many requests. Wait a minute and try again.', {
-        retryAfterSeconds: Math.ceil(ttl / 1000),
-      }),
-  });
+async function findViewer({ db }: Context, request: FastifyRequest): Promise<void> {
+  const { config } = request.routeOptions;
+  if (request.is404 || config.access === 'public') return;
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const checkSession = config.authenticate ?? authenticate;
+  request.viewer = await checkSession(db, token, request.query as object);
 }
 
 export async function addProtection(app: FastifyInstance, context: Context): Promise<void> {
   await addHeaders(app, context);
-  if (context.settings.hasRateLimits) await addRateLimit(app);
+  const checkLimit = context.settings.hasRateLimits ? await addRequestLimits(app) : undefined;
 
   app.decorateRequest('viewer', null);
-  // After the rate limit, and before any body is read.
+  // Before any body is read. A request whose session is bad counts against its address.
   app.addHook('preParsing', async (request) => {
-    const { config } = request.routeOptions;
-    if (request.is404 || config.access === 'public') return;
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const checkSession = config.authenticate ?? authenticate;
-    request.viewer = await checkSession(context.db, token, request.query as object);
-    await noteUse(context, request.viewer);
+    await findViewer(context, request).finally(() => checkLimit?.(request));
+    if (request.viewer) await noteUse(context, request.viewer);
   });
 }

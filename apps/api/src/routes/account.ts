@@ -43,7 +43,7 @@ export const accountRoutes: Routes = (app, context) => {
       const { size } = await file.stat();
       return reply
         .type('application/zip')
-        .headers({ 'content-length': size, 'cache-control': 'no-store' })
+        .header('content-length', size)
         .send(file.createReadStream());
     },
   );

@@ -1,0 +1,61 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Refusal } from '@dos/core/api/errors';
+import { systemApi } from '@dos/core/api/system';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+/** An address is allowed more, since many phones can share one and photos come without a session. */
+export const REQUESTS_PER_WINDOW = { account: 500, address: 2000 };
+/** Short, so that a whole allowance spent at once holds others up only briefly. */
+const WINDOW_MS = 10_000;
+
+/** A client that ignores this many refusals waits for each further one, which slows its loop. */
+const PROMPT_REFUSALS = 20;
+const HOLD_MS = 1000;
+const MOST_HELD = 2000;
+
+function callerOf({ viewer, ip, routeOptions }: FastifyRequest): string {
+  if (viewer) return viewer.id;
+  // Counted apart, so that a monitor hears the truth from an address that is busy.
+  return normalizeIP(ip) + (routeOptions.url === systemApi.health.path ? ' health' : '');
+}
+
+function tooMany(waitMs: number): Refusal {
+  const retryAfterSeconds = Math.ceil(waitMs / 1000);
+  return new Refusal('rate_limited', 'Too many requests. Wait a little and try again.', {
+    retryAfterSeconds,
+  });
+}
+
+/**
+ * Returns the check that every request passes once its viewer is known. A route's `rateLimit`
+ * adds a limit of its own for each minute.
+ */
+export async function addRequestLimits(
+  app: FastifyInstance,
+): Promise<(request: FastifyRequest) => Promise<void>> {
+  await app.register(rateLimit, {
+    global: false,
+    hook: 'preParsing',
+    timeWindow: 60_000,
+    keyGenerator: callerOf,
+    errorResponseBuilder: (_request, { ttl }) => tooMany(ttl),
+  });
+  const count = app.createRateLimit({
+    max: ({ viewer }) => REQUESTS_PER_WINDOW[viewer ? 'account' : 'address'],
+    timeWindow: WINDOW_MS,
+    ban: PROMPT_REFUSALS,
+  });
+
+  let held = 0;
+  return async (request) => {
+    const tally = await count(request);
+    if (tally.isAllowed || !tally.isExceeded) return;
+    if (tally.isBanned && held < MOST_HELD) {
+      held++;
+      await sleep(HOLD_MS);
+      held--;
+    }
+    throw tooMany(tally.ttl);
+  };
+}
