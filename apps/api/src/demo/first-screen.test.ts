@@ -4,6 +4,7 @@ import { isReadyToMeet } from '@dos/core/dogs/readiness';
 import { afterAll, expect, it } from 'vitest';
 import { ok, startTestServer } from '../../test/harness';
 import { settleTown } from './households';
+import { SEEDERS } from './seeders';
 
 /** The compact view shows this many on a tall phone. */
 const FIRST_SCREEN = 6;
@@ -14,12 +15,14 @@ const today = utcToday(server.clock.now());
 
 const [centre] = await server.context.gazetteer.search('Lyon');
 const town = await settleTown(server.context, centre, async () => []);
+for (const seed of SEEDERS) await seed(server.context, town);
 const residents = [town.you, ...town.neighbours];
 
 /** Checks that the owner's list is best first, and returns what its first cards say. */
-async function firstScreen({ phone, dogs }, query = '') {
+async function firstScreen({ phone }, query = '') {
   server.clock.advance({ minutes: 1 });
   const owner = await server.signIn(phone);
+  const dogs = (await ok(owner.get('/me/dogs'))).items;
   const { items } = await ok(owner.get(`/nearby/dogs?sort=match&limit=50&today=${today}&${query}`));
   const fits = items.map((dog) => fitHints(dog, dogs, today));
   const ranks = fits.map(fitRank);
@@ -28,9 +31,10 @@ async function firstScreen({ phone, dogs }, query = '') {
 }
 
 it('opens on well-suited dogs for each owner whose number the demo prints', async () => {
-  expect(town.signIns).toHaveLength(2);
-  for (const { phone } of town.signIns) {
-    const cards = await firstScreen(residents.find((resident) => resident.phone === phone));
+  const printed = residents.filter(({ phone }) => town.signIns.some((one) => one.phone === phone));
+  expect(printed.length).toBeGreaterThanOrEqual(2);
+  for (const resident of printed) {
+    const cards = await firstScreen(resident);
     expect(cards.map(({ cautions }) => cautions)).toEqual(Array(FIRST_SCREEN).fill([]));
     expect(cards.filter(({ reasons }) => reasons.length < 2)).toEqual([]);
   }
