@@ -2,6 +2,7 @@ import { SUBSCRIPTION_STATUSES } from '@dos/core/api/businesses/billing';
 import { CATEGORIES } from '@dos/core/api/businesses/listings';
 import type { Stars } from '@dos/core/api/businesses/reviews';
 import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -55,6 +56,8 @@ export const reviews = pgTable(
     stars: integer().$type<Stars>().notNull(),
     text: text().notNull(),
     reply: text(),
+    /** The review has been edited since the business saw it and replied. */
+    isReplyOutdated: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [

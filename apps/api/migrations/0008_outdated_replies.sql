@@ -1,0 +1,1 @@
+ALTER TABLE "reviews" ADD COLUMN "is_reply_outdated" boolean DEFAULT false NOT NULL;
