@@ -32,6 +32,8 @@ const VISITS = [
   ['DogEditor', undefined, 'Add photos'],
   ['DogEditor', { dogId }, 'Cover'],
   ['Favourites', undefined, 'Milo'],
+  ['Passes', undefined, /Milo/],
+  ['Person', { userId: luna.owner.id }, /Luna/],
   ['HomeArea', undefined, 'London'],
   ['Report', { targetType: 'dog', targetId: luna.id }, 'Send report'],
   ['Friends', undefined, 'Owner 1'],

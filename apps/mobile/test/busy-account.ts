@@ -8,7 +8,8 @@ import { chatApi } from '@dos/core/api/chat';
 import { dogsApi } from '@dos/core/api/dogs';
 import { friendsApi } from '@dos/core/api/friends';
 import { inboxApi } from '@dos/core/api/inbox';
-import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
+import { favouritesApi, nearbyApi, passesApi } from '@dos/core/api/nearby';
+import { peopleApi } from '@dos/core/api/people';
 import { placesApi } from '@dos/core/api/places';
 import { safetyApi } from '@dos/core/api/safety';
 import { walksApi } from '@dos/core/api/walks';
@@ -147,6 +148,8 @@ const ANSWERS = [
   [chatApi.list, pageOf(conversation)],
   [chatApi.read, conversation],
   [chatApi.messages, pageOf(...messages)],
+  [passesApi.list, pageOf(milo)],
+  [peopleApi.read, { ...friend, dogs: [luna], friendship: null }],
   [walksApi.mine, pageOf(walk)],
   [walksApi.nearby, pageOf({ ...walk, myStatus: null })],
   [walksApi.read, walk],

@@ -62,8 +62,10 @@ export function EntryForm({ dogId, type, entry, saved, problem }: Props): ReactN
     }),
     onResolved: () => void save(),
   });
+  // The form tracks this only if it is read on every render.
+  const isTypedOver = form.formState.isDirty;
   // A refused edit stays in the queue, so only what was typed over it can be lost.
-  const allowLeaving = useDiscardGuard(edit.isDirty && form.formState.isDirty);
+  const allowLeaving = useDiscardGuard(isTypedOver && edit.isDirty);
 
   function finish(change: () => void): void {
     // A second tap finds the screen already leaving.

@@ -5,7 +5,7 @@ import { neighbour, pageOf } from '@/test/neighbours';
 import { Providers, server, signIn } from '@/test/phone';
 import { setFavourite, useHeartWishes } from './favourites';
 import { useFavourites, useIsFavourite } from './use-favourites';
-import { useNearbyDogs } from './use-nearby';
+import { useNearbyDogs } from './use-nearby-dogs';
 
 const rex = neighbour(1, 'Rex');
 

@@ -13,7 +13,7 @@ import { useListingSearch } from '@/hooks/businesses/use-listings';
 import { useConversation, useConversations } from '@/hooks/chat/use-chat';
 import { useMyDogs } from '@/hooks/dogs/use-dogs';
 import { useHealthDues } from '@/hooks/health/use-health-reminders';
-import { useNearbyDogs } from '@/hooks/nearby/use-nearby';
+import { useNearbyDogs } from '@/hooks/nearby/use-nearby-dogs';
 import { useWalkQuery } from '@/hooks/walks/use-walks';
 import { request } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/query-client';
