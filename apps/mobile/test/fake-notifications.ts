@@ -5,14 +5,29 @@ export const device = {
   scheduled: new Map(),
   shown: new Map(),
   lastTap: null,
+  isExpoGo: false,
 };
 
 const tapListeners = new Set();
 
 export function resetDevice() {
-  Object.assign(device, { permission: 'undetermined', answer: 'granted', lastTap: null });
+  Object.assign(device, {
+    permission: 'undetermined',
+    answer: 'granted',
+    lastTap: null,
+    isExpoGo: false,
+  });
   device.scheduled.clear();
   device.shown.clear();
+}
+
+/** Android gets to an alarm some time after it is due, and holds it until then. */
+export function fireDueAlarms() {
+  for (const [id, request] of device.scheduled) {
+    if (request.trigger.date > Date.now()) continue;
+    device.scheduled.delete(id);
+    device.shown.set(id, request);
+  }
 }
 
 export function tap(data) {
@@ -29,7 +44,10 @@ const status = () => ({
 export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 export const setNotificationHandler = (handler) => Object.assign(device, { handler });
-export const setNotificationChannelAsync = jest.fn(async () => null);
+export const setNotificationChannelAsync = jest.fn(async () => {
+  if (device.isExpoGo) throw new Error('null cannot be cast to NotificationsChannelsProvider');
+  return null;
+});
 export const getPermissionsAsync = async () => status();
 export const requestPermissionsAsync = jest.fn(async () => {
   if (device.permission === 'undetermined') device.permission = device.answer;
@@ -39,6 +57,7 @@ export const scheduleNotificationAsync = jest.fn(async (request) => {
   (request.trigger?.date ? device.scheduled : device.shown).set(request.identifier, request);
   return request.identifier;
 });
+export const getAllScheduledNotificationsAsync = async () => [...device.scheduled.values()];
 export const cancelAllScheduledNotificationsAsync = async () => device.scheduled.clear();
 export const dismissNotificationAsync = async (id) => void device.shown.delete(id);
 export const dismissAllNotificationsAsync = async () => device.shown.clear();

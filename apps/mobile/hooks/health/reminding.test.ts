@@ -9,7 +9,7 @@ import { AccountContext } from '@/hooks/account/use-account';
 import { askForNotifications } from '@/hooks/inbox/use-push';
 import { refresh } from '@/lib/api/cache';
 import { expireSession, resumeSession } from '@/stores/account/session-lifecycle';
-import { device } from '@/test/fake-notifications';
+import { device, fireDueAlarms } from '@/test/fake-notifications';
 import { entryOf, launchApp, serveRecord } from '@/test/health';
 import { Providers, account, server, signIn } from '@/test/phone';
 import { queueAdd, queueChange, queueDelete } from './edits';
@@ -65,6 +65,24 @@ it('raises one now for a date 7 days off, and not again at the next launch', asy
   await launchApp();
   await expectScheduled([7]);
   expect(raisedCount()).toBe(1);
+});
+
+it.each([
+  ['has gone off', fireDueAlarms, 0],
+  ['is late', () => {}, 1],
+])('shows a reminder once when its alarm %s at the next plan', async (_, passAlarms, raised) => {
+  serveRecord(dueIn(8));
+  await launchApp();
+  await expectScheduled([1, 8]);
+
+  jest.setSystemTime(morningOf(1));
+  passAlarms();
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await expectScheduled([8]);
+  act(() => queueAdd('rex', dueIn(30, 'Kennel cough')));
+  await expectScheduled([8, 23, 30]);
+  expect([...device.shown.values()]).toMatchObject([{ content: { body: 'Due on 9 March 2027' } }]);
+  expect(raisedCount()).toBe(raised);
 });
 
 it('sets the soonest 60 for 40 due dates', async () => {

@@ -52,12 +52,15 @@ export function keepReminding(dues: HealthDue[], mayNotify: boolean): () => void
 
     const seen = before.seen.filter((id) => id in log.raised);
     const owedIds = new Set([...before.unshown, ...raiseNow.map(({ id }) => id)]);
-    const owed = raisedReminders(dues, log).filter(
-      ({ id }) => owedIds.has(id) && !seen.includes(id),
-    );
+    const unseen = raisedReminders(dues, log).filter(({ id }) => !seen.includes(id));
+    const owed = unseen.filter(({ id }) => owedIds.has(id));
+    const leftToDevice = unseen.filter(({ id }) => !owedIds.has(id));
     useReminderLog.setState({ ...log, seen, unshown: mayNotify ? [] : owed.map(({ id }) => id) });
     Promise.all([
-      push.replaceScheduled(schedule.map((one) => toNotification(one, new Date(one.at)))),
+      push.replaceScheduled(
+        schedule.map((one) => toNotification(one, new Date(one.at))),
+        leftToDevice.map((one) => toNotification(one, now)),
+      ),
       ...(mayNotify ? owed : []).map((one) => push.scheduleLocal(toNotification(one, now))),
     ]).catch(showFailure);
   }

@@ -12,6 +12,11 @@ import { device, tap } from '@/test/fake-notifications';
 import { acceptSocket, account, server, signIn } from '@/test/phone';
 import { push } from './local-push';
 
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => jest.requireMock('expo-notifications').device.isExpoGo,
+  getExpoGoProjectConfig: () => null,
+}));
+
 const subject = { type: 'health', id: 'dog-1' };
 const reminder = (id, at) => ({ id, title: 'Rabies', body: 'Due soon', subject, at });
 const tomorrow = new Date(Date.now() + 86_400_000);
@@ -81,11 +86,18 @@ it('shows what is due at once, also in the foreground, and schedules the rest', 
   expect(await device.handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
 });
 
+it('asks and notifies in Expo Go, which cannot make a channel', async () => {
+  device.isExpoGo = true;
+  expect(await push.requestPermission()).toBe('granted');
+  await push.scheduleLocal(reminder('now'));
+  expect([...device.shown.keys()]).toEqual(['now']);
+});
+
 it('keeps only the last of overlapping replacements, and nothing after sign-out', async () => {
   device.permission = 'granted';
   await Promise.all([
-    push.replaceScheduled([reminder('a', tomorrow), reminder('b', tomorrow)]),
-    push.replaceScheduled([reminder('c', tomorrow), reminder('now')]),
+    push.replaceScheduled([reminder('a', tomorrow), reminder('b', tomorrow)], []),
+    push.replaceScheduled([reminder('c', tomorrow), reminder('now')], []),
   ]);
   expect([...device.scheduled.keys()]).toEqual(['c']);
 

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
@@ -16,9 +17,12 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android 13 asks for permission only once a channel exists. */
+/**
+ * Android 13 asks for permission only once a channel exists. Expo Go throws when asked for one, and
+ * shows notifications on a channel of its own.
+ */
 async function openChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
+  if (Platform.OS !== 'android' || isRunningInExpoGo()) return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: t('inbox.channel'),
     importance: Notifications.AndroidImportance.HIGH,
@@ -68,10 +72,12 @@ export const push: Push = {
   },
   registerDevice: registerLocally,
   scheduleLocal: (notification) => inTurn(() => schedule([notification])),
-  replaceScheduled: (notifications) =>
+  replaceScheduled: (upcoming, past) =>
     inTurn(async () => {
+      const held = await Notifications.getAllScheduledNotificationsAsync();
+      const late = past.filter(({ id }) => held.some(({ identifier }) => identifier === id));
       await Notifications.cancelAllScheduledNotificationsAsync();
-      await schedule(notifications);
+      await schedule([...late, ...upcoming]);
     }),
   dismiss: (id) => inTurn(() => Notifications.dismissNotificationAsync(id)),
   clear: () =>

@@ -15,6 +15,7 @@ function currentPermission(): PushPermission {
 }
 
 function show({ id, title, body, subject }: LocalNotification): void {
+  timers.delete(id);
   if (currentPermission() !== 'granted') return;
   try {
     const notification = new Notification(title, { body, tag: id });
@@ -53,9 +54,10 @@ export const push: Push = {
   },
   registerDevice: registerLocally,
   scheduleLocal: async (notification) => schedule(notification),
-  async replaceScheduled(notifications) {
+  async replaceScheduled(upcoming, past) {
+    const late = past.filter(({ id }) => timers.has(id));
     cancelScheduled();
-    notifications.forEach(schedule);
+    [...late, ...upcoming].forEach(schedule);
   },
   dismiss: async (id) => showing.get(id)?.close(),
   async clear() {

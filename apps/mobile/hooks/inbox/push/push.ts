@@ -25,8 +25,11 @@ export interface Push {
   registerDevice: () => Promise<void>;
   /** Does nothing without permission. */
   scheduleLocal: (notification: LocalNotification) => Promise<void>;
-  /** Makes these the only notifications that are still to come. */
-  replaceScheduled: (notifications: LocalNotification[]) => Promise<void>;
+  /**
+   * Makes `upcoming` the only notifications that are still to come. Android's alarms go off late, so
+   * any of `past` that the device still holds is shown now.
+   */
+  replaceScheduled: (upcoming: LocalNotification[], past: LocalNotification[]) => Promise<void>;
   /** Takes away one that is showing. */
   dismiss: (id: string) => Promise<void>;
   /** Takes away all that are showing or still to come. */
