@@ -12,11 +12,14 @@ import { HealthRecordScreen } from './HealthRecordScreen';
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
+const PDF = '%PDF-1.4';
+const printed = () => new File(Paths.cache, 'printed.pdf');
+const printTo = (uri, { base64 }) => ({ uri, base64: base64 ? btoa(PDF) : undefined });
+
 beforeEach(async () => {
-  printToFileAsync.mockImplementation(async () => {
-    const file = new File(Paths.cache, 'printed.pdf');
-    file.create();
-    return { uri: file.uri, numberOfPages: 1 };
+  printToFileAsync.mockImplementation(async (options) => {
+    printed().write(PDF);
+    return printTo(printed().uri, options);
   });
   await signIn();
 });
@@ -43,6 +46,15 @@ it('prints the record with its pending entries on A4, and shares it under its na
     expect.stringMatching(/\/Rexs-health-record\.pdf$/),
     expect.objectContaining({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
   );
+  expect(printed().exists).toBe(false);
+});
+
+it("shares the PDF in Expo Go, which prints outside the app's own folders", async () => {
+  printToFileAsync.mockImplementation(async (options) =>
+    printTo('file:///host/Print/1.pdf', options),
+  );
+  await sharePdf({ title: 'Rex', html: '' });
+  expect(await new File(shareAsync.mock.lastCall[0]).text()).toBe(PDF);
 });
 
 it('says so when the PDF cannot be made', async () => {

@@ -18,14 +18,17 @@ export async function eraseSharedPdf(): Promise<void> {
 /** Builds the PDF on the phone and opens the share sheet. */
 export async function sharePdf({ title, html }: Printable): Promise<void> {
   const margins = { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN };
-  const { uri } = await printToFileAsync({ html, ...A4, margins });
+  // Expo Go on Android prints to a folder that the app may not touch, so the bytes come as text.
+  const { uri, base64 = '' } = await printToFileAsync({ html, ...A4, margins, base64: true });
+  const printed = new File(uri);
+  if (printed.exists) printed.delete();
 
   await eraseSharedPdf();
   const folder = pdfFolder();
   folder.create();
   const words = title.replace(/['’]/g, '').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   const pdf = new File(folder, `${words.join('-')}.pdf`);
-  await new File(uri).move(pdf);
+  pdf.write(base64, { encoding: 'base64' });
   await shareAsync(pdf.uri, {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',
