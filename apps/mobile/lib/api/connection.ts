@@ -4,6 +4,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { serverUrl } from './server-url';
 
 const PROBE_INTERVAL_MS = 2000;
+/** A phone opens only about five connections to one host, so no more than three probes may hang. */
+const PROBE_TIMEOUT_MS = 5500;
 
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
 
@@ -14,12 +16,25 @@ export function noteReachability(isReachable: boolean): void {
   if (!isReachable) nextProbe = setTimeout(probe, PROBE_INTERVAL_MS);
 }
 
+async function askServer(): Promise<boolean> {
+  const abort = new AbortController();
+  const timeout = setTimeout(() => abort.abort(), PROBE_TIMEOUT_MS);
+  try {
+    const response = await fetch(serverUrl(systemApi.health.path), { signal: abort.signal });
+    await response.text();
+    return response.ok;
+  } finally {
+    clearTimeout(timeout);
+  }
+}
+
 function probe(): void {
   // Scheduled first, so that a probe that hangs does not hold up the next.
   noteReachability(onlineManager.isOnline());
-  fetch(serverUrl(systemApi.health.path)).then(
-    ({ ok }) => ok && noteReachability(true),
-    () => noteReachability(false),
+  // A failure is no news: by the time it comes, another request may have got through.
+  askServer().then(
+    (isUp) => isUp && noteReachability(true),
+    () => undefined,
   );
 }
 
