@@ -1,10 +1,13 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
 import 'react-native-gesture-handler/jestSetup';
 import { render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { ScrollView, Text } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AppFrame } from '@/components/shell/AppFrame';
 import { DraggableTiles } from './DraggableTiles';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.unmock('@/components/shell/GestureRoot');
 
 it('draws each tile, and reports where a dragged one was dropped', () => {
   const onMove = jest.fn();
@@ -16,4 +19,16 @@ it('draws each tile, and reports where a dragged one was dropped', () => {
   onDragEnd({ fromIndex: 1, toIndex: 1, data: ['a', 'b', 'c'] });
   onDragEnd({ fromIndex: 2, toIndex: 0, data: ['c', 'a', 'b'] });
   expect(onMove.mock.calls).toEqual([['c', 0]]);
+});
+
+it('has its one gesture root above the scroll view', () => {
+  render(
+    <AppFrame>
+      <ScrollView>
+        <DraggableTiles keys={['a']} renderTile={() => null} onMove={() => {}} />
+      </ScrollView>
+    </AppFrame>,
+  );
+  const roots = screen.UNSAFE_getAllByType(GestureHandlerRootView);
+  expect(roots.map((root) => root.findAllByType(ScrollView).length)).toEqual([1]);
 });

@@ -1,5 +1,5 @@
 import type { CoverFocus } from '@dos/core/api/dogs';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -34,14 +34,22 @@ export function FocusPicker({ url, focus, onChange }: Props): ReactNode {
   const styles = useStyles();
   const [aspectRatio, setAspectRatio] = useState(4 / 3);
   const [box, setBox] = useState({ width: 1, height: 1 });
+  const corner = useRef({ x: 0, y: 0 });
 
   function moveTo(x: number, y: number): void {
     const toHundredths = (value: number): number => Math.round(clampFraction(value) * 100) / 100;
     onChange({ x: toHundredths(x), y: toHundredths(y) });
   }
 
-  function follow({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): boolean {
-    moveTo(locationX / box.width, locationY / box.height);
+  function follow({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    moveTo((pageX - corner.current.x) / box.width, (pageY - corner.current.y) / box.height);
+  }
+
+  function grip(event: GestureResponderEvent): boolean {
+    // Later in the drag, Android measures `locationX` in whichever view is under the finger.
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    corner.current = { x: pageX - locationX, y: pageY - locationY };
+    follow(event);
     // Tells Android that the sheet must not take the drag over as a scroll.
     return true;
   }
@@ -54,7 +62,7 @@ export function FocusPicker({ url, focus, onChange }: Props): ReactNode {
         onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={follow}
+        onResponderGrant={grip}
         onResponderMove={follow}
         style={[styles.area, { aspectRatio, maxWidth: TALLEST * aspectRatio }]}
       >

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { paletteStyles } from '@/theme/styles';
 import { size } from '@/theme/tokens';
+import { GestureRoot } from './GestureRoot';
 
 interface Props {
   children: ReactNode;
@@ -11,9 +12,9 @@ interface Props {
 export function AppFrame({ children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.floor}>
+    <GestureRoot style={styles.floor}>
       <View style={styles.column}>{children}</View>
-    </View>
+    </GestureRoot>
   );
 }
 
