@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { usePalette } from '@/theme/styles';
 import { font, typeScale, type Colour } from '@/theme/tokens';
+import { LiveText } from './LiveText';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -19,8 +20,10 @@ export function Text({
   ...rest
 }: Props): ReactNode {
   const palette = usePalette();
+  const isLive = rest['aria-live'] !== undefined || rest.role === 'alert' || rest.role === 'status';
+  const Body = isLive ? LiveText : NativeText;
   return (
-    <NativeText
+    <Body
       maxFontSizeMultiplier={2}
       style={[
         typeScale[variant],
