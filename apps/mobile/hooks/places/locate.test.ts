@@ -4,6 +4,7 @@ import { locateApproximately } from './locate';
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location/src/Location.types').LocationAccuracy,
   requestForegroundPermissionsAsync: jest.fn(),
+  enableNetworkProviderAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
 }));
 
@@ -53,6 +54,17 @@ it('does not count the time spent on the permission question', async () => {
   jest.useFakeTimers();
   ask.mockReturnValue(new Promise((resolve) => setTimeout(resolve, 60_000, { granted: true })));
   read.mockResolvedValue(at(51.75, -1.26));
+  const result = locateApproximately(offset);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(await result).toHaveProperty('position');
+});
+
+it("nor on Android's question about switching location on", async () => {
+  jest.useFakeTimers();
+  let answer;
+  const switchOn = () => (answer ??= new Promise((resolve) => setTimeout(resolve, 60_000)));
+  Location.enableNetworkProviderAsync.mockImplementation(switchOn);
+  read.mockImplementation(() => switchOn().then(() => at(51.75, -1.26)));
   const result = locateApproximately(offset);
   await jest.advanceTimersByTimeAsync(60_000);
   expect(await result).toHaveProperty('position');

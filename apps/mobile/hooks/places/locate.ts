@@ -1,13 +1,12 @@
 import { MAX_LATITUDE, approximate, type Position } from '@dos/core/places/grid';
-import { askToLocate, readDevicePosition } from '@/lib/device/position';
+import { requestPosition } from '@/lib/device/position';
 
 export type LocateProblem = 'denied' | 'timedOut' | 'unavailable' | 'tooNearPole';
 export type LocateResult = { position: Position } | { problem: LocateProblem };
 
 const TIMEOUT_MS = 10_000;
 
-async function readApproximately(offset: Position): Promise<LocateResult> {
-  const exact = await readDevicePosition();
+function resultOf(exact: Position | null, offset: Position): LocateResult {
   if (!exact) return { problem: 'denied' };
   if (Math.abs(exact.lat) > MAX_LATITUDE) return { problem: 'tooNearPole' };
   return { position: approximate(exact, offset) };
@@ -17,11 +16,11 @@ async function readApproximately(offset: Position): Promise<LocateResult> {
 export async function locateApproximately(offset: Position): Promise<LocateResult> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    if (!(await askToLocate())) return { problem: 'denied' };
+    const { position } = await requestPosition();
     const timeout = new Promise<LocateResult>((resolve) => {
       timer = setTimeout(() => resolve({ problem: 'timedOut' }), TIMEOUT_MS);
     });
-    return await Promise.race([readApproximately(offset), timeout]);
+    return await Promise.race([position.then((exact) => resultOf(exact, offset)), timeout]);
   } catch {
     return { problem: 'unavailable' };
   } finally {

@@ -1,14 +1,14 @@
 import * as Location from 'expo-location';
+import type { PositionRequest } from './position-request';
 
-/** Waits for as long as the system's question stays on screen. */
-export async function askToLocate(): Promise<boolean> {
-  return (await Location.requestForegroundPermissionsAsync()).granted;
-}
-
-/** The exact position, or null when refused. Only `locateApproximately` may call this. */
-export async function readDevicePosition(): Promise<{ lat: number; lng: number } | null> {
-  const { coords } = await Location.getCurrentPositionAsync({
-    accuracy: Location.Accuracy.Balanced,
-  });
-  return { lat: coords.latitude, lng: coords.longitude };
+/** Resolves once the user has answered the system's questions, however long that takes. */
+export async function requestPosition(): Promise<PositionRequest> {
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  if (!granted) return { position: Promise.resolve(null) };
+  // With location switched off, Android would otherwise ask a second question during the reading.
+  await Location.enableNetworkProviderAsync();
+  const reading = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+  return {
+    position: reading.then(({ coords }) => ({ lat: coords.latitude, lng: coords.longitude })),
+  };
 }
