@@ -13,7 +13,11 @@ export const device = {
   disk: new Map(),
   /** What the picker hands over next. */
   picked: [],
+  /** Whether the user grants a permission when asked. */
   isAllowed: true,
+  /** Android closes the app behind the next picker, and keeps its result in `pending`. */
+  isShortOfMemory: false,
+  pending: null,
   /** Each `{ file, url, options, savedUrl }`. */
   uploads: [],
   /** Replace it to delay or fail uploads. */
@@ -27,6 +31,8 @@ beforeEach(() => {
     picked: [],
     uploads: [],
     isAllowed: true,
+    isShortOfMemory: false,
+    pending: null,
     beforeUploadReply: async () => {},
   });
 });
@@ -103,14 +109,25 @@ export const fileSystem = {
 };
 
 const askPermission = async () => ({ granted: device.isAllowed });
-const launch = async () =>
-  device.picked.length > 0
-    ? { canceled: false, assets: device.picked }
-    : { canceled: true, assets: null };
+
+async function launch() {
+  if (device.picked.length === 0) return { canceled: true, assets: null };
+  const result = { canceled: false, assets: device.picked };
+  if (!device.isShortOfMemory) return result;
+  device.pending = result;
+  return new Promise(() => {});
+}
+
+async function getPendingResultAsync() {
+  const { pending } = device;
+  device.pending = null;
+  return pending;
+}
 
 export const imagePicker = {
   requestCameraPermissionsAsync: askPermission,
   requestMediaLibraryPermissionsAsync: askPermission,
+  getPendingResultAsync,
   launchCameraAsync: jest.fn(launch),
   launchImageLibraryAsync: jest.fn(launch),
 };

@@ -81,16 +81,20 @@ it('names HEIC when the phone cannot convert it, and never sends the original', 
   expect(documentFiles()).toEqual([]);
 });
 
-it.each([
-  ['Choose from library', 'Allow access to your photos'],
-  ['Take photo', 'Allow access to the camera'],
-])('explains a denied "%s" and leads to the system settings', async (source, title) => {
+it("needs no permission for the system's photo picker", async () => {
+  device.isAllowed = false;
+  willPick({ shows: 'selfie' });
+  const pictures = await chooseFrom('Choose from library');
+  await waitFor(() => expect(pictures()).toEqual(['selfie']));
+});
+
+it('explains a denied camera and leads to the system settings', async () => {
   device.isAllowed = false;
   const alert = jest.spyOn(Alert, 'alert');
-  await chooseFrom(source);
+  await chooseFrom('Take photo');
 
   const [[shownTitle, , buttons]] = alert.mock.calls;
-  expect(shownTitle).toBe(title);
+  expect(shownTitle).toBe('Allow access to the camera');
   await act(async () => buttons.find(({ text }) => text === 'Open Settings').onPress());
   expect(openSettings).toHaveBeenCalledTimes(1);
 });

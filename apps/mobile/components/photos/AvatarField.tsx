@@ -8,10 +8,13 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useSinglePhoto } from '@/hooks/photos/use-single-photo';
 import type { PhotoKey } from '@/stores/photos/keys';
+import type { PhotoPlace } from '@/stores/photos/picking';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { UploadBar } from './UploadBar';
+
+const PLACE: PhotoPlace = { screen: 'EditProfile', params: {} };
 
 interface Props {
   value: PhotoKey | null;
@@ -22,7 +25,7 @@ export function AvatarField({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { choose, remove, retry, url, progress, problem } = useSinglePhoto(value, onChange);
+  const { choose, remove, retry, url, progress, problem } = useSinglePhoto(PLACE, value, onChange);
   const label = t(value ? 'photos.avatar.change' : 'photos.avatar.add');
 
   return (

@@ -17,6 +17,7 @@ import type { Saving } from '@/hooks/saving/use-save';
 import { useSavedForm } from '@/hooks/saving/use-saved-form';
 import { isRefusal } from '@/lib/api/failures';
 import { showFailure } from '@/lib/toast';
+import type { PhotoPlace } from '@/stores/photos/picking';
 import { listingSave, type ListingInput } from './listing-save';
 import { useListingPin, type ListingPin, type Pin } from './use-listing-pin';
 
@@ -87,6 +88,10 @@ export function useListingEditor(
 ): ListingEditor {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const initial = valuesOf(saved);
+  const place: PhotoPlace = {
+    screen: 'ListingEditor',
+    params: saved ? { businessId: saved.id } : {},
+  };
   const { form, values, saving, choice } = useSavedForm({
     kind: listingSave,
     schema: listingForm,
@@ -106,7 +111,7 @@ export function useListingEditor(
 
   return {
     control: form.control,
-    photos: usePhotoList(values.photoUrls, (change) =>
+    photos: usePhotoList(place, values.photoUrls, (change) =>
       form.setValue('photoUrls', change(form.getValues('photoUrls'))),
     ),
     pin: useListingPin(values.address, values.pin, !isSame(values.pin, initial.pin)),

@@ -17,6 +17,7 @@ import {
   useChatDraft,
   type ChatDraft,
 } from '@/stores/chat/drafts';
+import type { PhotoPlace } from '@/stores/photos/picking';
 import { messageSave } from './message-save';
 
 interface Composer {
@@ -51,7 +52,8 @@ export function useComposer(conversationId: string, messages: Message[] | undefi
       if (isRefusal(error, 'forbidden', 'not_found')) void refresh(chatApi.read, chatApi.list);
     },
   });
-  const photo = useSinglePhoto(draft.photoUrl, (photoUrl) => {
+  const place: PhotoPlace = { screen: 'Thread', params: { conversationId } };
+  const photo = useSinglePhoto(place, draft.photoUrl, (photoUrl) => {
     editDraft(conversationId, { photoUrl });
     saving.cancelIfWaiting();
   });

@@ -11,6 +11,7 @@ import { showFailure, showToast } from '@/lib/toast';
 import { conflictsIn, draftValues, isBeyondRole, pruned, resolved } from '@/stores/dogs/draft';
 import { discardDraft, draftOf, editDraft, putDraft, useDogDrafts } from '@/stores/dogs/drafts';
 import { toFields, type DogFields, type DogValues } from '@/stores/dogs/form-values';
+import type { PhotoPlace } from '@/stores/photos/picking';
 import { conflictOver } from './answer-wording';
 import { dogSave, draftAsSave } from './save';
 import { findErrors, firstErrorField, type DogErrors } from './validation';
@@ -126,7 +127,8 @@ export function useDogEditor({ id, onSaved, ...given }: Options): DogEditor {
     };
   }
 
-  const photos = usePhotoList(values.photoKeys, (change) =>
+  const place: PhotoPlace = { screen: 'DogEditor', params: dog || draft ? { dogId: id } : {} };
+  const photos = usePhotoList(place, values.photoKeys, (change) =>
     edit(({ photoKeys }) => ({ photoKeys: change(photoKeys) })),
   );
 

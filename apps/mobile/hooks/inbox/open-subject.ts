@@ -1,5 +1,5 @@
 import type { PushSubject } from '@/hooks/inbox/push/push';
-import { navigationRef } from '@/lib/navigation-ref';
+import { navigationRef, whenNavigable } from '@/lib/navigation-ref';
 import { showNewestDogs } from '@/stores/nearby/search';
 
 const OPENERS: Record<PushSubject['type'], (id: string) => void> = {
@@ -17,11 +17,7 @@ const OPENERS: Record<PushSubject['type'], (id: string) => void> = {
   },
 };
 
-/** Opens what a notification is about. At a cold start it waits for the navigator. */
+/** Opens what a notification is about. */
 export function openSubject({ type, id }: PushSubject): void {
-  if (navigationRef.isReady()) return OPENERS[type](id);
-  const stopWaiting = navigationRef.addListener('ready', () => {
-    stopWaiting();
-    OPENERS[type](id);
-  });
+  whenNavigable(() => OPENERS[type](id));
 }

@@ -25,7 +25,10 @@ export async function choosePhotos(source: PhotoSource, room: number): Promise<C
   const picked = await pickPhotos(source, room).catch(() => null);
   if (picked === 'denied') return picked;
   if (!picked) return { photos: [], problems: [new PhotoProblem('noPicker').message] };
+  return keepUsable(picked, room);
+}
 
+export async function keepUsable(picked: PickedPhoto[], room: number): Promise<Choice> {
   const { photos, problems }: Choice = { photos: [], problems: [] };
   let surplus = 0;
   for (const file of picked) {

@@ -5,26 +5,36 @@ import { useAccount } from '@/hooks/account/use-account';
 import { confirm } from '@/lib/device/confirm/confirm';
 import type { PhotoSource } from '@/lib/device/images/types';
 import { newPhotoKey, type PhotoKey } from '@/stores/photos/keys';
-import { choosePhotos, describeFileProblem } from './choose';
+import { usePicking, type PhotoPlace } from '@/stores/photos/picking';
+import { choosePhotos, describeFileProblem, keepUsable, type Choice } from './choose';
+import { useRescuedPhotos } from './interrupted-pick';
 import { preparePhoto } from './uploads';
 
+interface Options {
+  place: PhotoPlace;
+  /** How many more photos fit. */
+  room: number;
+  /** Gets at least one key, in the order picked, while the photos are being resized. */
+  onChosen: (keys: PhotoKey[]) => void;
+  /** Told of a photo that looked fine but could not be resized. */
+  onUnusable: (key: PhotoKey) => void;
+}
+
 interface PhotoChoice {
-  /** Resolves to the keys of the usable photos, in the order picked, while they are being resized. */
-  choose: (source: PhotoSource, room: number) => Promise<PhotoKey[]>;
+  choose: (source: PhotoSource) => void;
   /** Why files from the latest choice were left out. */
   problems: string[];
 }
 
-/** `onUnusable` is told of a photo that looked fine but could not be resized. */
-export function usePhotoChoice(onUnusable: (key: PhotoKey) => void): PhotoChoice {
+export function usePhotoChoice({ place, room, onChosen, onUnusable }: Options): PhotoChoice {
   const { t } = useTranslation();
   const account = useAccount();
   const [problems, setProblems] = useState<string[]>([]);
 
-  async function offerSettings(source: PhotoSource): Promise<void> {
+  async function offerSettings(): Promise<void> {
     const isWanted = await confirm({
-      title: t(`photos.denied.${source}Title`),
-      message: t(`photos.denied.${source}Hint`),
+      title: t('photos.denied.cameraTitle'),
+      message: t('photos.denied.cameraHint'),
       confirmLabel: t('photos.denied.openSettings'),
       cancelLabel: t('photos.denied.notNow'),
       destructive: false,
@@ -32,14 +42,9 @@ export function usePhotoChoice(onUnusable: (key: PhotoKey) => void): PhotoChoice
     if (isWanted) await openSettings();
   }
 
-  async function choose(source: PhotoSource, room: number): Promise<PhotoKey[]> {
-    const choice = await choosePhotos(source, room);
-    if (choice === 'denied') {
-      await offerSettings(source);
-      return [];
-    }
+  function accept(choice: Choice): void {
     setProblems(choice.problems);
-    return choice.photos.map((photo) => {
+    const keys = choice.photos.map((photo) => {
       const key = newPhotoKey(account.id);
       preparePhoto(key, photo).catch((error: unknown) => {
         setProblems((earlier) => [...earlier, describeFileProblem(photo, error)]);
@@ -47,7 +52,18 @@ export function usePhotoChoice(onUnusable: (key: PhotoKey) => void): PhotoChoice
       });
       return key;
     });
+    if (keys.length > 0) onChosen(keys);
   }
 
-  return { choose, problems };
+  async function choose(source: PhotoSource): Promise<void> {
+    usePicking.setState({ place });
+    const choice = await choosePhotos(source, room);
+    usePicking.setState({ place: null });
+    if (choice === 'denied') await offerSettings();
+    else accept(choice);
+  }
+
+  useRescuedPhotos(place, (photos) => void keepUsable(photos, room).then(accept));
+
+  return { choose: (source) => void choose(source), problems };
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useIsOnline } from '@/hooks/api/use-is-online';
 import type { PhotoSource } from '@/lib/device/images/types';
 import { isUnsaved, type PhotoKey } from '@/stores/photos/keys';
+import type { PhotoPlace } from '@/stores/photos/picking';
 import { useTransfers } from '@/stores/photos/uploads';
 import { resumeUpload } from './uploads';
 import { usePhotoChoice } from './use-photo-choice';
@@ -35,29 +36,34 @@ function placed(keys: PhotoKey[], key: PhotoKey, index: number): PhotoKey[] {
  * Edits an ordered list of photos that the caller holds, in a form or in a draft.
  * New photos upload in the background.
  */
-export function usePhotoList(keys: PhotoKey[], edit: (change: PhotoListEdit) => void): PhotoList {
+export function usePhotoList(
+  place: PhotoPlace,
+  keys: PhotoKey[],
+  edit: (change: PhotoListEdit) => void,
+): PhotoList {
   const isOnline = useIsOnline();
   const hasFailedUpload = useTransfers((all) => keys.some((key) => all[key]?.failure));
   const [removed, setRemoved] = useState<{ key: PhotoKey; index: number }[]>([]);
-  const { choose, problems } = usePhotoChoice((key) => edit((all) => without(all, key)));
+  const { choose, problems } = usePhotoChoice({
+    place,
+    room: limits.photos - keys.length,
+    onChosen: (added) => {
+      setRemoved([]);
+      edit((all) => [...all, ...added]);
+    },
+    onUnusable: (key) => edit((all) => without(all, key)),
+  });
 
   useEffect(() => {
     for (const key of keys.filter(isUnsaved)) resumeUpload(key, isOnline);
   }, [keys, isOnline]);
-
-  async function add(source: PhotoSource): Promise<void> {
-    const added = await choose(source, limits.photos - keys.length);
-    if (added.length === 0) return;
-    setRemoved([]);
-    edit((all) => [...all, ...added]);
-  }
 
   return {
     keys,
     problems,
     undoableCount: removed.length,
     hasFailedUpload,
-    add: (source) => void add(source),
+    add: choose,
     move: (key, toIndex) => edit((all) => (all.includes(key) ? placed(all, key, toIndex) : all)),
     remove: (key) => {
       setRemoved([...removed, { key, index: keys.indexOf(key) }]);

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useIsOnline } from '@/hooks/api/use-is-online';
 import type { PhotoSource } from '@/lib/device/images/types';
 import { isUnsaved, type PhotoKey } from '@/stores/photos/keys';
+import type { PhotoPlace } from '@/stores/photos/picking';
 import { resumeUpload, startUpload } from './uploads';
 import { usePhotoChoice } from './use-photo-choice';
 import { usePhotoState } from './use-photo-state';
@@ -21,12 +22,18 @@ export interface SinglePhoto {
 
 /** Edits one photo that the caller holds, such as an avatar. A new one uploads in the background. */
 export function useSinglePhoto(
+  place: PhotoPlace,
   key: PhotoKey | null,
   setKey: (key: PhotoKey | null) => void,
 ): SinglePhoto {
   const isOnline = useIsOnline();
-  // A photo that cannot be resized gives way to the one that it was picked to replace.
-  const { choose, problems } = usePhotoChoice(() => setKey(key));
+  const { choose, problems } = usePhotoChoice({
+    place,
+    room: 1,
+    onChosen: (chosen) => chosen.forEach((only) => setKey(only)),
+    // A photo that cannot be resized gives way to the one that it was picked to replace.
+    onUnusable: () => setKey(key),
+  });
   const { url, progress, failure } = usePhotoState(key ?? undefined);
 
   useEffect(() => {
@@ -34,7 +41,7 @@ export function useSinglePhoto(
   }, [key, isOnline]);
 
   return {
-    choose: (source) => void choose(source, 1).then(([chosen]) => chosen && setKey(chosen)),
+    choose,
     remove: () => setKey(null),
     url,
     progress,

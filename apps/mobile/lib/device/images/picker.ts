@@ -22,10 +22,9 @@ export async function pickPhotos(
   source: PhotoSource,
   limit: number,
 ): Promise<PickedPhoto[] | 'denied'> {
-  const { granted } = await (source === 'camera'
-    ? ImagePicker.requestCameraPermissionsAsync()
-    : ImagePicker.requestMediaLibraryPermissionsAsync());
-  if (!granted) return 'denied';
+  // The system's picker runs outside the app, so the library needs no permission.
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
+    return 'denied';
 
   // Full quality hands over the file as it is, so that it is compressed only once.
   const options: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
@@ -38,4 +37,10 @@ export async function pickPhotos(
         orderedSelection: true,
       }));
   return (assets ?? []).map(toPicked);
+}
+
+/** What was picked after Android had closed the app behind the camera. It is handed over once. */
+export async function takeInterruptedPick(): Promise<PickedPhoto[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? (result.assets ?? []).map(toPicked) : [];
 }

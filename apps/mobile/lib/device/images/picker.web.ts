@@ -37,3 +37,8 @@ export async function pickPhotos(
   input.remove();
   return Promise.all(Array.from(input.files ?? [], toPicked));
 }
+
+/** A page that is closed behind the camera gets nothing back. */
+export async function takeInterruptedPick(): Promise<PickedPhoto[]> {
+  return [];
+}

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { createAccountStore } from '@/lib/storage/account-store';
+
+const photoPlace = z.object({
+  screen: z.enum(['DogEditor', 'EditProfile', 'ListingEditor', 'Thread']),
+  params: z.record(z.string(), z.string()),
+});
+
+/** The route that a photo is picked for. */
+export type PhotoPlace = z.output<typeof photoPlace>;
+
+/** Set while the picker or the camera is open, since Android may close the app behind them. */
+export const usePicking = createAccountStore({
+  name: 'photo-picking',
+  schema: z.object({ version: z.literal(1), place: photoPlace.nullable() }),
+  initial: { version: 1, place: null },
+});
