@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const config: ExpoConfig = {
   name: 'Dog Owner Social',
@@ -15,6 +16,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#0062CC' },
     blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -25,6 +27,8 @@ const config: ExpoConfig = {
   plugins: [
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
+    // An app built for iOS 27 crashes at launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-image-picker',
       {
@@ -33,6 +37,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // The app is in English, and a mirrored layout would misplace what the map draws.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {
@@ -40,7 +46,8 @@ const config: ExpoConfig = {
           'Find dogs around you. Your position is rounded to about 1 km before it leaves this phone.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but the module links Core Motion and the App Store wants a reason.
+        motionUsagePermission: 'This app does not use your motion or fitness activity.',
       },
     ],
     ['expo-notifications', { icon: './assets/mark.png', color: '#0062CC' }],
@@ -52,4 +59,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications adds the entitlement for remote push, which a free Apple account cannot sign.
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults['aps-environment'];
+  return mod;
+});
