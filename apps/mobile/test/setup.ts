@@ -34,6 +34,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+// The gesture libraries are slow to load, so only their own tests do.
+jest.mock('@/components/shell/GestureRoot', () => ({ GestureRoot: require('react-native').View }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-linking', () => ({
@@ -42,6 +44,10 @@ jest.mock('expo-linking', () => ({
   clearInitialURL: jest.fn(),
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => {}),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
 }));
 jest.mock('expo-notifications', () => require('./fake-notifications'));
 jest.mock('expo-secure-store', () => {

@@ -1,9 +1,8 @@
 import { fromCalendarDate, toCalendarDate } from '@dos/core/calendar';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { formatDay, formatTime, today } from '@/lib/i18n/dates';
+import { formatDay, formatTime, toClockTime, today } from '@/lib/i18n/dates';
 import type { DateFieldProps } from './date-field-props';
 import { PickerField } from './PickerField';
 
@@ -19,7 +18,7 @@ const MODES = {
   time: {
     icon: 'time-outline',
     toDate: atTime,
-    toValue: (date: Date) => format(date, 'HH:mm'),
+    toValue: toClockTime,
     describe: (time: string) => formatTime(atTime(time)),
   },
 } as const;

@@ -1,6 +1,5 @@
 import type { WalkPreview } from '@dos/core/api/walks';
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { describeArea, describeTime } from '@/hooks/walks/wording';
+import { formatAs } from '@/lib/i18n/dates';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 import { StandingTag } from './StandingTag';
@@ -28,7 +28,7 @@ export function WalkCard({ walk }: Props): ReactNode {
       <Card style={styles.card}>
         <View aria-hidden style={styles.calendar}>
           <Text variant="label" colour="blue" allowFontScaling={false}>
-            {format(start, 'MMM')}
+            {formatAs('month', start)}
           </Text>
           <Text variant="heading" allowFontScaling={false}>
             {start.getDate()}

@@ -4,9 +4,8 @@ import { fromCalendarDate, type CalendarDate } from '@dos/core/calendar';
 import { isInSeason, isReadyToMeet } from '@dos/core/dogs/readiness';
 import { TIMES_OF_DAY, WALK_DAYS, type WalkTime } from '@dos/core/dogs/routine';
 import { mostImportantFirst } from '@dos/core/dogs/temperament';
-import { format } from 'date-fns/format';
 import { t } from 'i18next';
-import { formatDay, today } from '@/lib/i18n/dates';
+import { formatAs, formatDay, today } from '@/lib/i18n/dates';
 import { breedAndAge, temperamentLabel } from './wording';
 
 // A dog's optional answers in words. Each is empty when nothing has been said.
@@ -16,7 +15,7 @@ const joined = (parts: (string | false | null)[]): string => parts.filter(Boolea
 /** "22 July", with the year only if it is another. */
 function comingDay(date: CalendarDate): string {
   const isThisYear = date.startsWith(today().slice(0, 4));
-  return isThisYear ? format(fromCalendarDate(date), 'd MMMM') : formatDay(date);
+  return isThisYear ? formatAs('dayOfThisYear', fromCalendarDate(date)) : formatDay(date);
 }
 
 export function seasonText(dog: Pick<DogProfile, 'inSeasonUntil'>): string {

@@ -1,11 +1,11 @@
 import { newWalk, startProblem } from '@dos/core/api/walks';
 import { calendarDate, toCalendarDate } from '@dos/core/calendar';
 import type { Position } from '@dos/core/places/grid';
-import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { t } from 'i18next';
 import { asciiDigits } from '@dos/core/digits';
 import { z } from 'zod';
+import { toClockTime } from '@/lib/i18n/dates';
 import type { StackParams } from '@/navigation/params';
 
 /** The API's rules, on a walk as it is typed: a local date and time, and a point on the map. */
@@ -28,9 +28,7 @@ export const walkForm = newWalk
   .transform(({ date, time, area, ...rest }, context) => {
     const start = new Date(`${date}T${time}`);
     const message =
-      format(start, 'HH:mm') === time
-        ? startProblem(start, new Date())
-        : t('walks.form.timeSkipped');
+      toClockTime(start) === time ? startProblem(start, new Date()) : t('walks.form.timeSkipped');
     if (message) context.addIssue({ code: 'custom', path: ['time'], message });
     return { ...rest, startAt: start.toISOString(), areaLat: area.lat, areaLng: area.lng };
   });
@@ -57,6 +55,6 @@ export function startingWalk({
     ...BLANK_WALK,
     title,
     inviteeIds: inviteeId ? [inviteeId] : [],
-    ...(isValid(start) && { date: toCalendarDate(start), time: format(start, 'HH:mm') }),
+    ...(isValid(start) && { date: toCalendarDate(start), time: toClockTime(start) }),
   };
 }

@@ -1,15 +1,14 @@
-import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { t } from 'i18next';
-import { formatTime } from './dates';
+import { formatAs, formatTime } from './dates';
 
 /** "Today", "Yesterday", "22 Jul" or "22 Jul 2020". */
 export function formatPastDay(instant: string): string {
   if (isToday(instant)) return t('chat.today');
   if (isYesterday(instant)) return t('chat.yesterday');
-  return format(instant, isThisYear(instant) ? 'd MMM' : 'd MMM yyyy');
+  return formatAs(isThisYear(instant) ? 'shortDayOfThisYear' : 'shortDay', instant);
 }
 
 /** The time for today, otherwise the day. */

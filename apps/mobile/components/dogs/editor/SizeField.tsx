@@ -31,7 +31,7 @@ export function SizeField({ editor: { values, fields, errors, edit } }: Props): 
           <Tappable
             key={size}
             role="radio"
-            aria-label={`${t(`dogs.size.${size}`)}, ${t(`dogs.weight.${size}`)}`}
+            aria-label={`${t(`dogs.size.${size}`)}, ${t(`dogs.weight.${size}`)}, ${t(`dogs.pounds.${size}`)}`}
             aria-checked={size === fields.size}
             onPress={() => edit({ chosenSize: size })}
             style={[styles.option, size === fields.size && styles.chosen]}
@@ -49,6 +49,9 @@ export function SizeField({ editor: { values, fields, errors, edit } }: Props): 
               </Text>
               <Text variant="footnote" colour="secondary">
                 {t(`dogs.weight.${size}`)}
+              </Text>
+              <Text variant="footnote" colour="secondary">
+                {t(`dogs.pounds.${size}`)}
               </Text>
             </View>
           </Tappable>
