@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { getCalendars, getLocales } from 'expo-localization';
-import { formatDay, formatTime, toClockTime } from './dates';
+import { formatDay, formatMoment, formatTime, toClockTime } from './dates';
 
 const evening = new Date(2020, 6, 22, 18, 30);
 const pastMidnight = new Date(2020, 6, 22, 0, 5);
@@ -31,4 +31,12 @@ it.each([
   changeSettings(languageTag, is24);
   expect(`${formatTime(evening)} ${formatTime(pastMidnight)}`).toMatch(times);
   expect([evening, pastMidnight].map(toClockTime)).toEqual(['18:30', '00:05']);
+});
+
+it('gives the year of a moment only when it is another', () => {
+  changeSettings('en-US', true);
+  jest.useFakeTimers({ now: evening });
+  const moments = [evening, new Date(2021, 0, 4, 10)].map(formatMoment);
+  jest.useRealTimers();
+  expect(moments).toEqual(['Wed, Jul 22, 18:30', 'Mon, Jan 4, 2021, 10:00']);
 });

@@ -12,6 +12,7 @@ const STYLES = {
   shortDayOfThisYear: { day: 'numeric', month: 'short' },
   /** "Wed 22 Jul" */
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayOfOtherYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'short' },
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -48,9 +49,10 @@ export function formatTime(instant: Date | string): string {
   return formatAs('time', instant);
 }
 
-/** "Wed 22 Jul, 18:30". */
+/** "Wed 22 Jul, 18:30", with the year only if it is another. */
 export function formatMoment(instant: Date | string): string {
-  return `${formatAs('weekday', instant)}, ${formatTime(instant)}`;
+  const isThisYear = new Date(instant).getFullYear() === new Date().getFullYear();
+  return `${formatAs(isThisYear ? 'weekday' : 'weekdayOfOtherYear', instant)}, ${formatTime(instant)}`;
 }
 
 /** `HH:mm`, as a form holds a time of day. */
