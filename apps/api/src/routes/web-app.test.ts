@@ -1,7 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { afterAll, expect, it } from 'vitest';
 import { startTestServer } from '../../test/harness';
 
@@ -11,6 +11,7 @@ const webBuildDir = await mkdtemp(join(tmpdir(), 'dos-test-'));
 await writeFile(join(webBuildDir, 'index.html'), '<title>App</title>');
 await writeFile(join(webBuildDir, SCRIPT), 'start()');
 await writeFile(join(webBuildDir, `${SCRIPT}.gz`), gzipSync('start()'));
+await writeFile(join(webBuildDir, `${SCRIPT}.br`), brotliCompressSync('start()'));
 const server = await startTestServer({ settings: { webBuildDir } });
 afterAll(() => server.close().finally(() => rm(webBuildDir, { recursive: true })));
 const { guest } = server;
@@ -21,18 +22,23 @@ it("leads from / to the app, and serves it at any screen's address", async () =>
     const { body, headers } = await guest.get(url);
     expect(body).toBe('<title>App</title>');
     expect(headers['cache-control']).toContain('max-age=0');
+    expect(headers.etag ?? headers['last-modified']).toBeUndefined();
     expect(headers['content-security-policy']).toContain("script-src 'self'");
     expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
   }
 });
 
-it('serves a hashed file compressed, to be cached for good', async () => {
+it.each([
+  ['gzip, deflate, br, zstd', 'br'],
+  ['gzip, deflate', 'gzip'],
+])('serves a hashed file to “%s” as %s, to be cached for good', async (accepted, encoding) => {
   const reply = await guest.request({
     url: `/app/${SCRIPT}`,
-    headers: { 'accept-encoding': 'br, gzip' },
+    headers: { 'accept-encoding': accepted },
   });
   expect(reply.headers).toMatchObject({
-    'content-encoding': 'gzip',
+    'content-encoding': encoding,
+    vary: expect.stringMatching(/accept-encoding/i),
     'cache-control': expect.stringContaining('immutable'),
   });
 });

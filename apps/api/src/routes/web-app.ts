@@ -5,6 +5,9 @@ import staticFiles from '@fastify/static';
 import type { Routes } from '../http/handle';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+const FOR_GOOD = { maxAge: '1y', immutable: true };
+/** An ETag is a size and a time, and an installer can leave both the same in two releases. */
+const EVERY_TIME = { maxAge: 0, etag: false, lastModified: false };
 const openRoute = { config: { access: 'public' }, schema: { hide: true } } as const;
 
 export const webAppRoutes: Routes = async (app, { settings }) => {
@@ -26,7 +29,6 @@ export const webAppRoutes: Routes = async (app, { settings }) => {
     if (file === 'index.html' && !existsSync(join(root, file))) {
       throw new Refusal('not_found', 'The web app is not built. Run "npm run build:web".');
     }
-    const caching = HASHED_NAME.test(file) ? { maxAge: '1y', immutable: true } : { maxAge: 0 };
-    return reply.sendFile(file, caching);
+    return reply.sendFile(file, HASHED_NAME.test(file) ? FOR_GOOD : EVERY_TIME);
   });
 };
