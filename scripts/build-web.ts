@@ -1,9 +1,13 @@
-// Exports the web build when its sources have changed, with gzipped copies for the server to send.
+// Exports the web build when its sources have changed, and makes it small, installable and offline.
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { compressFiles } from './web/compress';
+import { subsetFonts } from './web/fonts';
+import { writeManifest } from './web/manifest';
+import { completePage } from './web/page';
+import { writeServiceWorker } from './web/service-worker';
 
 const APP = 'apps/mobile';
 const BUILD = join(APP, 'dist');
@@ -18,8 +22,8 @@ function filesUnder(folder: string): string[] {
     );
 }
 
-const sources = [...filesUnder(APP), ...filesUnder('packages/core/src'), 'package-lock.json'];
-const fingerprint = sources
+const sources = [...filesUnder(APP), ...filesUnder('packages/core/src')];
+const fingerprint = [...sources, ...filesUnder('scripts/web'), 'package-lock.json']
   .reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash('sha256'))
   .digest('hex');
 
@@ -31,10 +35,9 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
     // This build talks to the server that serves it, whatever address a phone is given.
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: '' },
   });
-  for (const file of readdirSync(BUILD, { recursive: true, encoding: 'utf8' })) {
-    const path = join(BUILD, file);
-    if (/\.(js|ttf)$/.test(file))
-      writeFileSync(`${path}.gz`, gzipSync(readFileSync(path), { level: 9 }));
-  }
+  const tags = await Promise.all([writeManifest(BUILD), subsetFonts(BUILD, sources)]);
+  await completePage(BUILD, tags.flat());
+  await writeServiceWorker(BUILD);
+  await compressFiles(BUILD);
   writeFileSync(STAMP, fingerprint);
 }

@@ -80,10 +80,13 @@ const nearby = await call(await signUp('+447700900002'), 'GET', '/nearby/dogs');
 assert.match(JSON.stringify(nearby), /"name":"Rex"/);
 await get(photoUrl);
 
-const script = await get(/src="([^"]+index-[^"]+)"/.exec(await get('/app/'))?.[1] ?? '');
-const fonts = script.match(/\/app\/assets\/[^"]+\.ttf/g) ?? [];
-assert(fonts.length > 0, 'The web app names no font.');
-for (const font of fonts) assert.doesNotMatch(await get(font), /^<!DOCTYPE/);
+const page = await get('/app/');
+const files = page.match(/\/app\/[^")]+\.(js|woff2|webmanifest)/g) ?? [];
+assert(
+  files.some((file) => file.endsWith('.woff2')),
+  'The web app names no font.',
+);
+for (const file of [...files, '/app/service-worker.js']) await get(file);
 
 server.kill();
 await once(server, 'exit');

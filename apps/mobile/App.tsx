@@ -7,24 +7,33 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardProvider } from '@/components/layout/keyboard';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { CrashBoundary } from '@/components/shell/CrashBoundary';
-import { ConfirmHost } from '@/components/ui/ConfirmHost';
-import { Toasts } from '@/components/ui/Toasts';
-import { useSessionUpkeep } from '@/hooks/account/use-session-upkeep';
+import type { EnterAccount } from '@/hooks/account/use-sign-in';
 import { queryClient } from '@/lib/api/query-client';
 import '@/lib/i18n/setup';
-import { SignedInApp } from '@/navigation/SignedInApp';
+import { loadLaterApp, useLaterApp } from '@/navigation/later-app-loader';
 import { SignInScreen } from '@/screens/account/SignInScreen';
-import { useSession } from '@/stores/account/session';
-import { resumeSession } from '@/stores/account/session-lifecycle';
+import { readStoredSession, useSession } from '@/stores/account/session';
 import { fontAssets } from '@/theme/fonts';
+
+/** With nobody to resume, sign-in shows without waiting for the rest of the app. */
+async function launch(): Promise<void> {
+  try {
+    if (await readStoredSession()) await (await loadLaterApp()).resumeSession();
+  } finally {
+    useSession.setState({ isResuming: false });
+  }
+}
+
+const enterAccount: EnterAccount = async (token, account) =>
+  (await loadLaterApp()).enterAccount(token, account);
 
 export function App(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(fontAssets);
   const { session, isResuming } = useSession();
+  const later = useLaterApp();
   const isReady = !isResuming && (fontsLoaded || fontError !== null);
 
-  useSessionUpkeep();
-  useEffect(() => void resumeSession(), []);
+  useEffect(() => void launch(), []);
   useEffect(() => {
     if (isReady) hideSplash();
   }, [isReady]);
@@ -33,13 +42,15 @@ export function App(): ReactNode {
     <SafeAreaProvider>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
+          {later && <later.AppUpkeep />}
           <StatusBar style="auto" />
           <AppFrame>
             <CrashBoundary>
-              {isReady && (session ? <SignedInApp key={session.userId} /> : <SignInScreen />)}
+              {isReady && !session && <SignInScreen enterAccount={enterAccount} />}
+              {isReady && session && later && <later.SignedInApp key={session.userId} />}
             </CrashBoundary>
-            <ConfirmHost />
-            <Toasts />
+            {later && <later.ConfirmHost />}
+            {later && <later.Toasts />}
           </AppFrame>
         </QueryClientProvider>
       </KeyboardProvider>

@@ -3,10 +3,10 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App';
 import { watchConnection } from './lib/api/connection';
 import { watchAppFocus } from './lib/api/query-client';
-import { lendSessionToClient } from './stores/account/session-lifecycle';
+import { watchForUse } from './lib/device/releases';
 
 void preventAutoHideAsync();
-lendSessionToClient();
+watchForUse();
 watchConnection();
 watchAppFocus();
 registerRootComponent(App);

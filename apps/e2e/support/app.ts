@@ -9,6 +9,8 @@ export async function openPhone(browser, backend, user, options = {}) {
   const session = user && JSON.stringify({ token: user.token, userId: user.id });
   const context = await browser.newContext({
     ...PHONE_SCREEN,
+    // Routes do not see what a worker fetches, and each phone would download the whole app.
+    serviceWorkers: 'block',
     baseURL: `${backend.url}/app/`,
     storageState: {
       cookies: [],

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { useBackgroundWork } from '@/hooks/shell/use-background-work';
 import { navigationRef } from '@/lib/navigation-ref';
 import { useScheme } from '@/theme/styles';
@@ -13,6 +12,7 @@ import { laterScreen } from './later-screen';
 import { PUSHED_PATHS, linking, type PushedRoute } from './links';
 import type { StackParams } from './params';
 import { screenPerRecord } from './screen-per-record';
+import { ScreenFrame } from './ScreenFrame';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -59,7 +59,7 @@ export function RootStack(): ReactNode {
       <Stack.Navigator
         UNSTABLE_router={screenPerRecord}
         screenLayout={({ children, navigation }) => (
-          <CrashBoundary onBack={navigation.goBack}>{children}</CrashBoundary>
+          <ScreenFrame navigation={navigation}>{children}</ScreenFrame>
         )}
         screenOptions={({ route }) => ({
           ...(route.name === 'Tabs'

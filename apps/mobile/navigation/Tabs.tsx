@@ -2,11 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NearbySheetProps } from '@/components/nearby/sheets/NearbySheet';
-import { CrashBoundary } from '@/components/shell/CrashBoundary';
 import { TabBar } from '@/components/shell/TabBar';
 import { NearbyScreen } from '@/screens/nearby/NearbyScreen';
 import { laterScreen } from './later-screen';
 import type { TabParams } from './params';
+import { ScreenFrame } from './ScreenFrame';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -22,7 +22,11 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenLayout={({ children, navigation }) => (
+        <ScreenFrame navigation={navigation} isOnTab>
+          {children}
+        </ScreenFrame>
+      )}
       screenOptions={({ route }) => ({ headerShown: false, title: t(`navigation.${route.name}`) })}
     >
       <Tab.Screen name="Nearby">

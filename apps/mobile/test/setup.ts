@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
 import './act';
-import '@/lib/i18n/setup';
+import '@/lib/i18n/all-strings';
 import { lendSessionToClient } from '@/stores/account/session-lifecycle';
 import { throwFaults } from './faults';
 

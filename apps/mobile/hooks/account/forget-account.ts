@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import { push } from '@/hooks/inbox/push/local-push';
 import { eraseArchive } from '@/lib/device/archive';
+import { eraseShownPhotos } from '@/lib/device/images/shown-photos';
 import { forgetOpeningLink } from '@/lib/device/opening-link';
 import { eraseSharedPdf } from '@/lib/device/pdf/share-pdf';
 import { eraseShelf, shelfPrefix } from '@/lib/storage/account-rows';
@@ -15,7 +15,7 @@ export async function eraseAccountWork(userId: string): Promise<void> {
     eraseAccountPhotos(userId),
     eraseSharedPdf(),
     // Chat photos are among them.
-    Image.clearDiskCache(),
+    eraseShownPhotos(),
   ]);
   eraseArchive();
   await clearDormant(userId);

@@ -11,10 +11,12 @@ import { useSession } from '@/stores/account/session';
 import { editDraft } from '@/stores/chat/drafts';
 import { FakeRefusal } from '@/test/fake-server';
 import { Providers, account, server, signIn } from '@/test/phone';
+import { enterAccount } from './enter-account';
 import { useSessionUpkeep } from './use-session-upkeep';
 import { useSignIn } from './use-sign-in';
 
-const launch = () => renderHook(() => (useSessionUpkeep(), useSignIn()), { wrapper: Providers });
+const launch = () =>
+  renderHook(() => (useSessionUpkeep(), useSignIn(enterAccount)), { wrapper: Providers });
 const rowsOf = async ({ id }) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.includes(id));
 

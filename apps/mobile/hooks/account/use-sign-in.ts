@@ -1,12 +1,11 @@
+import type { Account } from '@dos/core/api/account/profile';
 import { signInApi } from '@dos/core/api/account/sign-in';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '@/hooks/api/use-api';
+import { request } from '@/lib/api/client';
 import { failureMessage, isRefusal } from '@/lib/api/failures';
 import { formatTime } from '@/lib/i18n/dates';
-import { accountsReplacedBy } from '@/stores/account/dormant-accounts';
-import { beginSession } from '@/stores/account/session-lifecycle';
-import { eraseAccountWork } from './forget-account';
 
 export interface SentCode {
   phone: string;
@@ -24,7 +23,9 @@ export interface SignInFlow {
   changeNumber: () => void;
 }
 
-export function useSignIn(): SignInFlow {
+export type EnterAccount = (token: string, account: Account) => Promise<void>;
+
+export function useSignIn(enterAccount: EnterAccount): SignInFlow {
   const { t } = useTranslation();
   const [sent, setSent] = useState<SentCode | null>(null);
   const [problem, setProblem] = useState<string>();
@@ -41,24 +42,24 @@ export function useSignIn(): SignInFlow {
     setSent({ phone, resendAt: Date.now() + resendSeconds * 1000 });
   const clearProblem = (): void => setProblem(undefined);
 
-  const sending = useApiMutation(signInApi.requestCode, {
+  // `useApiMutation` would bring navigation and every contract into the first download.
+  const sending = useMutation({
+    mutationFn: (phone: string) => request(signInApi.requestCode, { body: { phone } }),
     onMutate: clearProblem,
     onSuccess: ({ phone, resendAfterSeconds }) => awaitCode(phone, resendAfterSeconds),
     // In these two cases a code may be out, so the user needs somewhere to enter it.
-    onError: (error, { body }) => {
+    onError: (error, phone) => {
       if (isRefusal(error, 'resend_too_soon')) {
-        return awaitCode(body.phone, error.details.retryAfterSeconds ?? 0);
+        return awaitCode(phone, error.details.retryAfterSeconds ?? 0);
       }
-      if (isRefusal(error) && error.details.mayStillArrive) awaitCode(body.phone, 0);
+      if (isRefusal(error) && error.details.mayStillArrive) awaitCode(phone, 0);
       explain(error);
     },
   });
-  const verifying = useApiMutation(signInApi.verifyCode, {
+  const verifying = useMutation({
+    mutationFn: (body: { phone: string; code: string }) => request(signInApi.verifyCode, { body }),
     onMutate: clearProblem,
-    onSuccess: async ({ token, user }) => {
-      for (const userId of await accountsReplacedBy(user)) await eraseAccountWork(userId);
-      await beginSession(token, user);
-    },
+    onSuccess: ({ token, user }) => enterAccount(token, user),
     onError: explain,
   });
 
@@ -67,10 +68,10 @@ export function useSignIn(): SignInFlow {
     problem,
     isSending: sending.isPending,
     isVerifying: verifying.isPending,
-    sendCode: (phone) => sending.mutate({ body: { phone } }),
+    sendCode: (phone) => sending.mutate(phone),
     verify: (phone, code, onWrongCode) =>
       verifying.mutate(
-        { body: { phone, code } },
+        { phone, code },
         {
           onError: (error) =>
             isRefusal(error, 'wrong_code', 'code_expired', 'locked') && onWrongCode(),

@@ -1,7 +1,7 @@
-import { NavigationContext } from '@react-navigation/native';
 import { createContext, use, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, TextInput, View } from 'react-native';
 import { create } from 'zustand';
+import { ScreenContext } from '@/hooks/ui/screen-context';
 import { focusField } from '@/lib/device/focus-field';
 import { space } from '@/theme/tokens';
 
@@ -54,13 +54,13 @@ export function useFieldRef(
 ): RefObject<View | null> {
   const viewRef = useRef<View>(null);
   const scrollerRef = use(ScrollerContext);
-  const navigation = use(NavigationContext);
+  const { isFocused } = use(ScreenContext);
   const isSought = useIsErrorSought((isErrorSought) => isErrorSought && hasError);
 
   useEffect(() => {
     const view = viewRef.current;
     const scroller = scrollerRef?.current as Scroller | null | undefined;
-    if (!isSought || !view || !scroller || navigation?.isFocused() === false) return;
+    if (!isSought || !view || !scroller || !isFocused()) return;
     const field = { view, input: inputRef?.current, scroller };
     faultyFields.add(field);
     // By the next frame, every error of this submit has been laid out.
@@ -69,7 +69,7 @@ export function useFieldRef(
       faultyFields.delete(field);
       cancelAnimationFrame(frame);
     };
-  }, [isSought, inputRef, navigation, scrollerRef]);
+  }, [isSought, inputRef, isFocused, scrollerRef]);
 
   return viewRef;
 }

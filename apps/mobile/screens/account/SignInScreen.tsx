@@ -9,12 +9,12 @@ import { Page } from '@/components/layout/Page';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useSignIn } from '@/hooks/account/use-sign-in';
+import { useSignIn, type EnterAccount } from '@/hooks/account/use-sign-in';
 import { space } from '@/theme/tokens';
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({ enterAccount }: { enterAccount: EnterAccount }): ReactNode {
   const { t } = useTranslation();
-  const flow = useSignIn();
+  const flow = useSignIn(enterAccount);
   const [phone, setPhone] = useState('');
   const paddingTop = useSafeAreaInsets().top + space.huge;
   const { sent } = flow;

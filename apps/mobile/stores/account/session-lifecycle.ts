@@ -5,15 +5,12 @@ import { provideCredentials } from '@/lib/api/credentials';
 import { queryClient } from '@/lib/api/query-client';
 import { eraseShelf, shelfPrefix } from '@/lib/storage/account-rows';
 import { closeAccountStores, openAccountStores } from '@/lib/storage/account-store';
-import { parseStored } from '@/lib/storage/json';
 import { persistQueries } from '@/lib/storage/query-persistence';
-import { eraseSecret, readSecret, writeSecret } from '@/lib/storage/secrets';
+import { eraseSecret, writeSecret } from '@/lib/storage/secrets';
 import { cachedAccount, startCacheUpkeep } from './cache-upkeep';
 import { clearDormant, noteDormant } from './dormant-accounts';
-import { storedSession, useSession, type Session } from './session';
+import { SESSION_KEY, readStoredSession, useSession, type Session } from './session';
 import { storedReplies } from './stored-replies';
-
-const SESSION_KEY = 'session';
 
 const cacheWatchers: (() => void)[] = [];
 
@@ -34,7 +31,7 @@ async function loadAccountData({ userId }: Session): Promise<void> {
 /** Opens the last session from the phone alone, so the app starts offline. */
 export async function resumeSession(): Promise<void> {
   try {
-    const session = storedSession.safeParse(parseStored(await readSecret(SESSION_KEY))).data;
+    const session = await readStoredSession();
     if (!session) return;
     await loadAccountData(session);
     useSession.setState({ session });

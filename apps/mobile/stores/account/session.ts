@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { create } from 'zustand';
+import { parseStored } from '@/lib/storage/json';
+import { readSecret } from '@/lib/storage/secrets';
 
-export const storedSession = z.object({ token: z.string(), userId: z.string() });
+export const SESSION_KEY = 'session';
+
+const storedSession = z.object({ token: z.string(), userId: z.string() });
 export type Session = z.output<typeof storedSession>;
 
 interface SessionState {
@@ -11,3 +15,7 @@ interface SessionState {
 }
 
 export const useSession = create<SessionState>(() => ({ session: null, isResuming: true }));
+
+export async function readStoredSession(): Promise<Session | undefined> {
+  return storedSession.safeParse(parseStored(await readSecret(SESSION_KEY))).data;
+}

@@ -1,0 +1,8 @@
+import { Image } from 'expo-image';
+
+/** The image view keeps them by itself. */
+export async function keepShownPhotos(): Promise<void> {}
+
+export async function eraseShownPhotos(): Promise<void> {
+  await Image.clearDiskCache();
+}
