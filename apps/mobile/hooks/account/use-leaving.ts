@@ -3,22 +3,29 @@ import { signInApi } from '@dos/core/api/account/sign-in';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useApiQuery, type ApiQuery } from '@/hooks/api/use-api';
-import { usePendingEditCount } from '@/hooks/health/use-pending-edit-count';
 import { isFinal, isRefusal } from '@/lib/api/failures';
 import { confirm } from '@/lib/device/confirm/confirm';
 import { showFailure, showToast } from '@/lib/toast';
 import { leaveSession } from '@/stores/account/left-sessions';
 import { useSession } from '@/stores/account/session';
+import { useHealthQueue } from '@/stores/health/queue';
+import { useSaves } from '@/stores/saving/saves';
 import { forgetAccount } from './forget-account';
 import { useAccount, useAccountQuery } from './use-account';
 
-/** Asks first, and says so if unsynced edits would be lost. */
+/** What the user has saved or taken back, and the server may not know. A failed save is a draft. */
+function countUnsynced(): number {
+  const saves = useSaves.getState().saves.filter(({ stage }) => stage !== 'failed');
+  return saves.length + useHealthQueue.getState().edits.length;
+}
+
+/** Asks first, and says so if unsynced changes would be lost. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const { id } = useAccount();
-  const count = usePendingEditCount();
 
   return async () => {
+    const count = countUnsynced();
     const isSure = await confirm(
       count > 0
         ? {

@@ -4,6 +4,7 @@ import { Alert, Switch } from 'react-native';
 import { usePushPermission } from '@/hooks/inbox/use-push';
 import { useSession } from '@/stores/account/session';
 import { useHealthQueue } from '@/stores/health/queue';
+import { useSaves } from '@/stores/saving/saves';
 import { renderScreen, server, signIn } from '@/test/phone';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -11,16 +12,18 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(() => signIn());
 
-it('warns of unsynced edits, and then signs out offline and erases them', async () => {
+it('warns of unsynced edits and saves, and then signs out offline and erases them', async () => {
   const alert = jest.spyOn(Alert, 'alert');
   const answer = (text) =>
     act(async () => alert.mock.lastCall[2].find((button) => button.text === text).onPress());
   useHealthQueue.setState({ edits: [{ id: 'one' }, { id: 'two' }] });
+  const stages = ['waiting', 'sent', 'withdrawn', 'failed'];
+  useSaves.setState({ saves: stages.map((stage) => ({ id: stage, stage })) });
   server.isOffline = true;
   renderScreen(SettingsScreen);
 
   press('Sign out');
-  expect(alert.mock.lastCall[0]).toBe('2 health edits have not synced');
+  expect(alert.mock.lastCall[0]).toBe('5 changes have not synced');
   await answer('Cancel');
   expect(useHealthQueue.getState().edits).toHaveLength(2);
 
