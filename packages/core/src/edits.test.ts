@@ -39,3 +39,10 @@ it('sees a new order of photos as an edit, and takes back only added ones', () =
     },
   );
 });
+
+it('looks only for the focal points that an edit moved', () => {
+  const edit = { focalPoints: { a: { x: 0, y: 1 } } };
+  const other = { b: { x: 1, y: 1 } };
+  expect(fieldsNotIn({ focalPoints: other }, edit)).toEqual(['focalPoints']);
+  expect(fieldsNotIn({ focalPoints: { ...other, ...edit.focalPoints } }, edit)).toEqual([]);
+});

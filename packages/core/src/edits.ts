@@ -14,6 +14,8 @@ type BaseShape = { base: z.ZodOptional<z.ZodRecord<z.ZodString, z.ZodUnknown>> }
 
 /** Photos are ordered, so they merge by rules of their own, against `basePhotoUrls`. */
 const PHOTOS = 'photoUrls';
+/** An edit names only the points that it moves. */
+const POINTS = 'focalPoints';
 
 /** Spread it into the body of every PATCH. A stored value need not pass today's input rules. */
 export const baseShape: BaseShape = {
@@ -104,6 +106,7 @@ export function fieldsNotIn(current: Fields, { base, basePhotoUrls, ...edited }:
   const before: Fields = { ...base, [PHOTOS]: basePhotoUrls };
   return Object.entries(edited).flatMap(([field, value]) => {
     const [was, now] = [before[field], current[field]];
+    if (field === POINTS) return fieldsNotIn(now as Fields, value as Edit).length > 0 ? field : [];
     const isSet = Array.isArray(was) && Array.isArray(value) && Array.isArray(now);
     const isReordering = isSet && field === PHOTOS && isSame(mergeSet(was, value, was), was);
     return isSame(isSet && !isReordering ? mergeSet(was, value, now) : value, now) ? [] : field;

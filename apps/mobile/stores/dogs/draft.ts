@@ -1,4 +1,4 @@
-import { dogsApi, type CaredDog } from '@dos/core/api/dogs';
+import { dogsApi, type CaredDog, type FocalPoints } from '@dos/core/api/dogs';
 import {
   differences,
   editBetween,
@@ -89,9 +89,17 @@ export function withEdits(
     savedValues(dog),
     fieldsIn({ ...draft?.edits, ...change }).flatMap(answerTo),
   );
+  const edits = { ...touched, ...draft?.edits, ...change };
+  const base = { ...touched, ...pick(draft?.base ?? {}, fieldsIn(draft?.edits ?? {})) };
+  if (!change.focalPoints) return { edits, base };
+
+  // Only the points that the user moved, so that the others keep following the saved dog.
+  const shown = draftValues(dog, draft).focalPoints;
+  const moved = differences(shown, change.focalPoints) as FocalPoints;
+  const before = pick(shown, fieldsIn(moved)) as FocalPoints;
   return {
-    edits: { ...touched, ...draft?.edits, ...change },
-    base: { ...touched, ...pick(draft?.base ?? {}, fieldsIn(draft?.edits ?? {})) },
+    edits: { ...edits, focalPoints: { ...draft?.edits.focalPoints, ...moved } },
+    base: { ...base, focalPoints: { ...before, ...draft?.base.focalPoints } },
   };
 }
 
@@ -100,25 +108,33 @@ export function rebased(draft: DogDraft, values: Partial<DogValues>, fields: str
   return { ...draft, base: { ...draft.base, ...pick(values, fields.flatMap(answerTo)) } };
 }
 
+/** The server keeps each point with its photo, so only those that have moved are sent. */
+function reframing(dog: CaredDog, { photoKeys, focalPoints }: DogValues): DraftChanges {
+  const moved = differences(savedValues(dog).focalPoints, focalPoints);
+  const coverFocus = moved[photoKeys[0] ?? ''];
+  const others = pick(moved, photoKeys.slice(1)) as FocalPoints;
+  return {
+    // The base tells the server which cover the focal point was meant for.
+    ...(coverFocus && { coverFocus, basePhotoUrls: dog.photoUrls }),
+    ...(fieldsIn(others).length > 0 && { focalPoints: others }),
+  };
+}
+
 /** What a save must send. It names photos by their keys. */
 export function changesTo(dog: CaredDog, wholeDraft: DogDraft | undefined): DraftChanges {
   const draft = withinRole(dog, wholeDraft);
   const [saved, values] = [savedValues(dog), draftValues(dog, draft)];
   const [stored, edited] = [toFields(saved), toFields(values)];
   const began = { ...saved, ...draft.base };
-  const before = { ...toFields(began), ...pick(stored, FRAMING), photoUrls: began.photoKeys };
+  const before = { ...toFields(began), ...pick(edited, FRAMING), photoUrls: began.photoKeys };
   const { base = {}, ...changes } = editBetween(before, { ...edited, photoUrls: values.photoKeys });
 
   // The form may show a stored value otherwise, as it gives a unit to an estimate that has none.
   const unmoved = fieldsIn(base).filter((field) => isSame(base[field], (stored as Fields)[field]));
-  const compared = fieldsIn(base).filter((field) => !FRAMING.includes(field));
-  const hasNewCover = values.photoKeys[0] !== dog.photoUrls[0];
-  const isReframed = hasNewCover || fieldsIn(base).some((field) => FRAMING.includes(field));
   return {
-    // The base tells the server which cover the focal point was meant for.
-    ...(isReframed && { coverFocus: edited.coverFocus, basePhotoUrls: dog.photoUrls }),
+    ...reframing(dog, values),
     ...changes,
-    ...(compared.length > 0 && { base: pick({ ...base, ...pick(dog, unmoved) }, compared) }),
+    ...(fieldsIn(base).length > 0 && { base: { ...base, ...pick(dog, unmoved) } }),
   };
 }
 
