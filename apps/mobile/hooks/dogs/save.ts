@@ -70,6 +70,7 @@ export const dogSave: SaveKind<DogInput, CaredDog> = {
     const sent = dogsApi.update.body.parse(body);
     const missing = fieldsNotIn(dog, sent);
     if (missing.length === 0) return dog;
+    if (save.stage !== 'sent') return null;
     // It may have arrived, with another carer changing part of it since.
     showDog(dog);
     settleDraft(save, otherAnswers(fieldsIn(sent), missing));

@@ -11,7 +11,7 @@ export const reportSave: SaveKind<NewReport, true> = {
   name: 'report',
   send,
   // Nobody may read a report back, but a repeat makes no second one.
-  find: async (body, { stage }) => (stage === 'withdrawn' ? null : send(body)),
+  find: async (body, { stage }) => (stage === 'sent' ? send(body) : null),
   title: () => t('saving.titles.report'),
   reopen: ({ input: { targetType, targetId } }) =>
     navigationRef.navigate('Report', { targetType, targetId }),

@@ -10,6 +10,7 @@ import { forgetUploads, withUploadedUrls } from '@/stores/photos/uploads';
 import {
   dropSave,
   isAt,
+  isInDoubt,
   putSave,
   saveAt,
   type Save,
@@ -25,6 +26,9 @@ export type SaveContent<Input> = Pick<Save<Input>, 'input' | 'photoKeys' | 'form
 type AnyKind = SaveKind<unknown, unknown>;
 type Result = Outcome<unknown> | undefined;
 type Watcher = SaveAddress & { hear: (outcome: Outcome<unknown>) => void };
+
+/** How long a request that the phone has given up on may still take to reach the server. */
+const LATE_ARRIVAL_MS = 2 * 60_000;
 
 const watchers = new Set<Watcher>();
 const underWay = new Map<string, Promise<Result>>();
@@ -62,25 +66,46 @@ function announce(kind: AnyKind, save: Save, outcome: Outcome<unknown>): Result 
   return outcome;
 }
 
+/** The server does not hold it. Its form is told once, and the app keeps looking for a while. */
+function concludeMissed(kind: AnyKind, save: Save): Result {
+  if (save.stage === 'sent') {
+    putSave({ ...save, stage: 'failed', missedAt: Date.now() });
+    return announce(kind, save, { type: 'missed' });
+  }
+  if (save.missedAt === undefined) putSave({ ...save, missedAt: Date.now() });
+  else if (Date.now() - save.missedAt < LATE_ARRIVAL_MS) return undefined;
+  else if (save.stage === 'withdrawn') dropSave(save);
+  else putSave({ ...save, missedAt: undefined });
+  return undefined;
+}
+
+async function concludeWithdrawn(
+  kind: AnyKind,
+  save: Save,
+  ending: Outcome<unknown>,
+): Promise<Result> {
+  if (ending.type === 'unknown') return ending;
+  try {
+    if (ending.type === 'saved') await kind.undo?.(save.input);
+  } catch (error) {
+    if (!isFinal(error)) return { type: 'unknown', error: error as Error };
+  }
+  if (latest(save)) dropSave(save);
+  if (ending.type === 'saved' && !kind.undo) {
+    showToast(t('saving.tooLate', { title: kind.title(save) }));
+  }
+  return undefined;
+}
+
 /** `ending` is what the server said, or would have said. */
 async function conclude(kind: AnyKind, tried: Save, ending: Outcome<unknown>): Promise<Result> {
   const save = latest(tried);
   if (!save) return undefined;
-  if (save.stage === 'withdrawn') {
-    if (ending.type === 'unknown') return ending;
-    try {
-      if (ending.type === 'saved') await kind.undo?.(save.input);
-    } catch (error) {
-      if (!isFinal(error)) return { type: 'unknown', error: error as Error };
-    }
-    if (latest(save)) dropSave(save);
-    if (ending.type !== 'saved' || kind.undo) return undefined;
-    showToast(t('saving.tooLate', { title: kind.title(save) }));
-    return undefined;
-  }
+  if (ending.type === 'missed') return concludeMissed(kind, save);
+  if (save.stage === 'withdrawn') return concludeWithdrawn(kind, save, ending);
   if (ending.type === 'unknown') return announce(kind, save, ending);
   if (ending.type !== 'saved') {
-    const current = ending.type === 'refused' && currentIn(ending.error);
+    const current = currentIn(ending.error);
     if (current) kind.onConflict?.(current);
     putSave({ ...save, stage: 'failed' });
     return announce(kind, save, ending);
@@ -144,7 +169,7 @@ export function advanceSave<Reply>(
   id: string,
 ): Promise<Outcome<Reply> | undefined> {
   const save = saveAt({ kind: kind.name, id });
-  if (!save || save.stage === 'failed') return Promise.resolve(undefined);
+  if (!save || (save.stage === 'failed' && !isInDoubt(save))) return Promise.resolve(undefined);
   const { ticket } = save;
   const result =
     underWay.get(ticket) ??

@@ -31,7 +31,7 @@ const KINDS: SaveKind<unknown, unknown>[] = [
   walkSave,
 ];
 
-/** Rejects while any result is still unknown. */
+/** Rejects while any result is unknown, or a missed save may still arrive. */
 async function advanceAll(): Promise<void> {
   const outcomes = await Promise.all(
     KINDS.flatMap((kind) =>
@@ -42,6 +42,8 @@ async function advanceAll(): Promise<void> {
     ),
   );
   for (const outcome of outcomes) if (outcome?.type === 'unknown') throw outcome.error;
+  const isAnyAwaited = useSaves.getState().saves.some(({ missedAt }) => missedAt !== undefined);
+  if (isAnyAwaited) throw new Error('A missed save may still arrive.');
 }
 
 function draftPhotos(): PhotoKey[] {

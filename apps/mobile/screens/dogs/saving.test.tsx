@@ -2,12 +2,14 @@
 import { dogsApi } from '@dos/core/api/dogs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Alert, Switch } from 'react-native';
+import { MyDogs } from '@/components/dogs/MyDogs';
 import { QuestionSheet } from '@/components/dogs/profile/QuestionSheet';
 import { useSavingUpkeep } from '@/hooks/saving/use-saving-upkeep';
 import { refresh } from '@/lib/api/cache';
 import { noteReachability } from '@/lib/api/connection';
 import { expireSession } from '@/stores/account/session-lifecycle';
 import { forgetUploads, useTransfers, useUploadedUrls } from '@/stores/photos/uploads';
+import { useSaves } from '@/stores/saving/saves';
 import { device, imageManipulator, picturesAt, willPick } from '@/test/fake-photos';
 import { FakeRefusal, patch } from '@/test/fake-server';
 import { rex } from '@/test/health';
@@ -135,6 +137,20 @@ describe('when another carer has edited too', () => {
     await screen.findByText(/^You can no longer edit this profile/);
     expect(screen.getByText('Mine')).toBeOnTheScreen();
   });
+
+  it('lists a draft under My dogs when its dog has left them', async () => {
+    await type('Name', 'Rexy');
+    screen.unmount();
+    server.on(dogsApi.mine, () => ({ items: [dog], nextCursor: null }));
+    renderScreen(MyDogs);
+    await act(() => refresh(dogsApi.mine));
+    await screen.findByText('Rex');
+    expect(screen.queryByText('No longer in your care')).toBeNull();
+
+    server.on(dogsApi.mine, () => ({ items: [], nextCursor: null }));
+    await act(() => refresh(dogsApi.mine));
+    await screen.findByRole('button', { name: /Rexy.*No longer in your care/ });
+  });
 });
 
 it('changes the unit of an estimate that was saved without one', async () => {
@@ -212,6 +228,55 @@ it('takes back a save that was discarded before its result was known', async () 
   await restartWithoutEditor();
   await reconnect();
   await waitFor(() => expect(dog.notes).toBe('Old'));
+});
+
+describe('a save that "did not go through"', () => {
+  let arriveLate;
+  const lookAgain = () =>
+    act(async () => [false, true].forEach((isReachable) => noteReachability(isReachable)));
+
+  async function discard() {
+    const alert = jest.spyOn(Alert, 'alert');
+    await press('Discard draft');
+    await act(async () => alert.mock.lastCall[2].find(({ text }) => text === 'Discard').onPress());
+  }
+
+  beforeEach(async () => {
+    const hold = (request) => {
+      arriveLate = () => update(request);
+      throw new TypeError('Network request failed');
+    };
+    server.on(dogsApi.update, jest.fn(update).mockImplementationOnce(hold));
+    await type(NOTES, 'Mine');
+    await press('Save changes');
+    await reconnect();
+    await screen.findByText('This did not go through. Try again.');
+  });
+
+  it('is seen to arrive late', async () => {
+    arriveLate();
+    await lookAgain();
+    await closed();
+    expect(server.requestsTo(dogsApi.update)).toHaveLength(1);
+  });
+
+  it('is taken back if it arrives after it was discarded', async () => {
+    await discard();
+    await lookAgain();
+    arriveLate();
+    expect(dog.notes).toBe('Mine');
+    await lookAgain();
+    await waitFor(() => expect(dog.notes).toBe('Old'));
+  });
+
+  it('is given up once it can no longer arrive, and undoes no later edit', async () => {
+    await discard();
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 3 * 60_000);
+    await lookAgain();
+    clock.mockRestore();
+    await waitFor(() => expect(useSaves.getState().saves).toEqual([]));
+    expect(server.requestsTo(dogsApi.update)).toHaveLength(1);
+  });
 });
 
 it('says so if the save is found while the user is asked about discarding it', async () => {
