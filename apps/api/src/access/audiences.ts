@@ -2,6 +2,7 @@ import type { Change, Subject } from '@dos/core/api/changes';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { isOpenInvite } from './carers';
+import { isOnShow } from './dogs';
 import { isUnblocked, isVisibleTo, type UserId } from './people';
 import { isInWalk } from './walks';
 
@@ -79,11 +80,16 @@ function listenersSharingWith(userId: UserId, now: Date, subjects = SHARED): SQL
   return sql.join(subjects.map(ofSubject), sql` union all `);
 }
 
+/** A dog that is hidden, or has died, leaves its walks as their other participants see them. */
+const walksShowing = (dogId: string): SQL => sql`
+  select walk_id from walk_companions join dogs on dogs.id = dog_id
+  where dog_id = ${dogId} and ${isOnShow}`;
+
 /** Records that a change to another can open or close to someone. */
 const DEPENDANTS: Partial<Record<Subject, (id: string, editorId: string, now: Date) => SQL>> = {
   dog: (id, _, now) => sql`
     ${listenersTo('invite', sql`select id from carers where dog_id = ${id}`, now)} union all
-    ${listenersTo('walk', sql`select walk_id from walk_companions where dog_id = ${id}`, now)}`,
+    ${listenersTo('walk', walksShowing(id), now)}`,
   // An invitation to a walk lasts as long as the friendship.
   friendship: (_, editorId, now) => listenersSharingWith(editorId, now, ['walk']),
   person: (id, editorId, now) => sql`

@@ -1,6 +1,7 @@
 import { WRITES } from '@dos/core/api/changes';
 import { afterAll, expect, it, vi } from 'vitest';
 import { ok, startTestServer } from '../../test/harness';
+import { addWalk } from '../../test/walks';
 import { createWorld, describedOperations } from '../../test/world';
 import { sendSignal } from '../realtime/signals';
 
@@ -122,6 +123,25 @@ it('tells a co-carer who muted carer notices that they were removed, and then no
   const edit = () => ok(owner.request(world.requestFor('PATCH /dogs/{id}')));
   expect(await heardDuring(world, edit)).toEqual(['owner:dog']);
 });
+
+it.each(['isHidden', 'hasDied'])(
+  'tells a walk when its dog leaves or returns by %s',
+  async (field) => {
+    const world = await createWorld(server);
+    const { owner, stranger } = world.users;
+    const { url } = world.requestFor('GET /dogs/{id}');
+    const walk = await addWalk(server, owner, { isOpen: true, dogIds: [url.split('/').at(-1)] });
+    await ok(stranger.post(`/walks/${walk.id}/join`, { dogIds: [] }));
+    await heardDuring(world, () => {});
+    const isHeard = async (edit) =>
+      (await heardDuring(world, () => ok(owner.patch(url, edit)))).includes('stranger:walk');
+
+    expect(await isHeard({ notes: 'Likes mud' })).toBe(false);
+    expect(await isHeard({ [field]: true })).toBe(true);
+    expect(await isHeard({ notes: 'Liked mud' })).toBe(false);
+    expect(await isHeard({ [field]: false })).toBe(true);
+  },
+);
 
 it('tells a blocked person only of what they lose or regain, and only once', async () => {
   const world = await quietWorld();

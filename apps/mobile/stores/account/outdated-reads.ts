@@ -41,7 +41,14 @@ const OUTDATED_READS: Record<Subject, Reads | 'everything'> = {
   dog: {
     byId: [dogsApi.read, carersApi.list],
     // Nearby leaves out the user's own dogs, and judges the others against them.
-    all: [dogsApi.mine, peopleApi.read, friendsApi.list, accountDataApi.dogsAtStake, ...NEARBY],
+    all: [
+      dogsApi.mine,
+      peopleApi.read,
+      friendsApi.list,
+      walksApi.read,
+      accountDataApi.dogsAtStake,
+      ...NEARBY,
+    ],
   },
   health: { byId: [healthApi.list], all: [] },
   invite: { all: [invitesApi.mine, carersApi.list] },

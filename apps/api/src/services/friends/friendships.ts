@@ -32,7 +32,7 @@ export function lockPair(tx: Database, a: string, b: string): Promise<void> {
   return lock(tx, 'pair', a, b);
 }
 
-function signalChange(tx: Database, { fromUserId, toUserId }: Parties): Promise<void> {
+function signalFriendship(tx: Database, { fromUserId, toUserId }: Parties): Promise<void> {
   const pair: [string, string] = [fromUserId, toUserId];
   return sendSignal(tx, { kind: 'friendship', userIds: pair, pair });
 }
@@ -54,7 +54,7 @@ async function changeStatus(
         isNull(notifications.readAt),
       ),
     );
-  await signalChange(tx, friendship);
+  await signalFriendship(tx, friendship);
 }
 
 /** Two people have one conversation, which opens again if they become friends again. */
@@ -148,7 +148,7 @@ export function requestFriendship(
       status: 'pending',
       updatedAt: now,
     });
-    await signalChange(tx, request);
+    await signalFriendship(tx, request);
     await notify(tx, {
       recipients: [userId],
       topic: 'friends',
