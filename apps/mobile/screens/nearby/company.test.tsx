@@ -5,7 +5,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Dimensions, Share } from 'react-native';
+import { AccountContext, useAccountQuery } from '@/hooks/account/use-account';
 import { noteReachability } from '@/lib/api/connection';
+import { DogProfileScreen } from '@/screens/dogs/DogProfileScreen';
 import { expireSession } from '@/stores/account/session-lifecycle';
 import { NO_FILTERS } from '@/stores/nearby/filters';
 import { setCompact, setFilters, setForDog, setRadius, setSort } from '@/stores/nearby/search';
@@ -209,6 +211,31 @@ it("drops a visited town's dogs on the way back home", async () => {
   expect(shownNames()).toEqual([]);
   await act(async () => answer(pageOf(neighbour(2, 'Pip'))));
   await button(/^Pip, /);
+});
+
+it("never gives a visited dog's profile the distance from the visited town", async () => {
+  await expireSession();
+  await signIn({ visiting: { approxLat: 53.801, approxLng: -1.549, areaName: 'Leeds' } });
+  server.on(nearbyApi.dogs, pageOf(rex));
+  renderScreen(Nearby);
+  await button(/^Rex, .*~2 km/);
+  screen.unmount();
+
+  let answer;
+  server.on(dogsApi.read, () => new Promise((resolve) => (answer = resolve)));
+  function Profile(props) {
+    return (
+      <AccountContext value={useAccountQuery().data}>
+        <DogProfileScreen {...props} />
+      </AccountContext>
+    );
+  }
+  renderScreen(Profile, { dogId: rex.id });
+  await screen.findByRole('heading', { name: 'Rex' });
+  expect(screen.queryByText(/ km/)).toBeNull();
+  await waitFor(() => expect(answer).toBeDefined());
+  await act(async () => answer({ ...rex, distanceKm: 272 }));
+  await screen.findByText('~272 km from home');
 });
 
 it("gives the first owner in town the phone's share sheet, and a switch that is off", async () => {

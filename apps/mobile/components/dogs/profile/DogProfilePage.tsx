@@ -1,5 +1,6 @@
 import { isCaredFor, type Dog } from '@dos/core/api/dogs';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DogPlaceholder } from '@/components/dogs/DogPlaceholder';
@@ -12,6 +13,7 @@ import { Inline } from '@/components/ui/Inline';
 import { Stack } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/account/use-account';
 import { dogSummary } from '@/hooks/dogs/detail-wording';
 import { distanceLabel } from '@/lib/i18n/distance-label';
 import { size, space } from '@/theme/tokens';
@@ -30,10 +32,12 @@ interface Props {
 }
 
 export function DogProfilePage({ dog, staleNote }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { visiting } = useAccount();
   const { top } = useSafeAreaInsets();
   const height = Math.min(HERO.most, Math.max(HERO.least, useWindowDimensions().width));
   const [isPastHero, setIsPastHero] = useState(false);
-  const distanceKm = isCaredFor(dog) ? null : dog.distanceKm;
+  const distance = !isCaredFor(dog) && dog.distanceKm !== null && distanceLabel(dog.distanceKm);
   const isLiving = !(isCaredFor(dog) && dog.hasDied);
   return (
     <Page
@@ -64,7 +68,12 @@ export function DogProfilePage({ dog, staleNote }: Props): ReactNode {
             <Text colour="secondary" style={styles.summary}>
               {dogSummary(dog)}
             </Text>
-            {distanceKm !== null && <Tag label={distanceLabel(distanceKm)} icon="location" />}
+            {distance && (
+              <Tag
+                label={visiting ? t('nearby.visit.fromHome', { distance }) : distance}
+                icon="location"
+              />
+            )}
           </Inline>
         </View>
         {staleNote}
