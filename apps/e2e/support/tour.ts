@@ -19,6 +19,16 @@ export async function tourOf({ owner, business, newcomer }) {
   const openWalk = await firstId(owner, '/nearby/walks', ({ myStatus }) => myStatus !== 'going');
   const listing = await firstId(business, '/me/businesses');
 
+  /** Another phone changes the hours while they are being edited here. */
+  async function clashOverHours(page) {
+    await page.getByLabel('Hours', { exact: true }).fill('Weekdays, 8 to 6');
+    const { hours } = await business.call('GET', `/businesses/${listing}`);
+    const theirs = hours === 'Every day, 9 to 5' ? 'Every day, 9 to 4' : 'Every day, 9 to 5';
+    await business.call('PATCH', `/businesses/${listing}`, { hours: theirs });
+    await button(/^Save$/)(page);
+    await page.getByRole('radio', { name: `Saved now, ${theirs}` }).waitFor();
+  }
+
   const signedOut = [
     ['sign-in', ''],
     [
@@ -102,6 +112,7 @@ export async function tourOf({ owner, business, newcomer }) {
     ['listing-editor', `listing-editor/${listing}`],
     ['announcements', `business/${listing}/announcements`],
     ['statistics', `business/${listing}/statistics`],
+    ['conflict', `listing-editor/${listing}`, clashOverHours],
   ];
   return [
     [null, signedOut],
