@@ -1,4 +1,3 @@
-import { dogsApi } from '@dos/core/api/dogs';
 import type { Refusal } from '@dos/core/api/errors';
 import { healthApi, healthEntry, type HealthEntry } from '@dos/core/api/health';
 import {
@@ -11,7 +10,6 @@ import {
 import { t } from 'i18next';
 import { openSubject } from '@/hooks/inbox/open-subject';
 import { keepTrying } from '@/hooks/saving/keep-trying';
-import { refresh } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
 import { currentIn, isFinal, isRefusal } from '@/lib/api/failures';
 import { showToast } from '@/lib/toast';
@@ -48,7 +46,6 @@ function flag({ id, dogId, entry }: QueuedEdit, refusal: Refusal): void {
   const reason = current ? t('saving.entryConflict') : message;
   const problem = code === 'not_found' ? t('health.notFound') : reason;
   updateHealthQueue((queue) => withRefused(queue, id, problem));
-  if (code === 'not_found') void refresh(dogsApi.mine);
   showToast(t('health.refusedToast', { title: entry.title }), {
     tone: 'error',
     action: {
