@@ -18,8 +18,10 @@ import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { SettingsScreen } from '@/screens/account/SettingsScreen';
 import { ListingEditorScreen } from '@/screens/businesses/ListingEditorScreen';
 import { HealthEntryScreen } from '@/screens/health/HealthEntryScreen';
+import { NewWalkScreen } from '@/screens/walks/NewWalkScreen';
 import { useSession } from '@/stores/account/session';
 import { useHealthQueue } from '@/stores/health/queue';
+import { putSave } from '@/stores/saving/saves';
 import { device, picturesAt, willPick } from '@/test/fake-photos';
 import { FakeRefusal, patch } from '@/test/fake-server';
 import { entryOf, launchApp, serveRecord } from '@/test/health';
@@ -143,6 +145,18 @@ it('opens a listing on current data, and asks about a field that both phones cha
   await press('Save this choice');
   await waitFor(() => expect(goBack).toHaveBeenCalled());
   expect(listing).toMatchObject({ name: 'Suds & Snouts', hours: 'Mine' });
+});
+
+it('brings a failed walk back only for the friend whom it invited', async () => {
+  const form = { values: { title: 'With Sam', inviteeIds: ['sam'] }, base: {} };
+  const failed = { id: 'walk', ticket: 'one', input: {}, photoKeys: [], stage: 'failed' };
+  putSave({ ...failed, kind: 'walk', subject: 'sam', form });
+  show(NewWalkScreen, { inviteeId: 'kim', title: 'With Kim' });
+  await screen.findByDisplayValue('With Kim');
+  screen.unmount();
+
+  show(NewWalkScreen, { inviteeId: 'sam' });
+  await screen.findByDisplayValue('With Sam');
 });
 
 describe('a health entry', () => {

@@ -45,5 +45,6 @@ export const walkSave: SaveKind<PlannedWalk & { isRepeat: boolean }, Walk> = {
   undo: async ({ isRepeat, id }) => isRepeat || request(walksApi.cancel, { params: { id } }),
   onSaved: (walk) => cacheReply(walksApi.read, { params: { id: walk.id } }, walk),
   title: () => t('saving.titles.walk'),
-  reopen: () => navigationRef.navigate('NewWalk'),
+  reopen: ({ subject }) =>
+    navigationRef.navigate('NewWalk', subject ? { inviteeId: subject } : undefined),
 };

@@ -30,6 +30,7 @@ export function NewWalkScreen({ navigation, route }: ScreenProps<'NewWalk'>): Re
   const { id, form, saving } = useSavedForm({
     kind: walkSave,
     schema: walkForm,
+    subject: route.params?.inviteeId,
     initial: startingWalk(route.params),
     toInput: (walk, { id, base }) => ({
       ...walk,
