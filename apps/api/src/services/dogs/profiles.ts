@@ -56,7 +56,7 @@ export function selectHousemates(db: Database, { id, ownerId }: DogProfile): Pro
 export type NeighbourRow = Omit<NeighbourDog, 'distanceKm'> & { cell: Cell | null };
 
 /** All but the distance, which is worked out from the owner's cell. */
-export function neighbourColumns(viewerId: UserId): JsonFields {
+function neighbourColumns(viewerId: UserId): JsonFields {
   return {
     ...listedColumns,
     isFavourite: exists(sql`(

@@ -5,7 +5,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 
 /** In days since 1970, as records have it. */
-export const dayNumber = (date: CalendarDate): number => Date.parse(date) / millisecondsInDay;
+const dayNumber = (date: CalendarDate): number => Date.parse(date) / millisecondsInDay;
 
 /** A viewer's today, in the numbers that records are held against. */
 export class Day {
