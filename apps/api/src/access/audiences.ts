@@ -47,7 +47,7 @@ const AUDIENCES: Record<Subject, Audience | null> = {
   conversation: pairsOf(sql`conversations`, sql`first_user_id`, sql`second_user_id`),
   walk: () => sql`
     select walks.id, walker.user_id from walks join walk_participants walker on walk_id = walks.id
-    where ${isInWalk(sql`walker.user_id`)}`,
+    where ${isInWalk(sql`walker.user_id`, sql`walker.status`)}`,
   business: () => sql`select id, owner_id as user_id from businesses`,
   review: () => sql`
     select reviews.id, user_id from reviews join businesses on businesses.id = business_id,

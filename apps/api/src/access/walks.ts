@@ -1,7 +1,7 @@
 import { limits } from '@dos/core/limits';
 import { cellsWithin } from '@dos/core/places/distance';
 import { subMinutes } from 'date-fns/subMinutes';
-import { exists, gt, sql, type SQL } from 'drizzle-orm';
+import { eq, exists, gt, sql, type SQL } from 'drizzle-orm';
 import { walks, type walkParticipants } from '../db/schema/walks';
 import { areFriends, isVisibleTo, type UserId } from './people';
 import type { Viewer } from './viewer';
@@ -24,10 +24,15 @@ export function isNotOver(now: Date): SQL {
     and ${walks.startAt} + ${walks.durationMin} * interval '1 minute' > ${now.toISOString()})`;
 }
 
-/** The user is going, or has an invitation, which lasts as long as the friendship behind it. */
-export function isInWalk(userId: UserId): SQL {
-  return sql`(${isVisibleTo(userId, walks.organizerId)} and (${attends(userId, 'going')}
-    or (${attends(userId, 'invited')} and ${areFriends(userId, walks.organizerId)})))`;
+/**
+ * The user is going, or has an invitation, which lasts as long as the friendship behind it. A query
+ * that has joined their row of `walk_participants` passes its `status`, to save looking it up.
+ */
+export function isInWalk(userId: UserId, status?: SQL): SQL {
+  const is = (attendance: Attendance): SQL =>
+    status ? eq(status, attendance) : attends(userId, attendance);
+  return sql`(${isVisibleTo(userId, walks.organizerId)} and (${is('going')}
+    or (${is('invited')} and ${areFriends(userId, walks.organizerId)})))`;
 }
 
 /** The walk is open, still on and near the viewer. It may yet be hidden from them. */
