@@ -1,8 +1,8 @@
 import type { Category } from '@dos/core/api/businesses/listings';
-import type { Cell } from '@dos/core/places/grid';
+import { cellAt, cellColumn, cellRow, type Cell } from '@dos/core/places/grid';
 import { and, count, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { isListedFor, type Business } from '../../access/businesses';
-import { onlyRow, preparedVariants, type Database } from '../../db/database';
+import { onlyRow, opaqueParameter, preparedVariants, type Database } from '../../db/database';
 import { businesses } from '../../db/schema/businesses';
 import type { CellRun } from './cell-runs';
 
@@ -54,6 +54,42 @@ export async function countListingsPerCell(
     category,
     firsts: runs.map(({ first }) => first),
     lasts: runs.map(({ last }) => last),
+  });
+  return onlyRow(rows).counts ?? [];
+}
+
+const sampleStatement = preparedVariants('listings_nearest', (db, switches: Switches, name) => {
+  const side = (isOnSide: SQL, order: SQL): SQL => sql`(
+    select cell from ${businesses} where ${and(isOnSide, isInCategory(switches))}
+    order by ${order} limit ${opaqueParameter('limit', 'int')})`;
+  const runs = ['firsts', 'middles', 'lasts'].map((list) => opaqueParameter(list, 'int[]'));
+  return db
+    .select({ counts: sql<[Cell, number][] | null>`json_agg(array[cell, listings])` })
+    .from(
+      sql`(select cell, count(*) listings
+        from unnest(${sql.join(runs, sql`, `)}) run (first, middle, last), lateral (
+          ${side(sql`cell >= run.middle and cell <= run.last`, sql`cell`)} union all
+          ${side(sql`cell >= run.first and cell < run.middle`, sql`cell desc`)}) nearest
+        group by cell) occupied`,
+    )
+    .prepare(name);
+});
+
+/** As `countListingsPerCell`, but of each run only `limit` listings on either side of the origin. */
+export async function countNearestPerCell(
+  db: Database,
+  { category }: ListingScope,
+  runs: CellRun[],
+  { origin, limit }: { origin: Cell; limit: number },
+): Promise<[Cell, number][]> {
+  const middleOf = ({ first, last }: CellRun): Cell =>
+    Math.min(last, Math.max(first, cellAt(cellRow(first), cellColumn(origin))));
+  const rows = await sampleStatement(db, { hasCategory: category !== undefined }).execute({
+    category,
+    firsts: runs.map(({ first }) => first),
+    middles: runs.map(middleOf),
+    lasts: runs.map(({ last }) => last),
+    limit,
   });
   return onlyRow(rows).counts ?? [];
 }

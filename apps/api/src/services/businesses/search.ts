@@ -12,6 +12,7 @@ import { mapPage, readCursor, toPage } from '../../db/paging';
 import {
   BEFORE_EVERY_ID,
   countListingsPerCell,
+  countNearestPerCell,
   readListingsInCells,
   type ListingScope,
 } from './cell-queries';
@@ -21,11 +22,44 @@ import { toListing } from './listing-shapes';
 // The search widens until it has a page, so a city reads a few cells and open country reads a wide
 // but empty stretch of the index. The order is distance, then cell, then id.
 
-const REACHES_KM = [3, 12, 50, limits.serviceKm];
+const NEAR_STEPS_KM = [3, 12];
+const WIDE_REACHES_KM = [50, limits.serviceKm];
 const cursorKey = z.tuple([cellNumber, id]);
 
 function nearestFirst(a: CellInRange, b: CellInRange): number {
   return a.distance - b.distance || a.cell - b.cell;
+}
+
+function withDistances(
+  origin: Cell,
+  counts: [Cell, number][],
+): (CellInRange & { count: number })[] {
+  return counts.map(([cell, count]) => ({ cell, count, distance: cellDistance(origin, cell) }));
+}
+
+/**
+ * The reaches to try, in order. A wide one may hold a whole city, so a look at the near end of each
+ * row comes first, and says how far the page is likely to reach.
+ */
+async function* reachesKm(
+  db: Database,
+  origin: Cell,
+  scope: ListingScope,
+  limit: number,
+): AsyncGenerator<number> {
+  const startKm = cellDistance(origin, scope.after.cell);
+  yield* NEAR_STEPS_KM.map((km) => Math.min(startKm + km, limits.serviceKm));
+  for (const wideKm of WIDE_REACHES_KM.filter((km) => km >= startKm)) {
+    const runs = cellRunsAround(origin, wideKm);
+    const nearest = withDistances(
+      origin,
+      await countNearestPerCell(db, scope, runs, { origin, limit }),
+    );
+    let passed = 0;
+    const likely = nearest.sort(nearestFirst).find(({ count }) => (passed += count) >= limit);
+    if (likely) yield Math.min(likely.distance, wideKm);
+    if (likely || wideKm === limits.serviceKm) yield wideKm;
+  }
 }
 
 async function nearestListings(
@@ -37,9 +71,10 @@ async function nearestListings(
   const start = { cell: scope.after.cell, distance: cellDistance(origin, scope.after.cell) };
   const listings: Business[] = [];
   let readUpToKm = -1;
-  for (const reachKm of REACHES_KM.filter((km) => km >= start.distance)) {
-    const unread = (await countListingsPerCell(db, scope, cellRunsAround(origin, reachKm)))
-      .map(([cell, count]) => ({ cell, count, distance: cellDistance(origin, cell) }))
+  for await (const reachKm of reachesKm(db, origin, scope, wanted)) {
+    if (reachKm <= readUpToKm) continue;
+    const counts = await countListingsPerCell(db, scope, cellRunsAround(origin, reachKm));
+    const unread = withDistances(origin, counts)
       .filter(({ distance }) => distance > readUpToKm && distance <= reachKm)
       .filter((place) => nearestFirst(place, start) >= 0);
     const missing = wanted - listings.length;
