@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { open, rm, writeFile } from 'node:fs/promises';
+import { open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import pLimit from 'p-limit';
+
+/** However many streams arrive, they then take one thread and one chunk's work at a time. */
+const inTurn = pLimit(1);
 
 /**
  * Keeps a stream's bytes on disk, instead of in memory, until `use` asks for them. The file has no
@@ -15,7 +19,7 @@ export async function withSpooled<Result>(
   const file = await open(path, 'wx+', 0o600);
   try {
     await rm(path);
-    await writeFile(file, source);
+    for await (const chunk of source) await inTurn(() => file.writeFile(chunk));
     return await use(async () => {
       const bytes = Buffer.alloc((await file.stat()).size);
       await file.read(bytes, 0, bytes.length, 0);

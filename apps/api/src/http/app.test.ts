@@ -69,11 +69,12 @@ it('counts signed-in requests by account, and the rest by address', async () => 
   const statusesOf = async (count, client, url) =>
     new Set(await Promise.all(Array.from({ length: count }, () => statusOf(client, url))));
 
-  expect(await statusesOf(REQUESTS_PER_WINDOW.account, busy, '/undeclared')).toEqual(
-    new Set([200]),
-  );
+  const allowed = await Promise.all([
+    statusesOf(REQUESTS_PER_WINDOW.account, busy, '/undeclared'),
+    statusesOf(REQUESTS_PER_WINDOW.address, guest, '/me'),
+  ]);
+  expect(allowed).toEqual([new Set([200]), new Set([401])]);
   expect(await statusOf(busy, '/me', '192.0.2.2')).toBe(429);
-  expect(await statusesOf(REQUESTS_PER_WINDOW.address, guest, '/me')).toEqual(new Set([401]));
   expect(await statusOf(guest, '/nowhere')).toBe(429);
   expect(await statusOf(neighbour, '/me')).toBe(200);
   expect(await statusOf(guest, '/healthz')).toBe(200);

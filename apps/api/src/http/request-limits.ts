@@ -6,8 +6,9 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 /** An address is allowed more, since many phones can share one and photos come without a session. */
 export const REQUESTS_PER_WINDOW = { account: 500, address: 2000 };
-/** Short, so that a whole allowance spent at once holds others up only briefly. */
 const WINDOW_MS = 10_000;
+/** This share of an allowance is served at once, and the rest no faster than over half a window. */
+const BURST_SHARE = 0.2;
 
 /** A client that ignores this many refusals waits for each further one, which slows its loop. */
 const PROMPT_REFUSALS = 20;
@@ -18,6 +19,12 @@ function callerOf({ viewer, ip, routeOptions }: FastifyRequest): string {
   if (viewer) return viewer.id;
   // Counted apart, so that a monitor hears the truth from an address that is busy.
   return normalizeIP(ip) + (routeOptions.url === systemApi.health.path ? ' health' : '');
+}
+
+/** Spaces a burst out, so that other people's requests do not queue behind it. */
+function msUntilDue({ max, remaining, ttl }: Record<'max' | 'remaining' | 'ttl', number>): number {
+  const spentShare = 1 - remaining / max;
+  return ((spentShare - BURST_SHARE) * WINDOW_MS) / 2 - (WINDOW_MS - ttl);
 }
 
 function tooMany(waitMs: number): Refusal {
@@ -50,7 +57,11 @@ export async function addRequestLimits(
   let held = 0;
   return async (request) => {
     const tally = await count(request);
-    if (tally.isAllowed || !tally.isExceeded) return;
+    if (tally.isAllowed) return;
+    if (!tally.isExceeded) {
+      const earlyMs = msUntilDue(tally);
+      return earlyMs > 0 ? sleep(earlyMs) : undefined;
+    }
     if (tally.isBanned && held < MOST_HELD) {
       held++;
       await sleep(HOLD_MS);
