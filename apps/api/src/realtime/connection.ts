@@ -46,9 +46,12 @@ export class Connection {
         if (--unanswered === 0 && !this.isDismissed && socket.isPaused) socket.resume();
       });
     });
-    for (const event of ['ping', 'pong']) {
-      socket.on(event, () => (this.isDismissed ? socket.pause() : onControlFrame()));
-    }
+    socket.on('pong', () => (this.isDismissed ? socket.pause() : onControlFrame()));
+    socket.on('ping', (payload) => {
+      if (this.isDismissed) return socket.pause();
+      socket.pong(payload);
+      onControlFrame();
+    });
   }
 
   send(frame: ServerFrame): void {
@@ -56,11 +59,15 @@ export class Connection {
     else if (this.isOpen) this.socket.send(JSON.stringify(frame));
   }
 
-  /** Closes it whether or not the peer agrees, and answers nothing more. */
-  dismiss(code: number): void {
+  /** Answers nothing more and, after `waitMs`, closes it whether or not the peer agrees. */
+  dismiss(code: number, waitMs = 0): void {
     if (this.isDismissed) return;
     this.isDismissed = true;
-    this.socket.close(code);
-    setTimeout(() => this.socket.terminate(), PARTING_MS).unref();
+    const close = (): void => {
+      this.socket.close(code);
+      setTimeout(() => this.socket.terminate(), PARTING_MS).unref();
+    };
+    if (waitMs > 0) setTimeout(close, waitMs).unref();
+    else close();
   }
 }

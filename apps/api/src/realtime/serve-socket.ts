@@ -12,6 +12,8 @@ import { readFrame } from './frames';
 import type { Roster } from './roster';
 
 export const AUTH_TIMEOUT_MS = 10_000;
+/** A flooding socket is left unread this long before it is closed, or it would be back at once. */
+const HOLD_MS = 1000;
 
 /** What all of a server's sockets share. */
 interface Shared {
@@ -67,7 +69,8 @@ export function serveSocket(
     const { code, body } = toRefusal(error);
     connection.send({ type: 'error', id, ...body });
     if (code === 'unauthenticated') connection.dismiss(CLOSE_CODES.unauthenticated);
-    else if (!sessionToken) connection.dismiss(CLOSE_CODES.refused);
+    else if (!sessionToken)
+      connection.dismiss(CLOSE_CODES.refused, code === 'rate_limited' ? HOLD_MS : 0);
   }
 
   connection.read({
@@ -75,10 +78,10 @@ export function serveSocket(
       const { id, frame } = readFrame(bytes);
       const excess = frameLimit?.(sender);
       await answer(excess?.refusal ?? frame).catch((error: Error) => refuse(id, error));
-      if (excess?.isFlood) connection.dismiss(CLOSE_CODES.refused);
+      if (excess?.isFlood) connection.dismiss(CLOSE_CODES.refused, HOLD_MS);
     },
     onControlFrame() {
-      if (frameLimit?.(sender)?.isFlood) connection.dismiss(CLOSE_CODES.refused);
+      if (frameLimit?.(sender)?.isFlood) connection.dismiss(CLOSE_CODES.refused, HOLD_MS);
     },
   });
   connection.socket.once('close', () => clearTimeout(authTimeout));

@@ -13,8 +13,13 @@ const UNREAD_FRAME_BYTES = 4 * limits.jsonBytes;
 
 export const socketRoutes: Routes = async (app, context) => {
   await app.register(websocket, {
-    // Each frame gets a turn of the event loop to itself, so a burst lets requests in between.
-    options: { maxPayload: UNREAD_FRAME_BYTES, allowSynchronousEvents: false },
+    options: {
+      maxPayload: UNREAD_FRAME_BYTES,
+      // Each frame gets a turn of the event loop to itself, so a burst lets requests in between.
+      allowSynchronousEvents: false,
+      // `Connection` answers pings, so that it can stop.
+      autoPong: false,
+    },
     // `ws` has already closed the socket, with the code that says why.
     errorHandler: (err) => context.log.debug({ err }, 'A socket failed'),
     // A phone that has lost its signal would hold up a closing handshake, and so the shutdown.
