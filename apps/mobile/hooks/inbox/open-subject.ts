@@ -1,5 +1,9 @@
+import { visitingApi } from '@dos/core/api/nearby';
 import type { PushSubject } from '@/hooks/inbox/push/push';
+import { request } from '@/lib/api/client';
 import { navigationRef, whenNavigable } from '@/lib/navigation-ref';
+import { showFailure } from '@/lib/toast';
+import { cachedAccount } from '@/stores/account/cache-upkeep';
 import { showNewestDogs } from '@/stores/nearby/search';
 
 const OPENERS: Record<PushSubject['type'], (id: string) => void> = {
@@ -12,6 +16,8 @@ const OPENERS: Record<PushSubject['type'], (id: string) => void> = {
   business: (businessId) => navigationRef.navigate('Listing', { businessId }),
   export: () => navigationRef.navigate('DataExport'),
   nearby() {
+    // The news is of dogs near home.
+    if (cachedAccount()?.visiting) request(visitingApi.end, {}).catch(showFailure);
     showNewestDogs();
     navigationRef.navigate('Tabs', { screen: 'Nearby' }, { pop: true });
   },

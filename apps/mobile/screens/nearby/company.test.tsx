@@ -6,7 +6,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Dimensions, Share } from 'react-native';
 import { AccountContext, useAccountQuery } from '@/hooks/account/use-account';
+import { openSubject } from '@/hooks/inbox/open-subject';
 import { noteReachability } from '@/lib/api/connection';
+import { navigationRef } from '@/lib/navigation-ref';
 import { DogProfileScreen } from '@/screens/dogs/DogProfileScreen';
 import { expireSession } from '@/stores/account/session-lifecycle';
 import { NO_FILTERS } from '@/stores/nearby/filters';
@@ -211,6 +213,20 @@ it("drops a visited town's dogs on the way back home", async () => {
   expect(shownNames()).toEqual([]);
   await act(async () => answer(pageOf(neighbour(2, 'Pip'))));
   await button(/^Pip, /);
+});
+
+it('goes back home to show the new dogs that a notification tells of', async () => {
+  jest.spyOn(navigationRef, 'isReady').mockReturnValueOnce(true);
+  jest.spyOn(navigationRef, 'navigate').mockImplementationOnce(() => {});
+  await expireSession();
+  await signIn({ visiting: { approxLat: 53.801, approxLng: -1.549, areaName: 'Leeds' } });
+  renderScreen(Nearby);
+  await screen.findByText(/^You're looking around Leeds/);
+  server.on(visitingApi.end, () => (server.on(profileApi.read, account), account));
+
+  await act(async () => openSubject({ type: 'nearby', id: account.id }));
+  await button('Your area: London');
+  await expectAsked({ sort: 'newest' });
 });
 
 it("never gives a visited dog's profile the distance from the visited town", async () => {
