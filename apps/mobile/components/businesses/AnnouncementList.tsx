@@ -22,7 +22,10 @@ export function AnnouncementList({ businessId }: Props): ReactNode {
       query={announcements}
       header={
         <Stack gap="xl">
-          <AnnouncementForm businessId={businessId} lastSentAt={announcements.data?.[0]?.sentAt} />
+          {/* Only the history can tell whether today's has been sent. */}
+          {announcements.data && (
+            <AnnouncementForm businessId={businessId} lastSentAt={announcements.data[0]?.sentAt} />
+          )}
           <Section title={t('businesses.console.announcements.history')}>{null}</Section>
         </Stack>
       }

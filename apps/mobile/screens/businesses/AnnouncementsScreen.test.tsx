@@ -1,6 +1,6 @@
 import { announcementsApi } from '@dos/core/api/businesses/announcements';
 import { billingApi } from '@dos/core/api/businesses/billing';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeRefusal } from '@/test/fake-server';
 import { renderScreen, server, signIn } from '@/test/phone';
 import { AnnouncementsScreen } from './AnnouncementsScreen';
@@ -89,4 +89,20 @@ it('keeps new words when it turns out that the first try went out', async () => 
 
   expect(await screen.findByText(/^Your first try had already gone out/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Announcement')).toHaveDisplayValue('Open day on Sunday');
+});
+
+it('offers no form while a slow history may still say that it must wait', async () => {
+  await signIn();
+  server.on(billingApi.read, ACTIVE);
+  let answer;
+  server.on(announcementsApi.list, () => new Promise((resolve) => (answer = resolve)));
+  renderScreen(AnnouncementsScreen, { businessId });
+  await waitFor(() => expect(answer).toBeDefined());
+  await screen.findByText('Sent');
+  expect(screen.queryByLabelText('Announcement')).toBeNull();
+
+  const sentAt = new Date().toISOString();
+  const sent = { id: businessId, businessId, text: 'Open day', radiusKm: 5, sentAt };
+  answer({ items: [sent], nextCursor: null });
+  expect(await screen.findByText(/^You can send your next/)).toBeOnTheScreen();
 });
