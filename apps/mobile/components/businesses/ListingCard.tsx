@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 import { CATEGORY_ICONS } from './category-icons';
@@ -19,6 +20,7 @@ interface Props {
 
 export function ListingCard({ listing, onPress }: Props): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [cover] = listing.photoUrls;
   return (
     <Card flush>
@@ -27,15 +29,17 @@ export function ListingCard({ listing, onPress }: Props): ReactNode {
         onPress={() => onPress()}
         style={styles.row}
       >
-        <View style={styles.tile}>
-          {cover ? (
-            <Photo url={cover} size="thumb" style={StyleSheet.absoluteFill} />
-          ) : (
-            <Icon name={CATEGORY_ICONS[listing.category]} size={28} colour="blue" />
-          )}
-        </View>
+        {!hasLargeText && (
+          <View style={styles.tile}>
+            {cover ? (
+              <Photo url={cover} size="thumb" style={StyleSheet.absoluteFill} />
+            ) : (
+              <Icon name={CATEGORY_ICONS[listing.category]} size={28} colour="blue" />
+            )}
+          </View>
+        )}
         <View style={styles.words}>
-          <Text strong numberOfLines={2}>
+          <Text strong numberOfLines={hasLargeText ? 4 : 2}>
             {listing.name}
           </Text>
           <Text variant="footnote" colour="secondary">

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import { formatRecency } from '@/lib/i18n/relative-time';
 import { space } from '@/theme/tokens';
 
@@ -19,6 +20,7 @@ interface Props {
 export function ConversationCard({ conversation }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { id, person, isOpen, lastMessage, unreadCount } = conversation;
 
   function preview(): string {
@@ -36,8 +38,12 @@ export function ConversationCard({ conversation }: Props): ReactNode {
       >
         <Avatar person={person} size={48} />
         <View style={styles.words}>
-          <Inline>
-            <Text strong numberOfLines={1} style={styles.grow}>
+          <Inline style={hasLargeText && styles.wraps}>
+            <Text
+              strong
+              numberOfLines={hasLargeText ? 2 : 1}
+              style={hasLargeText ? styles.wide : styles.grow}
+            >
               {person.displayName}
             </Text>
             {lastMessage && (
@@ -77,4 +83,6 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   grow: { flex: 1 },
+  wide: { flexGrow: 1, flexShrink: 1 },
+  wraps: { flexWrap: 'wrap', rowGap: 0 },
 });

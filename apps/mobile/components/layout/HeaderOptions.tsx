@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Inline } from '@/components/ui/Inline';
+import { GROWTH, GrowthLimit } from '@/components/ui/text-growth';
 import { space } from '@/theme/tokens';
 
 interface Props {
@@ -16,7 +17,13 @@ export function HeaderOptions({ title, children }: Props): ReactNode {
   useLayoutEffect(() => {
     navigation.setOptions({
       ...(title !== undefined && { title }),
-      headerRight: children ? () => <Inline style={edgeGap}>{children}</Inline> : undefined,
+      headerRight: children
+        ? () => (
+            <GrowthLimit value={GROWTH.confined}>
+              <Inline style={edgeGap}>{children}</Inline>
+            </GrowthLimit>
+          )
+        : undefined,
     });
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, title, children]);

@@ -17,7 +17,7 @@ export function TabPage({ title, action, children }: Props): ReactNode {
   return (
     <View style={[styles.page, { paddingTop }]}>
       <View style={styles.header}>
-        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text role="heading" variant="largeTitle" style={styles.title}>
           {title}
         </Text>
         {action}

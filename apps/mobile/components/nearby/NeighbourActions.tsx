@@ -57,14 +57,16 @@ export function NeighbourActions({ dog }: Props): ReactNode {
             via={{ dogs: [dog] }}
             style={styles.friend}
           />
-          <Heart dog={dog} />
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('nearby.moreAbout')}
-            colour="text"
-            ground="fill"
-            onPress={() => setIsMenuOpen(true)}
-          />
+          <Inline gap="xs">
+            <Heart dog={dog} />
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('nearby.moreAbout')}
+              colour="text"
+              ground="fill"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </Inline>
         </Inline>
         {isFriend && <InviteToWalk friendId={owner.id} dogIds={[dog.id]} />}
       </Stack>
@@ -81,5 +83,5 @@ export function NeighbourActions({ dog }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  friend: { flexGrow: 1, maxWidth: '100%', marginRight: space.xs },
+  friend: { flexGrow: 1, marginRight: space.xs },
 });

@@ -10,6 +10,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { cardWording, spokenName } from '@/hooks/dogs/card-wording';
 import type { OwnDogs } from '@/hooks/nearby/use-own-dogs';
+import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 import { FitHints } from './FitHints';
@@ -28,6 +29,7 @@ interface Props {
 export function NeighbourRow({ dog, ownDogs }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const [cover] = dog.photoUrls;
   const { summary, distance, build, marks, tags } = cardWording(dog, MOST_TAGS);
   const glance = `${distance} · ${build}`;
@@ -35,7 +37,7 @@ export function NeighbourRow({ dog, ownDogs }: Props): ReactNode {
   const open = (): void => navigation.navigate('Dog', { dogId: dog.id });
 
   return (
-    <Card flush style={styles.row}>
+    <Card flush style={[styles.row, hasLargeText && styles.column]}>
       <Tappable aria-hidden tabIndex={-1} onPress={open} style={styles.picture}>
         {cover ? (
           <Photo url={cover} size="thumb" focus={dog.coverFocus} style={StyleSheet.absoluteFill} />
@@ -50,7 +52,7 @@ export function NeighbourRow({ dog, ownDogs }: Props): ReactNode {
           </View>
         ))}
       </Tappable>
-      <View style={styles.words}>
+      <View style={[styles.words, hasLargeText && styles.underPicture]}>
         <Tappable aria-label={spoken} onPress={open}>
           <View style={styles.title}>
             <Text strong numberOfLines={1} style={styles.name}>
@@ -78,7 +80,7 @@ export function NeighbourRow({ dog, ownDogs }: Props): ReactNode {
         </Tappable>
         <FitHints small dog={dog} ownDogs={ownDogs} />
       </View>
-      <View style={styles.actions}>
+      <View style={hasLargeText ? styles.besidePicture : styles.actions}>
         <Heart dog={dog} />
         <FriendButton iconOnly person={dog.owner} link={dog.friendship} via={{ dogs: [dog] }} />
       </View>
@@ -102,7 +104,10 @@ const useStyles = paletteStyles((palette) => ({
   mark: { position: 'absolute', left: 0, paddingHorizontal: space.xs },
   blue: { top: 0, borderBottomRightRadius: 6, backgroundColor: palette.blueTint },
   green: { bottom: 0, borderTopRightRadius: 6, backgroundColor: palette.greenTint },
-  words: { flex: 1, paddingVertical: space.xs, paddingLeft: 10 },
+  column: { flexDirection: 'column', alignItems: 'stretch' },
+  underPicture: { flexBasis: 'auto', paddingBottom: space.sm },
+  besidePicture: { position: 'absolute', top: space.sm, right: space.sm, flexDirection: 'row' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingVertical: space.xs, paddingLeft: 10 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   actions: { alignSelf: 'flex-start' },
   name: { maxWidth: '100%' },

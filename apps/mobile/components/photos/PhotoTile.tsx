@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { GROWTH, GrowthLimit } from '@/components/ui/text-growth';
 import { startUpload } from '@/hooks/photos/uploads';
 import { usePhotoState } from '@/hooks/photos/use-photo-state';
 import type { PhotoKey } from '@/stores/photos/keys';
@@ -65,7 +66,11 @@ export function PhotoTile({
         </Tappable>
       )}
       <View style={styles.foot}>
-        {isCover && failure === undefined && <Tag label={t('photos.cover')} tone="overPhoto" />}
+        {isCover && failure === undefined && (
+          <GrowthLimit value={GROWTH.confined}>
+            <Tag label={t('photos.cover')} tone="overPhoto" />
+          </GrowthLimit>
+        )}
         {progress !== null && (
           <UploadBar label={t('photos.uploading', { position })} progress={progress} />
         )}

@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     minHeight: size.button,
+    maxWidth: '100%',
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
     borderRadius: radius.card,

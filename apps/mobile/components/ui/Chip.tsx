@@ -63,7 +63,7 @@ const useStyles = paletteStyles((palette) => ({
     minWidth: size.touch,
     paddingHorizontal: 14,
     paddingVertical: space.sm,
-    borderRadius: radius.full,
+    borderRadius: radius.sheet,
     backgroundColor: palette.fill,
   },
   selected: { backgroundColor: palette.solidBlue },

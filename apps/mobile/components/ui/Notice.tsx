@@ -54,5 +54,5 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: radius.full,
     backgroundColor: palette.blueTint,
   },
-  action: { marginTop: space.md, maxWidth: '100%' },
+  action: { marginTop: space.md },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import type { IconName } from '@/theme/icons';
 import { paletteStyles } from '@/theme/styles';
 import { radius, size, space } from '@/theme/tokens';
@@ -31,6 +32,7 @@ interface Props {
 
 const INK = { link: 'text', action: 'blue', danger: 'red' } as const;
 
+/** In large text the words get the whole width: the tile goes, and the rest moves under them. */
 export function Row({
   label,
   labelLines,
@@ -47,14 +49,21 @@ export function Row({
   const { t } = useTranslation();
   const styles = useStyles();
   const name = [label, detail, value].filter(Boolean).join(', ');
+  const hasLargeText = useHasLargeText();
+  const mainStyle = [styles.main, hasLargeText && [styles.asWideAsItsWords, styles.tight]];
+  const valueText = Boolean(value) && (
+    <Text variant="detail" colour="secondary" style={!hasLargeText && styles.value}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
-      {icon && (
+      {icon && !hasLargeText && (
         <View style={styles.tile}>
           <Icon name={icon} size={18} colour={kind === 'danger' ? 'red' : 'blue'} />
         </View>
       )}
-      <View style={styles.words}>
+      <View style={[styles.words, hasLargeText && styles.asWideAsItsWords]}>
         <Text colour={INK[kind]} numberOfLines={labelLines}>
           {label}
         </Text>
@@ -63,12 +72,9 @@ export function Row({
             {detail}
           </Text>
         )}
+        {hasLargeText && valueText}
       </View>
-      {Boolean(value) && (
-        <Text variant="detail" colour="secondary" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!hasLargeText && valueText}
       <Badge count={badge} />
       {onPress && kind === 'link' && !trailing && (
         <Icon name="chevron-forward" size={16} colour="secondary" />
@@ -90,18 +96,22 @@ export function Row({
           {leading}
         </Tappable>
       )}
-      {onPress ? (
-        <Tappable
-          aria-label={badge > 0 ? t('common.unread', { label: name, count: badge }) : name}
-          onPress={() => onPress()}
-          style={styles.main}
-        >
-          {content}
-        </Tappable>
-      ) : (
-        <View style={styles.main}>{content}</View>
-      )}
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      <View style={[styles.body, hasLargeText && styles.wraps]}>
+        {onPress ? (
+          <Tappable
+            aria-label={badge > 0 ? t('common.unread', { label: name, count: badge }) : name}
+            onPress={() => onPress()}
+            style={mainStyle}
+          >
+            {content}
+          </Tappable>
+        ) : (
+          <View style={mainStyle}>{content}</View>
+        )}
+        {trailing && (
+          <View style={[styles.trailing, hasLargeText && styles.under]}>{trailing}</View>
+        )}
+      </View>
     </View>
   );
 }
@@ -109,8 +119,15 @@ export function Row({
 const useStyles = paletteStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   leading: { paddingLeft: space.lg, paddingVertical: 10, marginRight: -space.xs },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  wraps: { flexWrap: 'wrap' },
+  asWideAsItsWords: { flexBasis: 'auto' },
+  tight: { gap: 0, paddingRight: space.xs },
+  under: { flexWrap: 'wrap', maxWidth: '100%', paddingLeft: space.lg, paddingVertical: space.sm },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -126,7 +143,7 @@ const useStyles = paletteStyles((palette) => ({
     justifyContent: 'center',
     backgroundColor: palette.fill,
   },
-  words: { flex: 1, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
   value: { maxWidth: '55%', textAlign: 'right' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.md },
 }));

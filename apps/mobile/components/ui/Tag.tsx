@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: space.xs,
-    borderRadius: radius.full,
+    borderRadius: radius.card,
   },
   label: { flexShrink: 1 },
 });

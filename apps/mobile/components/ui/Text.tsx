@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { usePalette } from '@/theme/styles';
 import { font, typeScale, type Colour } from '@/theme/tokens';
 import { LiveText } from './LiveText';
+import { GrowthLimit, TITLE_GROWTH } from './text-growth';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -20,11 +21,12 @@ export function Text({
   ...rest
 }: Props): ReactNode {
   const palette = usePalette();
+  const limit = use(GrowthLimit);
   const isLive = rest['aria-live'] !== undefined || rest.role === 'alert' || rest.role === 'status';
   const Body = isLive ? LiveText : NativeText;
   return (
     <Body
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(limit, TITLE_GROWTH[variant] ?? limit)}
       style={[
         typeScale[variant],
         { color: palette[colour] },
