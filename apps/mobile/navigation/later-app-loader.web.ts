@@ -1,14 +1,10 @@
 import { useEffect } from 'react';
-import { create } from 'zustand';
+import { useStore } from 'zustand';
+import { laterModule } from '@/lib/later-module';
 import type * as LaterApp from './later-app';
 
-const RETRY_MS = 2000;
 /** Sign-in has the connection and the processor to itself for this long. */
 const HEAD_START_MS = 1500;
-
-const useArrived = create<{ app?: typeof LaterApp }>(() => ({}));
-
-let loading: Promise<typeof LaterApp> | undefined;
 
 /** The build takes the code that later downloads share out of the page, and names it here. */
 async function loadSharedCode(): Promise<void> {
@@ -22,26 +18,14 @@ async function loadSharedCode(): Promise<void> {
   name.remove();
 }
 
-async function download(): Promise<typeof LaterApp> {
-  try {
-    await loadSharedCode();
-    const app = await import('./later-app');
-    useArrived.setState({ app });
-    return app;
-  } catch {
-    await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
-    return download();
-  }
-}
+const app = laterModule(() => loadSharedCode().then(() => import('./later-app')));
 
-export function loadLaterApp(): Promise<typeof LaterApp> {
-  return (loading ??= download());
-}
+export const loadLaterApp = app.load;
 
 export function useLaterApp(): typeof LaterApp | undefined {
   useEffect(() => {
     const timer = setTimeout(loadLaterApp, HEAD_START_MS);
     return () => clearTimeout(timer);
   }, []);
-  return useArrived(({ app }) => app);
+  return useStore(app, ({ module }) => module);
 }

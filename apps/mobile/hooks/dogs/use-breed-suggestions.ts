@@ -1,7 +1,8 @@
 import { findBreed } from '@dos/core/breeds/catalogue';
 import { POPULAR_BREED_IDS } from '@dos/core/breeds/popular';
 import type { BreedSuggestion } from '@dos/core/breeds/search';
-import { laterModule, useLaterModule } from '@/hooks/ui/use-later-module';
+import { useLaterModule } from '@/hooks/ui/use-later-module';
+import { laterModule } from '@/lib/later-module';
 
 const breedSearch = laterModule(() => import('@dos/core/breeds/search'));
 

@@ -1,26 +1,9 @@
 import { useEffect } from 'react';
-import { create, useStore, type StoreApi } from 'zustand';
-import { useIsOnline } from '@/hooks/api/use-is-online';
+import { useStore } from 'zustand';
+import type { LaterModule } from '@/lib/later-module';
 
-type LaterModule<Module> = StoreApi<{ module?: Module; load: () => void }>;
-
-/** Code that the web build leaves out of its first download. */
-export function laterModule<Module>(download: () => Promise<Module>): LaterModule<Module> {
-  return create<ReturnType<LaterModule<Module>['getState']>>((set, get) => ({
-    load: () => {
-      if (get().module) return;
-      download().then(
-        (module) => set({ module }),
-        () => undefined,
-      );
-    },
-  }));
-}
-
-/** Undefined until it has arrived. A failed download is tried again when the connection returns. */
+/** Undefined until it has arrived. */
 export function useLaterModule<Module>(later: LaterModule<Module>): Module | undefined {
-  const { module, load } = useStore(later);
-  const isOnline = useIsOnline();
-  useEffect(load, [load, isOnline]);
-  return module;
+  useEffect(() => void later.load(), [later]);
+  return useStore(later, ({ module }) => module);
 }
