@@ -29,13 +29,14 @@ export type StackParams = {
   Walk: { walkId: string };
   NewWalk: { inviteeId?: string; dogId?: string; title?: string; startAt?: string } | undefined;
 
-  Health: { dogId: string };
+  Health: { dogId: string; tab?: string };
   HealthEntry: { dogId: string; type: string; entryId?: string };
   Carers: { dogId: string };
   Invites: { inviteId?: string } | undefined;
 
   Listing: { businessId: string };
   Review: { businessId: string };
+  MyReviews: undefined;
   BusinessConsole: undefined;
   ListingConsole: { businessId: string };
   ListingEditor: { businessId?: string } | undefined;

@@ -1,4 +1,4 @@
-import { toCalendarDate } from '@dos/core/calendar';
+import { toCalendarDate, type CalendarDate } from '@dos/core/calendar';
 import type { LocalEntry } from '@dos/core/health/queue';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,18 +12,19 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { detailLines } from '@/hooks/health/fields';
 import { useNextReminderAt } from '@/hooks/health/use-health-reminders';
-import { formatDay, formatTime } from '@/lib/i18n/dates';
+import { formatDay, formatTime, today } from '@/lib/i18n/dates';
 
 interface Props {
   entry: LocalEntry;
-  /** False for a dog that has died. */
-  isReminded: boolean;
+  /** Its next due date, unless a newer entry or the dog's death has ended that. */
+  dueDate: CalendarDate | undefined;
   onPress: () => void;
 }
 
-export function EntryCard({ entry, isReminded, onPress }: Props): ReactNode {
+export function EntryCard({ entry, dueDate, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const reminderAt = useNextReminderAt(entry.id, isReminded ? entry.nextDueDate : null);
+  const reminderAt = useNextReminderAt(entry.id, dueDate);
+  const isOverdue = dueDate !== undefined && dueDate < today();
   const lines = detailLines(entry, ['date', 'title']);
   const isRefused = entry.problem !== undefined;
   return (
@@ -39,10 +40,11 @@ export function EntryCard({ entry, isReminded, onPress }: Props): ReactNode {
           <Icon name="chevron-forward" size={16} colour="secondary" />
         </Inline>
         {lines.length > 0 && <Text variant="detail">{lines.join('\n')}</Text>}
-        {(isRefused || entry.isPending || reminderAt) && (
+        {(isRefused || entry.isPending || isOverdue || reminderAt) && (
           <Inline wrap>
             {isRefused && <Tag tone="red" icon="alert-circle" label={t('health.attention')} />}
             {entry.isPending && <Tag tone="amber" icon="sync" label={t('health.pending')} />}
+            {isOverdue && <Tag tone="red" icon="time-outline" label={t('health.overdue')} />}
             {reminderAt && !isRefused && (
               <Tag
                 tone="blue"

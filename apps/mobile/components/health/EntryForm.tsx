@@ -5,6 +5,7 @@ import {
   type EntryContent,
   type HealthType,
 } from '@dos/core/api/health';
+import { TOO_FAR_AHEAD, isTooFarAhead } from '@dos/core/health/dates';
 import type { LocalEntry } from '@dos/core/health/queue';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -51,7 +52,13 @@ export function EntryForm({ dogId, type, entry, saved, problem }: Props): ReactN
       entry ?? { ...BLANK_DETAILS, id: newClientId(), type, title: '', date: today() },
     ),
   );
-  const form = useSchemaForm(wholeEntry, start);
+  // As on the server, a date that is already in the record may stay.
+  const recordedDate = (problem === undefined ? entry : saved)?.date;
+  const schema = wholeEntry.refine(
+    ({ date }) => date === recordedDate || !isTooFarAhead(date, today()),
+    { path: ['date'], error: TOO_FAR_AHEAD },
+  );
+  const form = useSchemaForm(schema, start);
   const edit = useEditBase(form, {
     start,
     returned: useBaseOfRefused(start.id, saved),

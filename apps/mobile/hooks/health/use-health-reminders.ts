@@ -1,10 +1,12 @@
 import type { HealthEntry } from '@dos/core/api/health';
+import { openDueDates } from '@dos/core/health/dates';
 import { applyEdits, isWaiting, type QueuedEdit } from '@dos/core/health/queue';
 import { nextReminder, raisedReminders, type Reminder } from '@dos/core/health/reminders';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount } from '@/hooks/account/use-account';
 import { useMyDogs } from '@/hooks/dogs/use-dogs';
+import { today } from '@/lib/i18n/dates';
 import { useHealthQueue } from '@/stores/health/queue';
 import { useReminderLog } from '@/stores/health/reminder-log';
 import { recordQuery } from './records';
@@ -38,15 +40,17 @@ export function useHealthDues(): HealthDue[] {
     return dogs.flatMap(({ id: dogId, name: dogName, hasDied }, index) => {
       if (hasDied) return [];
       const waiting = edits.filter((edit) => edit.dogId === dogId && isWaiting(edit));
-      return applyEdits(records[index] ?? [], waiting).flatMap(
-        ({ id: entryId, type, title, nextDueDate: dueDate }) =>
-          dueDate ? { entryId, dueDate, dogId, dogName, type, title } : [],
-      );
+      const entries = applyEdits(records[index] ?? [], waiting);
+      const dueDates = openDueDates(entries, today());
+      return entries.flatMap(({ id: entryId, type, title }) => {
+        const dueDate = dueDates.get(entryId);
+        return dueDate ? { entryId, dueDate, dogId, dogName, type, title } : [];
+      });
     });
   }, [dogs, records, edits, isWanted]);
 }
 
-export function useNextReminderAt(entryId: string, dueDate: string | null): Date | undefined {
+export function useNextReminderAt(entryId: string, dueDate: string | undefined): Date | undefined {
   const isWanted = useWantsReminders();
   const at = useReminderLog((log) =>
     dueDate && isWanted ? nextReminder({ entryId, dueDate }, log, new Date())?.at : undefined,

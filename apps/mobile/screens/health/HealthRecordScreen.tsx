@@ -1,6 +1,7 @@
 import { HEALTH_TYPES, type HealthType } from '@dos/core/api/health';
+import { openDueDates } from '@dos/core/health/dates';
 import type { LocalEntry } from '@dos/core/health/queue';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EntryCard } from '@/components/health/EntryCard';
@@ -14,17 +15,20 @@ import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { inDateOrder } from '@/hooks/health/fields';
 import { useHealthRecord } from '@/hooks/health/use-health-record';
+import { today } from '@/lib/i18n/dates';
 import type { ScreenProps } from '@/navigation/params';
 
 export function HealthRecordScreen({ route, navigation }: ScreenProps<'Health'>): ReactNode {
   const { t } = useTranslation();
   const { dogId } = route.params;
   const record = useHealthRecord(dogId);
-  const [type, setType] = useState<HealthType>('vaccination');
+  const type = HEALTH_TYPES.find((known) => known === route.params.tab) ?? 'vaccination';
+  const setType = (tab: HealthType): void => navigation.setParams({ tab });
   const { data, error, refetch, dog, expected, hasLostAccess } = record;
   const entries = hasLostAccess ? data : data && inDateOrder(data, type).reverse();
   // Without the record, an empty tab would claim that there is nothing in it.
   const shown = expected || entries?.length ? entries : undefined;
+  const dueDates = openDueDates(dog?.hasDied ? [] : (expected ?? data ?? []), today());
 
   function open(entry: LocalEntry): void {
     setType(entry.type);
@@ -68,7 +72,7 @@ export function HealthRecordScreen({ route, navigation }: ScreenProps<'Health'>)
         </>
       }
       renderItem={(entry) => (
-        <EntryCard entry={entry} isReminded={!dog?.hasDied} onPress={() => open(entry)} />
+        <EntryCard entry={entry} dueDate={dueDates.get(entry.id)} onPress={() => open(entry)} />
       )}
       empty={
         <Notice

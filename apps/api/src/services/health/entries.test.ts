@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
 import { addDog, ok, startTestServer } from '../../../test/harness';
+import { healthEntries } from '../../db/schema/health';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -31,6 +33,7 @@ it.each([
   [{ nextDueDate: '2026-03-01' }, 'nextDueDate'],
   [{ validUntil: '2026-02-28' }, 'validUntil'],
   [{ date: '2026-02-30' }, 'date'],
+  [{ date: '2072-03-01' }, 'date'],
   [{ title: ' ' }, 'title'],
   [{ notes: '🐕'.repeat(1001) }, 'notes'],
   [{ vet: 'a\0b' }, 'vet'],
@@ -41,6 +44,19 @@ it.each([
   const { status, body } = await owner.post(path, { id, ...RABIES, ...fault });
   expect([status, Object.keys(body.fields)]).toEqual([400, [field]]);
   expect((await owner.post(path, { id, ...RABIES })).status).toBe(200);
+});
+
+it('takes a booked visit, and edits an entry stored with a date that it would now refuse', async () => {
+  const { owner, path } = await sharedRecord();
+  const booked = new Date(+server.clock.now() + 360 * 86_400_000).toISOString().slice(0, 10);
+  const { id } = await ok(owner.post(path, { ...RABIES, type: 'visit', date: booked }));
+  const edit = (fields) => owner.patch(`${path}/${id}`, fields);
+  expect((await edit({ date: '2072-03-01' })).body.fields.date).toMatch(/more than a year ahead/);
+
+  await server.db.update(healthEntries).set({ date: '2072-03-01' }).where(eq(healthEntries.id, id));
+  expect(await ok(edit({ vet: 'Park Vets' }))).toMatchObject({ date: '2072-03-01' });
+  await ok(edit({ date: '2072-03-01', notes: 'Sent whole' }));
+  expect((await ok(edit({ date: RABIES.date }))).date).toBe(RABIES.date);
 });
 
 it("keeps two carers' edits to different fields, and checks the merged entry", async () => {

@@ -10,6 +10,8 @@ import {
   type HealthEntry,
   type NewEntry,
 } from '@dos/core/api/health';
+import { latestToday } from '@dos/core/calendar';
+import { TOO_FAR_AHEAD, isTooFarAhead } from '@dos/core/health/dates';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { requireCarer } from '../../access/dogs';
 import { found } from '../../access/found';
@@ -47,6 +49,10 @@ function requireWhole(fields: EntryFields): EntryFields {
   throw fieldRefusal(path.join('.'), message);
 }
 
+function requireNearDate(date: string, now: Date): void {
+  if (isTooFarAhead(date, latestToday(now))) throw fieldRefusal('date', TOO_FAR_AHEAD);
+}
+
 /** In an order that no edit changes, so that paging never skips or repeats an entry. */
 export async function listEntries(
   { db }: Context,
@@ -80,6 +86,7 @@ export function addEntry(
     if (!(await spend(tx, dogId, id))) {
       throw new Refusal('already_deleted', 'That entry has been deleted.');
     }
+    requireNearDate(given.date, clock.now());
     const fields = requireWhole({ ...BLANK_DETAILS, ...given });
     return onlyRow(
       await tx
@@ -91,7 +98,7 @@ export function addEntry(
 }
 
 export function updateEntry(
-  { db }: Context,
+  { db, clock }: Context,
   viewer: Viewer,
   address: EntryAddress,
   { editId, ...edit }: EntryChanges,
@@ -101,6 +108,8 @@ export function updateEntry(
     const entry = found(await tx.select().from(healthEntries).where(isAt(address)), 'entry');
     if (editId && !(await spend(tx, address.dogId, editId))) return entry;
     const fields = requireWhole({ ...entry, ...requireMergeable(healthApi.update, entry, edit) });
+    // An entry that was stored with such a date can still be edited.
+    if (fields.date !== entry.date) requireNearDate(fields.date, clock.now());
     return onlyRow(await tx.update(healthEntries).set(fields).where(isAt(address)).returning());
   });
 }
