@@ -21,6 +21,9 @@ export function SyncNotes({ record, onReview }: Props): ReactNode {
       {!isOnline && record.waitingCount > 0 && (
         <Banner icon="sync" message={t('health.waiting', { count: record.waitingCount })} />
       )}
+      {!record.isKeptOnPhone && (
+        <Banner icon="alert-circle-outline" tone="amber" message={t('health.notKept')} />
+      )}
       {first && (
         <Banner
           icon="alert-circle-outline"

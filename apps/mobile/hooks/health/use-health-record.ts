@@ -5,6 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { Loadable } from '@/hooks/api/loadable';
 import { useMyDogs } from '@/hooks/dogs/use-dogs';
 import { isRefusal } from '@/lib/api/failures';
+import { useIsKeptOnPhone } from '@/lib/storage/query-persistence';
 import { useHealthQueue } from '@/stores/health/queue';
 import { recordQuery } from './records';
 
@@ -14,11 +15,14 @@ export interface HealthRecord extends Loadable<LocalEntry[]> {
   expected: EntryContent[] | undefined;
   waitingCount: number;
   hasLostAccess: boolean;
+  isKeptOnPhone: boolean;
 }
 
 /** A dog's entries with this phone's edits on top. Those edits show even without the record. */
 export function useHealthRecord(dogId: string): HealthRecord {
-  const { data: saved, error, refetch } = useQuery(recordQuery(dogId));
+  const query = recordQuery(dogId);
+  const { data: saved, error, refetch } = useQuery(query);
+  const isKeptOnPhone = useIsKeptOnPhone(query.queryKey);
   const dog = useMyDogs().data?.items.find(({ id }) => id === dogId);
   const edits = useHealthQueue((queue) => queue.edits).filter((edit) => edit.dogId === dogId);
   const waiting = edits.filter(isWaiting);
@@ -30,5 +34,6 @@ export function useHealthRecord(dogId: string): HealthRecord {
     expected: saved && applyEdits(saved, waiting),
     waitingCount: waiting.length,
     hasLostAccess: isRefusal(error, 'not_found'),
+    isKeptOnPhone,
   };
 }

@@ -1,14 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hashKey, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
+import { create } from 'zustand';
 import { queryClient } from '@/lib/api/query-client';
 import { readShelf, shelfPrefix } from './account-rows';
 import { parseStored } from './json';
+import { joinRows, splitIntoRows } from './row-parts';
 
-// Android allows about 2 MB a row and 6 MB in all. So each query has its own row, and the cache
-// leaves room for what cannot be fetched again.
-const BUDGET_CHARS = 2_000_000;
-const ROW_BYTES = 1_900_000;
+// Android allows 6 MB in all, and a browser about 5. The cache leaves room for what cannot be
+// fetched again.
+const CACHE_BYTES = 4_000_000;
+const UNPINNED_BYTES = 2_000_000;
 const STORED_PAGES = 5;
 
 /** By path. A reply whose path is not here comes back unchecked. */
@@ -60,44 +62,82 @@ function rowOf({ queryKey, state, meta }: Query): CachedQuery {
   };
 }
 
+const useUnkeptHashes = create<Record<string, boolean>>(() => ({}));
+
+/** False while the phone has no room for this reply. */
+export function useIsKeptOnPhone(queryKey: QueryKey): boolean {
+  return useUnkeptHashes((unkept) => !unkept[hashKey(queryKey)]);
+}
+
+interface Stored {
+  rowKeys: string[];
+  bytes: number;
+  isPinned: boolean;
+}
+
+const bytesOf = (json: string): number => new TextEncoder().encode(json).length;
+
 /** Loads an account's cached replies and mirrors later ones to disk, until the result is called. */
 export async function persistQueries(userId: string, shapes: ReplyShapes): Promise<() => void> {
   const prefix = shelfPrefix(userId, 'cache');
   const cache = queryClient.getQueryCache();
-  /** Sizes of the rows that may be evicted, oldest first. */
-  const evictable = new Map<string, number>();
+  /** Oldest first. */
+  const stored = new Map<string, Stored>();
   const lastWritten = new WeakMap<Query, unknown>();
+  useUnkeptHashes.setState({}, true);
 
-  function remove(key: string): void {
-    evictable.delete(key);
-    void AsyncStorage.removeItem(key);
+  function remove(key: string, except: string[] = []): void {
+    const rowKeys = stored.get(key)?.rowKeys.filter((rowKey) => !except.includes(rowKey));
+    stored.delete(key);
+    if (rowKeys?.length) void AsyncStorage.multiRemove(rowKeys);
   }
 
-  function track(key: string, { isPinned }: CachedQuery, size: number): void {
-    evictable.delete(key);
-    if (!isPinned) evictable.set(key, size);
-    let total = [...evictable.values()].reduce((sum, rowSize) => sum + rowSize, 0);
-    for (const [oldest, oldestSize] of evictable) {
-      if (total <= BUDGET_CHARS) break;
-      total -= oldestSize;
-      remove(oldest);
+  function totalBytes(ofPinned: boolean): number {
+    return [...stored.values()]
+      .filter(({ isPinned }) => isPinned === ofPinned)
+      .reduce((sum, { bytes }) => sum + bytes, 0);
+  }
+
+  function evict(): void {
+    let excess = totalBytes(false) - Math.min(UNPINNED_BYTES, CACHE_BYTES - totalBytes(true));
+    for (const [key, { bytes, isPinned }] of stored) {
+      if (excess <= 0) break;
+      if (isPinned) continue;
+      excess -= bytes;
+      remove(key);
     }
   }
 
-  const restored = [...(await readShelf(prefix))].flatMap(([key, json]) => {
+  /** Resolves with whether the reply is now on the phone. */
+  async function write(key: string, row: CachedQuery): Promise<boolean> {
+    const json = JSON.stringify(row);
+    const rows = splitIntoRows(key, json);
+    const rowKeys = rows.map(([rowKey]) => rowKey);
+    const entry = { rowKeys, bytes: bytesOf(json), isPinned: row.isPinned };
+    remove(key, rowKeys);
+    stored.set(key, entry);
+    if (row.isPinned && totalBytes(true) > CACHE_BYTES) remove(key);
+    evict();
+    // On a full disk an outdated row is worse than none.
+    if (stored.has(key)) await AsyncStorage.multiSet(rows).catch(() => remove(key));
+    return stored.has(key);
+  }
+
+  const restored = joinRows(await readShelf(prefix)).flatMap(({ key, json, rowKeys }) => {
     const row = readRow(key.slice(prefix.length), json, shapes);
-    if (!row) remove(key);
-    return row ? [{ key, row, size: json.length }] : [];
+    if (!row) void AsyncStorage.multiRemove(rowKeys);
+    return row ? [{ key, row, rowKeys, bytes: bytesOf(json) }] : [];
   });
-  for (const { key, row, size } of restored.sort((a, b) => a.row.updatedAt - b.row.updatedAt)) {
+  for (const { key, row, ...place } of restored.sort((a, b) => a.row.updatedAt - b.row.updatedAt)) {
     const meta = { retention: row.isPinned ? 'always' : 'recent' } as const;
     const query = cache.build(queryClient, { queryKey: row.queryKey, meta });
     query.setData(row.data, { updatedAt: row.updatedAt, manual: true });
     // Anything may have changed while the app was closed.
     query.invalidate();
     lastWritten.set(query, query.state.data);
-    track(key, row, size);
+    stored.set(key, { ...place, isPinned: row.isPinned });
   }
+  evict();
 
   return cache.subscribe((event) => {
     const query = event.query as Query;
@@ -105,16 +145,12 @@ export async function persistQueries(userId: string, shapes: ReplyShapes): Promi
     const key = prefix + query.queryHash;
     const retention = query.meta?.retention;
     // A reply can be cached before the screen that pins it has asked for it.
-    const isNewlyPinned = retention === 'always' && evictable.has(key);
+    const isNewlyPinned = retention === 'always' && stored.get(key)?.isPinned === false;
     if (retention === 'never' || (data === lastWritten.get(query) && !isNewlyPinned)) return;
     lastWritten.set(query, data);
     if (data === undefined) return remove(key);
-    const row = rowOf(query);
-    const json = JSON.stringify(row);
-    // Android would store a larger row, and then fail every read that includes it.
-    if (new TextEncoder().encode(json).length > ROW_BYTES) return remove(key);
-    // On a full disk an outdated row is worse than none.
-    AsyncStorage.setItem(key, json).catch(() => remove(key));
-    track(key, row, json.length);
+    void write(key, rowOf(query)).then((isKept) => {
+      if (retention === 'always') useUnkeptHashes.setState({ [query.queryHash]: !isKept });
+    });
   });
 }
