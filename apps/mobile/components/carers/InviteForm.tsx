@@ -24,9 +24,9 @@ export function InviteForm({ dogId }: Props): ReactNode {
     invitation.mutate(
       { params: { id: dogId }, body },
       {
-        onSuccess: ({ invitedPhone }) => {
+        onSuccess: ({ invitedPhone: phone, wasAlreadyInvited }) => {
           form.reset();
-          showToast(t('carers.invited', { phone: invitedPhone }));
+          showToast(t(wasAlreadyInvited ? 'carers.alreadyInvited' : 'carers.invited', { phone }));
         },
       },
     ),

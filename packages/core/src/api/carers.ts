@@ -22,6 +22,12 @@ const invitedCarer = z.object({
 });
 export type InvitedCarer = z.output<typeof invitedCarer>;
 
+const inviteOutcome = invitedCarer.extend({
+  /** The number already had this invite, so no text went this time. */
+  wasAlreadyInvited: z.boolean(),
+});
+export type InviteOutcome = z.output<typeof inviteOutcome>;
+
 const carer = z.discriminatedUnion('status', [activeCarer, invitedCarer]);
 export type Carer = z.output<typeof carer>;
 
@@ -54,7 +60,7 @@ export const carersApi = {
     path: '/dogs/:id/carers',
     summary: 'Invite a phone number to be a co-carer',
     body: newInvite,
-    response: invitedCarer,
+    response: inviteOutcome,
   }),
   remove: endpoint({
     method: 'DELETE',

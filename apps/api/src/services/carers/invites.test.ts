@@ -94,11 +94,14 @@ it('lets five of six invites sent at once stand', async () => {
   expect(phones.flatMap(textsTo)).toHaveLength(5);
 });
 
-it('makes one invite and one text of a repeat', async () => {
+it('makes one invite and one text of a repeat, and says which sent it', async () => {
   const { invite, pending } = await ownedDog();
   const [phone, id] = [newPhone(), randomUUID()];
-  await Promise.all([ok(invite(phone, { id })), ok(invite(phone, { id })), ok(invite(phone))]);
+  const replies = await Promise.all(
+    [{ id }, { id }, {}].map((fields) => ok(invite(phone, fields))),
+  );
 
+  expect(replies.map((reply) => reply.wasAlreadyInvited).sort()).toEqual([false, true, true]);
   expect([(await pending()).length, textsTo(phone).length]).toEqual([1, 1]);
 });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Invite, InvitedCarer, NewInvite } from '@dos/core/api/carers';
+import type { Invite, InviteOutcome, NewInvite } from '@dos/core/api/carers';
 import type { Page } from '@dos/core/api/common';
 import type { CaredDog } from '@dos/core/api/dogs';
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
@@ -96,7 +96,7 @@ export async function inviteCarer(
   context: Context,
   viewer: Viewer,
   { id = randomUUID(), phone, dogId, address, linkOrigin }: InviteRequest,
-): Promise<InvitedCarer> {
+): Promise<InviteOutcome> {
   const { db, clock } = context;
   const invitedPhone = requirePhone(phone);
   const { row, counted } = await db.transaction(async (tx) => {
@@ -109,7 +109,8 @@ export async function inviteCarer(
     };
     return { row: held.row, counted: held.isNew ? await countText(tx, context, text) : null };
   });
-  if (!counted) return toInvitedCarer(row);
+  const outcome = { ...toInvitedCarer(row), wasAlreadyInvited: !counted };
+  if (!counted) return outcome;
   try {
     await sendText(context, counted);
   } catch (error) {
@@ -120,7 +121,7 @@ export async function inviteCarer(
   } finally {
     await db.transaction((tx) => announceInvites(tx, invitedPhone, clock.now()));
   }
-  return toInvitedCarer(row);
+  return outcome;
 }
 
 export async function listMyInvites({ db, clock }: Context, viewer: Viewer): Promise<Page<Invite>> {

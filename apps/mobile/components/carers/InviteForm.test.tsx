@@ -1,0 +1,24 @@
+import { carersApi } from '@dos/core/api/carers';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen, server, signIn } from '@/test/phone';
+import { InviteForm } from './InviteForm';
+
+it.each([
+  [false, 'Invite sent to +447700900002'],
+  [true, /^\+447700900002 is already invited, so no new text was sent/],
+])('says whether a text went (already invited: %s)', async (wasAlreadyInvited, words) => {
+  await signIn();
+  server.on(carersApi.invite, {
+    id: 'invite',
+    role: 'cocarer',
+    status: 'pending',
+    expiresAt: '2099-01-01T00:00:00.000Z',
+    invitedPhone: '+447700900002',
+    wasAlreadyInvited,
+  });
+  renderScreen(() => <InviteForm dogId="rex" />);
+  fireEvent.changeText(await screen.findByLabelText('Their phone number'), '+44 7700 900002');
+  fireEvent.press(screen.getByRole('button', { name: 'Invite' }));
+
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
