@@ -73,7 +73,7 @@ const participant = (person, dogs) => ({
   dogs: dogs.map(({ id, name }) => ({ id, name, photoUrl: null })),
   friendship: null,
 });
-const walk = {
+export const walk = {
   id: 'walk',
   organizerId: friend.id,
   organizer: friend,
@@ -111,7 +111,7 @@ const salon = {
   isMine: false,
   myReview: null,
 };
-const ownListing = {
+export const ownListing = {
   ...salon,
   ...subscription,
   id: 'kennels',
@@ -120,7 +120,7 @@ const ownListing = {
   isMine: true,
   ownerId: account.id,
 };
-const review = {
+export const review = {
   id: 'review',
   businessId: ownListing.id,
   authorId: friend.id,
@@ -163,6 +163,7 @@ const ANSWERS = [
   ],
   [billingApi.read, subscription],
   [reviewsApi.list, pageOf(review)],
+  [reviewsApi.mine, pageOf({ ...review, businessName: salon.name, isListed: true })],
   [
     announcementsApi.list,
     pageOf({ id: 'news', businessId: 'kennels', text: 'Open Sundays', radiusKm: 5, sentAt: THEN }),

@@ -7,15 +7,22 @@ test('a stranger joins an open walk from Nearby, asks to be friends, and leaves'
   openApp,
 }) => {
   const [a, b] = [await newUser('Owner A'), await newUser('Owner B')];
-  await addWalk(a, { isOpen: true, dogIds: [(await a.addDog({ name: 'Pip' })).id] });
+  const { areaLat, areaLng } = await addWalk(a, {
+    isOpen: true,
+    dogIds: [(await a.addDog({ name: 'Pip' })).id],
+  });
   const page = await openApp(b, 'nearby');
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.getByRole('button', { name: /^River loop/ }).click();
   const invitationToJoin = page.getByText('Join to see the meeting point and who is going.');
   await expect(invitationToJoin).toBeVisible();
   await expect(page.getByText('By the green gate')).toBeHidden();
 
   await page.getByRole('button', { name: 'Join walk' }).click();
-  await expect(page.getByText('By the green gate')).toBeVisible();
+  await page.getByRole('button', { name: /^By the green gate/ }).click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(`${areaLat.toFixed(5)}, ${areaLng.toFixed(5)}`);
   const organiser = page.getByRole('group', { name: 'Owner A' });
   await expect(organiser).toContainText('Pip');
   await organiser.getByRole('button', { name: /^Friend request/ }).click();

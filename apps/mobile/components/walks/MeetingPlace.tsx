@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlaceMap } from '@/components/places/map/PlaceMap';
+import { PlaceRow } from '@/components/places/PlaceRow';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -29,7 +30,7 @@ export function MeetingPlace({ walk }: Props): ReactNode {
           picked={point}
           style={styles.map}
         />
-        <Row icon="location" label={walk.areaLabel} detail={describeArea(walk)} />
+        <PlaceRow place={{ ...point, name: walk.areaLabel }} detail={describeArea(walk)} />
       </Card>
     );
   }

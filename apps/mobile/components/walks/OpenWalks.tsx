@@ -11,7 +11,7 @@ import { formatMoment } from '@/lib/i18n/dates';
 import { distanceLabel } from '@/lib/i18n/distance-label';
 import { space } from '@/theme/tokens';
 
-/** A strip for the header of a list that has the usual gutters. Nothing while there are no walks. */
+/** A strip for a list that has the usual gutters. Nothing while there are no walks. */
 export function OpenWalks(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

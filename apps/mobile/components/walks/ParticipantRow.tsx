@@ -45,7 +45,11 @@ export function ParticipantRow({ walk, participant }: Props): ReactNode {
         trailing={
           <>
             <View>
-              <Tag label={t(`walks.standing.${status}`)} tone={STANDING_TONES[status]} />
+              {walk.status === 'planned' ? (
+                <Tag label={t(`walks.standing.${status}`)} tone={STANDING_TONES[status]} />
+              ) : (
+                <Tag label={t(`walks.pastStanding.${status}`)} tone="neutral" />
+              )}
             </View>
             {!isMe && <ParticipantMenu walk={walk} person={person} />}
           </>

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { OpenWalks } from '@/components/walks/OpenWalks';
 import { WalkCard } from '@/components/walks/WalkCard';
 import { useMyWalkList } from '@/hooks/walks/use-walks';
 
@@ -35,12 +36,15 @@ export function WalksScreen(): ReactNode {
         }
         skeleton={<Skeleton count={3} height={130} />}
         empty={
-          <Notice
-            icon="walk"
-            title={t(`walks.empty.${period}`)}
-            message={t(`walks.empty.${period}Hint`)}
-            action={{ label: t('walks.empty.action'), onPress: plan }}
-          />
+          <>
+            <OpenWalks />
+            <Notice
+              icon="walk"
+              title={t(`walks.empty.${period}`)}
+              message={t(`walks.empty.${period}Hint`)}
+              action={{ label: t('walks.empty.action'), onPress: plan }}
+            />
+          </>
         }
       />
     </TabPage>
