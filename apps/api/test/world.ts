@@ -109,6 +109,7 @@ export async function createWorld(server) {
     'GET /businesses/{id}/statistics': [`${ofListing}/statistics`],
     'GET /businesses/{id}/reviews': [`${ofListing}/reviews`],
     'PUT /businesses/{id}/review': [`${ofListing}/review`, { stars: 5, text: 'Good' }],
+    'DELETE /reviews/{id}': [`/reviews/${review.id}`],
     'PUT /reviews/{id}/reply': [`/reviews/${review.id}/reply`, { reply: 'Thanks' }],
     'GET /businesses/{id}/subscription': [`${ofListing}/subscription`],
     'PUT /businesses/{id}/subscription': [
@@ -123,7 +124,8 @@ export async function createWorld(server) {
   };
 
   return {
-    users: { signedOut: server.guest, stranger, blocked, friend, coCarer, owner },
+    // The asker has asked to be friends and written a review.
+    users: { signedOut: server.guest, stranger, blocked, friend, coCarer, owner, asker },
     requestFor(operation) {
       const [method, path] = operation.split(' ');
       const [url, payload] = requests[operation] ?? [path];

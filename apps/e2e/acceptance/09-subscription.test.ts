@@ -28,5 +28,8 @@ test('check 9: a test payment unlocks an announcement that reaches 5 km but not 
   const inbox = await openApp(near, 'inbox');
   await inbox.getByRole('button', { name: /Free nail trims on Saturday/ }).click();
   await expect(inbox.getByRole('heading', { name: 'Suds & Snouts' })).toBeVisible();
+  await expect(
+    inbox.getByText('Free nail trims on Saturday').filter({ visible: true }),
+  ).toBeVisible();
   expect(await inboxOf(far)).toEqual([]);
 });

@@ -101,6 +101,7 @@ export async function tourOf({ owner, business, newcomer }) {
     ['report-chat', `report/conversation/${thread}`],
     ['edit-profile', 'settings/profile'],
     ['passes', 'settings/not-for-us'],
+    ['my-reviews', 'settings/reviews'],
     ['blocked', 'settings/blocked'],
     ['export', 'settings/export'],
     ['credits', 'settings/credits'],

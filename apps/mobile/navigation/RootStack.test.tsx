@@ -47,6 +47,7 @@ const VISITS = [
   ['Invites', { inviteId: 'invite' }, /Milo/],
   ['Listing', { businessId: 'salon' }, 'Owner 1'],
   ['Review', { businessId: 'salon' }, /Suds & Snouts/],
+  ['MyReviews', undefined, 'Suds & Snouts'],
   ['BusinessConsole', undefined, 'Hilltop Kennels'],
   ['ListingConsole', kennels, 'Owner 1'],
   ['ListingEditor', kennels, 'Cover'],

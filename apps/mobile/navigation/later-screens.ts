@@ -23,6 +23,7 @@ export { PassesScreen as Passes } from '@/screens/nearby/PassesScreen';
 export { ReportScreen as Report } from '@/screens/safety/ReportScreen';
 export { ListingScreen as Listing } from '@/screens/businesses/ListingScreen';
 export { ReviewScreen as Review } from '@/screens/businesses/ReviewScreen';
+export { MyReviewsScreen as MyReviews } from '@/screens/businesses/MyReviewsScreen';
 export { BusinessesScreen as Businesses } from '@/screens/businesses/BusinessesScreen';
 export { BlockedUsersScreen as BlockedUsers } from '@/screens/safety/BlockedUsersScreen';
 export { CreditsScreen as Credits } from '@/screens/account/CreditsScreen';

@@ -24,6 +24,7 @@ export const PUSHED_PATHS: Record<PushedRoute, string> = {
   Invites: 'invites/:inviteId?',
   Listing: 'services/:businessId',
   Review: 'services/:businessId/review',
+  MyReviews: 'settings/reviews',
   BusinessConsole: 'business',
   ListingConsole: 'business/:businessId',
   ListingEditor: 'listing-editor/:businessId?',

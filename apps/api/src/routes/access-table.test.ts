@@ -21,6 +21,7 @@ const TABLE = {
       '/me/invites',
       '/me/unread',
       '/me/businesses',
+      '/me/reviews',
       '/me/export',
       '/me/deletion',
     ].map((path) => `GET ${path}`),
@@ -62,6 +63,9 @@ const TABLE = {
   ],
   '401 ok 404 ok ok 400': ['POST /friendships'],
   '401 ok 404 ok ok 403': ['PUT /businesses/{id}/review'],
+
+  // Its author is none of these.
+  '401 404 404 404 404 404': ['DELETE /reviews/{id}'],
 
   // Carers only.
   '401 404 404 404 ok ok': [

@@ -24,6 +24,7 @@ const EDITORS = {
   'POST /walks/{id}/join': 'stranger',
   'POST /walks/{id}/leave': 'friend',
   'PUT /businesses/{id}/review': 'stranger',
+  'DELETE /reviews/{id}': 'asker',
 };
 
 /** Who hears of what, beside the editor. For any other operation, nobody does. */
@@ -46,6 +47,7 @@ const OTHERS_WHO_HEAR = {
   'POST /walks/{id}/cancel': 'friend:walk',
   'DELETE /walks/{id}/participants/{userId}': 'friend:walk',
   'PUT /businesses/{id}/review': 'owner:business',
+  'DELETE /reviews/{id}': 'owner:review',
   'PUT /reviews/{id}/reply': 'asker:review',
 };
 
@@ -53,9 +55,7 @@ const OTHERS_WHO_HEAR = {
 async function heardDuring({ users }, act) {
   const heard = new Set<string>();
   let isOver = false;
-  // The world's one unnamed user has asked to be friends and written a review.
-  const roleOf = (userId) =>
-    Object.keys(users).find((role) => users[role].id === userId) ?? 'asker';
+  const roleOf = (userId) => Object.keys(users).find((role) => users[role].id === userId);
   const stop = server.context.signals.subscribe({
     onSignal(signal) {
       isOver ||= signal.userIds[0] === 'end';

@@ -11,7 +11,13 @@ import {
   readListing,
   updateListing,
 } from '../services/businesses/listings';
-import { listReviews, replyToReview, writeReview } from '../services/businesses/reviews';
+import {
+  deleteReview,
+  listMyReviews,
+  listReviews,
+  replyToReview,
+  writeReview,
+} from '../services/businesses/reviews';
 import { searchListings } from '../services/businesses/search';
 import { countTap, readStatistics } from '../services/businesses/statistics';
 import { changeSubscription, readSubscription } from '../services/businesses/subscriptions';
@@ -34,14 +40,16 @@ export const businessRoutes: Routes = (app, context) => {
     readStatistics(context, viewer, params.id),
   );
 
+  handle(app, reviewsApi.mine, ({ viewer, query }) => listMyReviews(context, viewer, query));
   handle(app, reviewsApi.list, ({ viewer, params, query }) =>
     listReviews(context, viewer, params.id, query),
   );
   handle(app, reviewsApi.write, ({ viewer, params, body }) =>
     writeReview(context, viewer, params.id, body),
   );
+  handle(app, reviewsApi.remove, ({ viewer, params }) => deleteReview(context, viewer, params.id));
   handle(app, reviewsApi.reply, ({ viewer, params, body }) =>
-    replyToReview(context, viewer, params.id, body.reply),
+    replyToReview(context, viewer, params.id, body),
   );
 
   handle(app, billingApi.read, ({ viewer, params }) =>

@@ -83,6 +83,9 @@ test('the map and the list filter by category, nearest first', async ({ newUser,
   await addListing(owner, { name: 'Downstairs Walker', category: 'walker' });
   const page = await openApp(await newUser('Owner B', { at }), 'services');
 
+  for (const name of ['Groomer', 'Vet', 'Boarding', 'Trainer', 'Walker']) {
+    await expect(page.getByRole('radio', { name })).toBeInViewport({ ratio: 1 });
+  }
   await button(page, '2 services').click();
   await button(page, /^Upstairs Groomer/).click();
   await expect(button(page, 'Call +44 20 7946 0000')).toBeVisible();
@@ -100,7 +103,10 @@ test('the map and the list filter by category, nearest first', async ({ newUser,
   await expect(button(page, 'Call +44 20 7946 0000')).toBeVisible();
 });
 
-test('a review waits out being offline, and gets a reply', async ({ newUser, openApp }) => {
+test('a review waits out being offline, gets a reply, and is deleted', async ({
+  newUser,
+  openApp,
+}) => {
   const [owner, author] = [await newUser('Owner A'), await newUser('Owner B')];
   const { id } = await addListing(owner);
   const page = await openApp(author, `services/${id}`);
@@ -127,6 +133,13 @@ test('a review waits out being offline, and gets a reply', async ({ newUser, ope
   await expect(button(office, 'Manage listing')).toBeVisible();
   await expect(button(office, 'Write review')).toBeHidden();
   await expect(shown(office, 'Thank you')).toBeVisible();
+
+  await author.call('PUT', `/businesses/${id}/review`, { stars: 1, text: 'Not any more' });
+  await expect(shown(office, 'Written before the review was edited')).toBeVisible();
+  await button(page, 'Delete review of Suds & Snouts').dblclick();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Write review')).toBeVisible();
+  await expect(shown(office, 'No reviews yet')).toBeVisible();
 });
 
 test('a visitor reports a listing and blocks a reviewer', async ({ newUser, openApp }) => {

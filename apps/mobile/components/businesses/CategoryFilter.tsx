@@ -1,7 +1,7 @@
 import type { Category } from '@dos/core/api/businesses/listings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Inline';
 import { space } from '@/theme/tokens';
@@ -15,25 +15,23 @@ interface Props {
 export function CategoryFilter({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
-      <Inline
-        role="radiogroup"
-        aria-label={t('businesses.directory.categories')}
-        style={styles.chips}
-      >
-        <Chip
-          role="radio"
-          label={t('businesses.directory.all')}
-          selected={!value}
-          onPress={() => onChange(undefined)}
-        />
-        <CategoryChips value={value} onChange={onChange} />
-      </Inline>
-    </ScrollView>
+    <Inline
+      role="radiogroup"
+      aria-label={t('businesses.directory.categories')}
+      wrap="chips"
+      style={styles.chips}
+    >
+      <Chip
+        role="radio"
+        label={t('businesses.directory.all')}
+        selected={!value}
+        onPress={() => onChange(undefined)}
+      />
+      <CategoryChips value={value} onChange={onChange} />
+    </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
   chips: { paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

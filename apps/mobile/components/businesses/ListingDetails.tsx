@@ -1,8 +1,9 @@
-import type { Listing } from '@dos/core/api/businesses/listings';
+import type { Listing, VisitedListing } from '@dos/core/api/businesses/listings';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoHero } from '@/components/photos/PhotoHero';
+import { PlaceRow } from '@/components/places/PlaceRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -10,12 +11,15 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useListingVisit } from '@/hooks/businesses/use-listing-visit';
+import { DeleteReviewButton } from './DeleteReviewButton';
 import { ListingHeading } from './ListingHeading';
+import { ReceivedAnnouncements } from './ReceivedAnnouncements';
 
 const PHOTO_HEIGHT = 220;
 
 interface Props {
-  listing: Listing;
+  /** One that came from a list lacks the visitor's own parts. */
+  listing: Listing & Partial<VisitedListing>;
 }
 
 export function ListingDetails({ listing }: Props): ReactNode {
@@ -23,7 +27,7 @@ export function ListingDetails({ listing }: Props): ReactNode {
   const navigation = useNavigation();
   const call = useListingVisit(listing);
   const { id: businessId, name, photoUrls, hours, description } = listing;
-  const hasReviewed = 'myReview' in listing && listing.myReview !== null;
+  const { address, lat, lng, myReview, announcements = [] } = listing;
   const passages = [
     { title: t('businesses.directory.hours'), text: hours },
     { title: t('businesses.directory.about'), text: description },
@@ -37,6 +41,7 @@ export function ListingDetails({ listing }: Props): ReactNode {
         </Card>
       )}
       <ListingHeading listing={listing} />
+      {announcements.length > 0 && <ReceivedAnnouncements announcements={announcements} />}
       <RowGroup>
         <Row
           icon="call"
@@ -44,7 +49,7 @@ export function ListingDetails({ listing }: Props): ReactNode {
           label={t('businesses.directory.call', { phone: listing.phoneLabel })}
           onPress={call}
         />
-        <Row icon="location" label={listing.address} />
+        <PlaceRow place={{ address, lat, lng }} />
       </RowGroup>
       {passages.map(({ title, text }) => (
         <Section key={title} title={title}>
@@ -62,10 +67,11 @@ export function ListingDetails({ listing }: Props): ReactNode {
       ) : (
         <Button
           icon="star-outline"
-          label={t(hasReviewed ? 'businesses.directory.edit' : 'businesses.directory.write')}
+          label={t(myReview ? 'businesses.directory.edit' : 'businesses.directory.write')}
           onPress={() => navigation.navigate('Review', { businessId })}
         />
       )}
+      {myReview && <DeleteReviewButton review={myReview} businessName={name} />}
     </>
   );
 }

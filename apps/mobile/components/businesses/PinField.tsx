@@ -25,11 +25,18 @@ export function PinField({ state, onPress }: Props): ReactNode {
         const { label, precision } = state.position;
         return { value: label, hint: t(`businesses.console.pin.precision.${precision}`) };
       }
+      case 'outdated':
+        return {
+          value: t('businesses.console.pin.saved'),
+          hint: state.found
+            ? t('businesses.console.pin.foundElsewhere', { place: state.found.label })
+            : t('businesses.console.pin.asksFirst'),
+        };
       case 'saved':
       case 'placed':
         return {
           value: t(`businesses.console.pin.${state.kind}`),
-          hint: t('businesses.console.pin.movesWithAddress'),
+          hint: t('businesses.console.pin.movable'),
         };
     }
   }

@@ -23,7 +23,12 @@ export function ReplySheet({ review, onClose }: Props): ReactNode {
     schema: replyFields,
     id: review.id,
     initial: { reply: review.reply ?? '' },
-    toInput: ({ reply }, { id }) => ({ businessId: review.businessId, id, reply }),
+    toInput: ({ reply }, { id }) => ({
+      businessId: review.businessId,
+      id,
+      reply,
+      answers: { stars: review.stars, text: review.text },
+    }),
     onDone: onClose,
   });
 

@@ -1,5 +1,11 @@
 import { businessesApi } from '@dos/core/api/businesses/listings';
-import { reviewsApi, type Review, type ReviewFields } from '@dos/core/api/businesses/reviews';
+import {
+  answersEarlier,
+  reviewsApi,
+  type NewReply,
+  type Review,
+  type ReviewFields,
+} from '@dos/core/api/businesses/reviews';
 import type { Page } from '@dos/core/api/common';
 import { t } from 'i18next';
 import type { SaveKind } from '@/hooks/saving/save-kind';
@@ -31,17 +37,23 @@ export const reviewSave: SaveKind<{ params: { id: string }; body: ReviewFields }
   reopen: ({ id }) => navigationRef.navigate('Review', { businessId: id }),
 };
 
-export const replySave: SaveKind<{ businessId: string; id: string; reply: string }, Review> = {
+function holds(review: Review, sent: NewReply): boolean {
+  if (review.reply === null) return sent.reply === '';
+  return review.reply === sent.reply && review.isReplyOutdated === answersEarlier(sent, review);
+}
+
+export const replySave: SaveKind<{ businessId: string; id: string } & NewReply, Review> = {
   name: 'reply',
-  send: ({ id, reply }) => request(reviewsApi.reply, { params: { id }, body: { reply } }),
-  async find({ businessId, id, reply }) {
+  send: ({ id, reply, answers }) =>
+    request(reviewsApi.reply, { params: { id }, body: { reply, answers } }),
+  async find({ businessId, id, ...sent }) {
     for (let cursor: string | null = ''; cursor !== null;) {
       const page: Page<Review> = await request(reviewsApi.list, {
         params: { id: businessId },
         query: { cursor },
       });
       const review = page.items.find((item) => item.id === id);
-      if (review) return (review.reply ?? '') === reply ? review : null;
+      if (review) return holds(review, sent) ? review : null;
       cursor = page.nextCursor;
     }
     return null;

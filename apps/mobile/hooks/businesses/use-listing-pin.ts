@@ -1,13 +1,17 @@
 import { placesApi, type Geocoded } from '@dos/core/api/places';
 import type { Position } from '@dos/core/places/grid';
+import { t } from 'i18next';
 import { useApiQuery } from '@/hooks/api/use-api';
 import { useSettled } from '@/hooks/ui/use-settled';
+import { confirm } from '@/lib/device/confirm/confirm';
 
 const TYPING_PAUSE_MS = 600;
 
 export type PinState =
   | { kind: 'empty' | 'finding' }
   | { kind: 'saved' | 'placed'; position: Position }
+  /** The address has changed since the pin was placed. */
+  | { kind: 'outdated'; found: Geocoded | undefined }
   | { kind: 'found'; position: Geocoded }
   | { kind: 'failed'; error: Error };
 
@@ -20,6 +24,17 @@ export interface ListingPin {
 /** A pin belongs to the address that it was placed for. */
 export interface Pin extends Position {
   address: string;
+}
+
+/** False if the user backs out. `onKeep` is called if the pin is to stay where it is. */
+export function askAboutPin(onKeep: () => void): Promise<boolean> {
+  return confirm({
+    title: t('businesses.console.pin.moveTitle'),
+    message: t('businesses.console.pin.moveHint'),
+    confirmLabel: t('businesses.console.pin.move'),
+    also: { label: t('businesses.console.pin.keep'), onChoose: onKeep },
+    destructive: false,
+  });
 }
 
 /** Where a listing will stand. `pin` is the form's, and `isMoved` says that it is not yet saved. */
@@ -36,6 +51,7 @@ export function useListingPin(typedAddress: string, pin: Pin | null, isMoved: bo
 
   function describe(): PinState {
     if (ownPin) return { kind: isMoved ? 'placed' : 'saved', position: ownPin };
+    if (pin && address !== '') return { kind: 'outdated', found };
     if (found) return { kind: 'found', position: found };
     if (error) return { kind: 'failed', error };
     return { kind: address === '' ? 'empty' : 'finding' };
@@ -43,6 +59,6 @@ export function useListingPin(typedAddress: string, pin: Pin | null, isMoved: bo
 
   return {
     state: describe(),
-    start: ownPin ?? found ?? position,
+    start: position ?? found,
   };
 }

@@ -1,7 +1,13 @@
 import { businessesApi } from '@dos/core/api/businesses/listings';
-import { reviewsApi, type Review } from '@dos/core/api/businesses/reviews';
-import { useApiPages, type PagedQuery } from '@/hooks/api/use-api';
-import { refresh } from '@/lib/api/cache';
+import { reviewsApi, type OwnReview, type Review } from '@dos/core/api/businesses/reviews';
+import {
+  useApiMutation,
+  useApiPages,
+  type ApiMutation,
+  type PagedQuery,
+} from '@/hooks/api/use-api';
+import { editCachedReplies, refresh } from '@/lib/api/cache';
+import { dropFromLists } from '@/lib/api/cached-records';
 
 /** Fetching them again also fetches the listing, so that its rating agrees with them. */
 export function useReviews(businessId: string): PagedQuery<Review> {
@@ -13,4 +19,21 @@ export function useReviews(businessId: string): PagedQuery<Review> {
       return reviews.refetch();
     },
   };
+}
+
+export function useMyReviews(): PagedQuery<OwnReview> {
+  return useApiPages(reviewsApi.mine, { query: {} });
+}
+
+export function useReviewDeletion(): ApiMutation<typeof reviewsApi.remove> {
+  return useApiMutation(reviewsApi.remove, {
+    onSuccess: (_reply, { params: { id } }) => {
+      dropFromLists(id);
+      editCachedReplies(businessesApi.read, (listing) =>
+        'myReview' in listing && listing.myReview?.id === id
+          ? { ...listing, myReview: null }
+          : listing,
+      );
+    },
+  });
 }

@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/navigation/params';
 
 const PRIVACY_LINKS = [
   { route: 'Passes', icon: 'eye-off' },
+  { route: 'MyReviews', icon: 'star' },
   { route: 'BlockedUsers', icon: 'ban' },
   { route: 'DataExport', icon: 'download' },
   { route: 'Credits', icon: 'information-circle' },

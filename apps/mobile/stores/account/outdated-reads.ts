@@ -72,9 +72,9 @@ const OUTDATED_READS: Record<Subject, Reads | 'everything'> = {
       billingApi.read,
       announcementsApi.list,
     ],
-    all: LISTINGS,
+    all: [...LISTINGS, reviewsApi.mine],
   },
-  review: { all: [reviewsApi.list, businessesApi.read] },
+  review: { all: [reviewsApi.list, reviewsApi.mine, businessesApi.read, ...LISTINGS] },
 };
 
 /** Strangers change these unannounced, so they are fetched again whenever they come into view. */
@@ -90,6 +90,7 @@ const PUBLIC_READS: Endpoint[] = [
   walksApi.read,
   businessesApi.read,
   reviewsApi.list,
+  reviewsApi.mine,
 ];
 
 export function isPublicRead([path]: QueryKey): boolean {

@@ -96,6 +96,7 @@ export const WRITES: Partial<Record<`${Endpoint['method']} /${string}`, Declarat
   'PUT /businesses/:id/subscription': { business: 'params.id' },
   'POST /businesses/:id/announcements': { business: 'params.id' },
   'PUT /businesses/:id/review': { business: 'params.id' },
+  'DELETE /reviews/:id': { review: 'params.id' },
   'PUT /reviews/:id/reply': { review: 'params.id' },
 };
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Announcement, NewAnnouncement } from '@dos/core/api/businesses/announcements';
 import type { Page, PageQuery } from '@dos/core/api/common';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { limits } from '@dos/core/limits';
+import { and, desc, eq, exists, type SQL } from 'drizzle-orm';
 import { requireOwnListing, requireSubscription } from '../../access/businesses';
 import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
@@ -9,6 +10,7 @@ import { isRepeatedCreate } from '../../db/client-ids';
 import { onlyRow, type Database } from '../../db/database';
 import { pastTimeCursor, toPage } from '../../db/paging';
 import { announcements } from '../../db/schema/businesses';
+import { notifications } from '../../db/schema/inbox';
 import { spend } from '../safety/caps/caps';
 
 async function selectAnnouncements(
@@ -23,6 +25,19 @@ async function selectAnnouncements(
     .orderBy(desc(announcements.sentAt), desc(announcements.id))
     .limit(limit);
   return rows.map((row) => ({ ...row, sentAt: row.sentAt.toISOString() }));
+}
+
+export function announcementsSentTo(
+  db: Database,
+  viewer: Viewer,
+  businessId: string,
+): Promise<Announcement[]> {
+  const notices = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(and(eq(notifications.eventId, announcements.id), eq(notifications.userId, viewer.id)));
+  const wasSent = and(eq(announcements.businessId, businessId), exists(notices));
+  return selectAnnouncements(db, wasSent, limits.pageSize);
 }
 
 export async function listAnnouncements(

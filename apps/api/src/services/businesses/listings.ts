@@ -23,6 +23,7 @@ import { requireMergeable } from '../conflicts';
 import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
 import { locateAddress } from '../places/places';
 import { spend } from '../safety/caps/caps';
+import { announcementsSentTo } from './announcements';
 import { toListing, toOwnListing } from './listing-shapes';
 import { findOwnReview } from './reviews';
 
@@ -92,7 +93,11 @@ export async function readListing(
 ): Promise<OwnListing | VisitedListing> {
   const business = await requireListing(db, viewer.id, businessId);
   if (business.ownerId === viewer.id) return toOwnListing(viewer, business, clock.now());
-  return { ...toListing(viewer, business), myReview: await findOwnReview(db, viewer, businessId) };
+  return {
+    ...toListing(viewer, business),
+    myReview: await findOwnReview(db, viewer, businessId),
+    announcements: await announcementsSentTo(db, viewer, businessId),
+  };
 }
 
 /** A repeat applies its fields to the same listing, since the user may have edited before retrying. */

@@ -83,6 +83,49 @@ it('lets only the business reply, with no subscription, and tells the author onc
   expect((await ok(reply(owner, ' '))).reply).toBeNull();
 });
 
+it('marks a reply as outdated by an edit, until the business answers what is there', async () => {
+  const { owner, author, write, listed } = await setUp();
+  await ok(write(author, 4, 'Fine'));
+  const { id, isReplyOutdated } = await ok(write(author, 5, 'Great'));
+  const reply = (answers?) => ok(owner.put(`/reviews/${id}/reply`, { reply: 'Thanks', answers }));
+  const marks = [isReplyOutdated];
+  for (const step of [
+    () => reply(),
+    () => write(author, 5, 'Great'),
+    () => write(author, 5, 'Awful'),
+    () => write(author, 5, 'Awful'),
+    () => reply({ stars: 5, text: 'Great' }),
+    () => reply({ stars: 5, text: 'Awful' }),
+    () => write(author, 1, 'Awful'),
+  ]) {
+    await step();
+    marks.push((await listed())[0].isReplyOutdated);
+  }
+  expect(marks).toEqual([false, false, false, true, true, true, false, true]);
+});
+
+it.each(['nobody', 'the owner', 'the author'])(
+  'keeps a review and its stars when %s blocks, and lets only its author delete it',
+  async (blocker) => {
+    const { owner, author, write, listed, rating } = await setUp();
+    const reader = await server.signUp();
+    await ok(write(reader, 5));
+    const { id } = await ok(write(author, 1, 'Poor'));
+    if (blocker === 'the owner') await ok(owner.put(`/blocks/${author.id}`));
+    if (blocker === 'the author') await ok(author.put(`/blocks/${owner.id}`));
+    const own = async () => (await ok(author.get('/me/reviews'))).items;
+
+    expect((await owner.delete(`/reviews/${id}`)).status).toBe(404);
+    expect([await rating(), (await listed(reader)).length]).toEqual([[3, 2], 2]);
+    expect(await own()).toMatchObject([
+      { id, text: 'Poor', businessName: 'Paws & Suds', isListed: blocker !== 'the owner' },
+    ]);
+
+    await ok(author.delete(`/reviews/${id}`));
+    expect([await rating(), (await listed(reader)).length, await own()]).toEqual([[5, 1], 1, []]);
+  },
+);
+
 it('hides a review across a block, from that reader only', async () => {
   const { author, write, listed } = await setUp();
   const reader = await server.signUp();

@@ -1,8 +1,14 @@
-import type { Review, ReviewFields } from '@dos/core/api/businesses/reviews';
+import {
+  answersEarlier,
+  type NewReply,
+  type OwnReview,
+  type Review,
+  type ReviewFields,
+} from '@dos/core/api/businesses/reviews';
 import type { Page, PageQuery } from '@dos/core/api/common';
 import { Refusal } from '@dos/core/api/errors';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
-import { requireListing, requireOwnListing } from '../../access/businesses';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { isListedFor, requireListing, requireOwnListing } from '../../access/businesses';
 import { found } from '../../access/found';
 import { isActive, isUnblocked, personColumns } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
@@ -10,9 +16,14 @@ import type { Context } from '../../context';
 import { onlyRow, type Database } from '../../db/database';
 import { pastTimeCursor, toPage } from '../../db/paging';
 import { users } from '../../db/schema/account/users';
-import { reviews } from '../../db/schema/businesses';
+import { businesses, reviews } from '../../db/schema/businesses';
 import { notify } from '../inbox/notify';
 import { recalculateRatings } from './ratings';
+
+function toReview(row: { review: typeof reviews.$inferSelect; author: Review['author'] }): Review {
+  const { review, author } = row;
+  return { ...review, author, createdAt: review.createdAt.toISOString() };
+}
 
 /** The reviews that match and whose authors the viewer may see, newest first. */
 async function selectReviews(
@@ -28,11 +39,7 @@ async function selectReviews(
     .where(and(match, isActive, isUnblocked(viewer.id, reviews.authorId)))
     .orderBy(desc(reviews.createdAt), desc(reviews.id))
     .limit(limit);
-  return rows.map(({ review, author }) => ({
-    ...review,
-    author,
-    createdAt: review.createdAt.toISOString(),
-  }));
+  return rows.map(toReview);
 }
 
 export async function findOwnReview(
@@ -59,6 +66,33 @@ export async function listReviews(
   return toPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
+/** With those of listings that a block hides, so that their author can still delete them. */
+export async function listMyReviews(
+  { db }: Context,
+  viewer: Viewer,
+  { cursor, limit }: PageQuery,
+): Promise<Page<OwnReview>> {
+  const rows = await db
+    .select({
+      review: reviews,
+      author: personColumns,
+      listing: { businessName: businesses.name, isListed: isListedFor(viewer.id).mapWith(Boolean) },
+    })
+    .from(reviews)
+    .innerJoin(users, eq(users.id, reviews.authorId))
+    .innerJoin(businesses, eq(businesses.id, reviews.businessId))
+    .where(
+      and(
+        eq(reviews.authorId, viewer.id),
+        pastTimeCursor(cursor, [reviews.createdAt, reviews.id], 'desc'),
+      ),
+    )
+    .orderBy(desc(reviews.createdAt), desc(reviews.id))
+    .limit(limit + 1);
+  const own = rows.map((row) => ({ ...toReview(row), ...row.listing }));
+  return toPage(own, limit, (row) => [row.createdAt, row.id]);
+}
+
 /** A second review replaces the first, and keeps its date and the business's reply. */
 export function writeReview(
   { db, clock }: Context,
@@ -80,11 +114,16 @@ export function writeReview(
     }
 
     const now = clock.now();
+    const isReplyOutdated = sql`${reviews.reply} is not null and (${reviews.isReplyOutdated}
+      or ${reviews.stars} <> ${fields.stars} or ${reviews.text} <> ${fields.text})`;
     const saved = onlyRow(
       await tx
         .insert(reviews)
         .values({ ...fields, businessId, authorId: viewer.id, createdAt: now })
-        .onConflictDoUpdate({ target: [reviews.authorId, reviews.businessId], set: fields })
+        .onConflictDoUpdate({
+          target: [reviews.authorId, reviews.businessId],
+          set: { ...fields, isReplyOutdated },
+        })
         .returning(),
     );
     await recalculateRatings(tx, [businessId]);
@@ -99,7 +138,15 @@ export function writeReview(
       // Edits share the event, so the owner hears of each review once.
       eventId: saved.id,
     });
-    return { ...saved, author, createdAt: saved.createdAt.toISOString() };
+    return toReview({ review: saved, author });
+  });
+}
+
+export function deleteReview({ db }: Context, viewer: Viewer, reviewId: string): Promise<void> {
+  const isOwn = and(eq(reviews.id, reviewId), eq(reviews.authorId, viewer.id));
+  return db.transaction(async (tx) => {
+    const { businessId } = found(await tx.delete(reviews).where(isOwn).returning(), 'review');
+    await recalculateRatings(tx, [businessId]);
   });
 }
 
@@ -107,7 +154,7 @@ export function replyToReview(
   { db, clock }: Context,
   viewer: Viewer,
   reviewId: string,
-  text: string,
+  given: NewReply,
 ): Promise<Review> {
   const isThisReview = eq(reviews.id, reviewId);
   const read = async (tx: Database): Promise<Review> =>
@@ -118,8 +165,9 @@ export function replyToReview(
     const { name } = await requireOwnListing(tx, viewer.id, businessId, { forUpdate: true });
     // Read again under the lock, so that a double tap tells the author once.
     const review = await read(tx);
-    const reply = text || null;
-    await tx.update(reviews).set({ reply }).where(isThisReview);
+    const reply = given.reply || null;
+    const isReplyOutdated = reply !== null && answersEarlier(given, review);
+    await tx.update(reviews).set({ reply, isReplyOutdated }).where(isThisReview);
     if (reply && !review.reply) {
       await notify(tx, {
         recipients: [review.authorId],
@@ -131,6 +179,6 @@ export function replyToReview(
         at: clock.now(),
       });
     }
-    return { ...review, reply };
+    return { ...review, reply, isReplyOutdated };
   });
 }

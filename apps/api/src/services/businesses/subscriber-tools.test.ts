@@ -179,3 +179,18 @@ it('does not let anyone find the owner of a listing by blocking people', async (
   await ok(owner.put(`/blocks/${neighbour.id}`));
   expect((await ok(neighbour.get('/notifications'))).items).toEqual([]);
 });
+
+it('shows on the listing the announcements that reached the viewer, newest first', async () => {
+  const { at, path, announce } = await setUp();
+  const [near, far] = [await server.signUp({ at }), await server.signUp({ at: northOf(at, 8) })];
+  for (const fields of [{ text: 'For all' }, { text: 'For neighbours', radiusKm: 3 }]) {
+    await ok(announce(fields));
+    await server.runJobs();
+    clock.advance({ hours: 25 });
+  }
+  const shownTo = async (user) => (await ok(user.get(path))).announcements.map(({ text }) => text);
+  expect([await shownTo(near), await shownTo(far)]).toEqual([
+    ['For neighbours', 'For all'],
+    ['For all'],
+  ]);
+});

@@ -12,7 +12,7 @@ export function nextAnnouncementAt(lastSentAt: Date | string): Date {
   return new Date(new Date(lastSentAt).getTime() + DAY_MS);
 }
 
-const announcement = z.object({
+export const announcement = z.object({
   id: z.string(),
   businessId: z.string(),
   text: z.string(),

@@ -13,6 +13,7 @@ import {
   uploadedPhotoUrls,
 } from '../common';
 import { endpoint } from '../endpoint';
+import { announcement } from './announcements';
 import { subscription } from './billing';
 import { review } from './reviews';
 
@@ -48,7 +49,11 @@ export type Listing = z.output<typeof listing>;
 const ownListing = listing.extend({ ownerId: z.string(), ...subscription.shape });
 export type OwnListing = z.output<typeof ownListing>;
 
-const visitedListing = listing.extend({ myReview: review.nullable() });
+const visitedListing = listing.extend({
+  myReview: review.nullable(),
+  /** Those that are in the viewer's inbox, newest first. */
+  announcements: z.array(announcement.omit({ radiusKm: true })).default([]),
+});
 export type VisitedListing = z.output<typeof visitedListing>;
 
 export const listingFields = z.object({
