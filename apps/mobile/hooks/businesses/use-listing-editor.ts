@@ -19,7 +19,7 @@ import { isRefusal } from '@/lib/api/failures';
 import { showFailure } from '@/lib/toast';
 import type { PhotoPlace } from '@/stores/photos/picking';
 import { listingSave, type ListingInput } from './listing-save';
-import { useListingPin, type ListingPin, type Pin } from './use-listing-pin';
+import { askAboutPin, useListingPin, type ListingPin, type Pin } from './use-listing-pin';
 
 const listingForm = listingFields.extend({
   photoUrls: z.array(z.string()),
@@ -109,23 +109,35 @@ export function useListingEditor(
     },
   });
 
+  const pin = useListingPin(values.address, values.pin, !isSame(values.pin, initial.pin));
+
+  function placePin({ lat, lng }: Position): void {
+    form.setValue('pin', { lat, lng, address: values.address.trim() });
+  }
+
+  async function submit(): Promise<void> {
+    const { state } = pin;
+    const mustAsk = state.kind === 'outdated' && (await form.trigger());
+    if (!mustAsk || (await askAboutPin(() => placePin(state.position)))) saving.submit();
+  }
+
   return {
     control: form.control,
     photos: usePhotoList(place, values.photoUrls, (change) =>
       form.setValue('photoUrls', change(form.getValues('photoUrls'))),
     ),
-    pin: useListingPin(values.address, values.pin, !isSame(values.pin, initial.pin)),
+    pin,
     picker: {
       isOpen: isPickerOpen,
       open: () => setIsPickerOpen(true),
       close: () => setIsPickerOpen(false),
-      confirm: ({ lat, lng }) => {
-        form.setValue('pin', { lat, lng, address: values.address.trim() });
+      confirm: (position) => {
+        placePin(position);
         form.clearErrors('address');
         setIsPickerOpen(false);
       },
     },
-    saving,
+    saving: { ...saving, submit: () => void submit() },
     choice,
   };
 }

@@ -11,7 +11,7 @@ export type PinState =
   | { kind: 'empty' | 'finding' }
   | { kind: 'saved' | 'placed'; position: Position }
   /** The address has changed since the pin was placed. */
-  | { kind: 'outdated'; found: Geocoded | undefined }
+  | { kind: 'outdated'; position: Position; found: Geocoded | undefined }
   | { kind: 'found'; position: Geocoded }
   | { kind: 'failed'; error: Error };
 
@@ -51,7 +51,7 @@ export function useListingPin(typedAddress: string, pin: Pin | null, isMoved: bo
 
   function describe(): PinState {
     if (ownPin) return { kind: isMoved ? 'placed' : 'saved', position: ownPin };
-    if (pin && address !== '') return { kind: 'outdated', found };
+    if (position && address !== '') return { kind: 'outdated', position, found };
     if (found) return { kind: 'found', position: found };
     if (error) return { kind: 'failed', error };
     return { kind: address === '' ? 'empty' : 'finding' };
