@@ -7,6 +7,7 @@ import { PlaceMap } from '@/components/places/map/PlaceMap';
 import { queryClient } from '@/lib/api/query-client';
 import { navigationRef } from '@/lib/navigation-ref';
 import { luna, ownDog, serveBusyAccount } from '@/test/busy-account';
+import { tap } from '@/test/fake-notifications';
 import '@/test/fake-photos';
 import { layOut } from '@/test/map';
 import { signIn } from '@/test/phone';
@@ -126,6 +127,17 @@ it('never moves a buried screen to the top, and gives each record its own', asyn
 
   expect(names()).toEqual(['Tabs', 'Dog', 'Health', 'Dog', 'Dog']);
   expect(stack().slice(0, 3)).toMatchObject(buried.map((key) => ({ key })));
+});
+
+it("opens a reminder's own tab, also in a record that is already open", async () => {
+  for (const [tab, shown] of [
+    ['deworming', 'No deworming yet'],
+    ['visit', 'No visits yet'],
+  ]) {
+    await act(async () => tap({ type: 'health', id: dogId, tab }));
+    await screen.findByText(shown);
+  }
+  expect(names()).toEqual(['Tabs', 'Health']);
 });
 
 it('follows links that arrive while it is open', async () => {

@@ -7,13 +7,16 @@ import type {
 
 type Stack = StackNavigationState<ParamListBase>;
 
+/** Another tab is still the same record. */
+function recordOf(params: object | undefined): string {
+  return JSON.stringify({ ...params, tab: undefined });
+}
+
 function showsAnotherRecord({ routes, index }: Stack, action: NavigationAction): boolean {
   if (action.type !== 'NAVIGATE') return false;
   const { name, params } = action.payload as { name: string; params?: object };
   const top = routes[index];
-  return (
-    name !== 'Tabs' && name === top?.name && JSON.stringify(params) !== JSON.stringify(top.params)
-  );
+  return name !== 'Tabs' && name === top?.name && recordOf(params) !== recordOf(top.params);
 }
 
 /**

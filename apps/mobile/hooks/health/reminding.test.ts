@@ -42,7 +42,11 @@ it('sets days 23 and 30, moves them with an edit and drops them with the entry',
   await launchApp();
   await expectScheduled([23, 30]);
   expect([...device.scheduled.values()].map(({ content }) => content)).toMatchObject([
-    { title: 'Rex: Rabies', body: 'Due on 31 March 2027', data: { type: 'health', id: 'rex' } },
+    {
+      title: 'Rex: Rabies',
+      body: 'Due on 31 March 2027',
+      data: { type: 'health', id: 'rex', tab: 'vaccination' },
+    },
     { body: 'Due today' },
   ]);
 

@@ -35,7 +35,12 @@ export function reminderWords(due: HealthDue, moment: Date): { title: string; bo
 }
 
 function toNotification({ id, due }: Reminder<HealthDue>, at: Date): LocalNotification {
-  return { id, at, ...reminderWords(due, at), subject: { type: 'health', id: due.dogId } };
+  return {
+    id,
+    at,
+    ...reminderWords(due, at),
+    subject: { type: 'health', id: due.dogId, tab: due.type },
+  };
 }
 
 /** Keeps the device's reminders and the log in step with `dues`, until the result is called. */

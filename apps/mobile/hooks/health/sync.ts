@@ -50,7 +50,7 @@ function flag({ id, dogId, entry }: QueuedEdit, refusal: Refusal): void {
     tone: 'error',
     action: {
       label: t('health.review'),
-      onPress: () => openSubject({ type: 'health', id: dogId }),
+      onPress: () => openSubject({ type: 'health', id: dogId, tab: entry.type }),
     },
   });
 }

@@ -6,13 +6,13 @@ import { showFailure } from '@/lib/toast';
 import { cachedAccount } from '@/stores/account/cache-upkeep';
 import { showNewestDogs } from '@/stores/nearby/search';
 
-const OPENERS: Record<PushSubject['type'], (id: string) => void> = {
+const OPENERS: Record<PushSubject['type'], (id: string, tab?: string) => void> = {
   conversation: (conversationId) => navigationRef.navigate('Thread', { conversationId }),
   friendship: () => navigationRef.navigate('Friends'),
   walk: (walkId) => navigationRef.navigate('Walk', { walkId }),
   invite: (inviteId) => navigationRef.navigate('Invites', { inviteId }),
   dog: (dogId) => navigationRef.navigate('Dog', { dogId }),
-  health: (dogId) => navigationRef.navigate('Health', { dogId }),
+  health: (dogId, tab) => navigationRef.navigate('Health', { dogId, tab }),
   business: (businessId) => navigationRef.navigate('Listing', { businessId }),
   export: () => navigationRef.navigate('DataExport'),
   nearby() {
@@ -24,6 +24,6 @@ const OPENERS: Record<PushSubject['type'], (id: string) => void> = {
 };
 
 /** Opens what a notification is about. */
-export function openSubject({ type, id }: PushSubject): void {
-  whenNavigable(() => OPENERS[type](id));
+export function openSubject({ type, id, tab }: PushSubject): void {
+  whenNavigable(() => OPENERS[type](id, tab));
 }

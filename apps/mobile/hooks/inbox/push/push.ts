@@ -1,8 +1,14 @@
+import { HEALTH_TYPES } from '@dos/core/api/health';
 import { NOTIFICATION_SUBJECTS } from '@dos/core/api/inbox';
 import { z } from 'zod';
 
 /** What a tap opens. It waits inside the system's notifications, so it is parsed on the way back. */
-export const pushSubject = z.object({ type: z.enum(NOTIFICATION_SUBJECTS), id: z.string() });
+export const pushSubject = z.object({
+  type: z.enum(NOTIFICATION_SUBJECTS),
+  id: z.string(),
+  /** Of a health record. */
+  tab: z.enum(HEALTH_TYPES).optional(),
+});
 export type PushSubject = z.output<typeof pushSubject>;
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';
