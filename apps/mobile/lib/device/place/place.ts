@@ -1,7 +1,5 @@
-import type { Position } from '@dos/core/places/grid';
-
 /** A named point, or an address whose position may only be its town's. */
-export type Place = Position & ({ name: string } | { address: string });
+export type Place = { lat: number; lng: number } & ({ name: string } | { address: string });
 
 /** What a map's search field understands. */
 export function placeAsText(place: Place): string {
