@@ -71,14 +71,14 @@ const FEATURES =
 /** What each folder holds beside the features. */
 const SHARED_PARTS = {
   'apps/api/src/routes': 'index socket system web-app',
-  'apps/api/src/services': 'system',
+  'apps/api/src/services': 'changes conflicts system',
   'apps/e2e/journeys': '',
-  'apps/mobile/components': 'forms layout shell ui',
-  'apps/mobile/hooks': 'api forms shell ui',
-  'apps/mobile/locales/en': 'common index navigation',
+  'apps/mobile/components': 'forms layout saving shell ui',
+  'apps/mobile/hooks': 'api forms saving shell ui',
+  'apps/mobile/locales/en': 'common index navigation saving',
   'apps/mobile/screens': '',
-  'apps/mobile/stores': '',
-  'packages/core/src/api': 'common endpoint errors socket system',
+  'apps/mobile/stores': 'saving',
+  'packages/core/src/api': 'changes common endpoint errors expected-state socket system',
 };
 
 for (const [folder, sharedParts] of Object.entries(SHARED_PARTS)) {

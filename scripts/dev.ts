@@ -9,7 +9,13 @@ const { result } = concurrently(
       command: 'expo start --web {@}',
       cwd: 'apps/mobile',
       // Expo stops watching files when CI is set.
-      env: { BROWSER: 'none', CI: 'false', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+      env: {
+        BROWSER: 'none',
+        CI: 'false',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_PUBLIC_API_PORT: process.env.PORT,
+      },
     },
   ],
   { killOthersOn: ['failure', 'success'], additionalArguments: process.argv.slice(2) },

@@ -13,7 +13,7 @@ const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 const expo = spawn(process.execPath, [expoCli, 'start', ...process.argv.slice(2)], {
   cwd: 'apps/mobile',
   stdio: 'inherit',
-  env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
+  env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: process.env.PORT },
 });
 
 function stopBoth(): void {

@@ -22,7 +22,6 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
-  extra: { apiPort: process.env.PORT },
   experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     '@react-native-community/datetimepicker',

@@ -21,7 +21,7 @@ test('check 8: an invitee signs in, accepts and edits, and a sixth invite is ref
     ownerPage.getByRole('button', { name: `Revoke the invite to ${phone}` }),
   ).toBeVisible();
 
-  const page = await openApp(null, /http\S+/.exec(backend.lastTextTo(phone))[0]);
+  const page = await openApp(null, backend.linkSentTo(phone));
   await signInOnScreen(page, backend, phone);
   await expect(page.getByText('Owner A invited you to be a co-carer')).toBeVisible();
   await page.getByRole('button', { name: 'Accept the invitation for Rex' }).click();

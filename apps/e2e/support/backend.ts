@@ -1,4 +1,3 @@
-import { copyEmptyCluster } from '../../api/test/empty-cluster';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -8,8 +7,11 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { json } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
+import { copyEmptyCluster } from '../../api/test/empty-cluster';
 
 const CLI = fileURLToPath(new URL('../../api/dist/cli.js', import.meta.url));
+/** Only texts name it. The server's own port is not known until it listens. */
+const PUBLIC_URL = 'https://dogs.example';
 
 /** Runs the real command line on a fresh data folder, until it prints its address. */
 export async function launchServer(argsFor, env, onLine) {
@@ -53,12 +55,18 @@ export async function startBackend(settings = {}) {
     response.end();
   }).unref();
   await once(gateway.listen(0, '127.0.0.1'), 'listening');
-  const env = { ...settings, SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}` };
+  const env = {
+    ...settings,
+    PUBLIC_URL,
+    SMS_GATEWAY_URL: `http://127.0.0.1:${gateway.address().port}`,
+  };
 
   const lastTextTo = (phone) => texts.findLast(({ to }) => to === phone)?.text;
+  const server = await launchServer(() => ['serve'], env, console.log);
   return {
-    ...(await launchServer(() => ['serve'], env, console.log)),
+    ...server,
     lastTextTo,
+    linkSentTo: (phone) => /http\S+/.exec(lastTextTo(phone))[0].replace(PUBLIC_URL, server.url),
     codeFor: (phone) => /\d{6}/.exec(lastTextTo(phone))[0],
   };
 }

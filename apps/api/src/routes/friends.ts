@@ -1,5 +1,5 @@
 import { friendsApi } from '@dos/core/api/friends';
-import { peopleApi } from '@dos/core/api/people';
+import { peopleApi } from '@dos/core/api/friends/people';
 import { handle, type Routes } from '../http/handle';
 import { decideFriendship, requestFriendship } from '../services/friends/friendships';
 import { readAcquaintance, readPerson } from '../services/friends/people';

@@ -1,4 +1,4 @@
-import type { PersonPage } from '@dos/core/api/people';
+import type { PersonPage } from '@dos/core/api/friends/people';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';

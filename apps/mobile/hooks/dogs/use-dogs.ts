@@ -1,7 +1,7 @@
 import { dogsApi, type Dog } from '@dos/core/api/dogs';
 import { friendsApi } from '@dos/core/api/friends';
+import { peopleApi, type PersonPage } from '@dos/core/api/friends/people';
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
-import { peopleApi, type PersonPage } from '@dos/core/api/people';
 import { useApiQuery, type ApiQuery } from '@/hooks/api/use-api';
 import { cachedItems, queriesOf } from '@/lib/api/cache';
 import { cachedAccount } from '@/stores/account/cache-upkeep';

@@ -1,5 +1,5 @@
 import type { DogProfile } from '@dos/core/api/dogs';
-import { peopleApi } from '@dos/core/api/people';
+import { peopleApi } from '@dos/core/api/friends/people';
 import { bestPair, type Pair } from '@dos/core/friends/pairing';
 import { useApiQuery } from '@/hooks/api/use-api';
 import { useOwnDogs } from '@/hooks/nearby/use-own-dogs';

@@ -1,4 +1,4 @@
-import { peopleApi } from '@dos/core/api/people';
+import { peopleApi } from '@dos/core/api/friends/people';
 import { useApiQuery, type ApiQuery } from '@/hooks/api/use-api';
 
 export function usePerson(id: string): ApiQuery<typeof peopleApi.read> {

@@ -5,8 +5,8 @@ function defaultOrigin(): string {
   // The API serves the web build, so they share an origin.
   if (Platform.OS === 'web' && !__DEV__) return window.location.origin;
   // In development the API runs beside Expo's server, whose host the phone can already reach.
-  const { hostUri = 'localhost', extra } = Constants.expoConfig ?? {};
-  return `http://${hostUri.split(':')[0]}:${extra?.apiPort ?? 3000}`;
+  const { hostUri = 'localhost' } = Constants.expoConfig ?? {};
+  return `http://${hostUri.split(':')[0]}:${process.env.EXPO_PUBLIC_API_PORT || 3000}`;
 }
 
 const origin = (process.env.EXPO_PUBLIC_API_URL || defaultOrigin()).replace(/\/+$/, '');

@@ -1,6 +1,6 @@
 import { dogsApi } from '@dos/core/api/dogs';
 import { friendsApi } from '@dos/core/api/friends';
-import { peopleApi } from '@dos/core/api/people';
+import { peopleApi } from '@dos/core/api/friends/people';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { serverUrl } from '@/lib/api/server-url';

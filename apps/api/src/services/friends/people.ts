@@ -1,4 +1,4 @@
-import type { Acquaintance, PersonPage } from '@dos/core/api/people';
+import type { Acquaintance, PersonPage } from '@dos/core/api/friends/people';
 import { and, eq, exists, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { isOnShow } from '../../access/dogs';
 import { found } from '../../access/found';

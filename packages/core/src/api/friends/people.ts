@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { friendshipLink, idParams, person } from './common';
-import { neighbourDog } from './dogs';
-import { endpoint } from './endpoint';
+import { friendshipLink, idParams, person } from '../common';
+import { neighbourDog } from '../dogs';
+import { endpoint } from '../endpoint';
 
 const personPage = person.extend({
   /** Those that they own and let others see. */
