@@ -17,7 +17,7 @@ import { request } from '@/lib/api/client';
 import { confirm } from '@/lib/device/confirm/confirm';
 import { newClientId } from '@/lib/ids';
 import { showFailure } from '@/lib/toast';
-import { cacheLink } from './link-cache';
+import { expectLink, settleLink } from './link-cache';
 
 /** Where the viewer came across someone, and how the viewer introduces themselves. */
 export type Via = ({ viaDogId: string } | { viaWalkId: string }) &
@@ -63,17 +63,17 @@ export function useFriendshipActions(
     // In turn, so that a quick cancel cannot overtake its request.
     scope: { id: 'friendships' },
     mutationFn: ({ send }: Change) => send(),
-    onMutate: (change) => cacheLink(change.person.id, change.expected),
+    onMutate: (change) => expectLink(change.person.id, change.expected),
     onSuccess: (friendship) => {
       const current = linkOf(friendship);
-      cacheLink(friendship.person.id, current);
+      settleLink(friendship.person.id, current);
       editCachedPages(friendsApi.list, (items) =>
         items.filter(({ id, status }) => id !== friendship.id || status === friendship.status),
       );
       if (current) void askForNotifications();
     },
     onError: (error, change) => {
-      cacheLink(change.person.id, change.before);
+      settleLink(change.person.id, change.before);
       showFailure(error);
     },
   });

@@ -5,7 +5,7 @@ import { CLOSE_CODES } from '@dos/core/api/socket';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { cacheMessage, cacheReceipt } from '@/hooks/chat/thread-cache';
-import { cacheLink } from '@/hooks/friends/link-cache';
+import { cacheAnnouncedLink } from '@/hooks/friends/link-cache';
 import { push } from '@/hooks/inbox/push/local-push';
 import { queriesOf, refresh, refreshQueries } from '@/lib/api/cache';
 import { changeableQueries } from '@/lib/api/cache-news';
@@ -42,7 +42,7 @@ function apply(event: SocketEvent, userId: string): void {
       void push.dismiss(event.conversationId);
       return void refresh(chatApi.list, inboxApi.list, inboxApi.unread);
     case 'friendship:changed':
-      cacheLink(event.userId, event.link);
+      cacheAnnouncedLink(event.userId, event.link);
       // A link also ends when the other person blocks this one, or closes their account.
       return noteChanges({ subject: event.link ? 'friendship' : 'person' });
     case 'notification:new':

@@ -3,6 +3,7 @@ import { friendsApi } from '@dos/core/api/friends';
 import { peopleApi } from '@dos/core/api/friends/people';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { cacheAnnouncedLink } from '@/hooks/friends/link-cache';
 import { serverUrl } from '@/lib/api/server-url';
 import { DogProfileScreen } from '@/screens/dogs/DogProfileScreen';
 import { FakeRefusal } from '@/test/fake-server';
@@ -51,6 +52,27 @@ it('sends the dogs and reason that were chosen, and takes a refused request back
   expect(await screen.findByText('Cancel one first.')).toBeOnTheScreen();
   expect(sent()).toEqual([{ viaDogId: moss.id, fromDogId: pip.id, reason: 'calm-company' }]);
   expect(await screen.findByRole('button', { name: 'Friend request, Owner 1' })).toBeOnTheScreen();
+});
+
+it('stays friends when the acceptance overtakes the slow reply to the request', async () => {
+  const friendship = { id: 'link', state: 'friends', conversationId: 'chat' };
+  await signIn();
+  server.on(dogsApi.mine, pageOf());
+  server.on(dogsApi.read, { ...rex, friendship: null });
+  let reply;
+  server.on(friendsApi.request, () => new Promise((resolve) => (reply = resolve)));
+  renderScreen(DogProfileScreen, { dogId: rex.id });
+  await screen.findByRole('button', { name: /^Add your dog/ });
+  await press('Friend request, Owner 1');
+  await waitFor(() => expect(reply).toBeDefined());
+
+  server.on(dogsApi.read, { ...rex, friendship });
+  await act(async () => cacheAnnouncedLink(person.id, friendship));
+  const reads = server.requestsTo(dogsApi.read).length;
+  await act(async () => reply(new FakeRefusal('unavailable', 'The reply was lost.')));
+  await screen.findByText('The reply was lost.');
+  await waitFor(() => expect(server.requestsTo(dogsApi.read).length).toBeGreaterThan(reads));
+  expect(await screen.findByRole('button', { name: 'Message, Owner 1' })).toBeOnTheScreen();
 });
 
 it('never names a dog that is hidden, has died or belongs to someone else', async () => {
