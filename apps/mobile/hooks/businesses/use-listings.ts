@@ -15,6 +15,7 @@ import {
   type ApiQuery,
   type PagedQuery,
 } from '@/hooks/api/use-api';
+import { useIfStillShown } from '@/hooks/ui/use-if-still-shown';
 import { cachedItems } from '@/lib/api/cache';
 import { dropFromLists } from '@/lib/api/cached-records';
 import { isRefusal } from '@/lib/api/failures';
@@ -58,9 +59,10 @@ export function useOwnListing(id: string): Loadable<Listing> {
 /** Asks first. */
 export function useListingDeletion({ id, name }: Listing, onDeleted: () => void): () => void {
   const { t } = useTranslation();
+  const leaveScreen = useIfStillShown(onDeleted);
   const deletion = useApiMutation(businessesApi.remove, {
     onSuccess: () => {
-      onDeleted();
+      leaveScreen();
       dropFromLists(id);
     },
   });

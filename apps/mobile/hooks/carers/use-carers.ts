@@ -1,6 +1,7 @@
 import { carersApi, invitesApi } from '@dos/core/api/carers';
 import { dogsApi, type CaredDog } from '@dos/core/api/dogs';
 import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from '@/hooks/api/use-api';
+import { useIfStillShown } from '@/hooks/ui/use-if-still-shown';
 import { cacheReply, editCachedPages } from '@/lib/api/cache';
 
 export function useCarers(id: string): ApiQuery<typeof carersApi.list> {
@@ -31,9 +32,10 @@ export function useCarerRemoval(): ApiMutation<typeof carersApi.remove> {
 }
 
 export function useLeaving(onLeft: () => void): ApiMutation<typeof carersApi.remove> {
+  const leaveScreen = useIfStillShown(onLeft);
   return useApiMutation(carersApi.remove, {
     onSuccess: (_reply, { params }) => {
-      onLeft();
+      leaveScreen();
       editCachedPages(dogsApi.mine, (dogs) => dogs.filter(({ id }) => id !== params.id));
     },
   });

@@ -3,6 +3,7 @@ import { safetyApi, type ReportTarget } from '@dos/core/api/safety';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/hooks/api/use-api';
 import type { MenuItem } from '@/hooks/ui/menu-item';
+import { useIfStillShown } from '@/hooks/ui/use-if-still-shown';
 import { dropMentionsOf } from '@/lib/api/cached-records';
 import { confirm } from '@/lib/device/confirm/confirm';
 import { navigationRef } from '@/lib/navigation-ref';
@@ -26,9 +27,10 @@ export function openReport({ type, id }: SafetySubject['target']): void {
 export function useSafetyMenu({ person, target, onBlocked }: SafetySubject): MenuItem[] {
   const { t } = useTranslation();
   const name = person?.displayName;
+  const leaveScreen = useIfStillShown(() => onBlocked?.());
   const block = useApiMutation(safetyApi.block, {
     onSuccess: (_reply, { params }) => {
-      onBlocked?.();
+      leaveScreen();
       dropMentionsOf(params.userId);
       showToast(t('safety.blocked', { name }));
     },

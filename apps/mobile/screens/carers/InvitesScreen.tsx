@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/hooks/account/use-account';
 import { useMyInvites } from '@/hooks/carers/use-carers';
+import { useIfStillShown } from '@/hooks/ui/use-if-still-shown';
 import { showToast } from '@/lib/toast';
 import type { ScreenProps } from '@/navigation/params';
 
@@ -21,9 +22,11 @@ export function InvitesScreen({ route, navigation }: ScreenProps<'Invites'>): Re
     query.isSuccess &&
     !query.data.items.some(({ id }) => id === linkedId);
 
+  const openDog = useIfStillShown((dogId: string) => navigation.replace('Dog', { dogId }));
+
   function showDog({ id: dogId, name }: CaredDog): void {
     showToast(t('carers.accepted', { dog: name }));
-    navigation.replace('Dog', { dogId });
+    openDog(dogId);
   }
 
   return (
