@@ -6,7 +6,7 @@ import { reviewsApi } from '@dos/core/api/businesses/reviews';
 import { carersApi, invitesApi } from '@dos/core/api/carers';
 import { chatApi } from '@dos/core/api/chat';
 import { dogsApi } from '@dos/core/api/dogs';
-import { friendsApi } from '@dos/core/api/friends';
+import { friendsApi } from '@dos/core/api/friends/friendships';
 import { peopleApi } from '@dos/core/api/friends/people';
 import { inboxApi } from '@dos/core/api/inbox';
 import { favouritesApi, nearbyApi, passesApi } from '@dos/core/api/nearby';

@@ -6,7 +6,7 @@ import { SOCKET_PATH } from '@dos/core/api/socket';
 import type { FastifyInstance } from 'fastify';
 
 const DISCARD_FOR_MS = 30_000;
-export const CLOSING_GRACE_MS = 3000;
+const CLOSING_GRACE_MS = 3000;
 
 /**
  * Once anything listens for upgrades, Node hands it every request that offers one, without a body.

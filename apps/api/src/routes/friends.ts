@@ -1,4 +1,4 @@
-import { friendsApi } from '@dos/core/api/friends';
+import { friendsApi } from '@dos/core/api/friends/friendships';
 import { peopleApi } from '@dos/core/api/friends/people';
 import { handle, type Routes } from '../http/handle';
 import { decideFriendship, requestFriendship } from '../services/friends/friendships';

@@ -1,5 +1,5 @@
 import type { Person } from '@dos/core/api/common';
-import type { FriendshipLink } from '@dos/core/api/friends';
+import type { FriendshipLink } from '@dos/core/api/friends/friendships';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { linkOf, type Friendship } from '@dos/core/api/friends';
+import { linkOf, type Friendship } from '@dos/core/api/friends/friendships';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { dogsApi, type Dog } from '@dos/core/api/dogs';
-import { friendsApi } from '@dos/core/api/friends';
+import { friendsApi } from '@dos/core/api/friends/friendships';
 import { peopleApi, type PersonPage } from '@dos/core/api/friends/people';
 import { favouritesApi, nearbyApi } from '@dos/core/api/nearby';
 import { useApiQuery, type ApiQuery } from '@/hooks/api/use-api';

@@ -1,4 +1,4 @@
-import type { FriendshipLink } from '@dos/core/api/friends';
+import type { FriendshipLink } from '@dos/core/api/friends/friendships';
 import { setCachedField } from '@/lib/api/cached-records';
 import { noteChanges } from '@/stores/account/outdated-reads';
 

@@ -5,7 +5,7 @@ import {
   type Friendship,
   type FriendshipLink,
   type NewFriendRequest,
-} from '@dos/core/api/friends';
+} from '@dos/core/api/friends/friendships';
 import { limits } from '@dos/core/limits';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';

@@ -1,4 +1,4 @@
-import { linkOf, type Friendship } from '@dos/core/api/friends';
+import { linkOf, type Friendship } from '@dos/core/api/friends/friendships';
 import { t } from 'i18next';
 
 /** The line under a name: which dogs the request was about, and why while it waits. */

@@ -1,4 +1,4 @@
-import type { FriendshipLink } from '@dos/core/api/friends';
+import type { FriendshipLink } from '@dos/core/api/friends/friendships';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FriendshipCard } from '@/components/friends/FriendshipCard';

@@ -1,5 +1,5 @@
 import { dogsApi } from '@dos/core/api/dogs';
-import { friendsApi } from '@dos/core/api/friends';
+import { friendsApi } from '@dos/core/api/friends/friendships';
 import { peopleApi } from '@dos/core/api/friends/people';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';

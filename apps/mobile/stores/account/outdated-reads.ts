@@ -9,7 +9,7 @@ import type { Subject } from '@dos/core/api/changes';
 import { chatApi } from '@dos/core/api/chat';
 import { dogsApi } from '@dos/core/api/dogs';
 import type { Endpoint } from '@dos/core/api/endpoint';
-import { friendsApi } from '@dos/core/api/friends';
+import { friendsApi } from '@dos/core/api/friends/friendships';
 import { peopleApi } from '@dos/core/api/friends/people';
 import { healthApi } from '@dos/core/api/health';
 import { inboxApi } from '@dos/core/api/inbox';

@@ -7,7 +7,7 @@ import { carersApi, invitesApi } from '@dos/core/api/carers';
 import { chatApi } from '@dos/core/api/chat';
 import { dogsApi } from '@dos/core/api/dogs';
 import type { Endpoint } from '@dos/core/api/endpoint';
-import { friendsApi } from '@dos/core/api/friends';
+import { friendsApi } from '@dos/core/api/friends/friendships';
 import { peopleApi } from '@dos/core/api/friends/people';
 import { healthApi, healthEntry } from '@dos/core/api/health';
 import { inboxApi } from '@dos/core/api/inbox';

@@ -5,7 +5,7 @@ import type { Change } from './changes';
 import type { Message } from './chat';
 import { id, uploadedPhotoUrl } from './common';
 import type { ErrorBody } from './errors';
-import type { FriendshipLink } from './friends';
+import type { FriendshipLink } from './friends/friendships';
 import type { InboxItem } from './inbox';
 
 export const SOCKET_PATH = '/ws';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@dos/core/api/errors';
-import type { Friendship, NewFriendRequest } from '@dos/core/api/friends';
+import type { Friendship, NewFriendRequest } from '@dos/core/api/friends/friendships';
 import { limits } from '@dos/core/limits';
 import { addHours, formatDistanceStrict } from 'date-fns';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';

@@ -1,5 +1,5 @@
 import { Refusal } from '@dos/core/api/errors';
-import type { NewFriendRequest } from '@dos/core/api/friends';
+import type { NewFriendRequest } from '@dos/core/api/friends/friendships';
 import type { RequestReason } from '@dos/core/friends/reasons';
 import { and, eq, sql } from 'drizzle-orm';
 import { isOnShow, isShownTo } from '../../access/dogs';

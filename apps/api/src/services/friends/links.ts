@@ -1,4 +1,4 @@
-import type { FriendshipLink } from '@dos/core/api/friends';
+import type { FriendshipLink } from '@dos/core/api/friends/friendships';
 import { sql, type SQL } from 'drizzle-orm';
 import { isPair, type UserId } from '../../access/people';
 

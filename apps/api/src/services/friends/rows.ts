@@ -1,8 +1,12 @@
 import type { Page } from '@dos/core/api/common';
-import type { Friendship, FriendshipLink, FriendshipsQuery } from '@dos/core/api/friends';
+import type {
+  Friendship,
+  FriendshipLink,
+  FriendshipsQuery,
+} from '@dos/core/api/friends/friendships';
 import { and, desc, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { found } from '../../access/found';
 import { isOnShow } from '../../access/dogs';
+import { found } from '../../access/found';
 import { isActive, isUnblocked, isVisibleTo, personColumns } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';

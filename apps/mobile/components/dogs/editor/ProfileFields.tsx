@@ -19,7 +19,7 @@ interface Props {
 
 export function ProfileFields({ editor }: Props): ReactNode {
   const { t } = useTranslation();
-  const { values, fields, errors, photos, edit } = editor;
+  const { values, errors, photos, edit } = editor;
   return (
     <>
       <PhotoEditor

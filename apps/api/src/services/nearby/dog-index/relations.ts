@@ -1,4 +1,4 @@
-import type { FriendshipLink } from '@dos/core/api/friends';
+import type { FriendshipLink } from '@dos/core/api/friends/friendships';
 import type { FitDog } from '@dos/core/dogs/facts';
 import { sql } from 'drizzle-orm';
 import { isCaredForBy, keptFromNearby } from '../../../access/dogs';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { REQUEST_REASONS } from '../friends/reasons';
-import { friendshipLink, id, idParams, page, pageQuery, person } from './common';
-import { neighbourDog } from './dogs';
-import { endpoint } from './endpoint';
-import { expectedState } from './expected-state';
+import { REQUEST_REASONS } from '../../friends/reasons';
+import { friendshipLink, id, idParams, page, pageQuery, person } from '../common';
+import { neighbourDog } from '../dogs';
+import { endpoint } from '../endpoint';
+import { expectedState } from '../expected-state';
 
 export type FriendshipLink = z.output<typeof friendshipLink>;
 
