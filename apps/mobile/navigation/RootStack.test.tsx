@@ -1,7 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Alert, BackHandler, Linking, Modal, Platform } from 'react-native';
-import 'react-native-gesture-handler/jestSetup';
 import { App } from '@/App';
 import { PlaceMap } from '@/components/places/map/PlaceMap';
 import { queryClient } from '@/lib/api/query-client';
@@ -13,7 +12,6 @@ import { layOut } from '@/test/map';
 import { signIn } from '@/test/phone';
 import { PUSHED_PATHS } from './links';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-file-system', () => require('@/test/fake-photos').fileSystem);
 // Loaded now, so that no test's time goes on compiling the drag libraries.
 require('@/components/photos/gestures');

@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
+import 'react-native-gesture-handler/jestSetup';
 import './act';
 import '@/lib/i18n/all-strings';
 import { lendSessionToClient } from '@/stores/account/session-lifecycle';
@@ -36,6 +37,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 // The gesture libraries are slow to load, so only their own tests do.
 jest.mock('@/components/shell/GestureRoot', () => ({ GestureRoot: require('react-native').View }));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-linking', () => ({

@@ -1,12 +1,10 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
-import 'react-native-gesture-handler/jestSetup';
 import { render, screen } from '@testing-library/react-native';
 import { ScrollView, Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { DraggableTiles } from './DraggableTiles';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.unmock('@/components/shell/GestureRoot');
 
 it('draws each tile, and reports where a dragged one was dropped', () => {

@@ -1,10 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
-import 'react-native-gesture-handler/jestSetup';
 import { act, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { ZoomingPager } from './ZoomingPager';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.useFakeTimers();
 
 const urls = ['a', 'b', 'c', 'd'].map((name) => `file:///${name}.jpg`);
