@@ -12,6 +12,7 @@ import { HomeAreaScreen } from './HomeAreaScreen';
 jest.mock('expo-location', () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  enableNetworkProviderAsync: jest.fn(async () => {}),
   getCurrentPositionAsync: jest.fn(),
 }));
 
