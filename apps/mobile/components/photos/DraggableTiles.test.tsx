@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
 import { render, screen } from '@testing-library/react-native';
 import { ScrollView, Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

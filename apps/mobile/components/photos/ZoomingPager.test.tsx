@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
 import { act, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { ZoomingPager } from './ZoomingPager';
