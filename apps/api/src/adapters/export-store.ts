@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -45,7 +44,9 @@ export function createExportStore(root: string): ExportStore {
       // A name of its own, since a retry can overlap a slow first run.
       const draft = join(root, `${id}.${randomUUID()}.new`);
       try {
-        await pipeline(zipOf(entries), createWriteStream(draft, { flush: true }));
+        // Opened first, or a quick failure could remove the draft before it appears.
+        const file = await open(draft, 'w');
+        await pipeline(zipOf(entries), file.createWriteStream({ flush: true }));
         await rename(draft, pathOf(id));
         await flushToDisk(root);
       } finally {

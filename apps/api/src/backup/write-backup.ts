@@ -1,5 +1,5 @@
-import { createWriteStream, existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { open, rename, rm } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
@@ -94,8 +94,9 @@ export async function writeBackup(
         // Running servers must not delete a photo's files before the archive reaches them.
         await lock(tx, 'sweep-media');
         const { manifest, missingPhotoIds } = await describeContents(tx, source);
+        const file = await open(draft, 'w', 0o600);
         const archive = archiveOf(tx, source, manifest, progress);
-        await pipeline(archive, createWriteStream(draft, { mode: 0o600, flush: true }));
+        await pipeline(archive, file.createWriteStream({ flush: true }));
         return missingPhotoIds;
       },
       { isolationLevel: 'repeatable read', accessMode: 'read only' },
