@@ -245,9 +245,16 @@ test('scrolling to the last of 500 dogs keeps few cards mounted', async ({ newUs
 
   const mostMounted = await page.getByTestId('nearby-list').evaluate(async (list, lastName) => {
     let most = 0;
+    let movedAt = Date.now();
     while (!list.querySelector(`[aria-label^="${lastName},"]`)) {
+      const from = list.scrollTop;
       list.scrollTop += innerHeight;
       await new Promise(requestAnimationFrame);
+      if (list.scrollTop !== from) movedAt = Date.now();
+      if (Date.now() - movedAt > 60_000) {
+        const state = { from, isConnected: list.isConnected, text: list.innerText };
+        throw new Error(`The list stopped before ${lastName}: ${JSON.stringify(state)}`);
+      }
       most = Math.max(most, list.querySelectorAll('[aria-label^="Dog "]').length);
     }
     return most;

@@ -49,9 +49,10 @@ export function PagedList<Item extends { id: string }>({
   const [lengthAtEnd, setLengthAtEnd] = useState<number>();
   const isAtEnd = data !== undefined && lengthAtEnd === data.length;
   const isMoreDue = isAtEnd && hasNextPage && !isFetching && !isFetchNextPageError;
+  // After every render: a call can join a refresh that begins and ends between two of them.
   useEffect(() => {
-    if (isMoreDue) void fetchNextPage?.({ cancelRefetch: false });
-  }, [isMoreDue, data, fetchNextPage]);
+    if (isMoreDue) loadMore();
+  });
 
   function pullToRefresh(): void {
     setIsPulled(true);
