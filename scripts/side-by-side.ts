@@ -18,8 +18,8 @@ export function suites(only = ''): Stage[] {
   const unitFlags = `--maxWorkers=${workers} ${only && '--passWithNoTests'}`;
   return [
     suite('e2e', `--workers=${workers} ${only && '--pass-with-no-tests'}`),
-    suite('mobile', unitFlags),
     suite('api', unitFlags),
+    suite('mobile', unitFlags),
     suite('core', unitFlags),
   ];
 }

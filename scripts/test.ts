@@ -2,4 +2,4 @@ import { runSideBySide, suites } from './side-by-side';
 
 const check = { name: 'check', command: 'npm run --silent check' };
 
-await runSideBySide(suites().toSpliced(2, 0, check));
+await runSideBySide(suites().toSpliced(3, 0, check));
