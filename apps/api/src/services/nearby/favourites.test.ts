@@ -1,7 +1,8 @@
 import { limits } from '@dos/core/limits';
+import { eq } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
 import { DOG, addDog, ok, startTestServer } from '../../../test/harness';
-import { dogs, favourites } from '../../db/schema/dogs';
+import { dogs, favourites, passes } from '../../db/schema/dogs';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -39,6 +40,32 @@ it('holds the limit under parallel requests, and names it', async () => {
     { code: 'limit_reached', message: expect.stringContaining('1000 favourites') },
   ]);
   await ok(fan.put(`/favourites/${rest[0].id}`));
+});
+
+it.each([
+  ['favourites', favourites],
+  ['passes', passes],
+] as const)('counts only the %s that their user can see', async (name, table) => {
+  const away = { at: null };
+  const [owner, blocker] = [await server.signUp(away), await server.signUp(away)];
+  const fan = await server.signUp();
+  const createdAt = server.clock.now();
+  const [first, second, third, fourth, hidden, dead, ...rest] = await server.db
+    .insert(dogs)
+    .values(Array(limits[name] + 3).fill({ ...DOG, ownerId: owner.id, createdAt }))
+    .returning();
+  const listed = [hidden, dead, await addDog(blocker), ...rest];
+  await server.db
+    .insert(table)
+    .values(listed.map(({ id }) => ({ userId: fan.id, dogId: id, createdAt })));
+  const add = async ({ id }) => (await fan.put(`/${name}/${id}`)).body?.code ?? 'added';
+  expect(await add(first)).toBe('limit_reached');
+
+  await ok(owner.patch(`/dogs/${hidden.id}`, { isHidden: true }));
+  await server.db.update(dogs).set({ hasDied: true }).where(eq(dogs.id, dead.id));
+  await server.block(blocker, fan);
+  const answers = [await add(first), await add(second), await add(third), await add(fourth)];
+  expect(answers).toEqual(['added', 'added', 'added', 'limit_reached']);
 });
 
 it('drops a favourite that is removed, hidden or blocked', async () => {

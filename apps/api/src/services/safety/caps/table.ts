@@ -1,5 +1,6 @@
 import { limits } from '@dos/core/limits';
 import { sql, type SQL } from 'drizzle-orm';
+import { isShownTo } from '../../../access/dogs';
 import { isActiveUser } from '../../../access/people';
 import { isNotOver } from '../../../access/walks';
 
@@ -30,6 +31,13 @@ const rowsOf =
   (holderId) =>
     sql`select null::timestamptz from ${sql.identifier(table)} where ${sql.identifier(column)} = ${holderId}`;
 
+/** A dog that the user cannot see is not on their screen to be removed, so it takes no room. */
+const shownDogsIn =
+  (list: string): Holding['held'] =>
+  (userId) => sql`
+    select null::timestamptz from ${sql.identifier(list)} list join dogs on dogs.id = list.dog_id
+    where list.user_id = ${userId} and ${isShownTo(userId)}`;
+
 const ACCOUNT_CAPS = {
   dogs: {
     max: limits.dogsPerAccount,
@@ -38,13 +46,13 @@ const ACCOUNT_CAPS = {
   },
   favourites: {
     max: limits.favourites,
-    held: rowsOf('favourites', 'user_id'),
+    held: shownDogsIn('favourites'),
     rule: 'You can keep {max} favourites at most.',
     remedy: 'Remove one first.',
   },
   passes: {
     max: limits.passes,
-    held: rowsOf('passes', 'user_id'),
+    held: shownDogsIn('passes'),
     rule: 'You can pass on {max} dogs at most.',
     remedy: 'Bring one back in Settings first.',
   },
