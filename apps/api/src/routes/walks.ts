@@ -12,8 +12,8 @@ export const walkRoutes: Routes = (app, context) => {
   handle(app, walksApi.read, ({ viewer, params }) =>
     readWalk(context.db, viewer, params.id, context.clock.now()),
   );
-  handle(app, walksApi.join, ({ viewer, params, body }) =>
-    joinWalk(context, viewer, params.id, body?.dogIds),
+  handle(app, walksApi.join, ({ viewer, params, query, body }) =>
+    joinWalk(context, viewer, params.id, body?.dogIds, query.expected),
   );
   handle(app, walksApi.leave, ({ viewer, params, query }) =>
     leaveWalk(context, viewer, params.id, query.expected),

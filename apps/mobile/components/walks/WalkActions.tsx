@@ -49,7 +49,13 @@ export function WalkActions({ walk }: Props): ReactNode {
       <Button
         label={t('walks.join')}
         busy={changes.join.isPending}
-        onPress={() => changes.join.mutate({ params, body: { dogIds: companions.dogIds } })}
+        onPress={() =>
+          changes.join.mutate({
+            params,
+            query: { expected: walk.myStatus ?? 'outside' },
+            body: { dogIds: companions.dogIds },
+          })
+        }
       />
       {walk.myStatus === 'invited' && (
         <Button

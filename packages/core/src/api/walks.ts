@@ -138,6 +138,7 @@ export const walksApi = {
     ...action,
     path: '/walks/:id/join',
     summary: 'Join a walk, or change the dogs that you bring',
+    query: expectedState('outside', 'invited', 'going', 'left'),
     body: z.object({ dogIds }).nullish(),
     response: walk,
   }),

@@ -17,6 +17,15 @@ import { readWalk, statusOf } from './reading';
 
 type HeldWalk = typeof walks.$inferSelect & Pick<Walk, 'status' | 'myStatus'>;
 
+type Standing = NonNullable<Walk['myStatus']> | 'outside';
+
+const NEWS: Record<Standing, string> = {
+  outside: 'You are no longer invited to this walk.',
+  invited: 'You have not joined this walk.',
+  going: 'You have already joined this walk.',
+  left: 'You have since said that you cannot come. Join again if you can.',
+};
+
 /** The walk, if the viewer may see it. Other changes to it wait until the transaction ends. */
 export async function holdWalk(
   tx: Database,
@@ -93,11 +102,13 @@ export function joinWalk(
   viewer: Viewer,
   walkId: string,
   dogIds?: string[],
+  expected?: Standing,
 ): Promise<Walk> {
   const now = context.clock.now();
   return context.db.transaction(async (tx) => {
     const walk = await holdWalk(tx, viewer, walkId, now);
     requirePlanned(walk);
+    requireExpected(expected, walk.myStatus ?? 'outside', NEWS);
     await setAttendance(tx, { walkId, userId: viewer.id, status: 'going' }, dogIds);
     if (walk.myStatus !== 'going') {
       await spend(tx, context, ['joinsOfWalk', viewer.id, walkId]);
@@ -121,10 +132,7 @@ export function leaveWalk(
     }
     if (walk.myStatus === null || walk.myStatus === 'left') return;
     requirePlanned(walk);
-    requireExpected(expected, walk.myStatus, {
-      invited: 'You have not joined this walk.',
-      going: 'You have already joined this walk.',
-    });
+    requireExpected(expected, walk.myStatus, NEWS);
     await setAttendance(tx, { walkId, userId: viewer.id, status: 'left' });
     await tellOrganizer(tx, viewer, walk, "can't come to your walk", now);
   });

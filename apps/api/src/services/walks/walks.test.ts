@@ -160,6 +160,18 @@ it("lets a co-carer bring a shared dog, but nobody a stranger's", async () => {
   expect(await rollCall(friend, walk)).toContain('Friend going Shared');
 });
 
+it('refuses a Join that was tapped before another phone answered', async () => {
+  const { host, friend } = await friends();
+  const dog = await addDog(friend, { name: 'Rex' });
+  const walk = await addWalk(server, host, { inviteeIds: [friend.id] });
+  const join = (expected, dogIds = []) =>
+    friend.post(`/walks/${walk.id}/join?expected=${expected}`, { dogIds });
+  await ok(join('invited', [dog.id]));
+
+  expect((await join('invited')).body.message).toBe('You have already joined this walk.');
+  expect(await rollCall(host, walk)).toEqual(['Host going', 'Friend going Rex']);
+});
+
 it('does not take someone off a walk on a Decline that was meant for the invitation', async () => {
   const { host, friend } = await friends();
   const walk = await addWalk(server, host, { inviteeIds: [friend.id] });
