@@ -60,6 +60,7 @@ export async function createWorld(server) {
     'GET /places/nearest': ['/places/nearest?cell=495091340'],
     'GET /places/tiles/{zoom}/{x}/{y}': ['/places/tiles/4/8/5'],
     'POST /geocode': ['/geocode', { address: 'Berlin, Germany', near: BERLIN }],
+    'POST /saves/{id}/close': [`/saves/${id}/close`],
     'POST /dogs': [
       '/dogs',
       { ...DOG, temperament: ['calm'], photoUrls: [], coverFocus: { x: 0, y: 1 } },

@@ -1,11 +1,13 @@
 import type { Endpoint, ParsedRequestOf, ResponseOf } from '@dos/core/api/endpoint';
 import { errorBody } from '@dos/core/api/errors';
+import { TICKET_HEADER, saveTicket } from '@dos/core/api/saves';
 import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Authenticator, Viewer } from '../access/viewer';
 import type { Context } from '../context';
 import { ReadyJson } from '../ready-json';
 import { withChangeSignals } from '../services/changes';
+import { withTicket } from '../services/saves';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -35,6 +37,8 @@ type Result<E extends Endpoint> = E extends { response: z.ZodType }
   ? ResponseOf<E> | ReadyJson<ResponseOf<E>>
   : unknown;
 
+const writeHeaders = z.looseObject({ [TICKET_HEADER]: saveTicket });
+
 /** Serves an endpoint: checks the session and the request, signals a write and trims the reply. */
 export function handle<E extends Endpoint, V extends Viewer = Viewer>(
   app: FastifyInstance,
@@ -50,6 +54,7 @@ export function handle<E extends Endpoint, V extends Viewer = Viewer>(
     schema: {
       summary,
       security: access === 'session' ? [{ session: [] }] : [],
+      ...(access === 'session' && method !== 'GET' && { headers: writeHeaders }),
       ...(params && { params }),
       ...(query && { querystring: query }),
       ...(body && { body }),
@@ -60,7 +65,9 @@ export function handle<E extends Endpoint, V extends Viewer = Viewer>(
       const run = (): ReturnType<typeof handler> =>
         handler({ viewer, params, query, body, request, reply } as Call<E, V>);
       const result = await (viewer && method !== 'GET'
-        ? withChangeSignals(app.context, endpoint, { me: viewer.id, params }, run)
+        ? withChangeSignals(app.context, endpoint, { me: viewer.id, params }, () =>
+            withTicket(app.context, viewer.id, request.headers[TICKET_HEADER]?.toString(), run),
+          )
         : run());
       if (result instanceof ReadyJson) {
         reply.type('application/json; charset=utf-8');

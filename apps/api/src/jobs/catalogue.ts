@@ -9,6 +9,7 @@ export interface JobData {
   'purge-accounts': object;
   'sweep-media': object;
   'forget-sign-ins': object;
+  'forget-save-tickets': object;
   'end-idle-sessions': object;
   'tend-safety-records': object;
   'clear-lapsed-dates': object;

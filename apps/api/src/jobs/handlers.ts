@@ -10,6 +10,7 @@ import { trimChanges } from '../services/nearby/dog-index';
 import { tellOfNewDogs } from '../services/nearby/new-dogs';
 import { sweepMedia } from '../services/photos/sweep';
 import { tendSafetyRecords } from '../services/safety/upkeep';
+import { forgetOldTickets } from '../services/saves';
 import type { JobData, JobName } from './catalogue';
 
 interface JobHandler<Data> {
@@ -29,6 +30,7 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
   'purge-accounts': { run: purgeAccounts, cron: '41 * * * *' },
   'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
   'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
+  'forget-save-tickets': { run: forgetOldTickets, cron: '29 * * * *' },
   'end-idle-sessions': { run: endIdleSessions, cron: '17 4 * * *' },
   'tend-safety-records': { run: tendSafetyRecords, cron: '*/10 * * * *' },
   'tell-of-new-dogs': { run: tellOfNewDogs, cron: '*/20 * * * *' },

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { toRefusal } from '../http/errors';
 import { noteUse } from '../services/account/last-use';
 import { loadMessage, markMessagesRead, sendMessage } from '../services/chat/messages';
+import { withTicket } from '../services/saves';
 import type { Connection } from './connection';
 import type { FrameLimit } from './frame-limit';
 import { readFrame } from './frames';
@@ -58,7 +59,9 @@ export function serveSocket(
     const viewer = await authenticate(context.db, sessionToken);
     if (frame.type === 'message:read') await markMessagesRead(context, viewer, frame);
     if (frame.type === 'message:send') {
-      const { id, isRepeat } = await sendMessage(context, viewer, frame);
+      const { id, isRepeat } = await withTicket(context, viewer.id, frame.ticket, () =>
+        sendMessage(context, viewer, frame),
+      );
       if (isRepeat)
         connection.send({ type: 'message:new', message: await loadMessage(context, id) });
     }

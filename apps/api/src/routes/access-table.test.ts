@@ -35,6 +35,7 @@ const TABLE = {
       (path) => `GET ${path}`,
     ),
     'POST /geocode',
+    'POST /saves/{id}/close',
     'POST /auth/sign-out',
     ...['POST /auth/sign-out-others', 'GET /me/closed-chats', 'GET /me/limits'],
     'PATCH /me',

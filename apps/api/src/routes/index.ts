@@ -11,6 +11,7 @@ import { nearbyRoutes } from './nearby';
 import { photoRoutes } from './photos';
 import { placeRoutes } from './places';
 import { safetyRoutes } from './safety';
+import { saveRoutes } from './saves';
 import { socketRoutes } from './socket';
 import { systemRoutes } from './system';
 import { walkRoutes } from './walks';
@@ -29,6 +30,7 @@ export const allRoutes: Routes[] = [
   photoRoutes,
   placeRoutes,
   safetyRoutes,
+  saveRoutes,
   socketRoutes,
   systemRoutes,
   walkRoutes,

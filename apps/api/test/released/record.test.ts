@@ -73,6 +73,7 @@ async function populate(server) {
   await run(sql`update messages set photo_url = ${photos.chat}, read_at = ${now} where seq = 1`);
   await run(sql`update conversations set last_seq = 2, last_message_at = ${now}`);
   await run(sql`insert into cap_uses (cap_key, lifts_at) values ('cap', ${now})`);
+  await ok(friend.post(`/saves/${listing.id}/close`));
 
   // Each of these leaves a job in the queue.
   await ok(friend.post('/me/export'));

@@ -51,6 +51,7 @@ export const WRITES: Partial<Record<`${Endpoint['method']} /${string}`, Declarat
 
   'POST /media': NOBODY_HEARS,
   'POST /geocode': NOBODY_HEARS,
+  'POST /saves/:id/close': NOBODY_HEARS,
 
   'POST /dogs': { dog: 'reply.id' },
   'PATCH /dogs/:id': { dog: 'params.id' },

@@ -7,6 +7,7 @@ import { id, uploadedPhotoUrl } from './common';
 import type { ErrorBody } from './errors';
 import type { FriendshipLink } from './friends/friendships';
 import type { InboxItem } from './inbox';
+import { saveTicket } from './saves';
 
 export const SOCKET_PATH = '/ws';
 
@@ -24,6 +25,7 @@ const messageSend = z
     type: z.literal('message:send'),
     /** The same one on a resend makes one message. */
     id: id.optional(),
+    ticket: saveTicket,
     conversationId: id,
     text: text(limits.message).default(''),
     photoUrl: uploadedPhotoUrl.nullish(),
