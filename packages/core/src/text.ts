@@ -34,14 +34,3 @@ export function line(maxLength: number): z.ZodString {
 export function requiredLine(maxLength: number, emptyMessage: string): z.ZodString {
   return line(maxLength).min(1, emptyMessage);
 }
-
-/** Lower-case words without accents or punctuation, for matching what people type. */
-export function searchWords(value: string): string[] {
-  return value
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/ß/g, 'ss')
-    .split(/[^\p{L}\p{M}\p{N}]+/u)
-    .filter(Boolean);
-}

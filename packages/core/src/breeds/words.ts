@@ -1,4 +1,4 @@
-import { searchWords } from '../text';
+import { searchWords } from '../folding';
 
 /** German joins these to a breed's name: "Labradormischling". */
 const JOINED_ENDING = /(?<=\p{L}{4})(mischling|mix|welpe|hue?ndin)$/u;
@@ -41,7 +41,7 @@ const EXTRA_WORDS = {
     poland serbia bosnia ukraine turkey mexico thailand korea china from imported import
     aus rumanien rumanischer spanien spanischer ungarn griechenland roumanie roumain espagne rumania`,
   /** Alone, these say that the breed is unknown. Beside a breed they say nothing. */
-  unknown: `rescue rescued shelter pound adopted stray street village unknown unsure uncertain mystery
+  unknown: `rescue rescued shelter pound adopted stray street village soi rez unknown unsure uncertain mystery
     dont do not no know knows known idea clue sure dunno idk who nobody none all bit everything
     tierschutz tierschutzhund tierheim strassenhund streuner unbekannt keine ahnung nicht
     inconnu inconnue refuge rue je ne sais pas sans desconocido desconocida callejero callejera

@@ -1,4 +1,4 @@
-import { searchWords } from '@dos/core/text';
+import { searchWords } from '@dos/core/folding';
 
 const TRAILING_STREET_WORDS = new Set(
   `street st road rd avenue ave av lane ln drive dr boulevard blvd way place pl square sq court ct
@@ -12,11 +12,13 @@ const LEADING_STREET_WORDS = new Set(
 const PARTICLES = new Set('de du des la le di del della da do dos of am an der'.split(' '));
 const STREET_ENDING = /(?:strasse|str|weg|platz|gasse|allee|straat|laan|gatan|vej|gade|utca)$/;
 
+const TOWN_CENTRE = /\b(?:city|town) cent(?:re|er)\b/gi;
 const BRITISH_POSTCODE = /\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}\b/i;
 
 /** The words between each pair of commas or line breaks. */
 export function addressParts(address: string): string[][] {
   return address
+    .replace(TOWN_CENTRE, ' ')
     .split(/[,;\n，、]/)
     .map(searchWords)
     .filter((words) => words.length > 0);

@@ -5,7 +5,7 @@ import { deserialize, serialize } from 'node:v8';
 import { SOURCES, buildTables, type PlaceTables } from './build-tables';
 
 /** Raise this when the tables' layout or the spelling of keys changes. */
-const FORMAT = 2;
+const FORMAT = 3;
 
 const NODE_MODULES = join(dirname(SOURCES.regions), '..');
 const CACHE_DIR = join(NODE_MODULES, '.cache', 'dog-owner-social');

@@ -1,4 +1,4 @@
-import { searchWords } from '@dos/core/text';
+import { searchWords } from '@dos/core/folding';
 
 const LONG_FORMS = new Map([
   ['st', 'saint'],
@@ -8,6 +8,15 @@ const LONG_FORMS = new Map([
   ['mt', 'mount'],
 ]);
 
+/** Only before a town's name, since "N.Y." and "S.A." are initials. */
+const COMPASS_POINTS = new Map([
+  ['n', 'north'],
+  ['s', 'south'],
+  ['so', 'south'],
+  ['e', 'east'],
+  ['w', 'west'],
+]);
+
 export const NAME_BUCKETS = 1024;
 
 /** One spelling for "St. Louis" and "saint louis". A last "st" stays: it may become "Stuttgart". */
@@ -15,6 +24,12 @@ export function keyOfWords(words: string[]): string {
   return words
     .map((word, at) => (at < words.length - 1 ? (LONG_FORMS.get(word) ?? word) : word))
     .join(' ');
+}
+
+/** The keys that a town typed in these words may have: "W Palm Beach" is West Palm Beach. */
+export function townKeys([first = '', ...rest]: string[]): string[] {
+  const point = rest.length > 0 ? COMPASS_POINTS.get(first) : undefined;
+  return [first, ...(point ? [point] : [])].map((word) => keyOfWords([word, ...rest]));
 }
 
 export function nameKey(name: string): string {
