@@ -109,6 +109,9 @@ describe('search', () => {
     ['black and tan coonhound', 'black-and-tan-coonhound'],
     ['irish red & white setter', 'irish-red-and-white-setter'],
     ['black/white border collie', 'border-collie'],
+    ['pom x chi', 'pomeranian × chihuahua'],
+    ['lab x collie x husky', 'labrador-retriever × border-collie'],
+    ['Ｌａｂ ｍｉｘ', 'labrador-retriever mix'],
   ])('reads "%s" as %s', (query, reading) => {
     const [{ breed, secondBreed, isMix }] = suggestBreeds(query);
     expect(secondBreed ? `${breed.id} × ${secondBreed.id}` : breed.id + (isMix ? ' mix' : '')).toBe(
@@ -151,6 +154,7 @@ describe('search', () => {
     '?',
     'unknown breed',
     'Heinz 57',
+    'soi dog',
     'street dog from Greece',
     'small black mutt',
     'All-American dog',

@@ -90,7 +90,11 @@ function suggestCross(words: TypedWord[], allowsSlips: boolean): BreedSuggestion
   const splits = (joint ? [joint] : [...words.keys()].slice(1)).flatMap((at) => {
     const [first] = breedsIn(words.slice(0, at));
     if (!first) return [];
-    const seconds = breedsIn(words.slice(at)).filter(({ breed }) => breed !== first.breed);
+    // A profile has room for two breeds, so a third is left out.
+    const rest = words.slice(at);
+    const seconds = breedsIn(rest.slice(0, jointOf(rest))).filter(
+      ({ breed }) => breed !== first.breed,
+    );
     const [second] = seconds;
     if (!second || !(joint || first.isWhole || second.isWhole)) return [];
     return { first, seconds, cost: first.cost + second.cost };
@@ -126,7 +130,7 @@ export function suggestBreeds(query: string): BreedSuggestion[] {
   // Guesses are noise beside matches that need fewer of them, so each is tried only if the last fails.
   const words = readWords(texts, false);
   for (const attempt of [
-    () => (jointOf(words) ? [] : suggestOne(words, false)),
+    () => (jointOf(words) ? suggestCross : suggestOne)(words, false),
     () => suggestOneOrTwo(withLastWordFinished(words), false),
     () => suggestOneOrTwo(readWords(texts, true), true),
     () => suggestOneOrTwo(words.map(strayIfUnknown), false),
