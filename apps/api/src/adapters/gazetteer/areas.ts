@@ -15,7 +15,21 @@ const COUNTRY_NICKNAMES: Record<string, string[]> = {
   GB: ['uk', 'u k', 'great britain', 'britain'],
   NL: ['holland', 'the netherlands'],
   TR: ['turkey'],
-  US: ['usa', 'u s a', 'u s', 'united states of america'],
+  US: ['usa', 'u s a', 'u s', 'united states of america', 'america'],
+  ZA: ['sa', 'rsa'],
+};
+
+/** GeoNames names most regions in English alone. */
+const REGION_NICKNAMES: Record<string, string[]> = {
+  'CA.10': ['pq'],
+  'DE.02': ['bayern'],
+  'DE.05': ['hessen'],
+  'DE.06': ['niedersachsen'],
+  'DE.07': ['nordrhein westfalen'],
+  'DE.13': ['sachsen'],
+  'DE.14': ['sachsen anhalt'],
+  'DE.15': ['thuringen', 'thueringen'],
+  'GB.NIR': ['ni', 'ulster'],
 };
 
 /** GeoNames numbers these regions, while their addresses use letters. */
@@ -89,6 +103,7 @@ export function territoryKeys(area: Area): string[] {
   return [
     ...countryKeys(area.countryCode),
     ...areaKeys(area.region),
+    ...(REGION_NICKNAMES[`${area.countryCode}.${area.regionCode}`] ?? []),
     ...(abbreviation ? [abbreviation] : []),
   ];
 }

@@ -1,7 +1,7 @@
 import { KM_PER_DEGREE, greatCircleKm } from '@dos/core/places/distance';
 import type { Position } from '@dos/core/places/grid';
 import { areaKeys, countryKeys, postalAbbreviation, territoryKeys } from './areas';
-import { keyOfWords } from './name-keys';
+import { keyOfWords, nameKey, shortName } from './name-keys';
 import type { County, PlaceIndex } from './place-index';
 import { POSTAL_COUNTIES, SHORTENED_COUNTIES } from './postal-counties';
 
@@ -28,7 +28,7 @@ const FAR_FROM_COUNTY_KM = 50;
 /** A city's districts lie within about 5 km for 10,000 people and 30 km for ten million. */
 const CITY_REACH = { km: 0.6, exponent: 0.25 };
 /** What the post puts around names without changing them. */
-const FILLERS = new Set(['cedex', 'co', 'county', 'near', 'nr', 'in', 'bei', 'the']);
+const FILLERS = new Set(['cedex', 'co', 'county', 'near', 'nr', 'in', 'bei', 'b', 'the']);
 /** Some countries have regions of these names, but "South" in "South Wales" is none of them. */
 const COMPASS_POINT = /^(?:(?:north|south|east|west)(?:ern)? ?)+$|^central$/;
 
@@ -147,7 +147,9 @@ export class Qualifiers {
     const area = index.area(id);
     const position = index.position(id);
     const own = [...territoryKeys(area), ...areaKeys(area.county)];
-    const shortenable = [...areaKeys(area.region), ...areaKeys(area.county)];
+    // "a. M." stands for the end of Frankfurt am Main.
+    const ending = nameKey(index.name(id).slice(shortName(index.name(id)).length));
+    const shortenable = [...areaKeys(area.region), ...areaKeys(area.county), ending];
     // Where states have official codes, "MA" is never Maine.
     const shortest = postalAbbreviation(area) ? 3 : 2;
     const isCountyAround = (county: County): boolean =>

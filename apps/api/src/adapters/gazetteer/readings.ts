@@ -7,7 +7,7 @@ import {
   looksLikeStreet,
 } from './address-parts';
 import { territoryKeys } from './areas';
-import { keyOfWords } from './name-keys';
+import { keyOfWords, townKeys } from './name-keys';
 import type { NameMatch, PlaceIndex } from './place-index';
 import { Qualifiers } from './qualifiers';
 
@@ -34,6 +34,8 @@ interface Span {
 
 /** Only a city this large is believed on thin evidence. */
 export const CITY_POPULATION = 100_000;
+/** "Central Manchester" is Manchester, though a name such as Greater Noida fits a little better. */
+const CITY_PREFIX = { pattern: /^(?:central|greater|downtown)$/, fit: 0.8 };
 const LONGEST_NAME_WORDS = 8;
 /** No town is followed by more words than this, which bounds the work on a long text. */
 const LONGEST_TAIL_WORDS = 12;
@@ -97,7 +99,10 @@ function read(index: PlaceIndex, known: Qualifiers, span: Span, match: NameMatch
   if (!standsClearOfStreet(span, isCity)) return [];
   const support = known.support(match.id, span.following);
   if (!support) return [];
-  if (!support.isNarrowed && isAreaOfNameBefore(index, known, span, match.id)) return [];
+  const hasPrefix = isCity && CITY_PREFIX.pattern.test(span.before.join(' '));
+  if (!support.isNarrowed && !hasPrefix && isAreaOfNameBefore(index, known, span, match.id)) {
+    return [];
+  }
 
   const key = keyOfWords(span.words);
   const [next = ''] = span.after;
@@ -114,15 +119,20 @@ function read(index: PlaceIndex, known: Qualifiers, span: Span, match: NameMatch
     support.fit <= 0 &&
     index.isTerritory(key) &&
     !territoryKeys(index.area(match.id)).includes(key);
+  // "Isle of Wight" on its own is the county, although a village in Virginia has that name.
+  const isOtherCounty =
+    support.fit <= 0 &&
+    !isCity &&
+    known.counties(key).some(({ countryCode }) => countryCode !== index.area(match.id).countryCode);
   const isDoubtful =
     runsOn || support.namesFarCounty || (!isCity && (precedesStreet || isOtherTerritory));
   return [
     {
       ...match,
-      fit: span.words.length + support.fit,
+      fit: span.words.length + support.fit + (hasPrefix ? CITY_PREFIX.fit : 0),
       isWholeName: true,
       isDoubtful,
-      isDoubtfulAbroad: support.namesOtherCounty,
+      isDoubtfulAbroad: support.namesOtherCounty || isOtherCounty,
     },
   ];
 }
@@ -142,7 +152,9 @@ export function readingsOf(index: PlaceIndex, text: string, { isTyping = false }
   const parts = addressParts(text);
   const known = new Qualifiers(index, isTyping);
   const readings = [...spansOf(parts)].flatMap((span) =>
-    known.towns(keyOfWords(span.words)).flatMap((match) => read(index, known, span, match)),
+    townKeys(span.words)
+      .flatMap(known.towns)
+      .flatMap((match) => read(index, known, span, match)),
   );
   if (isTyping) readings.push(...completionsOf(index, withoutNumbers(parts.flat())));
   return hasBritishPostcode(text)

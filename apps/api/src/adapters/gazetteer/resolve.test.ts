@@ -68,6 +68,18 @@ describe('the picker and the geocoder agree', () => {
     ['Siena, Toscana', 'nowhere', /^Siena/],
     ['Belo Horizonte - MG', 'nowhere', /^Belo Horizonte.*Minas/],
     ['Córdoba, España', 'nowhere', /^Córdoba.*Spain/],
+    ['Belfast NI', 'London', /^Belfast.*Northern Ireland/],
+    ['Central Manchester', 'London', /^Manchester.*England/],
+    ['Greater Manchester', 'London', /^Manchester.*England/],
+    ['Manchester city centre', 'London', /^Manchester.*England/],
+    ['Greater Noida', 'nowhere', /^Greater Noida/],
+    ['Frankfurt a. M.', 'Berlin', /^Frankfurt am Main/],
+    ['Garching b. München', 'Berlin', /^Garching/],
+    ['Hannover Niedersachsen', 'Berlin', /^Hannover/],
+    ['W Palm Beach', 'Dallas', /^West Palm Beach/],
+    ['So. Portland, Maine', 'Dallas', /^South Portland/],
+    ['Cape Town SA', 'nowhere', /^Cape Town/],
+    ['Ｌｅｉ\u00adｃｅｓｔｅｒ', 'London', /^Leicester.*England/],
     ['Hyderabad Pakistan', 'nowhere', /^Hyderabad.*Pakistan/],
   ])('on %j from %s', async (text, from, label) => {
     expect((await suggested(text, from))[0]).toMatch(label);
@@ -104,6 +116,13 @@ describe('equal names', () => {
     expect((await located(text, from)).length).toBeGreaterThan(1);
   });
 });
+
+it.each(['Isle of Wight', '3 High St, Cornwall'])(
+  'does not take the county in %j for a town abroad',
+  async (text) => {
+    expect(await located(text, 'London')).toEqual([]);
+  },
+);
 
 it('keeps the town first at every letter of its county', async () => {
   const text = 'Leeds, West Yorkshire';
