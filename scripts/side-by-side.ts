@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import concurrently from 'concurrently';
+import concurrently, { type CloseEvent } from 'concurrently';
 
 export interface Stage {
   name: string;
@@ -7,6 +7,7 @@ export interface Stage {
 }
 
 const STAGES_AT_ONCE = 2;
+const LINES_REPEATED = 150;
 const workers = Math.ceil(availableParallelism() / STAGES_AT_ONCE);
 
 /** The four suites, longest first so that the short ones fill the end. `only` filters by path. */
@@ -24,8 +25,27 @@ export function suites(only = ''): Stage[] {
   ];
 }
 
-/** Runs every stage to its end, prints how long each took, and fails if any did. */
+/**
+ * Runs every stage to its end, prints how long each took, and fails if any did. A failed stage's
+ * last lines are printed again, since the stages that ended after it have buried them.
+ */
 export async function runSideBySide(stages: Stage[]): Promise<void> {
-  const { result } = concurrently(stages, { maxProcesses: STAGES_AT_ONCE, timings: true });
-  await result.catch(() => (process.exitCode = 1));
+  const { commands, result } = concurrently(stages, {
+    maxProcesses: STAGES_AT_ONCE,
+    timings: true,
+  });
+  const printed = commands.map(({ stdout, stderr }) => {
+    const chunks: Buffer[] = [];
+    for (const stream of [stdout, stderr]) stream.subscribe((chunk) => chunks.push(chunk));
+    return chunks;
+  });
+  await result.catch((endings: CloseEvent[]) => {
+    process.exitCode = 1;
+    for (const { command, index } of endings.filter(({ exitCode }) => exitCode !== 0)) {
+      const lines = Buffer.concat(printed[index] ?? [])
+        .toString()
+        .split('\n');
+      console.error(`\n== ${command.name} failed\n${lines.slice(-LINES_REPEATED).join('\n')}`);
+    }
+  });
 }
