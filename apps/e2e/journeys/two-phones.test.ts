@@ -54,12 +54,12 @@ test('a second phone follows the first, up to the deletion of the account', asyn
   newUser,
   openApp,
   backend,
-  town,
+  remoteTown: at,
 }) => {
-  const away = northOf(town, 15);
+  const away = northOf(at, 15);
   const [a, near, far] = [
-    await newUser('Owner A'),
-    await newUser('Owner B'),
+    await newUser('Owner A', { at }),
+    await newUser('Owner B', { at }),
     await newUser('Owner C', { at: away }),
   ];
   const [, { conversationId }] = [

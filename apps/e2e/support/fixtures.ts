@@ -10,6 +10,7 @@ export { expect };
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 
 let townsIssued = 0;
+let remoteTownsIssued = 0;
 
 export const test = base.extend({
   /** `test.use({ server: 'demo' })` serves the sample town instead of an empty one. */
@@ -28,6 +29,11 @@ export const test = base.extend({
   town: async ({}, use) => {
     const index = townsIssued++;
     await use({ lat: 47.8 + (index % 12) * 0.4, lng: 7.6 + Math.floor(index / 12) * 0.6 });
+  },
+
+  /** For a test that counts services: their list reaches 200 km, so it sees into other towns. */
+  remoteTown: async ({}, use) => {
+    await use({ lat: -31.95, lng: 115.86 + 3 * remoteTownsIssued++ });
   },
 
   /** `newUser('Owner A', { at, phone })` makes an account, by default in this test's town. */

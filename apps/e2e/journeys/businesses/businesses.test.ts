@@ -73,9 +73,11 @@ test('an unknown address gets a message and the picker', async ({ newUser, openA
   expect(greatCircleKm(await onlyListingOf(owner), town)).toBeLessThan(4);
 });
 
-test('the map and the list filter by category, nearest first', async ({ newUser, openApp }) => {
-  // Far from every other test, since the list reaches 200 km.
-  const at = { lat: -31.95, lng: 115.86 };
+test('the map and the list filter by category, nearest first', async ({
+  newUser,
+  openApp,
+  remoteTown: at,
+}) => {
   const owner = await newUser('Owner A', { at });
   await addListing(owner, { name: 'Far Vet', category: 'vet', ...northOf(at, 6) });
   await addListing(owner, { name: 'Near Vet', category: 'vet', ...northOf(at, -3) });
