@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { ok, startTestServer } from '../../test/harness';
+import { newPhone, ok, startTestServer } from '../../test/harness';
 import { createStorage, postgresUrl } from '../../test/storage';
 import { jobHandlers } from '../jobs/handlers';
 import { createLog } from '../log';
@@ -12,10 +13,16 @@ async function startRelay(databaseUrl: string) {
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: Number(url.port || 5432) };
   const sockets = new Set<Socket>();
+  let isFrozen = false;
+  function setFrozen(value: boolean) {
+    isFrozen = value;
+    sockets.forEach((socket) => (isFrozen ? socket.pause() : socket.resume()));
+  }
   const relay = createServer((client) => {
     const upstream = connect(target);
     client.pipe(upstream).pipe(client);
     for (const socket of [client, upstream]) sockets.add(socket.on('error', () => undefined));
+    setFrozen(isFrozen);
   });
   await once(relay.listen(0, '127.0.0.1'), 'listening');
   const { port } = relay.address() as AddressInfo;
@@ -26,8 +33,8 @@ async function startRelay(databaseUrl: string) {
       relay.close();
       sockets.forEach((socket) => socket.destroy());
     },
-    freeze: () => sockets.forEach((socket) => socket.pause()),
-    thaw: () => sockets.forEach((socket) => socket.resume()),
+    freeze: () => setFrozen(true),
+    thaw: () => setFrozen(false),
     mend: () => once(relay.listen(port, '127.0.0.1'), 'listening'),
   };
 }
@@ -49,6 +56,35 @@ it.runIf(postgresUrl)('says that it is unhealthy while the database is frozen', 
   const { status, body } = await server.guest.get('/healthz').finally(relay.thaw);
   expect([status, body.message]).toEqual([503, 'The database or the disk does not answer.']);
   expect(await ok(server.guest.get('/healthz'))).toEqual({ status: 'ok' });
+});
+
+it.runIf(postgresUrl)(
+  'answers 503 to all who wait on a frozen database, and recovers',
+  async () => {
+    const { relay, server } = await startBehindRelay();
+    const onReconnect = vi.fn();
+    server.context.signals.subscribe({ onSignal: vi.fn(), onReconnect });
+    const user = await server.signUp();
+    const crowd = () =>
+      Promise.all([
+        server.guest.post('/auth/code', { phone: newPhone() }),
+        ...Array.from({ length: 15 }, () => user.patch('/me', { displayName: 'Sam' })),
+      ]);
+    // Fills the pool, since only a connection that is already open could wait for ever.
+    await crowd();
+
+    relay.freeze();
+    const replies = await crowd().finally(relay.thaw);
+    expect(new Set(replies.map(({ body }) => body.code))).toEqual(new Set(['unavailable']));
+
+    await vi.waitFor(() => expect(onReconnect).toHaveBeenCalled(), 20_000);
+    expect(new Set((await crowd()).map(({ status }) => status))).toEqual(new Set([200]));
+  },
+);
+
+it.runIf(postgresUrl)('lets a slow statement finish while the database answers', async () => {
+  const { server } = await startBehindRelay();
+  expect((await server.db.execute(sql`select pg_sleep(7)`)).rows).toHaveLength(1);
 });
 
 it.runIf(postgresUrl)('outlives a database that stops while jobs succeed and fail', async () => {

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error';
 import { drizzleOptions, type ChannelListener, type Database, type Driver } from './database';
 import { isDeadlock } from './errors';
+import { startWatchdog } from './watchdog';
 
 const RECONNECT_AFTER_MS = 500;
 const DEADLOCK_TRIES = 5;
@@ -89,8 +90,10 @@ function pooledDatabase(pool: pg.Pool): Database {
 }
 
 export function openPostgres(connectionString: string, log: Logger): Driver {
+  const watchdog = startWatchdog(connectionString, log);
   const config = {
     connectionString,
+    stream: watchdog.stream,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
@@ -109,7 +112,7 @@ export function openPostgres(connectionString: string, log: Logger): Driver {
     listen: (channel, listener) => keepListening(config, channel, listener, closing.signal),
     async close() {
       closing.abort();
-      await pool.end();
+      await pool.end().finally(watchdog.stop);
     },
   };
 }
