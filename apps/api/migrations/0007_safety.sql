@@ -51,4 +51,8 @@ CREATE INDEX "reports_author_id_index" ON "reports" USING btree ("author_id");--
 CREATE INDEX "reports_uncopied_index" ON "reports" USING btree ("id") WHERE "reports"."copy" is null;--> statement-breakpoint
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_one_subject" CHECK (num_nonnulls("media_uses"."dog_id", "media_uses"."business_id", "media_uses"."message_id", "media_uses"."avatar_user_id", "media_uses"."report_id") = 1);--> statement-breakpoint
 INSERT INTO "cap_uses" ("id", "cap_key", "lifts_at") SELECT "id", "cap_key", "sent_at" FROM "sent_texts";--> statement-breakpoint
-DROP TABLE "sent_texts";
+DROP TABLE "sent_texts";--> statement-breakpoint
+-- 0.1.0 did not record whether a report was removed or dismissed. A removal left the dog like this.
+UPDATE "dogs" SET "is_removed" = true
+WHERE "is_hidden" AND "notes" = '' AND "breed_other" = '' AND "photo_urls" = '{}'
+	AND "id" IN (SELECT "target_id" FROM "reports" WHERE "target_type" = 'dog' AND "resolved_at" IS NOT NULL);

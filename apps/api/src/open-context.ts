@@ -14,6 +14,7 @@ import { createLog } from './log';
 import { mediaFolder } from './paths';
 import { listenForSignals } from './realtime/signals';
 import { nearbyTables, startRebuilding } from './services/nearby/dog-index';
+import { keepMissingCopies } from './services/safety/report-copies';
 import type { Settings } from './settings';
 
 export type ContextOverrides = Partial<Pick<Context, 'clock' | 'log' | 'sms' | 'mediaStore'>> & {
@@ -39,6 +40,7 @@ export async function openContext(
     ? await openMigratedDatabase(settings, log, { derived: nearbyTables, folder })
     : await openExistingDatabase(settings, log, { isCurrent: true });
   try {
+    await driver.db.transaction(keepMissingCopies);
     const secret = await loadSecret(driver.db);
     const signals = await listenForSignals(driver, log);
     const jobQueue = await driver.inTurn(() => openJobQueue(driver, log));

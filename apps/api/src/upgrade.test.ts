@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { lte, sql } from 'drizzle-orm';
+import { isNull, lte, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createClient } from '../test/client';
 import { startTestServer } from '../test/harness';
@@ -13,7 +13,8 @@ import {
 import { lostValues } from '../test/released/lost-values';
 import { restoreBackup } from './backup/restore-backup';
 import { sessions } from './db/schema/account/sign-in';
-import { listOpenReports } from './services/safety/moderation/open-reports';
+import { dogs } from './db/schema/dogs';
+import { reports } from './db/schema/safety';
 
 const PHOTO_URL = /\/media\/([\w-]{36})\/[\w-]+\/full\.webp[^"]*/g;
 
@@ -57,6 +58,13 @@ async function expectSameReplies(server, format, leftOut = []) {
   }
 }
 
+/** Before any job has run, so that no edit can come first. */
+async function expectCopiedReports({ db }) {
+  const open = await db.select().from(reports).where(isNull(reports.resolvedAt));
+  expect(open).not.toEqual([]);
+  for (const { authorId, copy } of open) expect(copy[0]).toMatchObject({ authorId });
+}
+
 describe.each(RELEASED_FORMATS)('%s', (format) => {
   let released;
   beforeAll(async () => {
@@ -74,9 +82,7 @@ describe.each(RELEASED_FORMATS)('%s', (format) => {
     expect(await server.db.$count(sessions, lte(sessions.lastUsedAt, sessions.createdAt))).toBe(
       rows['public.sessions'].filter((row) => row.last_used_at === row.created_at).length,
     );
-    const reports = await listOpenReports(server.db);
-    expect(reports).not.toEqual([]);
-    for (const { authorId, copy } of reports) expect(copy[0]).toMatchObject({ authorId });
+    await expectCopiedReports(server);
 
     await server.runJobs();
     const done = await server.db.execute(sql`select id from pgboss.job where state = 'completed'`);
@@ -92,7 +98,25 @@ describe.each(RELEASED_FORMATS)('%s', (format) => {
 
     expect(lostValues(backedUp, await rowsOf(server))).toEqual([]);
     await expectSameReplies(server, format, ['/me/export']);
+    await expectCopiedReports(server);
   });
+});
+
+it('keeps hidden the dogs that were removed under format 1, and no others', async () => {
+  const storage = await createReleasedStorage(
+    'format-1',
+    `insert into public.reports (reporter_id, target_type, target_id, reason, created_at, resolved_at)
+       select owner_id, 'dog', id, 'Spam', now(), now() from public.dogs where name in ('Pip', 'Bo', 'Zebedee dog');
+     update public.dogs set is_hidden = true where name <> 'Bo';
+     update public.dogs set notes = '', breed_other = '', photo_urls = '{}' where name = 'Zebedee dog'`,
+  );
+  onTestFinished(storage.remove);
+  const { db } = await start('format-1', storage.env);
+  const removed = await db
+    .select({ name: dogs.name })
+    .from(dogs)
+    .where(sql`${dogs.isRemoved}`);
+  expect(removed).toEqual([{ name: 'Zebedee dog' }]);
 });
 
 describe('the comparison of rows', () => {

@@ -3,8 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { addListing, reportSubscription } from '../../test/businesses';
 import { createClient } from '../../test/client';
-import { DOG_DETAILS, addDog, ok, startTestServer, uploadPhoto } from '../../test/harness';
+import { BERLIN, DOG_DETAILS, addDog, ok, startTestServer, uploadPhoto } from '../../test/harness';
 import { runCommand } from '../../test/process';
 import { createStorage } from '../../test/storage';
 import { restoreBackup } from './restore-backup';
@@ -37,6 +38,9 @@ const { conversationId } = await source.befriend(owner, neighbour);
 await source.db.execute(sql`
   insert into messages (conversation_id, seq, sender_id, text, sent_at)
   select ${conversationId}, n, ${owner.id}, 'Message ' || n, now() from generate_series(1, 4500) n`);
+const listing = await addListing(owner, BERLIN);
+await ok(reportSubscription(owner, listing.id, 'active'));
+await ok(owner.post(`/businesses/${listing.id}/announcements`, { text: 'Open day' }));
 await writeBackup(source.context, file, quietly);
 
 async function everyRow({ db }) {
@@ -71,6 +75,14 @@ it('restores every row and photo, with sessions and Nearby working', async () =>
   }
   const nearby = await ok(createClient(target.app, neighbour.token).get('/nearby/dogs'));
   expect(nearby.items.map(({ name }) => name)).toEqual(['Rex']);
+});
+
+it('delivers an announcement that was still queued when the backup was made', async () => {
+  const target = await emptyServer();
+  await restoreBackup(target.context, file, quietly);
+  await target.runJobs();
+  const inbox = await ok(createClient(target.app, neighbour.token).get('/notifications'));
+  expect(inbox.items).toMatchObject([{ body: 'Open day' }]);
 });
 
 it('never writes over data or over another backup', async () => {

@@ -5,6 +5,8 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { OperatorError } from '../operator-error';
 import { MIGRATIONS_DIR } from '../paths';
+import { resumeAnnouncements } from '../services/businesses/deliver-announcement';
+import { keepMissingCopies } from '../services/safety/report-copies';
 import { openArchive, type ArchiveReader } from './archive-reader';
 import { copyRows, type RowSource } from './copy-rows';
 import { MANIFEST_ENTRY, manifestSchema, type Manifest, type ReportProgress } from './format';
@@ -41,14 +43,16 @@ export async function restoreBackup(
       // Again, since upgrading the rows can take minutes.
       await refuseExistingData(tx);
       await copyRows(rows, tx, progress);
+      await keepMissingCopies(tx);
       for await (const { id, files } of photosIn(archive, manifest)) {
         // Moving to PostgreSQL keeps the same media folder, and a photo never changes.
         if (existsSync(mediaStore.pathOf(id, 'full'))) continue;
         await mediaStore.save(id, files);
         progress('photos', savedIds.push(id), manifest.photoIds.length);
       }
-      // Jobs are not backed up, and an account may have been waiting for this one.
+      // Jobs are not backed up, and these may have been waiting.
       await jobs.enqueue(tx, 'purge-accounts', {});
+      await resumeAnnouncements(tx, jobs, new Date(manifest.createdAt));
     });
   }
 

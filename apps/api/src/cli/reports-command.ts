@@ -9,7 +9,7 @@ import {
   resolveReports,
   type OpenReport,
 } from '../services/safety/moderation/open-reports';
-import { removeReportedContent } from '../services/safety/moderation/remove-content';
+import { reinstateDog, removeReportedContent } from '../services/safety/moderation/remove-content';
 import { reinstateAccount, suspendAccount } from '../services/safety/moderation/suspension';
 import { withContext } from './with-context';
 
@@ -23,7 +23,7 @@ function parseId(typed: string): string {
 const quote = (text: string): string => inspect(text, { breakLength: Infinity });
 
 function describe({ mediaStore }: Context, report: OpenReport): string {
-  const { id, createdAt, targetType, reason, authorId, copy } = report;
+  const { id, createdAt, targetType, targetId, reason, authorId, copy } = report;
   const copied = (copy ?? []).flatMap((item) => {
     const writer = item.authorId === authorId ? 'the author' : 'the reporter';
     const photoIds = item.photoUrls.flatMap((url) => parsePhotoUrl(url)?.id ?? []);
@@ -36,6 +36,7 @@ function describe({ mediaStore }: Context, report: OpenReport): string {
   return [
     `Report ${id}, about a ${targetType}, ${createdAt.toISOString()}`,
     `reason  ${quote(reason)}`,
+    ...(targetType === 'dog' ? [`dog     ${targetId}`] : []),
     ...(authorId ? [`author  ${authorId}`] : []),
     ...(copied.length > 0 ? copied : ['The content was already gone.']),
   ].join('\n  ');
@@ -95,4 +96,10 @@ addAction(
   'Suspended.',
   suspendAccount,
 );
-addAction(['reinstate', '<author-id>', 'undo a suspension'], 'Reinstated.', reinstateAccount);
+addAction(
+  ['reinstate', '<author-or-dog-id>', 'undo a suspension, or let a removed dog be shown again'],
+  'Reinstated.',
+  async (context, id) => {
+    if (!(await reinstateDog(context, id))) await reinstateAccount(context, id);
+  },
+);

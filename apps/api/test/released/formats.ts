@@ -49,15 +49,18 @@ async function connect({ DATA_DIR, DATABASE_URL }) {
   return { query: async (text) => (await client.exec(text)).at(-1), close: () => client.close() };
 }
 
-/** As `createStorage`, but holding a release's data, which today's code has not opened yet. */
-export async function createReleasedStorage(format: string) {
+/**
+ * As `createStorage`, but holding a release's data, which today's code has not opened yet.
+ * `laterWrites` is SQL for what that release went on to do.
+ */
+export async function createReleasedStorage(format: string, laterWrites = '') {
   const storage = await createStorage();
   await cp(releasedFile(format, 'media'), join(storage.env.DATA_DIR, 'media'), { recursive: true });
   const dump = await readFile(releasedFile(format, 'database.sql'), 'utf8');
   const { query, close } = await connect(storage.env);
   try {
     // These two lines are for psql.
-    await query(dump.replace(/^\\(un)?restrict .*$/gm, ''));
+    await query(dump.replace(/^\\(un)?restrict .*$/gm, '') + laterWrites);
     // The queue would give these up as the dump ages.
     const queued = await query(`
       update pgboss.job set keep_until = now() + interval '1 day'

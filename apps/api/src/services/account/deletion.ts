@@ -9,7 +9,7 @@ import { users } from '../../db/schema/account/users';
 import { carers } from '../../db/schema/carers';
 import { dogs } from '../../db/schema/dogs';
 import { keepFormerAccount } from '../safety/former-accounts';
-import { keepMissingCopies, startReportsExpiry } from '../safety/report-copies';
+import { startReportsExpiry } from '../safety/report-copies';
 import { closeAccount } from './closing';
 import { markSessionsDeleted } from './sessions';
 
@@ -45,7 +45,6 @@ export function deleteAccount({ db, clock, jobs }: Context, { id }: Viewer): Pro
       .for('no key update');
     if (!user?.phone) return;
 
-    await keepMissingCopies(tx);
     await startReportsExpiry(tx, id, now);
     await keepFormerAccount(tx, { ...user, id, phone: user.phone }, now);
     await markSessionsDeleted(tx, id);

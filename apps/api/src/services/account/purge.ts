@@ -7,7 +7,7 @@ import { users } from '../../db/schema/account/users';
 import { conversations, messages } from '../../db/schema/chat';
 import { notifications } from '../../db/schema/inbox';
 import { sweepMedia } from '../photos/sweep';
-import { keepMissingCopies, startReportsExpiry } from '../safety/report-copies';
+import { startReportsExpiry } from '../safety/report-copies';
 import { sweepExports } from './exports';
 
 const BATCH_SIZE = 500;
@@ -52,9 +52,8 @@ async function purgeAccount(db: Database, userId: string): Promise<void> {
 export async function purgeAccounts(context: Context): Promise<void> {
   const { db } = context;
   const deleted = await db.select().from(users).where(isNotNull(users.deletedAt));
-  // An earlier release may have deleted the account, and left its reports with no copy or expiry.
-  await db.transaction(keepMissingCopies);
   for (const { id, deletedAt } of deleted) {
+    // An earlier release may have deleted the account, and left its reports with no expiry.
     if (deletedAt) await startReportsExpiry(db, id, deletedAt);
     await purgeAccount(db, id);
   }

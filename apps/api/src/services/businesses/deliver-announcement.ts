@@ -1,12 +1,13 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { cellsWithin } from '@dos/core/places/distance';
-import { and, eq } from 'drizzle-orm';
+import { subHours } from 'date-fns/subHours';
+import { and, eq, gt } from 'drizzle-orm';
 import { isActiveUser } from '../../access/people';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { users } from '../../db/schema/account/users';
 import { announcements, businesses } from '../../db/schema/businesses';
-import type { JobData } from '../../jobs/catalogue';
+import type { JobData, Jobs } from '../../jobs/catalogue';
 import { notify } from '../inbox/notify';
 import { addToStatistics } from './statistics';
 
@@ -56,4 +57,15 @@ export async function deliverAnnouncement(
       await yieldToRequests();
     }
   }
+}
+
+/** For a queue that was lost at `lostAt`: delivers that day's announcements to whoever lacks them. */
+export async function resumeAnnouncements(tx: Database, jobs: Jobs, lostAt: Date): Promise<void> {
+  const { id: announcementId, radiusKm, sentAt } = announcements;
+  const recent = await tx
+    .select({ announcementId, radiusKm, cell: businesses.cell })
+    .from(announcements)
+    .innerJoin(businesses, eq(businesses.id, announcements.businessId))
+    .where(gt(sentAt, subHours(lostAt, 24)));
+  for (const delivery of recent) await jobs.enqueue(tx, 'deliver-announcement', delivery);
 }

@@ -5,10 +5,9 @@ import { addListing } from '../../../test/businesses';
 import { BERLIN, addDog, ok, startTestServer, uploadPhoto } from '../../../test/harness';
 import { addWalk } from '../../../test/walks';
 import { authenticate } from '../../access/viewer';
-import { reports } from '../../db/schema/safety';
 import { sendMessage } from '../chat/messages';
 import { listOpenReports } from './moderation/open-reports';
-import { removeReportedContent } from './moderation/remove-content';
+import { reinstateDog, removeReportedContent } from './moderation/remove-content';
 import { tendSafetyRecords } from './upkeep';
 
 const server = await startTestServer();
@@ -118,16 +117,16 @@ it('keeps a removed dog hidden and tells its owner, whatever they have muted', a
   expect((await ok(owner.get('/notifications'))).items).toMatchObject([
     { title: "Rex's profile was removed", subjectId: dog.id },
   ]);
+
+  expect(await reinstateDog(server.context, dog.id)).toBe(true);
+  expect((await reporter.get(path)).status).toBe(404);
+  await ok(owner.patch(path, { isHidden: false }));
+  expect(await reinstateDog(server.context, dog.id)).toBe(false);
 });
 
-it("copies an earlier release's report before its author leaves, and outlasts its reporter", async () => {
+it('outlasts its author and its reporter', async () => {
   const [reporter, owner] = await signUpTwo();
-  const dog = await addDog(owner, { notes: 'For sale' });
-  const older = { reporterId: reporter.id, targetType: 'dog', targetId: dog.id, reason: 'Ad' };
-  const [{ id }] = await server.db
-    .insert(reports)
-    .values({ ...older, createdAt: server.clock.now() })
-    .returning();
+  const { id } = await report(reporter, 'dog', (await addDog(owner, { notes: 'For sale' })).id);
   for (const user of [owner, reporter]) await ok(user.delete('/me', { confirm: 'DELETE' }));
   await server.runJobs();
 

@@ -97,7 +97,7 @@ export async function keepCopy(tx: Database, report: Report): Promise<void> {
   if (uses.length > 0) await tx.insert(mediaUses).values(uses);
 }
 
-/** For reports filed before copies were kept. */
+/** For reports filed before copies were kept. Call it before anyone can edit what they name. */
 export async function keepMissingCopies(tx: Database): Promise<void> {
   const uncopied = await tx.select().from(reports).where(isNull(reports.copy)).for('update');
   for (const report of uncopied) await keepCopy(tx, report);

@@ -1,13 +1,11 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { reports } from '../../../db/schema/safety';
-import { keepMissingCopies } from '../report-copies';
 
 export type OpenReport = typeof reports.$inferSelect;
 
 /** Oldest first. For the operator alone: no route calls this. */
-export async function listOpenReports(db: Database, reportId?: string): Promise<OpenReport[]> {
-  await db.transaction(keepMissingCopies);
+export function listOpenReports(db: Database, reportId?: string): Promise<OpenReport[]> {
   return db
     .select()
     .from(reports)

@@ -135,3 +135,16 @@ export function removeReportedContent({ db, clock }: Context, report: OpenReport
     await resolveReports(tx, report, now);
   });
 }
+
+/** Lets its owner show a removed dog again. Says whether the id was such a dog's. */
+export function reinstateDog({ db, clock }: Context, id: string): Promise<boolean> {
+  return db.transaction(async (tx) => {
+    const reinstated = await tx
+      .update(dogs)
+      .set({ isRemoved: false })
+      .where(and(eq(dogs.id, id), dogs.isRemoved))
+      .returning();
+    if (reinstated.length > 0) await signalChange(tx, { subject: 'dog', id }, clock.now());
+    return reinstated.length > 0;
+  });
+}
