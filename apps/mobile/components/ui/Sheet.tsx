@@ -88,7 +88,7 @@ export function Sheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-      {visible && <Toasts />}
+      {visible && <Toasts inSheet />}
     </Overlay>
   );
 }
