@@ -18,6 +18,11 @@ export async function tourOf({ owner, business, newcomer }) {
   const ownWalk = await firstId(owner, '/walks', ({ myStatus }) => myStatus === 'going');
   const openWalk = await firstId(owner, '/nearby/walks', ({ myStatus }) => myStatus !== 'going');
   const listing = await firstId(business, '/me/businesses');
+  // Only someone with several dogs is asked which needs company. Hidden, they meet no other test.
+  for (const name of ['Bramble', 'Clementine']) {
+    const fields = { breed: 'beagle', birthDate: '2020-07-22', sex: 'female', size: 'M' };
+    await business.call('POST', '/dogs', { ...fields, name, isHidden: true });
+  }
 
   /** Another phone changes the hours while they are being edited here. */
   async function clashOverHours(page) {
@@ -88,12 +93,15 @@ export async function tourOf({ owner, business, newcomer }) {
     ['walk-area', 'new-walk', button(/^Meeting area/)],
     ['chats', 'chats'],
     ['thread', `chats/${thread}`],
+    ['photo-source', `chats/${thread}`, button('Add a photo')],
     ['friends', 'friends'],
+    ['friend-menu', 'friends', button(/^More, /)],
     ['person', `people/${friend}`],
     ['person-menu', `people/${friend}`, button(/^More$/)],
     ['meeting-tips', `chats/${thread}`, button('Tips for a first meeting')],
     ['inbox', 'inbox'],
     ['services', 'services'],
+    ['services-at-a-spot', 'services', button(/^\d+ services$/)],
     ['services-list', 'services', button('Show list')],
     ['listing', `services/${listing}`],
     ['review-menu', `services/${listing}`, button(/^More for the review/)],
@@ -112,8 +120,10 @@ export async function tourOf({ owner, business, newcomer }) {
     ['delete-account', 'settings/delete'],
   ];
   const businessConsole = [
+    ['nearby-for-dog', 'nearby', button(/^For: /)],
     ['listings', 'business'],
     ['listing-console', `business/${listing}`],
+    ['review-reply', `services/${listing}`, button(/^(Edit reply|Reply) to /)],
     ['listing-editor', `listing-editor/${listing}`],
     ['announcements', `business/${listing}/announcements`],
     ['statistics', `business/${listing}/statistics`],
