@@ -1,5 +1,7 @@
+import { TICKET_HEADER } from '@dos/core/api/endpoint';
 import { ERROR_STATUS } from '@dos/core/api/errors';
 import { inboxApi } from '@dos/core/api/inbox';
+import { savesApi } from '@dos/core/api/saves';
 import { mergeEdit } from '@dos/core/edits';
 import { failTest } from './faults';
 
@@ -8,6 +10,9 @@ export class FakeRefusal {
     this.body = { code, message, ...details };
   }
 }
+
+/** Thrown by an answer whose write was saved. Any other error loses the request instead. */
+export class LostReply extends TypeError {}
 
 /** Changes `record` as a PATCH would, and gives the server's answer. */
 export function patch(record, body, present = (it) => it, schema = undefined) {
@@ -28,6 +33,8 @@ export function installFakeServer() {
     isOffline: false,
     requests: [],
     sockets: [],
+    /** The status of each save's ticket. */
+    tickets: new Map(),
     on: (endpoint, answer) => void routes.unshift({ endpoint, answer }),
     requestsTo: (endpoint) => server.requests.filter((request) => matches(endpoint, request)),
   };
@@ -48,6 +55,18 @@ export function installFakeServer() {
     if (response && isSameRecord) server.on(read.endpoint, record);
   }
 
+  async function answerUnderTicket(answer, request) {
+    const ticket = request.headers[TICKET_HEADER];
+    try {
+      const result = typeof answer === 'function' ? await answer(request) : answer;
+      if (ticket && !(result instanceof FakeRefusal)) server.tickets.set(ticket, 'saved');
+      return result;
+    } catch (error) {
+      if (ticket && error instanceof LostReply) server.tickets.set(ticket, 'saved');
+      throw error;
+    }
+  }
+
   globalThis.fetch = async (address, { method = 'GET', headers = {}, body } = {}) => {
     if (server.isOffline) throw new TypeError('Network request failed');
     const { pathname: path, searchParams } = new URL(address);
@@ -63,7 +82,7 @@ export function installFakeServer() {
     if (!route && method === 'GET') return reply(200, { items: [], nextCursor: null });
     if (!route)
       throw failTest(`The test did not expect ${method} ${path}. Answer it with server.on.`);
-    const result = typeof route.answer === 'function' ? await route.answer(request) : route.answer;
+    const result = await answerUnderTicket(route.answer, request);
     if (method !== 'GET' && !(result instanceof FakeRefusal)) keepWritten(route.endpoint, result);
     return result instanceof FakeRefusal
       ? reply(ERROR_STATUS[result.body.code], result.body)
@@ -71,6 +90,9 @@ export function installFakeServer() {
   };
 
   server.on(inboxApi.unread, { messages: 0, friendRequests: 0, inbox: 0 });
+  server.on(savesApi.close, ({ path }) => ({
+    status: server.tickets.get(path.split('/')[2]) ?? 'missed',
+  }));
 
   // It opens only when a test calls `accept`, and no test reaches a real one.
   globalThis.WebSocket = class {

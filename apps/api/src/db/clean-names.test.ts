@@ -25,7 +25,10 @@ it('cleans the names that format 1 stored, as new ones are, and keeps genuine on
   const ids = [];
   for (const name of stored) {
     ids.push((await addDog(owner)).id);
-    await server.db.update(dogs).set({ name }).where(eq(dogs.id, ids.at(-1)));
+    await server.db
+      .update(dogs)
+      .set({ name })
+      .where(eq(dogs.id, ids.at(-1)));
   }
   const migration = await readFile(join(MIGRATIONS_DIR, '0010_clean_names.sql'), 'utf8');
   await server.db.execute(sql.raw(migration));

@@ -1,6 +1,11 @@
-import type { Endpoint, ParsedRequestOf, ResponseOf } from '@dos/core/api/endpoint';
+import {
+  TICKET_HEADER,
+  type Endpoint,
+  type ParsedRequestOf,
+  type ResponseOf,
+} from '@dos/core/api/endpoint';
 import { errorBody } from '@dos/core/api/errors';
-import { TICKET_HEADER, saveTicket } from '@dos/core/api/saves';
+import { saveTicket } from '@dos/core/api/saves';
 import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Authenticator, Viewer } from '../access/viewer';

@@ -1,5 +1,6 @@
 import { carersApi } from '@dos/core/api/carers';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FakeRefusal } from '@/test/fake-server';
 import { renderScreen, server, signIn } from '@/test/phone';
 import { InviteForm } from './InviteForm';
 
@@ -21,4 +22,22 @@ it.each([
   fireEvent.press(screen.getByRole('button', { name: 'Invite' }));
 
   expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+it('says so and keeps the number, if it is refused after the screen was left', async () => {
+  let refuse;
+  await signIn();
+  server.on(carersApi.invite, () => new Promise((resolve) => (refuse = resolve)));
+  renderScreen(() => <InviteForm dogId="rex" />);
+  fireEvent.changeText(await screen.findByLabelText('Their phone number'), '+44 7700 9');
+  fireEvent.press(screen.getByRole('button', { name: 'Invite' }));
+  await waitFor(() => expect(refuse).toBeDefined());
+  screen.unmount();
+  renderScreen(() => null);
+  await act(async () => refuse(new FakeRefusal('invalid', 'No', { fields: { phone: 'No' } })));
+  await screen.findByText('Your invite did not go through.');
+
+  screen.unmount();
+  renderScreen(() => <InviteForm dogId="rex" />);
+  await screen.findByDisplayValue('+44 7700 9');
 });

@@ -1,36 +1,46 @@
-import { newInvite } from '@dos/core/api/carers';
+import { newInvite, type InviteOutcome } from '@dos/core/api/carers';
 import { limits } from '@dos/core/limits';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { SaveState } from '@/components/saving/SaveState';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { useCarerInvitation } from '@/hooks/carers/use-carers';
-import { useSchemaForm } from '@/hooks/forms/use-schema-form';
+import { inviteSave } from '@/hooks/carers/invite-save';
+import { useSavedForm } from '@/hooks/saving/use-saved-form';
 import { showToast } from '@/lib/toast';
 
 interface Props {
   dogId: string;
 }
 
-/** It sends no client id: the number itself makes a repeat the same invite. */
+/** Each invite gets a form of its own. */
 export function InviteForm({ dogId }: Props): ReactNode {
-  const { t } = useTranslation();
-  const form = useSchemaForm(newInvite, { phone: '' });
-  const invitation = useCarerInvitation(form.showFailure);
+  const [turn, setTurn] = useState(0);
+  return <OneInvite key={turn} dogId={dogId} startOver={() => setTurn(turn + 1)} />;
+}
 
-  const send = form.handleSubmit((body) =>
-    invitation.mutate(
-      { params: { id: dogId }, body },
-      {
-        onSuccess: ({ invitedPhone: phone, wasAlreadyInvited }) => {
-          form.reset();
-          showToast(t(wasAlreadyInvited ? 'carers.alreadyInvited' : 'carers.invited', { phone }));
-        },
-      },
-    ),
-  );
+function OneInvite({ dogId, startOver }: Props & { startOver: () => void }): ReactNode {
+  const { t } = useTranslation();
+
+  function newsOf(outcome: InviteOutcome | true): string {
+    if (outcome === true) return t('saving.saved', { title: t('saving.titles.invite') });
+    const { invitedPhone: phone, wasAlreadyInvited } = outcome;
+    return t(wasAlreadyInvited ? 'carers.alreadyInvited' : 'carers.invited', { phone });
+  }
+
+  const { form, saving } = useSavedForm({
+    kind: inviteSave,
+    schema: newInvite,
+    subject: dogId,
+    initial: { phone: '' },
+    toInput: (body) => ({ params: { id: dogId }, body }),
+    onDone: (outcome) => {
+      showToast(newsOf(outcome));
+      startOver();
+    },
+  });
 
   return (
     <Section title={t('carers.inviteHeading')}>
@@ -43,9 +53,10 @@ export function InviteForm({ dogId }: Props): ReactNode {
           placeholder={t('account.signIn.phonePlaceholder')}
           inputMode="tel"
           autoComplete="off"
-          onSubmitEditing={() => send()}
+          onSubmitEditing={saving.submit}
         />
-        <Button label={t('carers.invite')} busy={invitation.isPending} onPress={send} />
+        <SaveState saving={saving} />
+        <Button label={t('carers.invite')} busy={saving.isSaving} onPress={saving.submit} />
       </Card>
     </Section>
   );

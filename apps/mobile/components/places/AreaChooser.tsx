@@ -1,23 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlacePickerSheet } from '@/components/places/map/PlacePickerSheet';
+import { SaveState } from '@/components/saving/SaveState';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
 import { useAreaChoice, type AreaReceiver } from '@/hooks/places/use-area-choice';
+import type { Saving } from '@/hooks/saving/use-save';
 
 interface Props {
   onChoose: AreaReceiver;
-  isSaving?: boolean;
+  /** Where a choice is saved at once. */
+  saving?: Saving;
 }
 
 const CITY_RADIUS_KM = 8;
 
-export function AreaChooser({ onChoose, isSaving = false }: Props): ReactNode {
+export function AreaChooser({ onChoose, saving }: Props): ReactNode {
   const { t } = useTranslation();
   const choice = useAreaChoice(onChoose);
+  const isSaving = saving?.isSaving ?? false;
+  const saveState = saving && <SaveState saving={saving} />;
   return (
     <Stack gap="sm">
+      {!choice.isPicking && saveState}
       <Button
         variant="tinted"
         icon="navigate"
@@ -40,6 +46,7 @@ export function AreaChooser({ onChoose, isSaving = false }: Props): ReactNode {
           onConfirm={choice.pick}
           onClose={choice.closePicker}
         >
+          {saveState}
           {choice.problem && (
             <Banner
               tone="amber"

@@ -1,5 +1,5 @@
 import { profileApi, type Account, type AccountChanges } from '@dos/core/api/account/profile';
-import { fieldsNotIn, reversed } from '@dos/core/edits';
+import { reversed } from '@dos/core/edits';
 import { t } from 'i18next';
 import type { SaveKind } from '@/hooks/saving/save-kind';
 import { cacheReply } from '@/lib/api/cache';
@@ -12,11 +12,8 @@ function showAccount(account: Account): void {
 
 export const profileSave: SaveKind<AccountChanges, Account> = {
   name: 'profile',
-  send: (body) => request(profileApi.update, { body }),
-  async find(body) {
-    const account = await request(profileApi.read, {});
-    return fieldsNotIn(account, body).length === 0 ? account : null;
-  },
+  send: (body, ticket) => request(profileApi.update, { body }, ticket),
+  read: () => request(profileApi.read, {}),
   undo: (body) => request(profileApi.update, { body: reversed(body) }),
   onSaved: showAccount,
   onConflict: showAccount,

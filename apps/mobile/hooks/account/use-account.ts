@@ -1,7 +1,6 @@
 import { profileApi, type Account } from '@dos/core/api/account/profile';
 import { createContext, use } from 'react';
-import { useApiMutation, useApiQuery, type ApiMutation, type ApiQuery } from '@/hooks/api/use-api';
-import { cacheReply } from '@/lib/api/cache';
+import { useApiQuery, type ApiQuery } from '@/hooks/api/use-api';
 
 export const AccountContext = createContext<Account | null>(null);
 
@@ -14,10 +13,4 @@ export function useAccount(): Account {
   const account = use(AccountContext);
   if (!account) throw new Error('useAccount was called while signed out.');
   return account;
-}
-
-export function useAccountUpdate(): ApiMutation<typeof profileApi.update> {
-  return useApiMutation(profileApi.update, {
-    onSuccess: (account) => cacheReply(profileApi.read, {}, account),
-  });
 }

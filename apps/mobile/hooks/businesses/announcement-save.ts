@@ -13,8 +13,8 @@ type Input = { params: { id: string }; body: NewAnnouncement };
 
 export const announcementSave: SaveKind<Input, Announcement> = {
   name: 'announcement',
-  send: (input) => request(announcementsApi.send, input),
-  async find({ params, body }) {
+  send: (input, ticket) => request(announcementsApi.send, input, ticket),
+  async read({ params, body }) {
     const { items } = await request(announcementsApi.list, { params, query: {} });
     return items.find(({ id }) => id === body.id) ?? null;
   },

@@ -1,6 +1,5 @@
 import { businessesApi } from '@dos/core/api/businesses/listings';
 import {
-  answersEarlier,
   reviewsApi,
   type NewReply,
   type Review,
@@ -21,11 +20,10 @@ function showInLists(saved: Review): void {
 
 export const reviewSave: SaveKind<{ params: { id: string }; body: ReviewFields }, Review> = {
   name: 'review',
-  send: (input) => request(reviewsApi.write, input),
-  async find({ params, body: { stars, text } }) {
+  send: (input, ticket) => request(reviewsApi.write, input, ticket),
+  async read({ params }) {
     const listing = await request(businessesApi.read, { params });
-    const review = 'myReview' in listing ? listing.myReview : null;
-    return review?.stars === stars && review.text === text ? review : null;
+    return 'myReview' in listing ? listing.myReview : null;
   },
   onSaved: (myReview) => {
     showInLists(myReview);
@@ -37,23 +35,18 @@ export const reviewSave: SaveKind<{ params: { id: string }; body: ReviewFields }
   reopen: ({ id }) => navigationRef.navigate('Review', { businessId: id }),
 };
 
-function holds(review: Review, sent: NewReply): boolean {
-  if (review.reply === null) return sent.reply === '';
-  return review.reply === sent.reply && review.isReplyOutdated === answersEarlier(sent, review);
-}
-
 export const replySave: SaveKind<{ businessId: string; id: string } & NewReply, Review> = {
   name: 'reply',
-  send: ({ id, reply, answers }) =>
-    request(reviewsApi.reply, { params: { id }, body: { reply, answers } }),
-  async find({ businessId, id, ...sent }) {
+  send: ({ id, reply, answers }, ticket) =>
+    request(reviewsApi.reply, { params: { id }, body: { reply, answers } }, ticket),
+  async read({ businessId, id }) {
     for (let cursor: string | null = ''; cursor !== null;) {
       const page: Page<Review> = await request(reviewsApi.list, {
         params: { id: businessId },
         query: { cursor },
       });
       const review = page.items.find((item) => item.id === id);
-      if (review) return holds(review, sent) ? review : null;
+      if (review) return review;
       cursor = page.nextCursor;
     }
     return null;

@@ -7,7 +7,7 @@ import {
 import { editBetween, isSame } from '@dos/core/edits';
 import type { Position } from '@dos/core/places/grid';
 import { t } from 'i18next';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { usePhotoList, type PhotoList } from '@/hooks/photos/use-photo-list';
@@ -87,6 +87,8 @@ export function useListingEditor(
   onSaved: (listing: OwnListing) => void,
 ): ListingEditor {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  /** The address that the user has agreed to move the pin to. */
+  const pinMovesTo = useRef<string>(undefined);
   const initial = valuesOf(saved);
   const place: PhotoPlace = {
     screen: 'ListingEditor',
@@ -100,6 +102,17 @@ export function useListingEditor(
     toInput,
     photosIn: ({ photoUrls }) => photoUrls,
     describe,
+    questionAbout: ({ pin, address: typed }) => {
+      const address = typed.trim();
+      if (!pin || [pin.address, pinMovesTo.current].includes(address)) return undefined;
+      return async (): Promise<boolean> => {
+        let isKept = false;
+        const isAnswered = await askAboutPin(() => (isKept = true));
+        if (isKept) form.setValue('pin', { ...pin, address });
+        else if (isAnswered) pinMovesTo.current = address;
+        return isAnswered;
+      };
+    },
     onDone: onSaved,
     onFailure: (error): void => {
       // The photos have no place for an error of their own.
@@ -113,12 +126,6 @@ export function useListingEditor(
 
   function placePin({ lat, lng }: Position): void {
     form.setValue('pin', { lat, lng, address: values.address.trim() });
-  }
-
-  async function submit(): Promise<void> {
-    const { state } = pin;
-    const mustAsk = state.kind === 'outdated' && (await form.trigger());
-    if (!mustAsk || (await askAboutPin(() => placePin(state.position)))) saving.submit();
   }
 
   return {
@@ -137,7 +144,7 @@ export function useListingEditor(
         setIsPickerOpen(false);
       },
     },
-    saving: { ...saving, submit: () => void submit() },
+    saving,
     choice,
   };
 }

@@ -21,12 +21,6 @@ function dropInvite(inviteId: string): void {
   editCachedPages(invitesApi.mine, (invites) => invites.filter(({ id }) => id !== inviteId));
 }
 
-export function useCarerInvitation(
-  onError: (error: Error) => void,
-): ApiMutation<typeof carersApi.invite> {
-  return useApiMutation(carersApi.invite, { onError });
-}
-
 export function useCarerRemoval(): ApiMutation<typeof carersApi.remove> {
   return useApiMutation(carersApi.remove);
 }

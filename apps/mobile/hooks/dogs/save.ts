@@ -1,19 +1,12 @@
 import { dogsApi, isCaredFor, type CaredDog } from '@dos/core/api/dogs';
-import { fieldsIn, fieldsNotIn, reversed } from '@dos/core/edits';
+import { fieldsIn, reversed } from '@dos/core/edits';
 import { t } from 'i18next';
 import type { SaveContent } from '@/hooks/saving/pipeline';
 import type { SaveKind } from '@/hooks/saving/save-kind';
 import { cacheReply, editCachedPages } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
 import { navigationRef } from '@/lib/navigation-ref';
-import {
-  changesTo,
-  draftValues,
-  otherAnswers,
-  pruned,
-  rebased,
-  type DraftChanges,
-} from '@/stores/dogs/draft';
+import { changesTo, draftValues, pruned, rebased, type DraftChanges } from '@/stores/dogs/draft';
 import { DOG_SAVE, draftOf, putDraft } from '@/stores/dogs/drafts';
 import { toFields } from '@/stores/dogs/form-values';
 import { withUploadedUrls } from '@/stores/photos/uploads';
@@ -49,32 +42,22 @@ export function showDog(saved: CaredDog): void {
 }
 
 /** Whatever was typed since stays in the draft, as an edit of what was saved. */
-function settleDraft({ id, form, stage }: Save, savedFields?: string[]): void {
+function settleDraft({ id, form, stage }: Save): void {
   const draft = draftOf(id);
   if (!draft || !form || stage === 'withdrawn') return;
-  const settled = rebased(draft, form.values, savedFields ?? fieldsIn(form.values));
-  const isPhotoLeft = savedFields?.includes('photoUrls') === false;
-  putDraft(id, pruned(isPhotoLeft ? settled : withUploadedUrls(settled)), false);
+  const settled = rebased(draft, form.values, fieldsIn(form.values));
+  putDraft(id, pruned(withUploadedUrls(settled)), false);
 }
 
 export const dogSave: SaveKind<DogInput, CaredDog> = {
   name: DOG_SAVE,
-  send: async ({ id, isNew, body }) =>
+  send: async ({ id, isNew, body }, ticket) =>
     isNew
-      ? request(dogsApi.create, { body: dogsApi.create.body.parse({ ...body, id }) })
-      : request(dogsApi.update, { params: { id }, body: dogsApi.update.body.parse(body) }),
-  async find({ id, isNew, body }, save) {
+      ? request(dogsApi.create, { body: dogsApi.create.body.parse({ ...body, id }) }, ticket)
+      : request(dogsApi.update, { params: { id }, body: dogsApi.update.body.parse(body) }, ticket),
+  async read({ id }) {
     const dog = await request(dogsApi.read, { params: { id } });
-    if (!isCaredFor(dog)) return null;
-    if (isNew) return dog;
-    const sent = dogsApi.update.body.parse(body);
-    const missing = fieldsNotIn(dog, sent);
-    if (missing.length === 0) return dog;
-    if (save.stage !== 'sent') return null;
-    // It may have arrived, with another carer changing part of it since.
-    showDog(dog);
-    settleDraft(save, otherAnswers(fieldsIn(sent), missing));
-    return null;
+    return isCaredFor(dog) ? dog : null;
   },
   undo: ({ id, isNew, body }) =>
     isNew

@@ -6,7 +6,7 @@ import { takeInterruptedPick } from '@/lib/device/images/picker';
 import type { PickedPhoto } from '@/lib/device/images/types';
 import { navigationRef, whenNavigable } from '@/lib/navigation-ref';
 import { showFailure } from '@/lib/toast';
-import { usePicking, type PhotoPlace } from '@/stores/photos/picking';
+import { usePicking, type HeldForm, type PhotoPlace } from '@/stores/photos/picking';
 
 const useRescued = create<{ place: PhotoPlace; photos: PickedPhoto[] } | null>(() => null);
 
@@ -41,4 +41,22 @@ export function useRescuedPhotos(place: PhotoPlace, take: (photos: PickedPhoto[]
     useRescued.setState(null, true);
     handOver(photos);
   }, [photos]);
+}
+
+/** What a record's form held when the app was closed behind the picker. */
+export function interruptedForm(kind: string, id: string | undefined): HeldForm | undefined {
+  const { form } = usePicking.getState();
+  return form?.kind === kind && form.id === id ? form : undefined;
+}
+
+/** Stores a form for as long as the picker is open. `resumed` is one that it has taken back. */
+export function useFormBehindPicker(read: () => HeldForm | null, resumed?: HeldForm): void {
+  const readForm = useEffectEvent(read);
+  useEffect(() => {
+    if (resumed) usePicking.setState({ form: null });
+    return usePicking.subscribe(({ place }, before) => {
+      const form = place === before.place ? null : readForm();
+      if (form) usePicking.setState({ form: place && form });
+    });
+  }, [resumed]);
 }

@@ -4,14 +4,10 @@ import type { SaveKind } from '@/hooks/saving/save-kind';
 import { request } from '@/lib/api/client';
 import { navigationRef } from '@/lib/navigation-ref';
 
-const send = (body: NewReport): Promise<true> =>
-  request(safetyApi.report, { body }).then(() => true);
-
 export const reportSave: SaveKind<NewReport, true> = {
   name: 'report',
-  send,
-  // Nobody may read a report back, but a repeat makes no second one.
-  find: async (body, { stage }) => (stage === 'sent' ? send(body) : null),
+  send: (body, ticket) => request(safetyApi.report, { body }, ticket).then(() => true),
+  read: async () => true,
   title: () => t('saving.titles.report'),
   reopen: ({ input: { targetType, targetId } }) =>
     navigationRef.navigate('Report', { targetType, targetId }),

@@ -2,14 +2,16 @@
 import { accountDataApi } from '@dos/core/api/account/data';
 import { profileApi } from '@dos/core/api/account/profile';
 import { businessesApi } from '@dos/core/api/businesses/listings';
+import { placesApi } from '@dos/core/api/places';
 import { photoUrl } from '@dos/core/photos';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Modal, Switch } from 'react-native';
+import { Alert, Modal, Switch } from 'react-native';
 import { Composer } from '@/components/chat/Composer';
 import { AccountContext, useAccountQuery } from '@/hooks/account/use-account';
 import { useSessionUpkeep } from '@/hooks/account/use-session-upkeep';
 import { queueAdd, queueChange } from '@/hooks/health/edits';
 import { useHealthUpkeep } from '@/hooks/health/use-health-upkeep';
+import { usePickRescue } from '@/hooks/photos/interrupted-pick';
 import { useLiveUpdates } from '@/hooks/shell/use-live-updates';
 import { refresh } from '@/lib/api/cache';
 import { noteReachability } from '@/lib/api/connection';
@@ -20,8 +22,10 @@ import { ListingEditorScreen } from '@/screens/businesses/ListingEditorScreen';
 import { HealthEntryScreen } from '@/screens/health/HealthEntryScreen';
 import { NewWalkScreen } from '@/screens/walks/NewWalkScreen';
 import { useSession } from '@/stores/account/session';
+import { expireSession } from '@/stores/account/session-lifecycle';
 import { useHealthQueue } from '@/stores/health/queue';
 import { putSave } from '@/stores/saving/saves';
+import { ownListing } from '@/test/busy-account';
 import { device, picturesAt, willPick } from '@/test/fake-photos';
 import { FakeRefusal, patch } from '@/test/fake-server';
 import { entryOf, launchApp, serveRecord } from '@/test/health';
@@ -54,6 +58,7 @@ async function pickFromLibrary(opener, shows) {
 function show(Screen, params) {
   function Phone(props) {
     useSavingUpkeep();
+    usePickRescue();
     useSessionUpkeep();
     useLiveUpdates();
     return (
@@ -106,6 +111,23 @@ describe('the profile', () => {
     await waitFor(() => expect(picturesAt([account.avatarUrl])).toEqual(['mine']));
   });
 
+  it('keeps the typed name when Android closes the app behind the picker', async () => {
+    show(EditProfileScreen);
+    await type('Display name', 'Sam');
+    device.isShortOfMemory = true;
+    await pickFromLibrary('Add a profile photo', 'mine');
+    screen.unmount();
+    await expireSession();
+    await signIn();
+    server.on(profileApi.read, () => account);
+
+    show(EditProfileScreen);
+    await screen.findByDisplayValue('Sam');
+    screen.unmount();
+    show(EditProfileScreen);
+    await screen.findByDisplayValue(account.displayName);
+  });
+
   it('comes back with what was typed, if its save fails after the form has closed', async () => {
     let refuse;
     server.on(profileApi.update, () => new Promise((resolve) => (refuse = resolve)));
@@ -145,6 +167,31 @@ it('opens a listing on current data, and asks about a field that both phones cha
   await press('Save this choice');
   await waitFor(() => expect(goBack).toHaveBeenCalled());
   expect(listing).toMatchObject({ name: 'Suds & Snouts', hours: 'Mine' });
+});
+
+it('asks about the pin, though the address was edited while the save waited for a photo', async () => {
+  const alert = jest.spyOn(Alert, 'alert');
+  const listing = { ...ownListing, photoUrls: [] };
+  let finishUpload;
+  device.beforeUploadReply = () => new Promise((resolve) => (finishUpload = resolve));
+  server.on(placesApi.geocode, { lat: 51, lng: 0, label: 'London', precision: 'town' });
+  server.on(businessesApi.read, () => listing);
+  server.on(businessesApi.update, ({ body }) => patch(listing, body));
+  show(ListingEditorScreen, { businessId: listing.id });
+  willPick({ shows: 'shop' });
+  await press('Add photos');
+  await waitFor(() => expect(device.uploads).toHaveLength(1));
+  await press('Save');
+  await type('Address', '41 Market Street');
+  await act(async () => finishUpload());
+  expect(server.requestsTo(businessesApi.update)).toEqual([]);
+
+  await press('Save');
+  await act(async () => alert.mock.lastCall[2].find(({ text }) => text === 'Keep pin').onPress());
+  await waitFor(() => expect(goBack).toHaveBeenCalled());
+  expect(server.requestsTo(businessesApi.update)).toMatchObject([
+    { body: { address: '41 Market Street', lat: ownListing.lat, lng: ownListing.lng } },
+  ]);
 });
 
 it('brings a failed walk back only for the friend whom it invited', async () => {

@@ -1,7 +1,10 @@
+import { Refusal } from '@dos/core/api/errors';
+import { savesApi } from '@dos/core/api/saves';
 import { t } from 'i18next';
 import { create } from 'zustand';
 import { PhotoProblem } from '@/hooks/photos/problem';
 import { uploadPhotos } from '@/hooks/photos/uploads';
+import { request } from '@/lib/api/client';
 import { currentIn, isFinal, isRefusal } from '@/lib/api/failures';
 import { newClientId } from '@/lib/ids';
 import { showToast } from '@/lib/toast';
@@ -10,7 +13,6 @@ import { forgetUploads, withUploadedUrls } from '@/stores/photos/uploads';
 import {
   dropSave,
   isAt,
-  isInDoubt,
   putSave,
   saveAt,
   type Save,
@@ -19,16 +21,13 @@ import {
 import { FailedUploadError, type Outcome, type SaveKind } from './save-kind';
 
 // A save waits for its photos, is sent once, and ends as saved or failed. If no answer comes, the
-// server is asked what it holds. Nothing is sent again unless the user says so.
+// server is asked about its ticket. Nothing is sent again unless the user says so.
 
 export type SaveContent<Input> = Pick<Save<Input>, 'input' | 'photoKeys' | 'form' | 'subject'>;
 
 type AnyKind = SaveKind<unknown, unknown>;
 type Result = Outcome<unknown> | undefined;
 type Watcher = SaveAddress & { hear: (outcome: Outcome<unknown>) => void };
-
-/** How long a request that the phone has given up on may still take to reach the server. */
-const LATE_ARRIVAL_MS = 2 * 60_000;
 
 const watchers = new Set<Watcher>();
 const underWay = new Map<string, Promise<Result>>();
@@ -66,19 +65,6 @@ function announce(kind: AnyKind, save: Save, outcome: Outcome<unknown>): Result 
   return outcome;
 }
 
-/** The server does not hold it. Its form is told once, and the app keeps looking for a while. */
-function concludeMissed(kind: AnyKind, save: Save): Result {
-  if (save.stage === 'sent') {
-    putSave({ ...save, stage: 'failed', missedAt: Date.now() });
-    return announce(kind, save, { type: 'missed' });
-  }
-  if (save.missedAt === undefined) putSave({ ...save, missedAt: Date.now() });
-  else if (Date.now() - save.missedAt < LATE_ARRIVAL_MS) return undefined;
-  else if (save.stage === 'withdrawn') dropSave(save);
-  else putSave({ ...save, missedAt: undefined });
-  return undefined;
-}
-
 async function concludeWithdrawn(
   kind: AnyKind,
   save: Save,
@@ -101,11 +87,10 @@ async function concludeWithdrawn(
 async function conclude(kind: AnyKind, tried: Save, ending: Outcome<unknown>): Promise<Result> {
   const save = latest(tried);
   if (!save) return undefined;
-  if (ending.type === 'missed') return concludeMissed(kind, save);
   if (save.stage === 'withdrawn') return concludeWithdrawn(kind, save, ending);
   if (ending.type === 'unknown') return announce(kind, save, ending);
   if (ending.type !== 'saved') {
-    const current = currentIn(ending.error);
+    const current = ending.type === 'refused' && currentIn(ending.error);
     if (current) kind.onConflict?.(current);
     putSave({ ...save, stage: 'failed' });
     return announce(kind, save, ending);
@@ -136,7 +121,7 @@ async function send(kind: AnyKind, save: Save, mayUploadAgain = true): Promise<R
   const input = withUploadedUrls(save.input);
   useRequestsOut.setState({ [save.ticket]: true });
   putSave({ ...save, input, stage: 'sent' });
-  const ending = await kind.send(input).then(
+  const ending = await kind.send(input, save.ticket).then(
     (reply) => asSaved(reply, save),
     (error: Error): Outcome<unknown> => {
       const isAnswer = isFinal(error) || isRefusal(error, 'rate_limited');
@@ -153,12 +138,16 @@ async function send(kind: AnyKind, save: Save, mayUploadAgain = true): Promise<R
   return send(kind, save, false);
 }
 
+/** Asking closes the ticket, so a request that is still on its way will be refused. */
 async function findOut(kind: AnyKind, save: Save): Promise<Result> {
   try {
-    const reply = await kind.find(save.input, save);
+    const { status } = await request(savesApi.close, { params: { id: save.ticket } });
+    if (status === 'running')
+      return { type: 'unknown', error: new Refusal('unavailable', t('saving.inDoubt')) };
+    const reply = status === 'saved' ? await kind.read(save.input) : null;
     return await conclude(kind, save, reply === null ? { type: 'missed' } : asSaved(reply, save));
   } catch (error) {
-    if (isFinal(error)) return conclude(kind, save, { type: 'missed' });
+    if (isFinal(error)) return conclude(kind, save, { type: 'refused', error });
     return { type: 'unknown', error: error as Error };
   }
 }
@@ -169,7 +158,7 @@ export function advanceSave<Reply>(
   id: string,
 ): Promise<Outcome<Reply> | undefined> {
   const save = saveAt({ kind: kind.name, id });
-  if (!save || (save.stage === 'failed' && !isInDoubt(save))) return Promise.resolve(undefined);
+  if (!save || save.stage === 'failed') return Promise.resolve(undefined);
   const { ticket } = save;
   const result =
     underWay.get(ticket) ??

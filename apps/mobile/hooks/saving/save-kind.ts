@@ -6,10 +6,10 @@ import type { Save } from '@/stores/saving/saves';
 export interface SaveKind<Input, Reply> {
   /** Stored with each save, so it never changes. */
   name: string;
-  /** A repeat must make no second record. */
-  send(input: Input): Promise<Reply>;
-  /** Asks after a save whose reply was lost. Null if the server does not show it. */
-  find(input: Input, save: Save<Input>): Promise<Reply | null>;
+  /** The request must carry the ticket, and a repeat must make no second record. */
+  send(input: Input, ticket: string): Promise<Reply>;
+  /** Stands in for the lost reply of a save that arrived. Null if its record has gone since. */
+  read(input: Input): Promise<Reply | null>;
   /** Takes back a save that the user discarded before its result was known. */
   undo?(input: Input): Promise<unknown>;
   /** Shows the record in the cache, and takes what was saved out of any draft. */
@@ -25,7 +25,7 @@ export interface SaveKind<Input, Reply> {
 export type Outcome<Reply> =
   | { type: 'saved'; reply: Reply; save: Save }
   | { type: 'refused' | 'unknown'; error: Error }
-  /** Its reply was lost, and it turned out not to have arrived. */
+  /** Its reply was lost, and it had not arrived. Now it never will. */
   | { type: 'missed' };
 
 /** Nothing was sent, because a photo would have been left out. */

@@ -15,7 +15,7 @@ import { HealthEntryScreen } from '@/screens/health/HealthEntryScreen';
 import { resumeSession } from '@/stores/account/session-lifecycle';
 import { useHealthQueue } from '@/stores/health/queue';
 import { useSaves } from '@/stores/saving/saves';
-import { FakeRefusal, patch } from '@/test/fake-server';
+import { FakeRefusal, LostReply, patch } from '@/test/fake-server';
 import { entryOf, rex, serveRecord } from '@/test/health';
 import { renderScreen, server } from '@/test/phone';
 import { useSavingUpkeep } from './use-saving-upkeep';
@@ -51,8 +51,10 @@ function play(seed) {
     const after = valuesOnServer();
     faults.push(...before.filter((value) => !after.includes(value) && !phone.seen.has(value)));
     after.forEach((value) => everSaved.add(value));
-    if (fate === 'reply lost') throw new TypeError('Network request failed');
-    return fate === 'arrives' ? reply : new Promise((_, reject) => hanging.push(reject));
+    const loss = reply instanceof FakeRefusal ? new TypeError() : new LostReply();
+    if (fate === 'reply lost') throw loss;
+    if (fate === 'arrives') return reply;
+    return new Promise((_, reject) => hanging.push(() => reject(loss)));
   }
   server.on(dogsApi.read, () => dog);
   server.on(dogsApi.mine, () => ({ items: [dog], nextCursor: null }));
@@ -99,7 +101,7 @@ function play(seed) {
     for (const { id } of [phones.find((other) => other !== next), next]) {
       await writeSecret('session', JSON.stringify({ token: id, userId: id }));
       await resumeSession();
-      if (id !== phone.id) hanging.splice(0).forEach((reject) => reject(new Error('Killed')));
+      if (id !== phone.id) hanging.splice(0).forEach((cut) => cut());
       await settle();
     }
     phone = next;

@@ -4,11 +4,12 @@ import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDiscardGuard } from '@/hooks/forms/use-discard-guard';
 import { useSchemaForm, type SchemaForm } from '@/hooks/forms/use-schema-form';
+import { interruptedForm, useFormBehindPicker } from '@/hooks/photos/interrupted-pick';
 import { currentIn } from '@/lib/api/failures';
 import { newClientId } from '@/lib/ids';
 import type { PhotoKey } from '@/stores/photos/keys';
 import { withUploadedUrls } from '@/stores/photos/uploads';
-import { isAt, isOpen, useSaves, withdrawSave } from '@/stores/saving/saves';
+import { isAt, isOpen, saveAt, useSaves, withdrawSave } from '@/stores/saving/saves';
 import type { ConflictChoice } from './conflicts';
 import type { SaveContent } from './pipeline';
 import type { SaveKind } from './save-kind';
@@ -28,6 +29,8 @@ interface Options<Values, Checked, Input, Reply> {
   toInput: (checked: Checked, edit: { id: string; values: Values; base: Values }) => Input;
   photosIn?: (values: Values) => PhotoKey[];
   describe?: Describe<Values>;
+  /** What must be asked before these values are saved, if anything. False calls the save off. */
+  questionAbout?: (values: Values) => (() => Promise<boolean>) | undefined;
   onDone: (reply: Reply) => void;
   /** In place of the form's `showFailure`. */
   onFailure?: (error: Error) => void;
@@ -70,10 +73,11 @@ export function useSavedForm<Values extends FieldValues, Checked extends FieldVa
   'use no memo';
   const { kind, initial, describe } = options;
   const subject = options.id ? undefined : (options.subject ?? '');
+  const [interrupted] = useState(() => interruptedForm(kind.name, options.id));
   const [id] = useState(() => options.id ?? idOfNew(kind.name, subject ?? ''));
   const address = { kind: kind.name, id };
   const save = useSaves(({ saves }) => saves.find(isAt(address)));
-  const [resumed] = useState(save?.stage === 'withdrawn' ? undefined : save?.form);
+  const [resumed] = useState(interrupted ?? (save?.stage === 'withdrawn' ? undefined : save?.form));
   const form = useSchemaForm(options.schema, {
     ...initial,
     ...options.typed,
@@ -87,7 +91,11 @@ export function useSavedForm<Values extends FieldValues, Checked extends FieldVa
     onResolved: () => saving.submit(),
   });
 
-  function prepare(): Promise<SaveContent<Input> | null> {
+  async function prepare(): Promise<SaveContent<Input> | null> {
+    const ask = options.questionAbout?.(form.getValues());
+    // An edit to a waiting save calls it off instead, so that no question interrupts the typing.
+    const mayAsk = saveAt(address)?.stage !== 'waiting';
+    if (ask && !(mayAsk && (await whenValid(form, () => true)) && (await ask()))) return null;
     const held = { values: form.getValues(), base: bases.getState() };
     return whenValid(form, (checked) => ({
       input: options.toInput(checked, { id, ...held }),
@@ -113,6 +121,12 @@ export function useSavedForm<Values extends FieldValues, Checked extends FieldVa
       (options.onFailure ?? form.showFailure)(error);
     },
   });
+
+  useFormBehindPicker(() => {
+    if (!options.photosIn || isOpen(save)) return null;
+    const held = { values: form.getValues(), base: bases.getState() };
+    return { kind: kind.name, id: options.id, ...held, photoKeys: options.photosIn(held.values) };
+  }, interrupted);
 
   const isDirty = edit.isDirty || save?.stage === 'failed';
   const isOnItsWay = saving.isSaving && isSame(values, save?.form?.values);

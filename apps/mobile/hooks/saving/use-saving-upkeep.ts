@@ -5,15 +5,18 @@ import { useIsOnline } from '@/hooks/api/use-is-online';
 import { announcementSave } from '@/hooks/businesses/announcement-save';
 import { listingSave } from '@/hooks/businesses/listing-save';
 import { replySave, reviewSave } from '@/hooks/businesses/review-saves';
+import { inviteSave } from '@/hooks/carers/invite-save';
 import { messageSave } from '@/hooks/chat/message-save';
 import { dogSave } from '@/hooks/dogs/save';
 import { resumeUpload } from '@/hooks/photos/uploads';
+import { areaSave } from '@/hooks/places/area-save';
 import { reportSave } from '@/hooks/safety/report-save';
 import { walkSave } from '@/hooks/walks/walk-save';
 import { chatDraftPhotos } from '@/stores/chat/drafts';
 import { dogDraftPhotos } from '@/stores/dogs/drafts';
 import { sweepPhotos } from '@/stores/photos/cleanup';
 import { isUnsaved, type PhotoKey } from '@/stores/photos/keys';
+import { usePicking } from '@/stores/photos/picking';
 import { useSaves } from '@/stores/saving/saves';
 import { keepTrying } from './keep-trying';
 import { advanceSave, useRequestsOut } from './pipeline';
@@ -21,7 +24,9 @@ import type { SaveKind } from './save-kind';
 
 const KINDS: SaveKind<unknown, unknown>[] = [
   announcementSave,
+  areaSave,
   dogSave,
+  inviteSave,
   listingSave,
   messageSave,
   profileSave,
@@ -31,7 +36,7 @@ const KINDS: SaveKind<unknown, unknown>[] = [
   walkSave,
 ];
 
-/** Rejects while any result is unknown, or a missed save may still arrive. */
+/** Rejects while any result is unknown. */
 async function advanceAll(): Promise<void> {
   const outcomes = await Promise.all(
     KINDS.flatMap((kind) =>
@@ -42,8 +47,6 @@ async function advanceAll(): Promise<void> {
     ),
   );
   for (const outcome of outcomes) if (outcome?.type === 'unknown') throw outcome.error;
-  const isAnyAwaited = useSaves.getState().saves.some(({ missedAt }) => missedAt !== undefined);
-  if (isAnyAwaited) throw new Error('A missed save may still arrive.');
 }
 
 function draftPhotos(): PhotoKey[] {
@@ -51,7 +54,8 @@ function draftPhotos(): PhotoKey[] {
 }
 
 function heldPhotos(): PhotoKey[] {
-  return [...draftPhotos(), ...useSaves.getState().saves.flatMap(({ photoKeys }) => photoKeys)];
+  const forms = [...useSaves.getState().saves, usePicking.getState().form];
+  return [...draftPhotos(), ...forms.flatMap((form) => form?.photoKeys ?? [])];
 }
 
 /** Carries on with saves and uploads whose screen has closed, also after a restart. */

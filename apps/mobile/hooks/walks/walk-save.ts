@@ -32,14 +32,15 @@ function isAsPlanned(walk: Walk, { inviteeIds, dogIds, areaLng, ...fields }: Pla
 
 export const walkSave: SaveKind<PlannedWalk & { isRepeat: boolean }, Walk> = {
   name: 'walk',
-  async send({ isRepeat: _, ...body }) {
-    const walk = await request(walksApi.create, { body });
+  async send({ isRepeat: _, ...body }, ticket) {
+    const walk = await request(walksApi.create, { body }, ticket);
     if (!isAsPlanned(walk, body)) throw new WalkAnsweredError();
     return walk;
   },
-  async find({ isRepeat: _, ...body }) {
+  async read({ isRepeat, ...body }) {
     const walk = await request(walksApi.read, { params: { id: body.id } });
-    return isAsPlanned(walk, body) ? walk : null;
+    if (isRepeat && !isAsPlanned(walk, body)) throw new WalkAnsweredError();
+    return walk;
   },
   // Discarding later changes does not call off a walk that the user knows to be planned.
   undo: async ({ isRepeat, id }) => isRepeat || request(walksApi.cancel, { params: { id } }),

@@ -1,4 +1,9 @@
-import type { Endpoint, RequestOf, ResponseOf } from '@dos/core/api/endpoint';
+import {
+  TICKET_HEADER,
+  type Endpoint,
+  type RequestOf,
+  type ResponseOf,
+} from '@dos/core/api/endpoint';
 import { Refusal, errorBody } from '@dos/core/api/errors';
 import { onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
@@ -106,13 +111,16 @@ async function send(
   }
 }
 
-/** Calls an endpoint. Rejects with a `Refusal` or an `OfflineError`. */
+/** Calls an endpoint, under a save's ticket if given. Rejects with a `Refusal` or an `OfflineError`. */
 export function request<E extends Endpoint>(
   endpoint: E,
   input: RequestOf<E>,
+  ticket?: string,
 ): Promise<ResponseOf<E>> {
   const parts = input as RequestParts;
-  const result = exchange<ResponseOf<E>>((headers) => send(endpoint, parts, headers));
+  const result = exchange<ResponseOf<E>>((headers) =>
+    send(endpoint, parts, ticket ? { ...headers, [TICKET_HEADER]: ticket } : headers),
+  );
   if (endpoint.method !== 'GET') {
     const write = { endpoint, params: parts.params };
     result.then(

@@ -3,9 +3,11 @@ import { nearbyApi } from '@dos/core/api/nearby';
 import { placesApi } from '@dos/core/api/places';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { useSavingUpkeep } from '@/hooks/saving/use-saving-upkeep';
 import { cacheReply, keyOf } from '@/lib/api/cache';
+import { noteReachability } from '@/lib/api/connection';
 import { queryClient } from '@/lib/api/query-client';
-import { FakeRefusal } from '@/test/fake-server';
+import { FakeRefusal, LostReply } from '@/test/fake-server';
 import { account, renderScreen, server, signIn } from '@/test/phone';
 import { HomeAreaScreen } from './HomeAreaScreen';
 
@@ -84,4 +86,26 @@ it('keeps the chosen city when saving fails', async () => {
 
   await screen.findByText('Try again in a moment.');
   expect(screen.getByText('Munich, Bavaria, Germany')).toBeOnTheScreen();
+});
+
+it('tells the result of a lost reply, also after the screen is left', async () => {
+  server.on(profileApi.read, account);
+  server.on(profileApi.update, () => {
+    server.isOffline = true;
+    throw new LostReply();
+  });
+  await press('Choose a city');
+  await findMunich();
+  await press('Use this place');
+  await screen.findByText(/^No answer came/);
+
+  screen.unmount();
+  renderScreen(function Elsewhere() {
+    useSavingUpkeep();
+    return null;
+  });
+  server.isOffline = false;
+  await act(async () => noteReachability(true));
+  await screen.findByText('Your change of area went through.');
+  expect(savedAreas()).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/layout/Page';
 import { AreaChooser } from '@/components/places/AreaChooser';
@@ -6,20 +6,15 @@ import { AreaPreview } from '@/components/places/AreaPreview';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { useAccount, useAccountUpdate } from '@/hooks/account/use-account';
+import { useAccount } from '@/hooks/account/use-account';
+import { useAreaSave } from '@/hooks/places/area-save';
 import { useHomePosition } from '@/hooks/places/use-home-area';
-import { showToast } from '@/lib/toast';
 
 export function HomeAreaScreen(): ReactNode {
   const { t } = useTranslation();
   const { areaName } = useAccount();
   const home = useHomePosition();
-  const update = useAccountUpdate();
-
-  // After the render, because a toast shown in the closing picker would leave with it.
-  useEffect(() => {
-    if (update.isSuccess) showToast(t('places.area.saved'));
-  }, [update.isSuccess, t]);
+  const { saving, choose } = useAreaSave();
 
   return (
     <Page>
@@ -32,12 +27,7 @@ export function HomeAreaScreen(): ReactNode {
         </Section>
       )}
       <Section title={t('places.area.change')} footer={t('places.area.staysPut')}>
-        <AreaChooser
-          isSaving={update.isPending}
-          onChoose={({ lat, lng }, done) =>
-            update.mutate({ body: { approxLat: lat, approxLng: lng } }, { onSuccess: done })
-          }
-        />
+        <AreaChooser saving={saving} onChoose={choose} />
       </Section>
     </Page>
   );

@@ -49,7 +49,7 @@ function firstNames(fields: string[]): string[] {
 }
 
 /** Those of `fields` that share no answer with one of `excluded`. */
-export function otherAnswers(fields: string[], excluded: string[]): string[] {
+function otherAnswers(fields: string[], excluded: string[]): string[] {
   return fields.filter((field) => !answerTo(field).some((name) => excluded.includes(name)));
 }
 

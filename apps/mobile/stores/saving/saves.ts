@@ -8,7 +8,7 @@ const save = z.object({
   kind: z.string(),
   /** The record's id. A new record's is made on this phone. */
   id: z.string(),
-  /** Tells this tap from the next on the same record. */
+  /** Tells this tap from the next on the same record, here and on the server. */
   ticket: z.string(),
   /** What a new record is about, where that decides which form may take it up again. */
   subject: z.string().optional(),
@@ -22,8 +22,6 @@ const save = z.object({
    * `failed`, and kept for its form.
    */
   stage: z.enum(['waiting', 'sent', 'withdrawn', 'failed']),
-  /** When the server was first seen not to hold it. Set for as long as it may still arrive. */
-  missedAt: z.number().optional(),
 });
 export type Save<Input = unknown> = Omit<z.output<typeof save>, 'input'> & { input: Input };
 
@@ -48,11 +46,6 @@ export function isOpen(save: Save | undefined): boolean {
   return save?.stage === 'waiting' || save?.stage === 'sent';
 }
 
-/** Its request went out, and may have reached the server or may yet. */
-export function isInDoubt({ stage, missedAt }: Save): boolean {
-  return stage === 'sent' || stage === 'withdrawn' || missedAt !== undefined;
-}
-
 function savesExcept(address: SaveAddress): Save[] {
   return useSaves.getState().saves.filter((other) => !isAt(address)(other));
 }
@@ -68,6 +61,7 @@ export function dropSave(address: SaveAddress): void {
 /** Gives a save up. One that may have arrived stays, until that is known and it has been undone. */
 export function withdrawSave(address: SaveAddress): void {
   const current = saveAt(address);
-  if (current && isInDoubt(current)) putSave({ ...current, stage: 'withdrawn' });
+  if (current?.stage === 'sent' || current?.stage === 'withdrawn')
+    putSave({ ...current, stage: 'withdrawn' });
   else dropSave(address);
 }

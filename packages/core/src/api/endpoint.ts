@@ -16,6 +16,9 @@ export interface Endpoint {
   response?: z.ZodType;
 }
 
+/** Any write may name its try here: see `savesApi`. */
+export const TICKET_HEADER = 'save-ticket';
+
 type RequestPart = 'params' | 'query' | 'body';
 
 /** What a caller sends. */

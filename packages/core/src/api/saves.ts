@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { id, idParams } from './common';
 import { endpoint } from './endpoint';
 
-export const TICKET_HEADER = 'save-ticket';
-
 export const saveTicket = id
   .optional()
   .describe('A UUID for this try. If its reply is lost, POST /saves/{id}/close gives its result');
