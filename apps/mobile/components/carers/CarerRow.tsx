@@ -1,11 +1,10 @@
 import type { ActiveCarer } from '@dos/core/api/carers';
 import type { CaredDog } from '@dos/core/api/dogs';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
-import { IconButton } from '@/components/ui/IconButton';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MoreMenu } from '@/components/ui/MoreMenu';
 import { Row } from '@/components/ui/Row';
 import { useAccount } from '@/hooks/account/use-account';
 import { useCarerRemoval, useOwnershipTransfer } from '@/hooks/carers/use-carers';
@@ -20,7 +19,6 @@ interface Props {
 export function CarerRow({ dog, carer, isManageable }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const removal = useCarerRemoval();
   const transfer = useOwnershipTransfer();
   const { id: carerId, person, role } = carer;
@@ -45,37 +43,29 @@ export function CarerRow({ dog, carer, isManageable }: Props): ReactNode {
   }
 
   return (
-    <>
-      <Row
-        leading={<Avatar person={person} />}
-        label={isMe ? t('carers.you', names) : person.displayName}
-        detail={t(`carers.${role}`)}
-        onPress={() => navigation.navigate('Person', { userId: person.id })}
-        trailing={
-          isManageable && (
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('carers.options', names)}
-              disabled={removal.isPending || transfer.isPending}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          )
-        }
-      />
-      <MenuSheet
-        title={person.displayName}
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        items={[
-          { label: t('carers.transfer'), icon: 'swap-horizontal', onPress: makeOwner },
-          {
-            label: t('carers.remove'),
-            icon: 'person-remove-outline',
-            danger: true,
-            onPress: remove,
-          },
-        ]}
-      />
-    </>
+    <Row
+      leading={<Avatar person={person} />}
+      label={isMe ? t('carers.you', names) : person.displayName}
+      detail={t(`carers.${role}`)}
+      onPress={() => navigation.navigate('Person', { userId: person.id })}
+      trailing={
+        isManageable && (
+          <MoreMenu
+            label={t('carers.options', names)}
+            disabled={removal.isPending || transfer.isPending}
+            title={person.displayName}
+            items={[
+              { label: t('carers.transfer'), icon: 'swap-horizontal', onPress: makeOwner },
+              {
+                label: t('carers.remove'),
+                icon: 'person-remove-outline',
+                danger: true,
+                onPress: remove,
+              },
+            ]}
+          />
+        )
+      }
+    />
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useBreedSuggestions } from '@/hooks/dogs/use-breed-suggestions';
+import { toggled } from '@/lib/toggled';
 import { space } from '@/theme/tokens';
 import { BreedOption } from './BreedOption';
 
@@ -52,7 +53,7 @@ export function BreedPicker({
 
   function choose(id: string, ownWords = ''): void {
     if (multiple) {
-      onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id], '');
+      onChange(toggled(value, id), '');
     } else {
       onChange([id], ownWords);
       onClose();

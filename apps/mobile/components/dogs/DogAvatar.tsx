@@ -1,24 +1,17 @@
-import type { CoverFocus } from '@dos/core/api/dogs';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Photo } from '@/components/ui/Photo';
 import { radius } from '@/theme/tokens';
-import { DogPlaceholder } from './DogPlaceholder';
+import { DogCover } from './DogCover';
 
 interface Props {
-  dog: { id: string; photoUrls: string[]; coverFocus?: CoverFocus };
+  dog: ComponentProps<typeof DogCover>['dog'];
   size?: number;
 }
 
 export function DogAvatar({ dog, size = 56 }: Props): ReactNode {
-  const [cover] = dog.photoUrls;
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
-      {cover ? (
-        <Photo url={cover} size="thumb" focus={dog.coverFocus} style={StyleSheet.absoluteFill} />
-      ) : (
-        <DogPlaceholder dogId={dog.id} frame="head" />
-      )}
+      <DogCover dog={dog} size="thumb" />
     </View>
   );
 }

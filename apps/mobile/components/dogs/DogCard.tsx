@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
-import { Photo } from '@/components/ui/Photo';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +9,7 @@ import { cardWording, spokenName, type CardDog } from '@/hooks/dogs/card-wording
 import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import { paletteStyles } from '@/theme/styles';
 import { size, space } from '@/theme/tokens';
-import { DogPlaceholder } from './DogPlaceholder';
+import { DogCover } from './DogCover';
 
 const MOST_TAGS = 3;
 const TAG_LOOKS = {
@@ -34,7 +33,6 @@ interface Props {
 export function DogCard({ dog, onPress, heart, hints, action }: Props): ReactNode {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const [cover] = dog.photoUrls;
   const { summary, distance, build, marks, tags } = cardWording(dog, MOST_TAGS);
   const spoken = spokenName(dog.name, summary, distance, build, ...marks, ...tags);
 
@@ -52,11 +50,7 @@ export function DogCard({ dog, onPress, heart, hints, action }: Props): ReactNod
           )}
         </View>
         <View style={styles.picture}>
-          {cover ? (
-            <Photo url={cover} size="card" focus={dog.coverFocus} style={StyleSheet.absoluteFill} />
-          ) : (
-            <DogPlaceholder dogId={dog.id} frame="bust" />
-          )}
+          <DogCover dog={dog} size="card" />
           <Inline wrap gap="xs" style={styles.facts}>
             {distance !== '' && <Tag label={distance} tone="overPhoto" icon="location" />}
             {build !== '' && <Tag label={build} tone="overPhoto" />}

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { spokenName } from '@/hooks/dogs/card-wording';
 import type { CareMark } from '@/hooks/dogs/use-care-marks';
 import { space } from '@/theme/tokens';
 import { CareStatus } from './CareStatus';
@@ -18,7 +19,7 @@ interface Props {
 }
 
 export function DogRow({ dog, summary, marks, onPress }: Props): ReactNode {
-  const name = [dog.name, summary, ...marks.map(({ label }) => label)].join(', ');
+  const name = spokenName(dog.name, summary, ...marks);
   return (
     <Card flush>
       <Tappable aria-label={name} onPress={() => onPress()} style={styles.row}>

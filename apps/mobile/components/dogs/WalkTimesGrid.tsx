@@ -12,6 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { toggled } from '@/lib/toggled';
 import type { IconName } from '@/theme/icons';
 import { usePalette } from '@/theme/styles';
 import { radius, space, type Colour } from '@/theme/tokens';
@@ -77,7 +78,7 @@ export function WalkTimesGrid({ value, onChange, shared = [] }: Props): ReactNod
         role="checkbox"
         aria-label={t('dogs.walks.slot', { day: t(`dogs.walks.day.${day}`), time: label })}
         aria-checked={isOn}
-        onPress={() => onChange(isOn ? value.filter((other) => other !== slot) : [...value, slot])}
+        onPress={() => onChange(toggled(value, slot))}
         style={style}
       >
         {face}

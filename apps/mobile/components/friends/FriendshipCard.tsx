@@ -1,6 +1,6 @@
 import { linkOf, type Friendship } from '@dos/core/api/friends/friendships';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DogCard } from '@/components/dogs/DogCard';
@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MoreMenu } from '@/components/ui/MoreMenu';
 import { Row } from '@/components/ui/Row';
 import { useFriendshipActions } from '@/hooks/friends/use-friendships';
 import { describeFriendship } from '@/hooks/friends/wording';
@@ -25,7 +25,6 @@ interface Props {
 export function FriendshipCard({ friendship }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { person, theirDog, conversationId } = friendship;
   const link = linkOf(friendship);
   const actions = useFriendshipActions(person, link);
@@ -65,10 +64,10 @@ export function FriendshipCard({ friendship }: Props): ReactNode {
                 onPress={() => navigation.navigate('Thread', { conversationId })}
               />
             )}
-            <IconButton
-              icon="ellipsis-horizontal"
+            <MoreMenu
               label={named(t('common.more'))}
-              onPress={() => setIsMenuOpen(true)}
+              title={person.displayName}
+              items={link?.state === 'friends' ? [unfriend, ...safety] : safety}
             />
           </>
         }
@@ -84,12 +83,6 @@ export function FriendshipCard({ friendship }: Props): ReactNode {
           {button(t('friends.cancelRequest'), 'neutral', actions.cancel)}
         </Inline>
       )}
-      <MenuSheet
-        title={person.displayName}
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        items={link?.state === 'friends' ? [unfriend, ...safety] : safety}
-      />
     </>
   );
 

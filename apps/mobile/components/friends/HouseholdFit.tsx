@@ -9,7 +9,7 @@ interface Props {
 
 /** A card's fit with all of the viewer's dogs, whichever of them Nearby is searching for. */
 export function HouseholdFit({ dog }: Props): ReactNode {
-  const ownDogs = useOwnDogs();
-  if (ownDogs.living.some(({ id }) => id === dog.id)) return null;
-  return <FitHints dog={dog} ownDogs={{ ...ownDogs, seeking: ownDogs.living }} />;
+  const { living } = useOwnDogs();
+  if (living.some(({ id }) => id === dog.id)) return null;
+  return <FitHints dog={dog} ownDogs={living} />;
 }

@@ -32,7 +32,7 @@ interface Props {
 export function AreaSheet({ cells, onHeight, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const ownDogs = useOwnDogs();
+  const { seeking } = useOwnDogs();
   const query = useNearbyDogs(cells.map(({ cell }) => cell));
   const { count, distance } = summariseArea(cells);
   const title = t('nearby.map.sheet', { count });
@@ -67,7 +67,7 @@ export function AreaSheet({ cells, onHeight, onClose }: Props): ReactNode {
       <View style={[styles.list, { height }]}>
         <PagedList
           query={query}
-          renderItem={(dog) => <NeighbourRow dog={dog} ownDogs={ownDogs} />}
+          renderItem={(dog) => <NeighbourRow dog={dog} ownDogs={seeking} />}
           skeleton={<Skeleton count={Math.ceil(rows)} height={ROW_HEIGHT} />}
           empty={
             <Button

@@ -35,7 +35,7 @@ export function NearbyList({ onOpen }: Props): ReactNode {
   const query = useNearbyDogs();
   const { data: dogs, isPartial } = query;
   const matches = useMatches(filters);
-  const ownDogs = useOwnDogs();
+  const { seeking } = useOwnDogs();
   const hasLargeText = useHasLargeText();
   const list = useRef<FlashListRef<NearbyDog>>(null);
   useScrollToTop(list);
@@ -59,9 +59,9 @@ export function NearbyList({ onOpen }: Props): ReactNode {
     return (
       <Stack>
         {isCompact ? (
-          <NeighbourRow dog={dog} ownDogs={ownDogs} />
+          <NeighbourRow dog={dog} ownDogs={seeking} />
         ) : (
-          <NeighbourCard dog={dog} ownDogs={ownDogs} offersPass />
+          <NeighbourCard dog={dog} ownDogs={seeking} offersPass />
         )}
         {isLast && hasLargeText && prompt}
         {isLast && walks}

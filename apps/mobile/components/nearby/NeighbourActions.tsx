@@ -1,15 +1,14 @@
 import type { NeighbourDog } from '@dos/core/api/dogs';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FirstMeeting } from '@/components/friends/FirstMeeting';
 import { FriendButton } from '@/components/friends/FriendButton';
 import { InviteToWalk } from '@/components/friends/InviteToWalk';
 import { Banner } from '@/components/ui/Banner';
-import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MoreMenu } from '@/components/ui/MoreMenu';
 import { Stack } from '@/components/ui/Stack';
 import { useFriendshipActions } from '@/hooks/friends/use-friendships';
 import { useSafetyMenu } from '@/hooks/safety/use-safety';
@@ -25,7 +24,6 @@ interface Props {
 export function NeighbourActions({ dog }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { owner, friendship } = dog;
   const name = owner.displayName;
   // An acceptance has no conversation until the server confirms it.
@@ -59,12 +57,12 @@ export function NeighbourActions({ dog }: Props): ReactNode {
           />
           <Inline gap="xs">
             <Heart dog={dog} />
-            <IconButton
-              icon="ellipsis-horizontal"
+            <MoreMenu
               label={t('nearby.moreAbout')}
               colour="text"
               ground="fill"
-              onPress={() => setIsMenuOpen(true)}
+              title={dog.name}
+              items={safetyItems}
             />
           </Inline>
         </Inline>
@@ -72,12 +70,6 @@ export function NeighbourActions({ dog }: Props): ReactNode {
       </Stack>
       <FitSection dog={dog} />
       {isFriend && <FirstMeeting friendId={owner.id} dogIds={[dog.id]} />}
-      <MenuSheet
-        title={dog.name}
-        visible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        items={safetyItems}
-      />
     </Stack>
   );
 }

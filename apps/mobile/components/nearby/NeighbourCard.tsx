@@ -1,4 +1,4 @@
-import type { NeighbourDog } from '@dos/core/api/dogs';
+import type { CaredDog, NeighbourDog } from '@dos/core/api/dogs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +8,12 @@ import { FriendButton } from '@/components/friends/FriendButton';
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
 import { passOn } from '@/hooks/nearby/passes';
-import type { OwnDogs } from '@/hooks/nearby/use-own-dogs';
 import { FitHints } from './FitHints';
 import { Heart } from './Heart';
 
 interface Props {
   dog: NeighbourDog;
-  ownDogs: OwnDogs;
+  ownDogs: CaredDog[];
   offersUndo?: boolean;
   offersPass?: boolean;
 }

@@ -1,15 +1,14 @@
+import type { CaredDog } from '@dos/core/api/dogs';
 import type { NearbyDog } from '@dos/core/api/nearby';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DogPlaceholder } from '@/components/dogs/DogPlaceholder';
+import { View } from 'react-native';
+import { DogCover } from '@/components/dogs/DogCover';
 import { FriendButton } from '@/components/friends/FriendButton';
 import { Card } from '@/components/ui/Card';
-import { Photo } from '@/components/ui/Photo';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { cardWording, spokenName } from '@/hooks/dogs/card-wording';
-import type { OwnDogs } from '@/hooks/nearby/use-own-dogs';
 import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
@@ -22,7 +21,7 @@ const TAG_INKS = { warning: 'amber', care: 'blue', trait: 'text' } as const;
 
 interface Props {
   dog: NearbyDog;
-  ownDogs: OwnDogs;
+  ownDogs: CaredDog[];
 }
 
 /** All that a card says, in a fifth of its height. */
@@ -30,7 +29,6 @@ export function NeighbourRow({ dog, ownDogs }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
-  const [cover] = dog.photoUrls;
   const { summary, distance, build, marks, tags } = cardWording(dog, MOST_TAGS);
   const glance = `${distance} · ${build}`;
   const spoken = spokenName(dog.name, glance, summary, ...tags, ...marks);
@@ -39,11 +37,7 @@ export function NeighbourRow({ dog, ownDogs }: Props): ReactNode {
   return (
     <Card flush style={[styles.row, hasLargeText && styles.column]}>
       <Tappable aria-hidden tabIndex={-1} onPress={open} style={styles.picture}>
-        {cover ? (
-          <Photo url={cover} size="thumb" focus={dog.coverFocus} style={StyleSheet.absoluteFill} />
-        ) : (
-          <DogPlaceholder dogId={dog.id} frame="head" />
-        )}
+        <DogCover dog={dog} size="thumb" />
         {marks.map(({ label, tone }) => (
           <View key={label} style={[styles.mark, styles[tone]]}>
             <Text variant="caption" colour={tone} strong maxFontSizeMultiplier={1.4}>

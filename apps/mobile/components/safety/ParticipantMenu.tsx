@@ -1,9 +1,8 @@
 import type { Person } from '@dos/core/api/common';
 import type { JoinedWalk } from '@dos/core/api/walks';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui/IconButton';
-import { MenuSheet } from '@/components/ui/MenuSheet';
+import { MoreMenu } from '@/components/ui/MoreMenu';
 import { useWalkRemoval } from '@/hooks/safety/use-walk-removal';
 import { useSafetyMenu } from '@/hooks/safety/use-safety';
 
@@ -15,23 +14,14 @@ interface Props {
 /** Reports or blocks a fellow walker. The organiser can also take them off the walk. */
 export function ParticipantMenu({ walk, person }: Props): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const removal = useWalkRemoval(walk, person);
   const safety = useSafetyMenu({ person, target: { type: 'user', id: person.id } });
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        colour="secondary"
-        label={t('safety.moreAbout', { name: person.displayName })}
-        onPress={() => setIsOpen(true)}
-      />
-      <MenuSheet
-        title={person.displayName}
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        items={removal ? [removal, ...safety] : safety}
-      />
-    </>
+    <MoreMenu
+      colour="secondary"
+      label={t('safety.moreAbout', { name: person.displayName })}
+      title={person.displayName}
+      items={removal ? [removal, ...safety] : safety}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Inline';
+import { toggled } from '@/lib/toggled';
 
 interface Props {
   options: { id: string; name: string }[];
@@ -20,9 +21,7 @@ export function NameChips({ options, value, onChange }: Props): ReactNode {
             label={name}
             icon={isChosen ? 'checkmark' : 'add'}
             selected={isChosen}
-            onPress={() =>
-              onChange(isChosen ? value.filter((other) => other !== id) : [...value, id])
-            }
+            onPress={() => onChange(toggled(value, id))}
           />
         );
       })}

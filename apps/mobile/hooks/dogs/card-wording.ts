@@ -5,6 +5,7 @@ import type { Sex, Size } from '@dos/core/dogs/traits';
 import { t } from 'i18next';
 import { today } from '@/lib/i18n/dates';
 import { distanceLabel } from '@/lib/i18n/distance-label';
+import { dotted } from '@/lib/i18n/dotted';
 import { breedAndAge, temperamentLabel } from './wording';
 
 /** A neighbour's dog, or a draft that may still lack its sex and size. */
@@ -32,9 +33,7 @@ export interface CardWording {
 export function cardWording(dog: CardDog, roomForTags: number): CardWording {
   const summary = breedAndAge(dog);
   const distance = dog.distanceKm === null ? '' : distanceLabel(dog.distanceKm);
-  const build = [dog.sex && t(`dogs.sex.${dog.sex}`), dog.size && t(`dogs.size.${dog.size}`)]
-    .filter(Boolean)
-    .join(' · ');
+  const build = dotted(dog.sex && t(`dogs.sex.${dog.sex}`), dog.size && t(`dogs.size.${dog.size}`));
   const marks = [
     dog.isNew && ({ label: t('nearby.card.new'), tone: 'blue' } as const),
     dog.friendship?.state === 'friends' &&

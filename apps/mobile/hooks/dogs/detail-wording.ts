@@ -6,11 +6,10 @@ import { TIMES_OF_DAY, WALK_DAYS, type WalkTime } from '@dos/core/dogs/routine';
 import { mostImportantFirst } from '@dos/core/dogs/temperament';
 import { t } from 'i18next';
 import { formatAs, formatDay, today } from '@/lib/i18n/dates';
+import { dotted } from '@/lib/i18n/dotted';
 import { breedAndAge, temperamentLabel } from './wording';
 
 // A dog's optional answers in words. Each is empty when nothing has been said.
-
-const joined = (parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 
 /** "22 July", with the year only if it is another. */
 function comingDay(date: CalendarDate): string {
@@ -37,11 +36,11 @@ export function neuteredText({ isNeutered }: Pick<DogProfile, 'isNeutered'>): st
 export function meetingSummary(
   dog: Pick<DogProfile, 'isNeutered' | 'inSeasonUntil' | 'meetsDogsFrom'>,
 ): string {
-  return joined([seasonText(dog), notReadyText(dog), neuteredText(dog)]);
+  return dotted(seasonText(dog), notReadyText(dog), neuteredText(dog));
 }
 
 export function temperamentSummary({ temperament }: Pick<DogProfile, 'temperament'>): string {
-  return joined(mostImportantFirst(temperament).map(temperamentLabel));
+  return dotted(...mostImportantFirst(temperament).map(temperamentLabel));
 }
 
 /** "Weekdays: early, evening · Weekends: morning", or "Every day: morning". */
@@ -58,11 +57,13 @@ export function walkTimesText(walkTimes: readonly WalkTime[]): string {
   });
   const isDaily = new Set(days.map(({ times }) => times)).size === 1;
   const lines = isDaily ? [{ ...days[0], day: t('dogs.walks.everyDay') }] : days;
-  return joined(lines.map(({ day, times = '' }) => times && t('dogs.walks.slots', { day, times })));
+  return dotted(
+    ...lines.map(({ day, times = '' }) => times && t('dogs.walks.slots', { day, times })),
+  );
 }
 
 export function walksSummary({ walkTimes, pace }: Pick<DogProfile, 'walkTimes' | 'pace'>): string {
-  return joined([walkTimesText(walkTimes), pace && t(`dogs.walks.paces.${pace}`)]);
+  return dotted(walkTimesText(walkTimes), pace && t(`dogs.walks.paces.${pace}`));
 }
 
 /** The line under a dog's name. A dog that has died grows no older. */

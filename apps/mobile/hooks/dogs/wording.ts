@@ -4,6 +4,7 @@ import { ageOn } from '@dos/core/dogs/age';
 import type { Temperament } from '@dos/core/dogs/temperament';
 import { t } from 'i18next';
 import { today } from '@/lib/i18n/dates';
+import { dotted } from '@/lib/i18n/dotted';
 
 type Birth = Pick<DogProfile, 'birthDate' | 'isBirthDateEstimated' | 'estimateUnit'>;
 type BreedChoice = Pick<DogProfile, 'breed' | 'breedOther' | 'isMix'>;
@@ -18,7 +19,7 @@ function ageText(dog: Birth): string {
 
 /** "Border Collie mix · 3 years". A draft may lack either part. */
 export function breedAndAge(dog: BreedChoice & Birth): string {
-  return [dog.breed && breedLabel(dog), dog.birthDate && ageText(dog)].filter(Boolean).join(' · ');
+  return dotted(dog.breed && breedLabel(dog), dog.birthDate && ageText(dog));
 }
 
 export function temperamentLabel(tag: Temperament): string {

@@ -1,5 +1,6 @@
 import { linkOf, type Friendship } from '@dos/core/api/friends/friendships';
 import { t } from 'i18next';
+import { dotted } from '@/lib/i18n/dotted';
 
 /** The line under a name: which dogs the request was about, and why while it waits. */
 export function describeFriendship(friendship: Friendship): string {
@@ -13,5 +14,5 @@ export function describeFriendship(friendship: Friendship): string {
       ? t('friends.pair', { first: fromDogName, second: dog })
       : t('friends.via', { dog }));
   const why = status === 'pending' && reason && t(`friends.reason.${reason}`);
-  return [dogs, why].filter(Boolean).join(' · ');
+  return dotted(dogs, why);
 }

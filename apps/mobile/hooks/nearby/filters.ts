@@ -3,6 +3,7 @@ import type { TimeOfDay, WalkDay, WalkTime } from '@dos/core/dogs/routine';
 import { AGE_BAND_YEARS, type AgeBand } from '@dos/core/dogs/traits';
 import { t } from 'i18next';
 import { temperamentLabel } from '@/hooks/dogs/wording';
+import { toggled } from '@/lib/toggled';
 import type { Filters } from '@/stores/nearby/filters';
 
 type ListName = 'breed' | 'size' | 'ageBand' | 'walkTime' | 'wantedTags' | 'avoidedTags';
@@ -11,10 +12,6 @@ interface ActiveFilter {
   label: string;
   /** All the others. */
   rest: Filters;
-}
-
-export function toggled<Value>(values: readonly Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
 export function breedName(id: string): string {

@@ -2,7 +2,7 @@ import type { CaredDog } from '@dos/core/api/dogs';
 import { useMyDogs } from '@/hooks/dogs/use-dogs';
 import { useNearbySearch } from '@/stores/nearby/search';
 
-export interface OwnDogs {
+interface OwnDogs {
   living: CaredDog[];
   /** The one that the user chose, among several. */
   chosen: CaredDog | undefined;

@@ -12,13 +12,12 @@ import type { ScreenProps } from '@/navigation/params';
 export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): ReactNode {
   const { t } = useTranslation();
   const query = useFavourites();
-  const own = useOwnDogs();
-  const ownDogs = { ...own, seeking: own.living };
+  const { living } = useOwnDogs();
   useSavedCovers(query.data, 'card');
   return (
     <PagedList
       query={query}
-      renderItem={(dog) => <NeighbourCard dog={dog} ownDogs={ownDogs} offersUndo />}
+      renderItem={(dog) => <NeighbourCard dog={dog} ownDogs={living} offersUndo />}
       skeleton={<CardSkeleton />}
       empty={
         <Notice

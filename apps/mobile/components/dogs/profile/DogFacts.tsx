@@ -13,6 +13,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { neuteredText } from '@/hooks/dogs/detail-wording';
 import { formatDay } from '@/lib/i18n/dates';
+import { dotted } from '@/lib/i18n/dotted';
 import { LivesWith } from './LivesWith';
 
 /** How to approach the dog is at the top of the page. */
@@ -58,12 +59,16 @@ export function DogFacts({ dog }: Props): ReactNode {
           <Row
             icon={dog.sex}
             label={t('dogs.editor.sex')}
-            value={[t(`dogs.sex.${dog.sex}`), neuteredText(dog)].filter(Boolean).join(' · ')}
+            value={dotted(t(`dogs.sex.${dog.sex}`), neuteredText(dog))}
           />
           <Row
             icon="paw"
             label={t('dogs.editor.size')}
-            value={`${t(`dogs.size.${dog.size}`)} · ${t(`dogs.weight.${dog.size}`)} · ${t(`dogs.pounds.${dog.size}`)}`}
+            value={dotted(
+              t(`dogs.size.${dog.size}`),
+              t(`dogs.weight.${dog.size}`),
+              t(`dogs.pounds.${dog.size}`),
+            )}
           />
           {!dog.isBirthDateEstimated && (
             <Row icon="gift" label={t('dogs.profile.born')} value={formatDay(dog.birthDate)} />

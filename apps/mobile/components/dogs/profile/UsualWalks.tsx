@@ -9,7 +9,7 @@ import { Inline } from '@/components/ui/Inline';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
 import { walkTimesText } from '@/hooks/dogs/detail-wording';
-import { useMyDogs } from '@/hooks/dogs/use-dogs';
+import { useOwnDogs } from '@/hooks/nearby/use-own-dogs';
 
 interface Props {
   dog: Dog;
@@ -17,11 +17,11 @@ interface Props {
 
 export function UsualWalks({ dog }: Props): ReactNode {
   const { t } = useTranslation();
-  const ownDogs = useMyDogs().data?.items ?? [];
+  const { living } = useOwnDogs();
   const { walkTimes, pace } = dog;
   if (walkTimes.length === 0 && !pace) return null;
 
-  const ownTimes = ownDogs.flatMap((own) => (own.hasDied ? [] : own.walkTimes));
+  const ownTimes = living.flatMap((own) => own.walkTimes);
   const shared = isCaredFor(dog) ? [] : sharedWalkTimes(walkTimes, ownTimes);
   const times = walkTimesText(walkTimes);
   const spoken =

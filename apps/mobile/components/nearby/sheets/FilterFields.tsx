@@ -10,8 +10,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Segments } from '@/components/ui/Segments';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { ageBandWithYears, breedName, suitsLabel, toggled } from '@/hooks/nearby/filters';
+import { ageBandWithYears, breedName, suitsLabel } from '@/hooks/nearby/filters';
 import { useOwnDogs } from '@/hooks/nearby/use-own-dogs';
+import { toggled } from '@/lib/toggled';
 import type { Filters } from '@/stores/nearby/filters';
 import { TagFilters } from './TagFilters';
 

@@ -13,7 +13,8 @@ import { Stack } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { temperamentLabel } from '@/hooks/dogs/wording';
-import { toggled } from '@/hooks/nearby/filters';
+import { dotted } from '@/lib/i18n/dotted';
+import { toggled } from '@/lib/toggled';
 import type { Filters } from '@/stores/nearby/filters';
 
 const LISTS = ['wantedTags', 'avoidedTags'] as const;
@@ -42,7 +43,7 @@ export function TagFilters({ value, onChange }: Props): ReactNode {
         label={t('nearby.filters.temperament')}
         options={LISTS.map((name) => ({
           value: name,
-          label: [t(`nearby.filters.${name}`), value[name].length].filter(Boolean).join(' · '),
+          label: dotted(t(`nearby.filters.${name}`), value[name].length),
         }))}
         value={list}
         onChange={setList}
