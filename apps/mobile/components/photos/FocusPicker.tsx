@@ -88,6 +88,7 @@ export function FocusPicker({ url, focus, onChange }: Props): ReactNode {
               key={name}
               icon={icon}
               ground="fill"
+              repeatable
               label={t(`photos.focus.${name}`)}
               onPress={() => moveTo(focus.x + x, focus.y + y)}
             />

@@ -58,6 +58,7 @@ export function PhotoViewer({ urls, subject, firstIndex = 0, onClose }: Props): 
             <IconButton
               {...overPhoto}
               icon="chevron-back"
+              repeatable
               label={t('photos.previous')}
               disabled={index === 0}
               onPress={() => setIndex(index - 1)}
@@ -68,6 +69,7 @@ export function PhotoViewer({ urls, subject, firstIndex = 0, onClose }: Props): 
             <IconButton
               {...overPhoto}
               icon="chevron-forward"
+              repeatable
               label={t('photos.next')}
               disabled={index === urls.length - 1}
               onPress={() => setIndex(index + 1)}

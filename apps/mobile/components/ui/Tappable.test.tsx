@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Alert } from 'react-native';
 import { DeleteDogButton } from '@/components/dogs/editor/DeleteDogButton';
+import { FocusPicker } from '@/components/photos/FocusPicker';
 import { renderScreen } from '@/test/phone';
 import { Tappable } from './Tappable';
 
@@ -52,6 +53,26 @@ it('counts every tap on a repeatable control', () => {
   tap('Zoom in');
   tap('Zoom in');
   expect(zoom).toHaveBeenCalledTimes(2);
+});
+
+it('keeps the second tap from a repeatable control that slid under the finger', () => {
+  const zoom = jest.fn();
+  render(
+    <>
+      <Tappable aria-label="Open map" onPress={() => {}} />
+      <Tappable aria-label="Zoom in" repeatable onPress={zoom} />
+    </>,
+  );
+  tap('Open map');
+  tap('Zoom in');
+  expect(zoom).not.toHaveBeenCalled();
+});
+
+it('moves a focal point one step for each quick tap on an arrow', () => {
+  const onChange = jest.fn();
+  render(<FocusPicker url="file:///rex.jpg" focus={{ x: 0.5, y: 0.5 }} onChange={onChange} />);
+  for (let count = 0; count < 3; count++) tap(/left/i);
+  expect(onChange).toHaveBeenCalledTimes(3);
 });
 
 it('asks once after a double tap on Delete', async () => {

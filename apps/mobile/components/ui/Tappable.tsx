@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -11,8 +12,16 @@ import { spaceKeyProps } from './space-key';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
-  /** Counts both taps of a double tap, as a zoom button must. */
+  /** Counts every quick tap on it, as a zoom button must. */
   repeatable?: boolean;
+}
+
+let lastActedId: string | undefined;
+
+function mayAct(id: string, event: GestureResponderEvent, repeatable = false): boolean {
+  if (isSecondTap(event) && !(repeatable && lastActedId === id)) return false;
+  lastActedId = id;
+  return true;
 }
 
 /**
@@ -20,12 +29,13 @@ interface Props extends Omit<PressableProps, 'style'> {
  * even when the first tap puts another control under the finger.
  */
 export function Tappable({ style, repeatable, onPress, ...rest }: Props): ReactNode {
+  const id = useId();
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed]}
       onPress={(event) => {
-        if (!isSecondTap(event) || repeatable) onPress?.(event);
+        if (mayAct(id, event, repeatable)) onPress?.(event);
       }}
       {...spaceKeyProps(rest)}
       {...rest}
