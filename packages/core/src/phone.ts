@@ -10,8 +10,9 @@ const OLD_MEXICAN_PREFIX = /^\+52(?:1|04[45])(?=\d{10}$)/;
 export function readPhone(typed: string): PhoneReading {
   const international = asciiDigits(typed.normalize('NFKC'))
     // Contact apps wrap copied numbers in invisible direction marks.
-    .replace(/[\s\p{Cf}\p{Pd}()./]/gu, '')
-    .replace(/^tel:/i, '')
+    .replace(/[\s\p{Cf}\p{Pd}()[\]./·]/gu, '')
+    // A paste may bring a label such as "Mobile:", a spreadsheet's apostrophe or a list's comma.
+    .replace(/^\D*(?=\+)|^\p{L}+:|[,;]+$/gu, '')
     .replace(/^\+?00/, '+')
     .replace(OLD_MEXICAN_PREFIX, '+52');
   if (!international.startsWith('+')) {
