@@ -1,9 +1,10 @@
 import type { Acquaintance, PersonPage } from '@dos/core/api/friends/people';
-import { and, eq, exists, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { isOnShow } from '../../access/dogs';
 import { found } from '../../access/found';
 import { areFriends, isPair, isVisibleTo, personColumns } from '../../access/people';
 import type { Viewer } from '../../access/viewer';
+import { isNotOver } from '../../access/walks';
 import type { Context } from '../../context';
 import { users } from '../../db/schema/account/users';
 import { dogs } from '../../db/schema/dogs';
@@ -47,7 +48,7 @@ export async function readAcquaintance(
         walksOf(viewer.id),
         walksOf(userId),
         isNull(walks.cancelledAt),
-        sql`${walks.startAt} + make_interval(mins => ${walks.durationMin}) <= ${clock.now().toISOString()}`,
+        not(isNotOver(clock.now())),
       ),
     );
   const introduced = db
