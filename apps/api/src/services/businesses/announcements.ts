@@ -29,13 +29,13 @@ async function selectAnnouncements(
 
 export function announcementsSentTo(
   db: Database,
-  viewer: Viewer,
+  userId: string,
   businessId: string,
 ): Promise<Announcement[]> {
   const notices = db
     .select({ id: notifications.id })
     .from(notifications)
-    .where(and(eq(notifications.eventId, announcements.id), eq(notifications.userId, viewer.id)));
+    .where(and(eq(notifications.eventId, announcements.id), eq(notifications.userId, userId)));
   const wasSent = and(eq(announcements.businessId, businessId), exists(notices));
   return selectAnnouncements(db, wasSent, limits.pageSize);
 }

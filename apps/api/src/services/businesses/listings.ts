@@ -96,7 +96,7 @@ export async function readListing(
   return {
     ...toListing(viewer, business),
     myReview: await findOwnReview(db, viewer, businessId),
-    announcements: await announcementsSentTo(db, viewer, businessId),
+    announcements: await announcementsSentTo(db, viewer.id, businessId),
   };
 }
 

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { parsePhotoUrl } from '@dos/core/photos';
 import { afterAll, expect, it } from 'vitest';
-import { addListing } from '../../../test/businesses';
+import { LISTING, addListing, reportSubscription } from '../../../test/businesses';
 import { BERLIN, addDog, ok, startTestServer, uploadPhoto } from '../../../test/harness';
 import { addWalk } from '../../../test/walks';
 import { authenticate } from '../../access/viewer';
@@ -98,6 +98,16 @@ it("names a reply's author, and removes the reply alone", async () => {
     { text: 'Late', reply: null },
   ]);
   expect(await stored(ofReview.id)).toBeDefined();
+});
+
+it("copies a listing's address, and the announcements that the reporter was sent", async () => {
+  const [reporter, owner] = await signUpTwo();
+  const { id } = await addListing(owner, BERLIN);
+  await ok(reportSubscription(owner, id, 'active'));
+  await ok(owner.post(`/businesses/${id}/announcements`, { text: 'Puppies, no questions asked' }));
+  await server.runJobs();
+  const [{ words }] = (await report(reporter, 'business', id)).copy;
+  expect(words).toEqual(expect.arrayContaining([LISTING.address, 'Puppies, no questions asked']));
 });
 
 it('keeps a removed dog hidden and tells its owner, whatever they have muted', async () => {

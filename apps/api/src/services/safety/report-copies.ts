@@ -8,6 +8,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { mediaUses } from '../../db/schema/photos';
 import { reports, type CopiedItem } from '../../db/schema/safety';
+import { announcementsSentTo } from '../businesses/announcements';
 
 type Report = Pick<typeof reports.$inferSelect, 'id' | 'reporterId' | 'targetType' | 'targetId'>;
 
@@ -20,7 +21,7 @@ const RECORDS: Partial<
   user: ['users record', 'id', 'display_name', 'array[avatar_url]'],
   dog: ['dogs record', 'owner_id', 'name, breed_other, notes', 'photo_urls'],
   walk: ['walks record', 'organizer_id', 'title, area_label', NO_PHOTOS],
-  business: ['businesses record', 'owner_id', 'name, hours, description', 'photo_urls'],
+  business: ['businesses record', 'owner_id', 'name, address, hours, description', 'photo_urls'],
   review: ['reviews record', 'author_id', 'text', NO_PHOTOS],
   reply: [
     'reviews record join businesses on businesses.id = business_id',
@@ -50,14 +51,19 @@ async function selectItems(tx: Database, query: SQL): Promise<CopiedItem[]> {
   return (await tx.execute<Pick<CopiedItem, keyof CopiedItem>>(query)).rows;
 }
 
-async function copyRecord(tx: Database, { targetType, targetId }: Report): Promise<CopiedItem[]> {
+async function copyRecord(tx: Database, report: Report): Promise<CopiedItem[]> {
+  const { targetType, targetId, reporterId } = report;
   const record = RECORDS[targetType];
   if (!record) return [];
   const [source, ...columns] = record;
-  return selectItems(
+  const items = await selectItems(
     tx,
     sql`select ${itemColumns(...columns)} from ${sql.raw(source)} where record.id = ${targetId}`,
   );
+  if (targetType !== 'business' || !reporterId) return items;
+  // An announcement is reported through its listing, where the reporter reads it.
+  const announced = (await announcementsSentTo(tx, reporterId, targetId)).map(({ text }) => text);
+  return items.map((item) => ({ ...item, words: [...item.words, ...announced] }));
 }
 
 async function copyChat(
