@@ -13,6 +13,8 @@ test('check 8: an invitee signs in, accepts and edits, and a sixth invite is ref
   const ownerPage = await openApp(owner, `dogs/${dog.id}`);
   await ownerPage.getByRole('button', { name: 'Carers' }).click();
   async function invite(number) {
+    // The last invite can be listed before its reply has cleared the form.
+    await expect(ownerPage.getByLabel('Their phone number')).toHaveValue('');
     await ownerPage.getByLabel('Their phone number').fill(number);
     await ownerPage.getByRole('button', { name: 'Invite', exact: true }).click();
   }

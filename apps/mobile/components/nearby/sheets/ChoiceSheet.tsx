@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import { size, space } from '@/theme/tokens';
 
 interface Props<Value> {
@@ -23,6 +24,7 @@ export function ChoiceSheet<Value extends string | null>({
   onChoose,
   onClose,
 }: Props<Value>): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Sheet visible title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>
@@ -39,7 +41,7 @@ export function ChoiceSheet<Value extends string | null>({
               }}
               style={styles.option}
             >
-              {leading}
+              {!hasLargeText && leading}
               <View style={styles.words}>
                 <Text strong={value === chosen}>{label}</Text>
                 <Text variant="footnote" colour="secondary">
