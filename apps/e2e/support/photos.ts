@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import sharp, { type Sharp } from 'sharp';
 
 /** What Playwright's file chooser takes. */
@@ -55,6 +56,12 @@ export async function transparentPhoto(): Promise<TestFile> {
 export async function wideGamutPhoto(): Promise<TestFile> {
   const buffer = await filled('green', 400, 400).withIccProfile('p3').jpeg().toBuffer();
   return jpegFile('wide-gamut.jpg', buffer);
+}
+
+/** Plain green at 320 × 240. It is kept as a file because sharp cannot write HEIC. */
+export async function heicPhoto(): Promise<TestFile> {
+  const buffer = await readFile(new URL('green.heic', import.meta.url));
+  return { name: 'IMG_2.HEIC', mimeType: 'image/heic', buffer };
 }
 
 /** Soft shapes under sensor noise, which costs an encoder about as much as a real photo. */

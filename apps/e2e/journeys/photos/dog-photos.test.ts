@@ -15,6 +15,7 @@ import { expect, test } from '../../support/fixtures';
 import {
   busyPhoto,
   colourAt,
+  heicPhoto,
   jpegFile,
   plainPhoto,
   sidewaysPhoto,
@@ -62,12 +63,12 @@ test('awkward photos leave the device upright, small, in sRGB and without metada
     exif: expect.anything(),
   });
 
-  await pickPhotos(page, [sideways, transparentPhoto(), wideGamutPhoto()]);
+  await pickPhotos(page, [sideways, transparentPhoto(), wideGamutPhoto(), heicPhoto()]);
   await fillBasics(page);
   const [dog] = await saveDog(page, owner);
   const served = await Promise.all(dog.photoUrls.map((url) => download(backend, url)));
 
-  for (const [upright, transparent, wideGamut] of [await sentFiles(), served]) {
+  for (const [upright, transparent, wideGamut, heic] of [await sentFiles(), served]) {
     const { width, height, exif } = await sharp(upright).metadata();
     expect({ width, height, exif }).toEqual({ width: 1067, height: 1600, exif: undefined });
     expect([await colourAt(upright, 0.5, 0.2), await colourAt(upright, 0.5, 0.8)]).toEqual([
@@ -77,6 +78,8 @@ test('awkward photos leave the device upright, small, in sRGB and without metada
     expect(await sharp(transparent).metadata()).toMatchObject({ width: 400, height: 400 });
     expect(await colourAt(transparent, 0.02, 0.02)).toBe('white');
     expect(await colourAt(wideGamut)).toBe('green');
+    expect(await sharp(heic).metadata()).toMatchObject({ width: 320, height: 240 });
+    expect(await colourAt(heic)).toBe('green');
   }
 });
 
