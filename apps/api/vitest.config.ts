@@ -14,7 +14,12 @@ const mockingFiles = ['src', 'test']
   .filter((file) => file.endsWith('.test.ts'))
   .filter((file) => readFileSync(join(root, file), 'utf8').includes('vi.mock('));
 
-const common = { setupFiles: './test/reset.ts', testTimeout: 120_000, hookTimeout: 120_000 };
+const common = {
+  setupFiles: './test/reset.ts',
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 20_000 } },
+};
 
 export default defineConfig({
   test: {

@@ -87,7 +87,7 @@ describe.each(FORMATS)('%s', (format) => {
     const open = (...route) => act(async () => navigationRef.navigate(...route));
     await install();
     render(<App />);
-    await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 20_000 });
+    await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 
     await open('Health', { dogId: added.dogId });
     expect(await screen.findAllByText(new RegExp(added.entry.title))).not.toEqual([]);

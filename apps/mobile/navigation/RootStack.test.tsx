@@ -92,7 +92,7 @@ beforeEach(async () => {
   await signIn();
   serveBusyAccount();
   render(<App />);
-  await screen.findByText('Luna', {}, { timeout: 30_000 });
+  await screen.findByText('Luna');
 });
 
 it('has a visit for every route', () => {

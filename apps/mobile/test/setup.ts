@@ -1,10 +1,13 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import './act';
 import '@/lib/i18n/all-strings';
 import { lendSessionToClient } from '@/stores/account/session-lifecycle';
 import { throwFaults } from './faults';
 
+// The default of a second would make every wait a timing, which a busy machine fails.
+configure({ asyncUtilTimeout: 30_000 });
 lendSessionToClient();
 afterEach(throwFaults);
 afterAll(throwFaults);

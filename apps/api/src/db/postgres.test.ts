@@ -135,5 +135,5 @@ it.runIf(postgresUrl)('answers 503 in an outage, then recovers, signals included
   await ok(user.patch('/me', { displayName: 'Back' }));
   const signal: Signal = { kind: 'sessions-ended', userIds: [user.id] };
   await sendSignal(server.db, signal);
-  await vi.waitFor(() => expect(subscriber.onSignal).toHaveBeenCalledWith(signal));
+  await expect.poll(() => subscriber.onSignal).toHaveBeenCalledWith(signal);
 });

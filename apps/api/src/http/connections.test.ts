@@ -111,7 +111,7 @@ it('closes despite stalled clients, and first answers one that finishes', async 
   await fetch(`${server.url}/healthz`);
 
   const closed = close();
-  await vi.waitUntil(() => !server.app.server.listening);
+  await expect.poll(() => server.app.server.listening).toBe(false);
   finishing.socket.write(body);
   expect(await finishing.reply()).toMatch(/^HTTP\/1.1 200/);
   await closed;

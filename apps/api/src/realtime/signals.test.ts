@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, it, vi } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
 import { startTestServer } from '../../test/harness';
 import { sendSignal } from './signals';
 
@@ -24,5 +24,5 @@ it('delivers on commit only, to any number of users, past a subscriber that fail
   await expect(rolledBack).rejects.toThrow();
   await server.db.transaction((tx) => sendSignal(tx, { ...signal, userIds }));
 
-  await vi.waitFor(() => expect(told).toEqual(userIds));
+  await expect.poll(() => told).toEqual(userIds);
 });

@@ -14,8 +14,7 @@ import { discardRefused, queueAdd, queueChange, queueDelete } from './edits';
 beforeEach(() => signIn());
 
 const queued = () => useHealthQueue.getState().edits;
-const eventually = (check) => waitFor(check, { timeout: 20_000 });
-const drained = () => eventually(() => expect(queued()).toEqual([]));
+const drained = () => waitFor(() => expect(queued()).toEqual([]));
 const writes = () => server.requests.filter(({ method }) => method !== 'GET');
 const change = (entry, fields) => act(() => queueChange('rex', entry, { ...entry, ...fields }));
 
@@ -80,7 +79,7 @@ it('sends an edit made while the add is in flight after it, with only its own fi
     editId: expect.any(String),
   });
   expect(entries.get('a').notes).toBe('Sore leg');
-  await eventually(() => expect(result.current.data).toMatchObject([{ notes: 'Sore leg' }]));
+  await waitFor(() => expect(result.current.data).toMatchObject([{ notes: 'Sore leg' }]));
 });
 
 it.each([
@@ -135,7 +134,7 @@ it('does not lose an acknowledged entry to a read that began before it', async (
   await drained();
   await act(async () => replies[0]());
 
-  await eventually(() => expect(result.current.expected).toMatchObject([{ id: 'a' }]));
+  await waitFor(() => expect(result.current.expected).toMatchObject([{ id: 'a' }]));
   replies.forEach((reply) => reply());
 });
 
@@ -147,7 +146,7 @@ it('flags a refused edit, syncs the next, and sends the fix in its place', async
   change(entryOf('a'), { nextDueDate: '2026-04-01', notes: 'Kept' });
   act(() => queueAdd('rex', entryOf('b')));
   await setOffline(false);
-  await eventually(() => expect(queued()).toHaveLength(1));
+  await waitFor(() => expect(queued()).toHaveLength(1));
 
   expect(entries.has('b')).toBe(true);
   expect(result.current.data[0]).toMatchObject({ notes: 'Kept', problem: 'Check the date.' });
@@ -162,7 +161,7 @@ it('keeps refused text when access is lost, and nothing else of the record', asy
   const { result } = await launchApp();
   takeAway();
   act(() => queueAdd('rex', entryOf('mine')));
-  await eventually(() => expect(result.current.hasLostAccess).toBe(true));
+  await waitFor(() => expect(result.current.hasLostAccess).toBe(true));
 
   expect(result.current.data).toMatchObject([{ id: 'mine', problem: expect.any(String) }]);
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());

@@ -14,7 +14,7 @@ jest.mock('expo-image-manipulator', () => require('@/test/fake-photos').imageMan
 async function launch() {
   render(<App />);
   // The first render also loads the native components.
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 30_000 });
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 
 async function restart() {

@@ -37,7 +37,7 @@ it('waits for the export and then offers it', async () => {
   await screen.findByRole('heading', { name: 'Preparing your data' });
 
   server.on(accountDataApi.latestExport, ready);
-  expect(await screen.findByText('Download ZIP', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('Download ZIP')).toBeOnTheScreen();
 });
 
 it('downloads by a fresh link with the session, shares the file and erases it at sign-out', async () => {

@@ -39,7 +39,7 @@ async function browse(replies) {
   // Loaded here, so that a run which skips this test does not pay for the whole app.
   const { App } = require('@/App');
   const { unmount } = render(<App />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 20_000 });
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   for (const route of [
     ...['Walks', 'Businesses', 'Chats', 'Me'].map((screen) => ['Tabs', { screen }]),
     ...['Favourites', 'Friends', 'Inbox', 'BlockedUsers', 'BusinessConsole'].map((name) => [name]),

@@ -31,9 +31,7 @@ it('tells each recipient once, except the actor, the muted and the blocked', asy
   expect(await server.db.select().from(notifications)).toMatchObject([
     { userId: listener.id, title: 'Walk cancelled', subjectType: 'walk', readAt: null },
   ]);
-  await vi.waitFor(() =>
-    expect(onSignal.mock.calls).toEqual([
-      [{ kind: 'notification', userIds: [listener.id], eventId: notice.eventId }],
-    ]),
-  );
+  await expect
+    .poll(() => onSignal.mock.calls)
+    .toEqual([[{ kind: 'notification', userIds: [listener.id], eventId: notice.eventId }]]);
 });

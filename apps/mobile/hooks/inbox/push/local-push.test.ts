@@ -27,7 +27,7 @@ async function launch() {
   await signIn();
   render(createElement(App));
   // The first render also loads the native components.
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 30_000 });
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 
 it('asks only when told to, once, and then registers the device', async () => {
