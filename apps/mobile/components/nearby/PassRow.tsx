@@ -1,23 +1,22 @@
-import type { NeighbourDog } from '@dos/core/api/dogs';
+import type { OpenedDog } from '@dos/core/api/dogs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { bringBack, passOn, usePassedDogs } from '@/hooks/nearby/passes';
+import { bringBack, passOn } from '@/hooks/nearby/passes';
 
 interface Props {
-  dog: NeighbourDog;
+  dog: OpenedDog;
 }
 
 /** "Not for us" on a profile, or the way back from it. */
 export function PassRow({ dog }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPassed = usePassedDogs().data?.some(({ id }) => id === dog.id);
   return (
     <RowGroup>
-      {isPassed ? (
+      {dog.isPassed ? (
         <Row
           kind="action"
           icon="eye-outline"

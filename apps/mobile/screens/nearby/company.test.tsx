@@ -174,6 +174,16 @@ it('takes a dog away at the tap, and puts it back if the pass is refused', async
   expect(shownNames().sort()).toEqual(['Pip', 'Rex']);
 });
 
+it("offers the way back on a passed dog's profile, however long ago the pass was", async () => {
+  let isPassed = true;
+  server.on(dogsApi.read, () => ({ ...rex, isPassed }));
+  server.on(passesApi.remove, () => void (isPassed = false));
+  renderScreen(DogProfileScreen, { dogId: rex.id });
+
+  await press(/^Show again/);
+  expect(await button(/^Not for us/)).toBeOnTheScreen();
+});
+
 it('narrows the saved dogs offline, and says where they end', async () => {
   const dogs = [neighbour(2, 'Zoë', { size: 'S', distanceKm: 1 }), rex];
   server.on(nearbyApi.dogs, { items: dogs, nextCursor: null });

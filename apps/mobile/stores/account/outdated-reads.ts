@@ -36,7 +36,7 @@ const OUTDATED_READS: Record<Subject, Reads | 'everything'> = {
   export: { all: [accountDataApi.latestExport] },
   inbox: { all: INBOX },
   favourite: { byId: [dogsApi.read], all: [favouritesApi.list] },
-  pass: { all: [passesApi.list, ...NEARBY] },
+  pass: { byId: [dogsApi.read], all: [passesApi.list, ...NEARBY] },
   person: 'everything',
   dog: {
     byId: [dogsApi.read, carersApi.list],

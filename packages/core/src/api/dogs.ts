@@ -81,10 +81,15 @@ export const neighbourDog = dogProfile.extend({
 });
 export type NeighbourDog = z.output<typeof neighbourDog>;
 
-/** Lists leave out the owner's other dogs, so a profile opened from one gets them a moment later. */
-const openedDog = neighbourDog.extend({ livesWith: z.array(dogProfile).optional() });
+/** Lists leave these out, so a profile opened from one gets them a moment later. */
+const openedDog = neighbourDog.extend({
+  livesWith: z.array(dogProfile).optional(),
+  /** The viewer said "Not for us". */
+  isPassed: z.boolean().optional(),
+});
+export type OpenedDog = z.output<typeof openedDog>;
 
-export type Dog = CaredDog | z.output<typeof openedDog>;
+export type Dog = CaredDog | OpenedDog;
 
 export function isCaredFor(dog: Dog): dog is CaredDog {
   return 'role' in dog;

@@ -85,6 +85,16 @@ it('says who a dog lives with, leaving out the hidden and those that died', asyn
   expect(names((await ok(neighbour.get(`/dogs/${id}`))).livesWith)).toEqual(['Pip']);
 });
 
+it('tells a viewer alone that they passed on a dog', async () => {
+  const [owner, neighbour] = await neighbours(41);
+  const { id } = await addDog(owner);
+  const path = `/dogs/${id}`;
+  await ok(neighbour.put(`/passes/${id}`));
+  expect((await ok(neighbour.get(path))).isPassed).toBe(true);
+  expect((await ok((await server.signUp()).get(path))).isPassed).toBe(false);
+  expect(await ok(owner.get(path))).not.toHaveProperty('isPassed');
+});
+
 describe('a dog that has died', () => {
   it('leaves Nearby and walks, keeps its photos and record, and can be brought back', async () => {
     const [owner, neighbour] = await neighbours(42);

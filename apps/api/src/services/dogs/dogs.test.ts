@@ -25,8 +25,8 @@ describe('adding a dog', () => {
 
     expect(dog).toMatchObject({ ...DOG, photoUrls, role: 'owner', coverFocus: { x: 0.2, y: 0.3 } });
     expect((await ok(owner.get('/me/dogs'))).items).toEqual([dog]);
-    const { livesWith, ...seen } = await ok(neighbour.get(`/dogs/${dog.id}`));
-    expect(livesWith).toEqual([]);
+    const { livesWith, isPassed, ...seen } = await ok(neighbour.get(`/dogs/${dog.id}`));
+    expect({ livesWith, isPassed }).toEqual({ livesWith: [], isPassed: false });
     expect(seen).toMatchObject({
       name: 'Rex',
       distanceKm: 1,

@@ -4,14 +4,14 @@ import { dogsApi, type CaredDog, type Dog, type DogChanges, type NewDog } from '
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
 import { earliestToday, latestToday } from '@dos/core/calendar';
 import { BIRTH_TOO_EARLY, earliestBirthDate } from '@dos/core/dogs/age';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { requireCarer, requireOwnerRole } from '../../access/dogs';
 import { found } from '../../access/found';
 import type { Viewer } from '../../access/viewer';
 import type { Context } from '../../context';
 import { isRepeatedCreate } from '../../db/client-ids';
 import type { Database } from '../../db/database';
-import { dogs } from '../../db/schema/dogs';
+import { dogs, passes } from '../../db/schema/dogs';
 import { requireMergeable } from '../conflicts';
 import { mergePhotos, plainPhotoUrls, setPhotos } from '../photos/attachments';
 import { spend } from '../safety/caps/caps';
@@ -27,7 +27,11 @@ export async function readDog({ db }: Context, viewer: Viewer, dogId: string): P
   const [cared] = await selectCaredDogs(db, viewer.id, eq(dogs.id, dogId));
   if (cared) return cared;
   const dog = found(await selectNeighbourDogs(db, viewer, eq(dogs.id, dogId)), 'dog');
-  return { ...dog, livesWith: await selectHousemates(db, dog) };
+  const passed = await db.$count(
+    passes,
+    and(eq(passes.userId, viewer.id), eq(passes.dogId, dogId)),
+  );
+  return { ...dog, livesWith: await selectHousemates(db, dog), isPassed: passed > 0 };
 }
 
 async function applyChanges(

@@ -22,10 +22,15 @@ it("names both dogs and a reason, and shows each side the other's dog", async ()
   const named = { fromDogId: a.dogId, fromDogName: 'Bella', viaDogName: 'Rex', reason: 'play' };
   expect(sent).toMatchObject({ ...named, theirDog: { id: b.dogId } });
 
-  const { livesWith: _, ...bella } = await ok(b.get(`/dogs/${a.dogId}`));
+  const bella = await ok(b.get(`/dogs/${a.dogId}`));
   const [received] = await requestsOf(b);
   expect(received).toMatchObject(named);
-  expect(received.theirDog).toEqual({ ...bella, distanceKm: 1 });
+  expect(received.theirDog).toEqual({
+    ...bella,
+    livesWith: undefined,
+    isPassed: undefined,
+    distanceKm: 1,
+  });
   expect((await ok(b.get('/notifications'))).items).toMatchObject([
     {
       body: 'Owner A and Bella would like to be friends with you and Rex. They suggest some play.',

@@ -55,7 +55,9 @@ it('reflects every change on the very next request', async () => {
   await ok(viewer.put(`/favourites/${id}`));
   await server.befriend(viewer, owner);
   const profile = await ok(viewer.get(`/dogs/${id}`));
-  expect(await cards()).toEqual([{ ...profile, livesWith: undefined, isNew: true }]);
+  expect(await cards()).toEqual([
+    { ...profile, livesWith: undefined, isPassed: undefined, isNew: true },
+  ]);
   expect(await cards()).toMatchObject([
     {
       owner: { displayName: 'Zoë 犬' },
