@@ -48,13 +48,15 @@ export function isPair([from, to]: [SQLWrapper, SQLWrapper], a: UserId, b: UserI
     and greatest(${from}, ${to}) = greatest(${a}::uuid, ${b}::uuid))`;
 }
 
+/** Whether or not they may see each other. */
+export function hasAcceptedFriendship(a: UserId, b: UserId): SQL {
+  const pair = isPair([sql`friend.from_user_id`, sql`friend.to_user_id`], a, b);
+  return exists(sql`(select from friendships friend where ${pair} and friend.status = 'accepted')`);
+}
+
 /** They are friends now, and the viewer may see the other. */
 export function areFriends(viewerId: UserId, userId: UserId): SQL {
-  const pair = isPair([sql`friend.from_user_id`, sql`friend.to_user_id`], viewerId, userId);
-  const accepted = exists(
-    sql`(select from friendships friend where ${pair} and friend.status = 'accepted')`,
-  );
-  return sql`(${accepted} and ${isVisibleTo(viewerId, userId)})`;
+  return sql`(${hasAcceptedFriendship(viewerId, userId)} and ${isVisibleTo(viewerId, userId)})`;
 }
 
 /** Asks a predicate on its own: `await holds(tx, areFriends(viewer.id, otherId))`. */

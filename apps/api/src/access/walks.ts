@@ -3,7 +3,7 @@ import { cellsWithin } from '@dos/core/places/distance';
 import { subMinutes } from 'date-fns/subMinutes';
 import { eq, exists, gt, sql, type SQL } from 'drizzle-orm';
 import { walks, type walkParticipants } from '../db/schema/walks';
-import { areFriends, isVisibleTo, type UserId } from './people';
+import { areFriends, hasAcceptedFriendship, isVisibleTo, type UserId } from './people';
 import type { Viewer } from './viewer';
 
 // The predicates are for queries on `walks`.
@@ -28,11 +28,16 @@ export function isNotOver(now: Date): SQL {
  * The user is going, or has an invitation, which lasts as long as the friendship behind it. A query
  * that has joined their row of `walk_participants` passes its `status`, to save looking it up.
  */
-export function isInWalk(userId: UserId, status?: SQL): SQL {
+export function hasPlaceInWalk(userId: UserId, status?: SQL): SQL {
   const is = (attendance: Attendance): SQL =>
     status ? eq(status, attendance) : attends(userId, attendance);
-  return sql`(${isVisibleTo(userId, walks.organizerId)} and (${is('going')}
-    or (${is('invited')} and ${areFriends(userId, walks.organizerId)})))`;
+  return sql`(${is('going')}
+    or (${is('invited')} and ${hasAcceptedFriendship(userId, walks.organizerId)}))`;
+}
+
+/** The user has a place, and may see the organiser. */
+export function isInWalk(userId: UserId, status?: SQL): SQL {
+  return sql`(${isVisibleTo(userId, walks.organizerId)} and ${hasPlaceInWalk(userId, status)})`;
 }
 
 /** The walk is open, still on and near the viewer. It may yet be hidden from them. */

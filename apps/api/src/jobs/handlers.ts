@@ -18,6 +18,8 @@ interface JobHandler<Data> {
   run: (context: Context, data: Data) => Promise<void>;
   /** Also runs it on this schedule, on one server. */
   cron?: string;
+  /** Though it has a schedule, requests enqueue it too, so it is looked for as often as the others. */
+  isAwaited?: boolean;
   /** After this long, a run counts as cut off and is retried. */
   expireInSeconds?: number;
 }
@@ -27,7 +29,7 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobData[Name]> } = {
   'build-export': { run: buildExport },
   'sweep-exports': { run: tendExports, cron: '23 * * * *', expireInSeconds: 600 },
   // Each deletion enqueues it too. The schedule catches a job that the queue gave up.
-  'purge-accounts': { run: purgeAccounts, cron: '41 * * * *' },
+  'purge-accounts': { run: purgeAccounts, cron: '41 * * * *', isAwaited: true },
   'sweep-media': { run: sweepMedia, cron: '*/15 * * * *', expireInSeconds: 600 },
   'forget-sign-ins': { run: forgetOldSignIns, cron: '7 * * * *' },
   'forget-save-tickets': { run: forgetOldTickets, cron: '29 * * * *' },

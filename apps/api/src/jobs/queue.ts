@@ -68,9 +68,9 @@ export async function openJobQueue(driver: Driver, log: Logger): Promise<JobQueu
 
     async startWorkers(context) {
       for (const name of JOB_NAMES) {
-        const { cron } = jobHandlers[name];
+        const { cron, isAwaited = !cron } = jobHandlers[name];
         if (cron) await boss.schedule(name, cron, {}, expiryOf(name));
-        await boss.work(name, { pollingIntervalSeconds: cron ? 2 : 0.5 }, async ([job]) => {
+        await boss.work(name, { pollingIntervalSeconds: isAwaited ? 0.5 : 2 }, async ([job]) => {
           await runJob(context, name, job?.data).catch((err: unknown) => {
             log.error({ err, job: name }, 'A job failed');
             // pg-boss stores what is thrown, and the original may quote users' data.

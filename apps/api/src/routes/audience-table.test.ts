@@ -1,9 +1,12 @@
 import { WRITES } from '@dos/core/api/changes';
 import { afterAll, expect, it, vi } from 'vitest';
-import { ok, startTestServer } from '../../test/harness';
+import { ok, startTestServer, uploadPhoto } from '../../test/harness';
 import { addWalk } from '../../test/walks';
 import { createWorld, describedOperations } from '../../test/world';
 import { sendSignal } from '../realtime/signals';
+import { listOpenReports } from '../services/safety/moderation/open-reports';
+import { removeReportedContent } from '../services/safety/moderation/remove-content';
+import { reinstateAccount, suspendAccount } from '../services/safety/moderation/suspension';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -157,11 +160,104 @@ it('tells a blocked person only of what they lose or regain, and only once', asy
   expect(await heardBy('friend', unblock)).toBe('friend:conversation friend:invite');
 });
 
-it('tells those who shared a record with an account that is deleted', async () => {
+/** As `heardDuring`, on one line and without the roles that are left out. */
+async function othersHearing(world, act, ...leftOut) {
+  const heard = await heardDuring(world, act);
+  return heard.filter((one) => !leftOut.includes(one.split(':')[0])).join(' ');
+}
+
+/** The stranger joins a walk of the owner's, to which `bringer` takes the owner's dog. */
+async function worldOnWalk(bringer = 'owner') {
+  const world = await createWorld(server);
+  const { url: dogUrl } = world.requestFor('GET /dogs/{id}');
+  const dogId = dogUrl.split('/').at(-1);
+  const walk = await addWalk(server, world.users.owner, { isOpen: true, dogIds: [] });
+  await ok(world.users[bringer].post(`/walks/${walk.id}/join`, { dogIds: [dogId] }));
+  await ok(world.users.stranger.post(`/walks/${walk.id}/join`, { dogIds: [] }));
+  await heardDuring(world, () => {});
+  return { ...world, dogUrl, dogId };
+}
+
+it("tells a planned walk of its dog's new name or cover, and a past one of neither", async () => {
+  const world = await worldOnWalk();
+  const { owner } = world.users;
+  const hearing = (edit) =>
+    othersHearing(world, () => ok(owner.patch(world.dogUrl, edit)), 'owner', 'coCarer');
+  const photoUrls = [await uploadPhoto(owner), await uploadPhoto(owner)];
+
+  expect(await hearing({ name: 'Max' })).toBe('stranger:walk');
+  expect(await hearing({ photoUrls })).toBe('stranger:walk');
+  expect(await hearing({ photoUrls: photoUrls.slice(0, 1) })).toBe('');
+  server.clock.advance({ days: 3 });
+  expect(await hearing({ name: 'Rex' })).toBe('');
+});
+
+it('tells a walk when the co-carer who brings a dog stops caring for it', async () => {
+  const world = await worldOnWalk('coCarer');
+  const { owner, coCarer } = world.users;
+  const { items } = await ok(owner.get(`${world.dogUrl}/carers`));
+  const { id } = items.find(({ person }) => person?.id === coCarer.id);
+  const remove = () => ok(owner.delete(`${world.dogUrl}/carers/${id}`));
+  expect(await othersHearing(world, remove, 'owner', 'coCarer')).toBe('stranger:walk');
+});
+
+it.each([
+  ['owner', 'coCarer'],
+  ['coCarer', 'owner'],
+])('tells the rest of a walk when the %s blocks the %s', async (blocker, blocked) => {
+  const world = await worldOnWalk('coCarer');
+  const block = () => ok(world.users[blocker].put(`/blocks/${world.users[blocked].id}`));
+  expect(await othersHearing(world, block, blocker, blocked)).toBe('stranger:walk');
+});
+
+it.each([
+  ['owner', 'coCarer:dog friend:conversation friend:invite friend:walk'],
+  ['friend', 'owner:conversation owner:invite owner:walk'],
+  ['coCarer', 'owner:dog'],
+  ['blocked', ''],
+])('tells those who shared a record with the %s of their deletion', async (role, heard) => {
+  const world = await createWorld(server);
+  await heardDuring(world, server.runJobs);
+  const remove = () =>
+    ok(world.users[role].request(world.requestFor('DELETE /me'))).then(server.runJobs);
+  expect(await othersHearing(world, remove, role)).toBe(heard);
+});
+
+it('tells them of a suspension too, and of its end', async () => {
   const world = await quietWorld();
-  const remove = () => ok(world.users.owner.request(world.requestFor('DELETE /me')));
-  const heard = await heardDuring(world, remove);
-  expect(heard.filter((one) => !one.startsWith('owner:')).join(' ')).toBe(
-    'coCarer:dog friend:conversation friend:invite friend:walk',
+  for (const act of [suspendAccount, reinstateAccount]) {
+    expect(
+      await othersHearing(world, () => act(server.context, world.users.owner.id), 'owner'),
+    ).toBe('coCarer:dog friend:conversation friend:invite friend:walk');
+  }
+});
+
+it.each([
+  ['user', 'GET /people/{id}', 'owner:account'],
+  [
+    'dog',
+    'GET /dogs/{id}',
+    'coCarer:dog friend:invite owner:dog owner:invite owner:walk stranger:walk',
+  ],
+  ['conversation', 'GET /conversations/{id}', 'friend:conversation owner:conversation'],
+  ['walk', 'GET /walks/{id}', 'friend:walk owner:walk'],
+  ['business', 'GET /businesses/{id}', 'owner:business'],
+  ['review', 'DELETE /reviews/{id}', 'asker:review owner:review'],
+  ['reply', 'DELETE /reviews/{id}', 'asker:review owner:review'],
+])('tells those entitled when the moderators remove a %s', async (targetType, operation, heard) => {
+  const world = await worldOnWalk();
+  await ok(world.users.owner.request(world.requestFor('PUT /reviews/{id}/reply')));
+  const [id, targetId] = [crypto.randomUUID(), world.requestFor(operation).url.split('/').at(-1)];
+  await ok(world.users.friend.post('/reports', { id, targetType, targetId, reason: 'Abuse' }));
+  const [report] = await listOpenReports(server.db, id);
+  await heardDuring(world, () => {});
+  expect(await othersHearing(world, () => removeReportedContent(server.context, report))).toBe(
+    heard,
   );
+});
+
+it('tells only its owner that an export is ready', async () => {
+  const world = await createWorld(server);
+  await heardDuring(world, () => ok(world.users.owner.post('/me/export')));
+  expect(await othersHearing(world, server.runJobs)).toBe('owner:export');
 });

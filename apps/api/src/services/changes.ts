@@ -1,10 +1,11 @@
 import { changesOfCall, type Change } from '@dos/core/api/changes';
 import type { Endpoint } from '@dos/core/api/endpoint';
 import {
-  readAudience,
-  readDependantAudiences,
+  readAudiences,
+  readDependantMarks,
   readSharedAudiences,
   type Listener,
+  type Mark,
 } from '../access/audiences';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -21,24 +22,38 @@ function tell(db: Database, listeners: Listener[]): Promise<void> {
 }
 
 /** For a change that no request makes. Call it before anyone loses sight of the record. */
-export async function signalChange(tx: Database, change: Change, now: Date): Promise<void> {
-  await tell(tx, await readAudience(tx, change, now));
+export async function signalChange(
+  tx: Database,
+  changes: Change | Change[],
+  now: Date,
+): Promise<void> {
+  await tell(tx, await readAudiences(tx, [changes].flat(), now));
 }
 
-/** For an account that closes or comes back. Call it while the account is open. */
+/** As `signalChange`, for a record that is about to leave all the others that show it. */
+export async function signalRemoval(
+  tx: Database,
+  change: Change,
+  authorId: string,
+  now: Date,
+): Promise<void> {
+  await signalChange(tx, [change, ...(await readDependantMarks(tx, [change], authorId, now))], now);
+}
+
+/** For an account that has closed or come back. */
 export async function signalSharedRecords(tx: Database, userId: string, now: Date): Promise<void> {
   await tell(tx, await readSharedAudiences(tx, userId, now));
 }
 
-function inOnlyOne(before: Listener[], after: Listener[]): Listener[] {
-  const keyOf = ({ subject, id, userId }: Listener): string => subject + id + userId;
+function inOnlyOne(before: Mark[], after: Mark[]): Mark[] {
+  const keyOf = ({ subject, id, userId, detail }: Mark): string => subject + id + userId + detail;
   const [had, has] = [new Set(before.map(keyOf)), new Set(after.map(keyOf))];
   return [...before, ...after].filter((one) => had.has(keyOf(one)) !== has.has(keyOf(one)));
 }
 
 /**
  * Runs a request and, once it has committed, signals what its operation declares: to the editor,
- * to whoever could see the record before or can now, and to whoever gained or lost another by it.
+ * to whoever could see the record before or can now, and likewise for each record that it reached.
  */
 export async function withChangeSignals<Reply>(
   { db, clock, log }: Context,
@@ -51,23 +66,19 @@ export async function withChangeSignals<Reply>(
       id ? { subject, id } : [],
     );
   const named = changesGiven();
+  const readMarks = (): Promise<Mark[]> => readDependantMarks(db, named, call.me, clock.now());
 
-  async function listenersNow(changes: Change[]): Promise<[Listener[], Listener[]]> {
-    const now = clock.now();
-    const [direct, dependant] = await Promise.all([
-      Promise.all(changes.map((change) => readAudience(db, change, now))),
-      Promise.all(named.map((change) => readDependantAudiences(db, change, call.me, now))),
-    ]);
-    return [direct.flat(), dependant.flat()];
-  }
-
-  const [before, dependantBefore] = await listenersNow(named);
+  const [before, marks] = await Promise.all([readAudiences(db, named, clock.now()), readMarks()]);
   const reply = await write();
   try {
     const changes = changesGiven(reply);
-    const [after, dependantAfter] = await listenersNow(changes);
-    const editor = changes.map((change) => ({ ...change, userId: call.me }));
-    await tell(db, [...editor, ...before, ...after, ...inOnlyOne(dependantBefore, dependantAfter)]);
+    const reached = inOnlyOne(marks, await readMarks());
+    await tell(db, [
+      ...changes.map((change) => ({ ...change, userId: call.me })),
+      ...before,
+      ...reached.filter((mark): mark is Listener => mark.userId !== null),
+      ...(await readAudiences(db, [...changes, ...reached], clock.now())),
+    ]);
   } catch (err) {
     // The write stands. When the database is back, every socket reconnects and catches up.
     log.error({ err }, 'A change could not be signalled');

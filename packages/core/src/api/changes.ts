@@ -43,7 +43,7 @@ export const WRITES: Partial<Record<`${Endpoint['method']} /${string}`, Declarat
   'POST /auth/sign-out': NOBODY_HEARS,
   'POST /auth/sign-out-others': NOBODY_HEARS,
   'PATCH /me': { account: 'me' },
-  // Its sockets close, and `closeAccount` tells those who shared a record with it.
+  // Its sockets close, and the purge tells those who shared a record with it.
   'DELETE /me': NOBODY_HEARS,
   'POST /me/export': { export: 'me' },
   'PUT /me/device': NOBODY_HEARS,

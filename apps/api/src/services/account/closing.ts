@@ -6,7 +6,6 @@ import { friendships } from '../../db/schema/friends';
 import { walks } from '../../db/schema/walks';
 import { sendSignal, type Signal } from '../../realtime/signals';
 import { recalculateRatings } from '../businesses/ratings';
-import { signalSharedRecords } from '../changes';
 import { cancelWalksUnsigned } from '../walks/organising';
 import { endAllSessions } from './sessions';
 
@@ -40,7 +39,7 @@ export async function spreadAccountStatus(tx: Database, userId: string): Promise
   await signalFriends(tx, userId);
 }
 
-/** Takes an account out of everyone's sight, for deletion and for suspension. */
+/** Takes an account out of everyone's sight. `signalSharedRecords` then tells their open screens. */
 export async function closeAccount(
   tx: Database,
   userId: string,
@@ -53,7 +52,6 @@ export async function closeAccount(
     "its organiser's account was closed",
     now,
   );
-  await signalSharedRecords(tx, userId, now);
   await tx.update(users).set(closure).where(eq(users.id, userId));
   await spreadAccountStatus(tx, userId);
   await endAllSessions(tx, userId);

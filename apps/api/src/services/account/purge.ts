@@ -6,6 +6,7 @@ import type { Database } from '../../db/database';
 import { users } from '../../db/schema/account/users';
 import { conversations, messages } from '../../db/schema/chat';
 import { notifications } from '../../db/schema/inbox';
+import { signalSharedRecords } from '../changes';
 import { sweepMedia } from '../photos/sweep';
 import { startReportsExpiry } from '../safety/report-copies';
 import { sweepExports } from './exports';
@@ -52,6 +53,8 @@ async function purgeAccount(db: Database, userId: string): Promise<void> {
 export async function purgeAccounts(context: Context): Promise<void> {
   const { db } = context;
   const deleted = await db.select().from(users).where(isNotNull(users.deletedAt));
+  // Not in the request, since an old account shares hundreds of walks and chats.
+  for (const { id } of deleted) await signalSharedRecords(db, id, context.clock.now());
   for (const { id, deletedAt } of deleted) {
     // An earlier release may have deleted the account, and left its reports with no expiry.
     if (deletedAt) await startReportsExpiry(db, id, deletedAt);

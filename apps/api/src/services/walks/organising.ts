@@ -19,9 +19,9 @@ import { readWalk } from './reading';
 
 /** A condition on `users`: everyone who is going to the walk or is invited. */
 function everyoneIn(walkId: string | SQL): SQL {
-  return sql`${users.id} in (
+  return sql`${users.id} = any(array(
     select member.user_id from walk_participants member join walks on walks.id = member.walk_id
-    where member.walk_id = ${walkId} and ${isInWalk(sql`member.user_id`)})`;
+    where member.walk_id = ${walkId} and ${isInWalk(sql`member.user_id`, sql`member.status`)}))`;
 }
 
 async function invite(

@@ -37,7 +37,9 @@ export function suspendAccount({ db, clock }: Context, id: string): Promise<void
   const now = clock.now();
   return db.transaction(async (tx) => {
     const userId = await holdAccount(tx, id, now);
-    if (userId) await closeAccount(tx, userId, { suspendedAt: now }, now);
+    if (!userId) return;
+    await closeAccount(tx, userId, { suspendedAt: now }, now);
+    await signalSharedRecords(tx, userId, now);
   });
 }
 
