@@ -15,7 +15,7 @@ const COUNTRY_NICKNAMES: Record<string, string[]> = {
   GB: ['uk', 'u k', 'great britain', 'britain'],
   NL: ['holland', 'the netherlands'],
   TR: ['turkey'],
-  US: ['usa', 'u s a', 'u s', 'united states of america', 'america'],
+  US: ['usa', 'u s a', 'u s', 'united states of america'],
   ZA: ['sa', 'rsa'],
 };
 

@@ -8,13 +8,17 @@ const LONG_FORMS = new Map([
   ['mt', 'mount'],
 ]);
 
-/** Only before a town's name, since "N.Y." and "S.A." are initials. */
-const COMPASS_POINTS = new Map([
+/** Only at the start of a town's name, since "N.Y." and "S.A." are initials. */
+const LONG_FIRST_WORDS = new Map([
   ['n', 'north'],
+  ['nth', 'north'],
   ['s', 'south'],
+  ['sth', 'south'],
   ['so', 'south'],
   ['e', 'east'],
   ['w', 'west'],
+  ['gt', 'great'],
+  ['mkt', 'market'],
 ]);
 
 export const NAME_BUCKETS = 1024;
@@ -28,8 +32,8 @@ export function keyOfWords(words: string[]): string {
 
 /** The keys that a town typed in these words may have: "W Palm Beach" is West Palm Beach. */
 export function townKeys([first = '', ...rest]: string[]): string[] {
-  const point = rest.length > 0 ? COMPASS_POINTS.get(first) : undefined;
-  return [first, ...(point ? [point] : [])].map((word) => keyOfWords([word, ...rest]));
+  const inFull = rest.length > 0 ? LONG_FIRST_WORDS.get(first) : undefined;
+  return [first, ...(inFull ? [inFull] : [])].map((word) => keyOfWords([word, ...rest]));
 }
 
 export function nameKey(name: string): string {

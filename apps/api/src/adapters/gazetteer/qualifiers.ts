@@ -13,8 +13,8 @@ export interface Support {
   isNarrowed: boolean;
   /** Whether they name a county of its country that lies far from it. */
   namesFarCounty: boolean;
-  /** Whether they name a county anywhere else, at home or abroad. */
-  namesOtherCounty: boolean;
+  /** Whether they name a county or a town anywhere else, at home or abroad. */
+  namesOtherPlace: boolean;
   /** Runs of words that say nothing of this town. */
   unknown: string[][];
 }
@@ -88,7 +88,7 @@ export class Qualifiers {
       fit: 0,
       isNarrowed: false,
       namesFarCounty: false,
-      namesOtherCounty: false,
+      namesOtherPlace: false,
       unknown: [],
     };
     if (parts.length === 0) return support;
@@ -112,9 +112,9 @@ export class Qualifiers {
         at += phrase?.length ?? 1;
       }
     }
-    support.namesOtherCounty = support.unknown.some(
-      (run) => this.counties(keyOfWords(run)).length > 0,
-    );
+    support.namesOtherPlace = support.unknown
+      .map(keyOfWords)
+      .some((key) => this.counties(key).length + this.towns(key).length > 0);
     support.namesFarCounty = support.unknown.some((run) => {
       const counties = this.counties(keyOfWords(run)).filter(
         (county) => county.countryCode === countryCode,

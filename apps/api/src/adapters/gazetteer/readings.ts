@@ -132,7 +132,7 @@ function read(index: PlaceIndex, known: Qualifiers, span: Span, match: NameMatch
       fit: span.words.length + support.fit + (hasPrefix ? CITY_PREFIX.fit : 0),
       isWholeName: true,
       isDoubtful,
-      isDoubtfulAbroad: support.namesOtherCounty || isOtherCounty,
+      isDoubtfulAbroad: support.namesOtherPlace || isOtherCounty,
     },
   ];
 }
