@@ -12,6 +12,7 @@ const SOURCES = [
   { key: 'streets', icon: 'navigate', url: 'https://www.openstreetmap.org/copyright' },
   { key: 'typeface', icon: 'text', url: 'https://rsms.me/inter' },
   { key: 'icons', icon: 'shapes', url: 'https://ionic.io/ionicons' },
+  { key: 'heic', icon: 'image', url: 'https://github.com/hoppergee/heic-to' },
 ] as const;
 
 export function CreditsScreen(): ReactNode {
