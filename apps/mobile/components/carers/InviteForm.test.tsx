@@ -24,7 +24,7 @@ it.each([
   expect(await screen.findByText(words)).toBeOnTheScreen();
 });
 
-it('says so and keeps the number, if it is refused after the screen was left', async () => {
+it('says why and keeps the number, if it is refused after the screen was left', async () => {
   let refuse;
   await signIn();
   server.on(carersApi.invite, () => new Promise((resolve) => (refuse = resolve)));
@@ -34,10 +34,11 @@ it('says so and keeps the number, if it is refused after the screen was left', a
   await waitFor(() => expect(refuse).toBeDefined());
   screen.unmount();
   renderScreen(() => null);
-  await act(async () => refuse(new FakeRefusal('invalid', 'No', { fields: { phone: 'No' } })));
+  await act(async () => refuse(new FakeRefusal('invalid', 'It is too short.')));
   await screen.findByText('Your invite did not go through.');
 
   screen.unmount();
   renderScreen(() => <InviteForm dogId="rex" />);
   await screen.findByDisplayValue('+44 7700 9');
+  expect(screen.getByText('This did not go through. It is too short.')).toBeOnTheScreen();
 });

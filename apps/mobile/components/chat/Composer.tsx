@@ -6,6 +6,7 @@ import { Platform, TextInput, View } from 'react-native';
 import { useInputStyles } from '@/components/forms/input-styles';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import { UploadBar } from '@/components/photos/UploadBar';
+import { SaveState } from '@/components/saving/SaveState';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
@@ -30,12 +31,14 @@ export function Composer({ conversationId, messages }: Props): ReactNode {
   const inputStyles = useInputStyles();
   const palette = usePalette();
   const [isChoosing, setIsChoosing] = useState(false);
-  const { draft, photo, length, canSend, setText, send } = useComposer(conversationId, messages);
+  const { draft, photo, length, canSend, setText, saving } = useComposer(conversationId, messages);
   const isTooLong = length > limits.message;
 
   return (
     <Stack gap="sm" style={styles.composer}>
-      {photo.problem !== undefined && (
+      {photo.problem === undefined ? (
+        <SaveState saving={saving} />
+      ) : (
         <Banner
           icon="cloud-upload-outline"
           tone="amber"
@@ -102,7 +105,8 @@ export function Composer({ conversationId, messages }: Props): ReactNode {
           colour="white"
           label={t('chat.send')}
           disabled={!canSend}
-          onPress={send}
+          busy={saving.isSaving}
+          onPress={saving.submit}
         />
       </Inline>
       <PhotoSourceSheet

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import { usePalette } from '@/theme/styles';
 import { radius, size, type Colour } from '@/theme/tokens';
@@ -14,6 +14,8 @@ interface Props {
   /** A disc behind the icon. Over a photo, use `scrim` with a `white` icon. */
   ground?: Colour;
   disabled?: boolean;
+  /** Shows a spinner in place of the icon. */
+  busy?: boolean;
   repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,6 +27,7 @@ export function IconButton({
   colour = 'blue',
   ground,
   disabled,
+  busy,
   repeatable,
   style,
 }: Props): ReactNode {
@@ -32,13 +35,18 @@ export function IconButton({
   return (
     <Tappable
       aria-label={label}
+      aria-busy={busy}
       disabled={disabled}
       repeatable={repeatable}
       onPress={() => onPress()}
-      style={[styles.target, disabled && styles.disabled, style]}
+      style={[styles.target, disabled && !busy && styles.disabled, style]}
     >
       <View style={[styles.disc, ground && { backgroundColor: palette[ground] }]}>
-        <Icon name={icon} size={ground ? 20 : 24} colour={colour} />
+        {busy ? (
+          <ActivityIndicator aria-hidden color={palette[colour]} />
+        ) : (
+          <Icon name={icon} size={ground ? 20 : 24} colour={colour} />
+        )}
       </View>
     </Tappable>
   );

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { askForNotifications } from '@/hooks/inbox/use-push';
 import { useSinglePhoto, type SinglePhoto } from '@/hooks/photos/use-single-photo';
 import { FailedUploadError } from '@/hooks/saving/save-kind';
-import { useSave } from '@/hooks/saving/use-save';
+import { useSave, type Saving } from '@/hooks/saving/use-save';
 import { refresh } from '@/lib/api/cache';
 import { isRefusal } from '@/lib/api/failures';
 import { showFailure } from '@/lib/toast';
@@ -25,8 +25,8 @@ interface Composer {
   photo: SinglePhoto;
   length: number;
   canSend: boolean;
+  saving: Saving;
   setText: (text: string) => void;
-  send: () => void;
 }
 
 function isSendable({ text, photoUrl }: ChatDraft): boolean {
@@ -70,6 +70,7 @@ export function useComposer(conversationId: string, messages: Message[] | undefi
     length: textLength(draft.text.trim()),
     canSend: isSendable(draft) && !saving.isSaving,
     setText: (text) => editDraft(conversationId, { text }),
-    send: saving.submit,
+    // A note is about the last attempt, which goes when the draft is cleared.
+    saving: { ...saving, note: draft.attempt ? saving.note : undefined },
   };
 }

@@ -23,6 +23,7 @@ import { HealthEntryScreen } from '@/screens/health/HealthEntryScreen';
 import { NewWalkScreen } from '@/screens/walks/NewWalkScreen';
 import { useSession } from '@/stores/account/session';
 import { expireSession } from '@/stores/account/session-lifecycle';
+import { useSetupDraft } from '@/stores/account/setup-draft';
 import { useHealthQueue } from '@/stores/health/queue';
 import { putSave } from '@/stores/saving/saves';
 import { ownListing } from '@/test/busy-account';
@@ -109,6 +110,16 @@ describe('the profile', () => {
     await press('Yours, Photo', 'radio');
     await press('Save this choice');
     await waitFor(() => expect(picturesAt([account.avatarUrl])).toEqual(['mine']));
+  });
+
+  it('leaves no setup draft when the result of its save is learnt after setup has closed', async () => {
+    useSetupDraft.setState({ displayName: 'Sam', area: { lat: 51.751, lng: -1.259 } });
+    server.tickets.set('one', 'saved');
+    const sent = { id: account.id, ticket: 'one', input: {}, photoKeys: [], stage: 'sent' };
+    putSave({ ...sent, kind: 'profile' });
+    show(() => null);
+    await screen.findByText('Your profile edit went through.');
+    expect(useSetupDraft.getState()).toEqual({ version: 1 });
   });
 
   it('keeps the typed name when Android closes the app behind the picker', async () => {

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { PhotoProblem } from '@/hooks/photos/problem';
 import { uploadPhotos } from '@/hooks/photos/uploads';
 import { request } from '@/lib/api/client';
-import { currentIn, isFinal, isRefusal } from '@/lib/api/failures';
+import { currentIn, failureMessage, isFinal, isRefusal } from '@/lib/api/failures';
 import { newClientId } from '@/lib/ids';
 import { showToast } from '@/lib/toast';
 import { releasePhotos } from '@/stores/photos/cleanup';
@@ -90,9 +90,10 @@ async function conclude(kind: AnyKind, tried: Save, ending: Outcome<unknown>): P
   if (save.stage === 'withdrawn') return concludeWithdrawn(kind, save, ending);
   if (ending.type === 'unknown') return announce(kind, save, ending);
   if (ending.type !== 'saved') {
-    const current = ending.type === 'refused' && currentIn(ending.error);
+    const error = ending.type === 'refused' ? ending.error : undefined;
+    const current = currentIn(error);
     if (current) kind.onConflict?.(current);
-    putSave({ ...save, stage: 'failed' });
+    putSave({ ...save, stage: 'failed', reason: error && failureMessage(error) });
     return announce(kind, save, ending);
   }
   kind.onSaved?.(ending.reply, save);

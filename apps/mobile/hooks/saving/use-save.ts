@@ -17,7 +17,7 @@ interface Options<Input, Reply> {
 
 export interface Saving {
   isSaving: boolean;
-  /** What to say of a save whose reply never came. */
+  /** What to say of a save whose reply never came, or that failed before the form opened. */
   note: string | undefined;
   submit: () => void;
   /** Call it after an edit. A save that is still waiting for its photos takes the edit along. */
@@ -87,7 +87,8 @@ export function useSave<Input, Reply>(
   }
 
   const isSaving = isChecking || isOut || save?.stage === 'waiting';
-  const notes = { sent: t('saving.inDoubt'), failed: wasMissed ? t('saving.missed') : undefined };
+  const failure = save?.reason ? t('saving.refused', { reason: save.reason }) : t('saving.missed');
+  const notes = { sent: t('saving.inDoubt'), failed: wasMissed ? failure : undefined };
   return {
     isSaving,
     note:

@@ -59,7 +59,8 @@ export function ProfileSetupScreen(): ReactNode {
         photoKeys: avatarUrl ? [avatarUrl] : [],
       })),
     settle: () => false,
-    onDone: () => useSetupDraft.setState(useSetupDraft.getInitialState(), true),
+    // The saved account takes the app past this screen.
+    onDone: () => undefined,
     onFailure: showFailure,
   });
 

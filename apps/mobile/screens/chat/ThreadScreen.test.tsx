@@ -119,8 +119,10 @@ it('keeps the text when the socket drops, resends it under the same id, and keep
   fireEvent.changeText(field(), 'Hello');
   await pressSend();
   const [first] = sends();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeBusy();
   await act(async () => socket().drop());
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByText(/^No answer came/)).toBeOnTheScreen();
 
   await acceptSocket();
   await pressSend();

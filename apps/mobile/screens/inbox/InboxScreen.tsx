@@ -5,6 +5,8 @@ import { InboxCard } from '@/components/inbox/InboxCard';
 import { PermissionNote } from '@/components/inbox/PermissionNote';
 import { PagedList } from '@/components/layout/PagedList';
 import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
 import { useHealthAlerts } from '@/hooks/health/use-health-reminders';
 import { useInbox } from '@/hooks/inbox/use-inbox';
 
@@ -19,7 +21,12 @@ export function InboxScreen(): ReactNode {
       header={
         <>
           <PermissionNote />
-          {hasHealthAlerts && <HealthAlertRows {...health} />}
+          {hasHealthAlerts && (
+            <Stack gap="xl">
+              <HealthAlertRows {...health} />
+              {Boolean(query.data?.length) && <Section title={t('inbox.latest')}>{null}</Section>}
+            </Stack>
+          )}
         </>
       }
       renderItem={(item) => <InboxCard item={item} isNew={newIds.has(item.id)} />}

@@ -22,6 +22,8 @@ const save = z.object({
    * `failed`, and kept for its form.
    */
   stage: z.enum(['waiting', 'sent', 'withdrawn', 'failed']),
+  /** Why it was refused, for a form that opens later. */
+  reason: z.string().optional(),
 });
 export type Save<Input = unknown> = Omit<z.output<typeof save>, 'input'> & { input: Input };
 
