@@ -3,7 +3,7 @@ DO $$
 DECLARE
 	target text[];
 BEGIN
-	CREATE FUNCTION pg_temp.cleaned(name text) RETURNS text LANGUAGE plpgsql AS $body$
+	CREATE FUNCTION cleaned_name(name text) RETURNS text LANGUAGE plpgsql AS $body$
 	BEGIN
 		name := regexp_replace(name, '[\t-\r\u0085\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F]', ' ', 'g');
 		name := regexp_replace(name, '[\u0001-\u001F\u007F-\u009F\u00AD\u034F\u061C\u115F\u1160\u17B4\u17B5\u200B\u200E\u200F\u202A-\u202E\u2060-\u206F\u2800\u3164\uFEFF\uFFA0\uFFF0-\uFFFC\U0001BCA0-\U0001BCA3\U0001D159\U0001D173-\U0001D17A]', '', 'g');
@@ -17,9 +17,9 @@ BEGIN
 		['walks', 'title'], ['walks', 'area_label'], ['businesses', 'name']
 	] LOOP
 		EXECUTE format(
-			'UPDATE %1$I SET %2$I = pg_temp.cleaned(%2$I)
-			WHERE CASE WHEN %2$I ~ ''[^ -~]|  '' THEN %2$I <> pg_temp.cleaned(%2$I) END',
+			'UPDATE %1$I SET %2$I = cleaned_name(%2$I)
+			WHERE CASE WHEN %2$I ~ ''[^ -~]|  '' THEN %2$I <> cleaned_name(%2$I) END',
 			target[1], target[2]);
 	END LOOP;
-	DROP FUNCTION pg_temp.cleaned;
+	DROP FUNCTION cleaned_name;
 END $$;
