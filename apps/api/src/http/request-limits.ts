@@ -3,12 +3,13 @@ import { Refusal } from '@dos/core/api/errors';
 import { systemApi } from '@dos/core/api/system';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { createPacer } from './pacer';
 
 /** An address is allowed more, since many phones can share one and photos come without a session. */
 export const REQUESTS_PER_WINDOW = { account: 500, address: 2000 };
 const WINDOW_MS = 10_000;
-/** This share of an allowance is served at once, and the rest no faster than over half a window. */
-const BURST_SHARE = 0.2;
+/** A whole allowance can be served in this time, and no faster. */
+const SPREAD_MS = WINDOW_MS / 2;
 
 /** A client that ignores this many refusals waits for each further one, which slows its loop. */
 const PROMPT_REFUSALS = 20;
@@ -19,12 +20,6 @@ function callerOf({ viewer, ip, routeOptions }: FastifyRequest): string {
   if (viewer) return viewer.id;
   // Counted apart, so that a monitor hears the truth from an address that is busy.
   return normalizeIP(ip) + (routeOptions.url === systemApi.health.path ? ' health' : '');
-}
-
-/** Spaces a burst out, so that other people's requests do not queue behind it. */
-function msUntilDue({ max, remaining, ttl }: Record<'max' | 'remaining' | 'ttl', number>): number {
-  const spentShare = 1 - remaining / max;
-  return ((spentShare - BURST_SHARE) * WINDOW_MS) / 2 - (WINDOW_MS - ttl);
 }
 
 function tooMany(waitMs: number): Refusal {
@@ -54,12 +49,13 @@ export async function addRequestLimits(
     ban: PROMPT_REFUSALS,
   });
 
+  const msToWait = createPacer();
   let held = 0;
   return async (request) => {
     const tally = await count(request);
     if (tally.isAllowed) return;
     if (!tally.isExceeded) {
-      const earlyMs = msUntilDue(tally);
+      const earlyMs = msToWait(tally.key, SPREAD_MS / tally.max, performance.now());
       return earlyMs > 0 ? sleep(earlyMs) : undefined;
     }
     if (tally.isBanned && held < MOST_HELD) {
