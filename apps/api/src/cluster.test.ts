@@ -7,12 +7,12 @@ import { connect } from '../test/socket';
 import { createStorage, postgresUrl } from '../test/storage';
 
 /** Two server processes on a PostgreSQL of their own, with a friend signed in to each. */
-async function startCluster() {
+async function startCluster(settings = {}) {
   const postgres = await startPostgres();
   onTestFinished(postgres.stop);
   const storage = await createStorage();
   onTestFinished(storage.remove);
-  const env = { ...storage.env, DATABASE_URL: postgres.url };
+  const env = { ...storage.env, DATABASE_URL: postgres.url, ...settings };
   const [first, second] = await Promise.all([serveInProcess(env), serveInProcess(env)]);
 
   const a = { token: await first.signIn('+447700900001') };
@@ -52,6 +52,30 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', { timeout: 180_000 
     const socket = await connect(first, b);
     await second.call('PATCH', `/dogs/${dog.id}`, { notes: 'Edited' }, b.token);
     expect(await socket.next('changed')).toEqual({ type: 'changed', subject: 'dog', id: dog.id });
+  });
+
+  it('hold each kind of cap between them, under parallel requests', async () => {
+    const { first, second, a, dog } = await startCluster({
+      RATE_LIMITS: 'on',
+      SMS_DAILY_LIMIT: '200',
+    });
+    async function countAccepted(times, path, bodyOf) {
+      const replies = await Promise.all(
+        Array.from({ length: times }, (_, turn) =>
+          (turn % 2 ? first : second).call('POST', path, bodyOf(turn), a.token),
+        ),
+      );
+      const refused = replies.filter(({ status }) => status >= 300);
+      for (const { body } of refused) expect(body.code).toMatch(/^(limit_reached|rate_limited)$/);
+      return times - refused.length;
+    }
+
+    expect(await countAccepted(30, '/dogs', () => DOG)).toBe(20);
+    const report = { targetType: 'dog', targetId: dog.id, reason: 'Spam' };
+    expect(await countAccepted(40, '/reports', () => report)).toBe(30);
+    // An address has ten of these texts, and signing in took two.
+    const phoneOf = (turn) => ({ phone: `+4477009001${10 + turn}` });
+    expect(await countAccepted(16, '/auth/code', phoneOf)).toBe(8);
   });
 
   it('lose no acknowledged message when one is killed mid-conversation', async () => {
