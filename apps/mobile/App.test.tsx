@@ -59,6 +59,7 @@ it('takes a code whose text may be late, and says so', async () => {
 
   await screen.findByLabelText('6-digit code');
   expect(screen.getByText('It may be late.')).toBeOnTheScreen();
+  expect(screen.getByText(/^If a 6-digit code reaches/)).toBeOnTheScreen();
 });
 
 it("returns from the code to the number on Android's Back", async () => {

@@ -10,6 +10,8 @@ import { formatTime } from '@/lib/i18n/dates';
 export interface SentCode {
   phone: string;
   resendAt: number;
+  /** The server could not say that a text went. */
+  isUnconfirmed: boolean;
 }
 
 export interface SignInFlow {
@@ -38,8 +40,8 @@ export function useSignIn(enterAccount: EnterAccount): SignInFlow {
     else setProblem(Object.values(fields ?? {})[0] ?? failureMessage(error));
   }
 
-  const awaitCode = (phone: string, resendSeconds: number): void =>
-    setSent({ phone, resendAt: Date.now() + resendSeconds * 1000 });
+  const awaitCode = (phone: string, resendSeconds: number, isUnconfirmed = false): void =>
+    setSent({ phone, resendAt: Date.now() + resendSeconds * 1000, isUnconfirmed });
   const clearProblem = (): void => setProblem(undefined);
 
   // `useApiMutation` would bring navigation and every contract into the first download.
@@ -52,7 +54,9 @@ export function useSignIn(enterAccount: EnterAccount): SignInFlow {
       if (isRefusal(error, 'resend_too_soon')) {
         return awaitCode(phone, error.details.retryAfterSeconds ?? 0);
       }
-      if (isRefusal(error) && error.details.mayStillArrive) awaitCode(phone, 0);
+      if (isRefusal(error) && error.details.mayStillArrive) {
+        awaitCode(phone, error.details.retryAfterSeconds ?? 0, true);
+      }
       explain(error);
     },
   });

@@ -18,6 +18,7 @@ export function SignInScreen({ enterAccount }: { enterAccount: EnterAccount }): 
   const [phone, setPhone] = useState('');
   const paddingTop = useSafeAreaInsets().top + space.huge;
   const { sent } = flow;
+  const codeIntro = sent?.isUnconfirmed ? 'codeMayCome' : 'codeIntro';
   return (
     <Page contentContainerStyle={[styles.page, { paddingTop }]}>
       <BrandTile />
@@ -26,7 +27,9 @@ export function SignInScreen({ enterAccount }: { enterAccount: EnterAccount }): 
           {sent ? t('account.signIn.codeTitle') : t('account.signIn.title')}
         </Text>
         <Text colour="secondary">
-          {sent ? t('account.signIn.codeIntro', { phone: sent.phone }) : t('account.signIn.intro')}
+          {sent
+            ? t(`account.signIn.${codeIntro}`, { phone: sent.phone })
+            : t('account.signIn.intro')}
         </Text>
       </Stack>
       {sent ? (

@@ -38,7 +38,7 @@ export const errorBody = z.object({
   current: z.unknown().optional(),
   /** With a 401: the session ended because its account was deleted. */
   accountDeleted: z.literal(true).optional(),
-  /** With `sms_failed`: the gateway gave no answer, and the text will work if it comes. */
+  /** The server cannot say whether the text was sent. It will work if it comes. */
   mayStillArrive: z.literal(true).optional(),
   attemptsLeft: z.int().optional(),
   lockedUntil: z.string().optional(),

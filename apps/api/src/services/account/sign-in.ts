@@ -16,7 +16,7 @@ import { announceInvites } from '../carers/invites';
 import { findOrCreateAccount } from './profile';
 import { startSession } from './sessions';
 import { codeText } from './text-wording';
-import { countText, mayStillArrive, requirePhone, sendText } from './texts';
+import { countCode, mayStillArrive, requirePhone, sendFromReserve, sendText } from './texts';
 
 /** Each code that works adds to a guesser's chance. */
 const MOST_EARLIER_CODES = 3;
@@ -83,8 +83,12 @@ export async function requestCode(
       .insert(signIns)
       .values({ phoneHash, ...issued })
       .onConflictDoUpdate({ target: signIns.phoneHash, set: issued });
-    return { previous: signIn, counted: await countText(tx, context, text) };
+    return { previous: signIn, counted: await countCode(tx, context, text) };
   });
+  if (counted instanceof Refusal) {
+    void sendFromReserve(context, text);
+    throw counted;
+  }
 
   const settle = (outcome: Partial<SignIn>): Promise<unknown> =>
     context.db

@@ -132,15 +132,59 @@ it("gives an address a twentieth of the day's texts, whatever it claims to forwa
   await ok(ask(newPhone(), '10.0.0.1', { 'x-forwarded-for': '192.0.2.8' }));
 });
 
-it("keeps part of the day's texts for numbers that have an account, and sends no more", async () => {
-  const members = Array.from({ length: 5 }, newPhone);
+/** Numbers with an account, on a new day with ten texts. */
+async function membersOnShortDay(count: number) {
+  const members = Array.from({ length: count }, newPhone);
   for (const phone of members) await ok(ask(phone)).then(() => ok(verify(phone, lastCode())));
   server.clock.advance({ days: 1 });
   withDailyLimit(10);
+  return members;
+}
+
+const textsTo = (phones: string[]) =>
+  received.filter(({ body }) => phones.includes(body.to)).length;
+
+it("keeps part of the day's texts for numbers that have an account, and sends no more", async () => {
+  const members = await membersOnShortDay(5);
+  const failures = vi.spyOn(server.context.log, 'error');
+  onTestFinished(() => failures.mockRestore());
+  const before = received.length;
 
   expect(await countSent(12, (turn) => ask(newPhone(), `198.51.100.${turn}`))).toBe(7);
-  expect(await countSent(5, (turn) => ask(members[turn], `203.0.113.${turn}`))).toBe(3);
+  await Promise.all(members.map((phone, turn) => ask(phone, `203.0.113.${turn}`)));
+  await vi.waitFor(() => {
+    expect([textsTo(members) - members.length, failures.mock.calls.length]).toEqual([3, 2]);
+  }, 20_000);
+  expect(received.length - before).toBe(10);
+  await ok(verify(received.at(-1).body.to, lastCode()));
 });
+
+it.each([200, 500, 'silent'] as const)(
+  'shows nobody whether a number has an account while texts are short, and the gateway is %s',
+  async (status) => {
+    const [early, member] = await membersOnShortDay(2);
+    // Who took the first texts makes no difference to when they run short.
+    await ok(ask(early));
+    expect(await countSent(9, (turn) => ask(newPhone(), `198.51.100.${turn}`))).toBe(6);
+    gatewayStatus = status;
+    const seenFor = async (phone, address) =>
+      [
+        await ask(phone, address),
+        await ask(phone, address),
+        await verify(phone, '000000'),
+        await ask(newPhone(), address),
+      ].map(({ status, body }) => ({ status, ...body }));
+
+    const seen = await seenFor(member, '203.0.113.1');
+    await vi.waitUntil(() => textsTo([member]) === 2, 20_000);
+    expect(await seenFor(newPhone(), '203.0.113.2')).toEqual(seen);
+    expect(seen[0]).toMatchObject({
+      status: 429,
+      mayStillArrive: true,
+      message: expect.stringMatching(/already have an account.*try again in 1 day\.$/),
+    });
+  },
+);
 
 it('caps invites by sender, address and number, and the number can still sign in', async () => {
   const { context, db } = server;

@@ -1,6 +1,8 @@
 import { Refusal, fieldRefusal } from '@dos/core/api/errors';
+import { limits } from '@dos/core/limits';
 import { readPhone } from '@dos/core/phone';
 import { normalizeIP } from '@fastify/rate-limit';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { eq } from 'drizzle-orm';
 import { keyedHash } from '../../access/signing';
 import { UnconfirmedText } from '../../adapters/sms';
@@ -30,7 +32,7 @@ export function requirePhone(typed: string): string {
 }
 
 /** Invites and codes are counted apart, so that invites cannot keep a number from signing in. */
-async function claimsOf(tx: Database, context: Context, text: OutgoingText): Promise<Claim[]> {
+function askersClaims(context: Context, text: OutgoingText): Claim[] {
   const number = keyedHash(context, 'phone', text.to);
   const address = keyedHash(context, 'address', normalizeIP(text.address));
   const own: Claim[] = text.senderId
@@ -43,11 +45,10 @@ async function claimsOf(tx: Database, context: Context, text: OutgoingText): Pro
         ['codesFromAddress', number, address],
         ['codesToNumber', number],
       ];
-  // An invite answers the same whether or not the number has an account.
-  const isToAccount = !text.senderId && (await tx.$count(users, eq(users.phone, text.to))) > 0;
-  const toNewNumbers: Claim[] = isToAccount ? [] : [['textsToNewNumbers']];
-  return [...own, ['textsFromAddress', address], ...toNewNumbers, ['texts']];
+  return [...own, ['textsFromAddress', address]];
 }
+
+const SERVERS_CLAIMS: Claim[] = [['textsToAnyone'], ['texts']];
 
 /** Counts a text before it is sent, so that a slow gateway lets none past the caps. */
 export async function countText(
@@ -55,7 +56,46 @@ export async function countText(
   context: Context,
   text: OutgoingText,
 ): Promise<CountedText> {
-  return { ...text, useIds: await spend(tx, context, ...(await claimsOf(tx, context, text))) };
+  const useIds = await spend(tx, context, ...askersClaims(context, text), ...SERVERS_CLAIMS);
+  return { ...text, useIds };
+}
+
+/** As `countText`. When the texts for anyone are spent, it gives the reply for `sendFromReserve`. */
+export async function countCode(
+  tx: Database,
+  context: Context,
+  text: OutgoingText,
+): Promise<CountedText | Refusal> {
+  const useIds = await spend(tx, context, ...askersClaims(context, text));
+  try {
+    return { ...text, useIds: [...useIds, ...(await spend(tx, context, ...SERVERS_CLAIMS))] };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const wait = formatDistanceStrict(0, 1000 * (error.details.retryAfterSeconds ?? 0), {
+      roundingMethod: 'ceil',
+    });
+    const message = `Texts are short today, so the last ones go only to numbers that already have an account. If no code comes, try again in ${wait}.`;
+    return new Refusal('rate_limited', message, {
+      mayStillArrive: true,
+      retryAfterSeconds: limits.resendSeconds,
+    });
+  }
+}
+
+/**
+ * Sends a code if its number has an account and any texts are left. The caller must neither wait for
+ * it nor tell its outcome, since both would show whether the number has one.
+ */
+export async function sendFromReserve(context: Context, text: OutgoingText): Promise<void> {
+  const { db, log } = context;
+  log.warn('SMS_DAILY_LIMIT is nearly spent, so new numbers get no code');
+  try {
+    if ((await db.$count(users, eq(users.phone, text.to))) === 0) return;
+    const useIds = await db.transaction((tx) => spend(tx, context, ['texts']));
+    await sendText(context, { ...text, useIds });
+  } catch (err) {
+    log.error({ err }, 'An account got no code');
+  }
 }
 
 /** It waits for the gateway, so call it outside any transaction. */

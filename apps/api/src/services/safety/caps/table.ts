@@ -120,8 +120,9 @@ const TEXT_CAPS = {
 /** Each `max` is a percentage of `SMS_DAILY_LIMIT`. */
 export const TEXT_SHARES = {
   textsFromAddress: { max: 5, hours: DAY, rule: 'One network can ask for {max} texts a day.' },
-  /** The rest is kept for codes to numbers that have an account. */
-  textsToNewNumbers: { max: 70, hours: DAY, rule: 'This service has sent its texts for the day.' },
+  /** Any text counts, so that how soon it is spent says nothing of who has an account. */
+  textsToAnyone: { max: 70, hours: DAY, rule: 'This service has sent its texts for the day.' },
+  /** What that leaves is kept for codes to numbers that have an account. */
   texts: { max: 100, hours: DAY, rule: 'This service has sent its texts for the day.' },
 } satisfies Record<string, Cap>;
 
