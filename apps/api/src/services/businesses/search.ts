@@ -24,6 +24,8 @@ import { toListing } from './listing-shapes';
 
 const NEAR_STEPS_KM = [3, 12];
 const WIDE_REACHES_KM = [50, limits.serviceKm];
+/** Each row that is looked at costs two index searches. Leaving some out only overstates the reach. */
+const SAMPLED_ROWS = 100;
 const cursorKey = z.tuple([cellNumber, id]);
 
 function nearestFirst(a: CellInRange, b: CellInRange): number {
@@ -38,8 +40,8 @@ function withDistances(
 }
 
 /**
- * The reaches to try, in order. A wide one may hold a whole city, so a look at the near end of each
- * row comes first, and says how far the page is likely to reach.
+ * The reaches to try, in order. A wide one may hold a whole city, so a look at the near ends of its
+ * rows comes first, and says how far the page is likely to reach.
  */
 async function* reachesKm(
   db: Database,
@@ -50,7 +52,9 @@ async function* reachesKm(
   const startKm = cellDistance(origin, scope.after.cell);
   yield* NEAR_STEPS_KM.map((km) => Math.min(startKm + km, limits.serviceKm));
   for (const wideKm of WIDE_REACHES_KM.filter((km) => km >= startKm)) {
-    const runs = cellRunsAround(origin, wideKm);
+    const runs = cellRunsAround(origin, wideKm).filter(
+      (_, at, all) => at % Math.ceil(all.length / SAMPLED_ROWS) === 0,
+    );
     const nearest = withDistances(
       origin,
       await countNearestPerCell(db, scope, runs, { origin, limit }),
