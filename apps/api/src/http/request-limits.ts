@@ -8,13 +8,16 @@ import { createPacer } from './pacer';
 /** An address is allowed more, since many phones can share one and photos come without a session. */
 export const REQUESTS_PER_WINDOW = { account: 500, address: 2000 };
 const WINDOW_MS = 10_000;
-/** A whole allowance can be served in this time, and no faster. */
-const SPREAD_MS = WINDOW_MS / 2;
+/** Between requests that follow a burst. At this pace, no caller takes much of a processor. */
+const GAP_MS = { account: 10, address: 5 };
 
 /** A client that ignores this many refusals waits for each further one, which slows its loop. */
 const PROMPT_REFUSALS = 20;
 const HOLD_MS = 1000;
 const MOST_HELD = 2000;
+
+const kindOf = ({ viewer }: FastifyRequest): 'account' | 'address' =>
+  viewer ? 'account' : 'address';
 
 function callerOf({ viewer, ip, routeOptions }: FastifyRequest): string {
   if (viewer) return viewer.id;
@@ -44,7 +47,7 @@ export async function addRequestLimits(
     errorResponseBuilder: (_request, { ttl }) => tooMany(ttl),
   });
   const count = app.createRateLimit({
-    max: ({ viewer }) => REQUESTS_PER_WINDOW[viewer ? 'account' : 'address'],
+    max: (request) => REQUESTS_PER_WINDOW[kindOf(request)],
     timeWindow: WINDOW_MS,
     ban: PROMPT_REFUSALS,
   });
@@ -55,7 +58,7 @@ export async function addRequestLimits(
     const tally = await count(request);
     if (tally.isAllowed) return;
     if (!tally.isExceeded) {
-      const earlyMs = msToWait(tally.key, SPREAD_MS / tally.max, performance.now());
+      const earlyMs = msToWait(tally.key, GAP_MS[kindOf(request)], performance.now());
       return earlyMs > 0 ? sleep(earlyMs) : undefined;
     }
     if (tally.isBanned && held < MOST_HELD) {
