@@ -52,6 +52,7 @@ describe.runIf(hasNginx)('behind the nginx example', () => {
     const example = (await readFile(EXAMPLE, 'utf8'))
       .replace('listen 443', `listen ${address}`)
       .replaceAll('/etc/ssl/dogs.example', folder)
+      .replace('/var/log/nginx', folder)
       .replaceAll('http://127.0.0.1:3000', server.url);
     const scratch = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']
       .map((kind) => `${kind}_temp_path ${kind};`)
@@ -89,6 +90,12 @@ describe.runIf(hasNginx)('behind the nginx example', () => {
       body: Buffer.from(await encoded.arrayBuffer()),
     });
     expect(reply).toEqual({ status: 200, body: expect.stringContaining('full.webp') });
+  });
+
+  it('keeps the URL of a failed request out of its log', async () => {
+    const headers = { 'content-length': 2 * limits.photoBytes, connection: 'close' };
+    expect((await send('/media?q=beagle', { method: 'POST', headers })).status).toBe(413);
+    expect(await readFile(join(folder, 'error.log'), 'utf8')).toBe('');
   });
 
   it('sees the client’s own address, whatever the client claims', async () => {
