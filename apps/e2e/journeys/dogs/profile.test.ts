@@ -60,7 +60,7 @@ test('a neighbour’s dog opens offline from its card, without the carers’ con
   await cutOffApi(page);
   await button(page, /^Rex, Beagle/).click();
 
-  for (const text of ['Loves puddles', 'Owner A', 'Male', 'Medium · 10–25 kg · 22–55 lb'])
+  for (const text of ['Loves puddles', 'Owner A', 'Male', 'Medium 10–25 kg / 22–55 lb'])
     await expect(page.getByText(text, { exact: true })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Energy' })).toContainText('Calm');
   await expect.poll(() => coloursOnScreen(button(page, /^Photo 1 of 3/))).toEqual(['red']);

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import type { DogEditor } from '@/hooks/dogs/use-dog-editor';
+import { useHasLargeText } from '@/hooks/ui/use-has-large-text';
 import { paletteStyles } from '@/theme/styles';
 import { radius, space } from '@/theme/tokens';
 
@@ -19,6 +20,7 @@ interface Props {
 export function SizeField({ editor: { values, fields, errors, edit } }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isSuggested = values.chosenSize === null && fields.size !== null;
   return (
     <Field
@@ -34,7 +36,11 @@ export function SizeField({ editor: { values, fields, errors, edit } }: Props): 
             aria-label={`${t(`dogs.size.${size}`)}, ${t(`dogs.weight.${size}`)}, ${t(`dogs.pounds.${size}`)}`}
             aria-checked={size === fields.size}
             onPress={() => edit({ chosenSize: size })}
-            style={[styles.option, size === fields.size && styles.chosen]}
+            style={[
+              styles.option,
+              hasLargeText && styles.wholeLine,
+              size === fields.size && styles.chosen,
+            ]}
           >
             <View style={styles.paw}>
               <Icon
@@ -65,9 +71,7 @@ const useStyles = paletteStyles((palette) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   option: {
     flexGrow: 1,
-    // Two to a line, until large text needs a line for each.
-    minWidth: '48%',
-    maxWidth: '100%',
+    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -77,6 +81,7 @@ const useStyles = paletteStyles((palette) => ({
     borderColor: 'transparent',
     backgroundColor: palette.card,
   },
+  wholeLine: { flexBasis: '100%' },
   chosen: { borderColor: palette.blue, backgroundColor: palette.blueTint },
   paw: { width: PAW_SIZES.XL, alignItems: 'center' },
   words: { flexShrink: 1 },

@@ -64,11 +64,7 @@ export function DogFacts({ dog }: Props): ReactNode {
           <Row
             icon="paw"
             label={t('dogs.editor.size')}
-            value={dotted(
-              t(`dogs.size.${dog.size}`),
-              t(`dogs.weight.${dog.size}`),
-              t(`dogs.pounds.${dog.size}`),
-            )}
+            value={`${t(`dogs.size.${dog.size}`)}\n${t(`dogs.bothWeights.${dog.size}`)}`}
           />
           {!dog.isBirthDateEstimated && (
             <Row icon="gift" label={t('dogs.profile.born')} value={formatDay(dog.birthDate)} />
