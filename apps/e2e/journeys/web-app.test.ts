@@ -30,6 +30,17 @@ const setHidden = (page, value) =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, value);
 
+async function signOut(page) {
+  await openTab(page, 'Me');
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Sign out/ })
+    .click();
+  await expect(page.getByLabel('Phone number')).toBeVisible();
+}
+
 test('a first visit reaches sign-in within its byte budget', async ({ browser, backend }) => {
   const { bytes, files } = await firstVisit(browser, backend.url);
   expect(Object.keys(files).join()).toMatch(/index-\w+\.js/);
@@ -85,20 +96,39 @@ test('it installs, opens offline with what it has shown, and forgets that at sig
   const photo = page.locator('img[src*="/media/"]').first();
   await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 
-  await openTab(page, 'Me');
-  await button(page, 'Settings').click();
-  await button(page, 'Sign out').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Sign out/ })
-    .click();
-  await expect(page.getByLabel('Phone number')).toBeVisible();
+  await signOut(page);
   await expect.poll(() => cachedPhotos(page)).toEqual([]);
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain(owner.id);
   await page.reload();
   await expect(page.getByLabel('Phone number')).toBeVisible();
+});
+
+test("a photo shown without the worker leaves the browser's cache after a sign-out offline", async ({
+  newUser,
+  openApp,
+  town,
+}) => {
+  const neighbour = await newUser('Owner B', { at: northOf(town, 1) });
+  await neighbour.addDog({ photoUrls: [await neighbour.uploadPhoto()] });
+  const page = await openApp(await newUser('Owner A'));
+  const url = await page.locator('img[src*="/media/"]').first().getAttribute('src');
+  const isCached = () =>
+    page.evaluate(
+      (url) =>
+        fetch(url, { cache: 'only-if-cached', mode: 'same-origin' }).then(Boolean, () => false),
+      url,
+    );
+  await expect.poll(isCached).toBe(true);
+  await openTab(page, 'Me');
+  await button(page, 'Settings').waitFor();
+
+  await page.context().setOffline(true);
+  await signOut(page);
+  await page.context().setOffline(false);
+  await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);
+  expect(await isCached()).toBe(false);
 });
 
 test('a release waits for an open draft, and never leaves the old one stuck', async ({

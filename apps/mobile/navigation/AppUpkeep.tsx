@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useSessionUpkeep } from '@/hooks/account/use-session-upkeep';
-import { keepShownPhotos } from '@/lib/device/images/shown-photos';
+import { useIsOnline } from '@/hooks/api/use-is-online';
+import { finishErasingPhotos, keepShownPhotos } from '@/lib/device/images/shown-photos';
 import { followReleases } from '@/lib/device/releases';
 import { navigationRef } from '@/lib/navigation-ref';
 import { useSession } from '@/stores/account/session';
@@ -13,10 +14,14 @@ function isAtRest(): boolean {
 /** Runs whether or not anyone is signed in, and draws nothing. */
 export function AppUpkeep(): ReactNode {
   const userId = useSession(({ session }) => session?.userId);
+  const isOnline = useIsOnline();
   useSessionUpkeep();
   useEffect(() => followReleases(isAtRest), []);
   useEffect(() => {
     if (userId) void keepShownPhotos();
   }, [userId]);
+  useEffect(() => {
+    if (isOnline) finishErasingPhotos();
+  }, [isOnline]);
   return null;
 }

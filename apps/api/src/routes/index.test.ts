@@ -7,6 +7,7 @@ import { allRoutes } from '.';
 
 /** Every route that answers without a session. Think before adding to it. */
 const OPEN_ROUTES = [
+  'DELETE /app/cache',
   'GET /',
   'GET /app',
   'GET /app/*',

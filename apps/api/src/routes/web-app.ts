@@ -23,6 +23,11 @@ export const webAppRoutes: Routes = async (app, { settings }) => {
     app.get(path, openRoute, (_request, reply) => reply.redirect('/app/'));
   }
 
+  // A page cannot clear the browser's cache of photos by itself.
+  app.delete('/app/cache', openRoute, (_request, reply) =>
+    reply.header('clear-site-data', '"cache"').code(204).send(),
+  );
+
   app.get<{ Params: { '*': string } }>('/app/*', openRoute, ({ params }, reply) => {
     // A path without an extension is one of the app's own screens.
     const file = extname(params['*']) ? params['*'] : 'index.html';

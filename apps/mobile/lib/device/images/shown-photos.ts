@@ -6,3 +6,6 @@ export async function keepShownPhotos(): Promise<void> {}
 export async function eraseShownPhotos(): Promise<void> {
   await Image.clearDiskCache();
 }
+
+/** A phone needs no server for that. */
+export function finishErasingPhotos(): void {}
