@@ -3,12 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useBackgroundWork } from '@/hooks/shell/use-background-work';
 import { navigationRef } from '@/lib/navigation-ref';
 import { useScheme } from '@/theme/styles';
 import { font, palettes, typeScale, type Palette } from '@/theme/tokens';
 import { CoveredScreenStyle } from './CoveredScreenStyle';
-import { laterScreen } from './later-screen';
+import { BackgroundWork, laterScreen } from './later-screen';
 import { PUSHED_PATHS, linking, type PushedRoute } from './links';
 import type { StackParams } from './params';
 import { screenPerRecord } from './screen-per-record';
@@ -52,35 +51,37 @@ const TITLE_GIVES_WAY = Platform.select({
 export function RootStack(): ReactNode {
   const { t } = useTranslation();
   const scheme = useScheme();
-  useBackgroundWork();
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={THEMES[scheme]}>
-      <CoveredScreenStyle />
-      <Stack.Navigator
-        UNSTABLE_router={screenPerRecord}
-        screenLayout={({ children, navigation }) => (
-          <ScreenFrame navigation={navigation}>{children}</ScreenFrame>
-        )}
-        screenOptions={({ route }) => ({
-          ...(route.name === 'Tabs'
-            ? { headerShown: false }
-            : { title: t(`navigation.${route.name}`) }),
-          ...TITLE_GIVES_WAY,
-          headerShadowVisible: false,
-          headerTitleAlign: 'center',
-          headerBackButtonDisplayMode: 'minimal',
-          headerTintColor: palettes[scheme].blue,
-          headerTitleStyle: {
-            fontFamily: font.semibold,
-            fontSize: typeScale.body.fontSize,
-            fontWeight: 'normal',
-            color: palettes[scheme].text,
-          },
-        })}
-      >
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {PUSHED_SCREENS}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <>
+      <NavigationContainer ref={navigationRef} linking={linking} theme={THEMES[scheme]}>
+        <CoveredScreenStyle />
+        <Stack.Navigator
+          UNSTABLE_router={screenPerRecord}
+          screenLayout={({ children, navigation }) => (
+            <ScreenFrame navigation={navigation}>{children}</ScreenFrame>
+          )}
+          screenOptions={({ route }) => ({
+            ...(route.name === 'Tabs'
+              ? { headerShown: false }
+              : { title: t(`navigation.${route.name}`) }),
+            ...TITLE_GIVES_WAY,
+            headerShadowVisible: false,
+            headerTitleAlign: 'center',
+            headerBackButtonDisplayMode: 'minimal',
+            headerTintColor: palettes[scheme].blue,
+            headerTitleStyle: {
+              fontFamily: font.semibold,
+              fontSize: typeScale.body.fontSize,
+              fontWeight: 'normal',
+              color: palettes[scheme].text,
+            },
+          })}
+        >
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {PUSHED_SCREENS}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <BackgroundWork />
+    </>
   );
 }

@@ -38,3 +38,6 @@ export { WalksScreen as Walks } from '@/screens/walks/WalksScreen';
 // So do the parts of Nearby that its first paint does not show.
 export { NearbySheet } from '@/components/nearby/sheets/NearbySheet';
 export { NearbyMap } from '@/components/nearby/NearbyMap';
+
+// And the socket, the queues and the reminders, which that paint does not wait for.
+export { BackgroundWork } from './BackgroundWork';

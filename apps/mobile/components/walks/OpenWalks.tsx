@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -11,11 +11,15 @@ import { formatMoment } from '@/lib/i18n/dates';
 import { distanceLabel } from '@/lib/i18n/distance-label';
 import { space } from '@/theme/tokens';
 
+const WALKS_IN_VIEW = 2;
+
 /** A strip for a list that has the usual gutters. Nothing while there are no walks. */
 export function OpenWalks(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: walks = [], hasNextPage, isFetchingNextPage, fetchNextPage } = useOpenWalks();
+  // A whole page of walks takes longer to draw than the first dogs, so most follow a frame later.
+  const drawn = useDeferredValue(Infinity, WALKS_IN_VIEW);
   if (walks.length === 0) return null;
   return (
     <Section title={t('walks.openNearby')}>
@@ -25,7 +29,7 @@ export function OpenWalks(): ReactNode {
         style={styles.strip}
         contentContainerStyle={styles.cards}
       >
-        {walks.map(({ id, title, startAt, distanceKm }) => (
+        {walks.slice(0, drawn).map(({ id, title, startAt, distanceKm }) => (
           <Card key={id} flush style={[styles.card, walks.length === 1 && styles.onlyCard]}>
             <Row
               icon="walk"

@@ -11,11 +11,15 @@ export function useSavedCovers(dogs: readonly DogProfile[] | undefined, size: Ph
   const isOnline = useIsOnline();
   useEffect(() => {
     if (!isOnline) return requested.current.clear();
-    for (const cover of dogs?.flatMap(({ photoUrls }) => photoUrls[0] ?? []) ?? []) {
-      const url = serverUrl(photoUrlAtSize(cover, size));
-      if (requested.current.has(url)) continue;
-      requested.current.add(url);
-      void Image.prefetch(url, 'disk');
-    }
+    // After the frame that shows the list, which these would hold up.
+    const timer = setTimeout(() => {
+      for (const cover of dogs?.flatMap(({ photoUrls }) => photoUrls[0] ?? []) ?? []) {
+        const url = serverUrl(photoUrlAtSize(cover, size));
+        if (requested.current.has(url)) continue;
+        requested.current.add(url);
+        void Image.prefetch(url, 'disk');
+      }
+    });
+    return () => clearTimeout(timer);
   }, [dogs, size, isOnline]);
 }
