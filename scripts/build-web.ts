@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { addCompileHint } from './web/compile-hint';
 import { compressFiles } from './web/compress';
 import { subsetFonts } from './web/fonts';
 import { writeManifest } from './web/manifest';
@@ -37,6 +38,7 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
   });
   const tags = await Promise.all([writeManifest(BUILD), subsetFonts(BUILD, sources)]);
   await completePage(BUILD, tags.flat());
+  await addCompileHint(BUILD);
   await writeServiceWorker(BUILD);
   await compressFiles(BUILD);
   writeFileSync(STAMP, fingerprint);

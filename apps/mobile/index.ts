@@ -1,12 +1,14 @@
-import { registerRootComponent } from 'expo';
-import { preventAutoHideAsync } from 'expo-splash-screen';
-import { App } from './App';
-import { watchConnection } from './lib/api/connection';
-import { watchAppFocus } from './lib/api/query-client';
-import { watchForUse } from './lib/device/releases';
+import { Platform } from 'react-native';
+import { font } from './theme/tokens';
 
-void preventAutoHideAsync();
-watchForUse();
-watchConnection();
-watchAppFocus();
-registerRootComponent(App);
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would be another download.
+const start = (): void => require('./start');
+
+if (Platform.OS === 'web') {
+  // This script had the connection to itself. The fonts arrive while the rest of it runs, provided
+  // that it pauses here to let their requests out.
+  void Promise.allSettled(Object.values(font).map((name) => document.fonts.load(`1em ${name}`)));
+  setTimeout(start);
+} else {
+  start();
+}

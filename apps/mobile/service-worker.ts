@@ -7,6 +7,7 @@ import { PHOTO_CACHE, TAKE_OVER } from './lib/device/worker-contract';
 
 /** Filled in by the build. */
 declare const APP_FILES: PrecacheEntry[];
+declare const APP_PAGE: string;
 declare function skipWaiting(): Promise<void>;
 
 const MOST_PHOTOS = 1000;
@@ -27,7 +28,7 @@ const photoUpkeep: WorkboxPlugin = {
 precacheAndRoute(APP_FILES);
 // As on the server, a path without an extension is one of the app's screens.
 registerRoute(
-  new NavigationRoute(createHandlerBoundToURL('index.html'), { denylist: [/^[^?]*\.\w+(\?|$)/] }),
+  new NavigationRoute(createHandlerBoundToURL(APP_PAGE), { denylist: [/^[^?]*\.\w+(\?|$)/] }),
 );
 registerRoute(
   // A link with a query is a signed one to a chat photo, which is never stored.

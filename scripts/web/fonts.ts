@@ -47,7 +47,6 @@ async function iconRanges(sources: string[]): Promise<string> {
 /** Replaces each exported font with WOFF2 subsets. Returns the tags that declare them. */
 export async function subsetFonts(build: string, sources: string[]): Promise<string[]> {
   await mkdir(join(build, 'fonts'));
-  const preloads: string[] = [];
   const faces: string[] = [];
   for (const file of await filesMatching(build, /\.ttf$/)) {
     const whole = await readFile(join(build, file));
@@ -62,10 +61,7 @@ export async function subsetFonts(build: string, sources: string[]): Promise<str
       await writeFile(join(build, path), font);
       const use = isIcons ? 'font-display:block' : `font-display:swap;unicode-range:${ranges}`;
       faces.push(`@font-face{font-family:${family};src:url(${BASE}${path});${use}}`);
-      if (subset === 'latin') {
-        preloads.push(`<link rel="preload" as="font" crossorigin href="${BASE}${path}">`);
-      }
     }
   }
-  return [...preloads, `<style>${faces.join('')}</style>`];
+  return [`<style>${faces.join('')}</style>`];
 }

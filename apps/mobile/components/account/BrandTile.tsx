@@ -1,19 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Ellipse, Path } from 'react-native-svg';
 import { mark } from '@/theme/mark';
 import { palettes, radius } from '@/theme/tokens';
+import { BrandMark } from './BrandMark';
 
 export function BrandTile(): ReactNode {
   return (
     <LinearGradient aria-hidden colors={mark.gradient} style={styles.tile}>
-      <Svg width={50} height={50} viewBox="0 0 100 100" fill={palettes.light.white}>
-        <Path d={mark.pad} />
-        {mark.toes.map((toe) => (
-          <Ellipse key={toe.cx} {...toe} />
-        ))}
-      </Svg>
+      <BrandMark size={50} fill={palettes.light.white} />
     </LinearGradient>
   );
 }
