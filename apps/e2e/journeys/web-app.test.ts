@@ -128,7 +128,7 @@ test("a photo shown without the worker leaves the browser's cache after a sign-o
   await signOut(page);
   await page.context().setOffline(false);
   await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);
-  expect(await isCached()).toBe(false);
+  await expect.poll(isCached).toBe(false);
 });
 
 test('a release waits for an open draft, and never leaves the old one stuck', async ({

@@ -11,9 +11,10 @@ export async function keepShownPhotos(): Promise<void> {
 
 export async function eraseShownPhotos(): Promise<void> {
   if (!isSecureContext) return;
-  await caches.delete(PHOTO_CACHE);
+  const erased = caches.delete(PHOTO_CACHE);
   localStorage.setItem(UNFINISHED, 'true');
   finishErasingPhotos();
+  await erased;
 }
 
 /**
