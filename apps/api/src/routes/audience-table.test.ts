@@ -1,6 +1,6 @@
 import { WRITES } from '@dos/core/api/changes';
 import { afterAll, expect, it, vi } from 'vitest';
-import { ok, startTestServer, uploadPhoto } from '../../test/harness';
+import { addDog, ok, startTestServer, uploadPhoto } from '../../test/harness';
 import { addWalk } from '../../test/walks';
 import { createWorld, describedOperations } from '../../test/world';
 import { sendSignal } from '../realtime/signals';
@@ -158,6 +158,16 @@ it('tells a blocked person only of what they lose or regain, and only once', asy
   expect(await heardBy('friend', block)).toBe('');
   const unblock = () => owner.delete(`/blocks/${friend.id}`);
   expect(await heardBy('friend', unblock)).toBe('friend:conversation friend:invite');
+});
+
+it('tells an invited friend of the walk that crossing requests give them back', async () => {
+  const world = await createWorld(server);
+  const { owner, friend } = world.users;
+  await ok(owner.request(world.requestFor('POST /friendships/{id}/cancel')));
+  await ok(owner.post('/friendships', { viaDogId: (await addDog(friend)).id }));
+  await heardDuring(world, () => {});
+  const cross = () => ok(friend.request(world.requestFor('POST /friendships')));
+  expect(await heardDuring(world, cross)).toContain('friend:walk');
 });
 
 /** As `heardDuring`, on one line and without the roles that are left out. */

@@ -30,8 +30,8 @@ export async function signalChange(
   await tell(tx, await readAudiences(tx, [changes].flat(), now));
 }
 
-/** As `signalChange`, for a record that is about to leave all the others that show it. */
-export async function signalRemoval(
+/** As `signalChange`, and likewise for every record that this one reaches now. */
+export async function signalWithDependants(
   tx: Database,
   change: Change,
   authorId: string,

@@ -16,6 +16,7 @@ import { conversations } from '../../db/schema/chat';
 import { friendships } from '../../db/schema/friends';
 import { notifications } from '../../db/schema/inbox';
 import { sendSignal } from '../../realtime/signals';
+import { signalWithDependants } from '../changes';
 import { notify } from '../inbox/notify';
 import { spend } from '../safety/caps/caps';
 import { findIntroduction, requestNotice } from './introductions';
@@ -125,7 +126,11 @@ export function requestFriendship(
 
     const [last] = await tx.select().from(friendships).where(isBetween(viewer.id, userId));
     const wasMine = last?.fromUserId === viewer.id;
-    if (last?.status === 'pending' && !wasMine) await makeFriends(tx, viewer, last, now);
+    if (last?.status === 'pending' && !wasMine) {
+      await makeFriends(tx, viewer, last, now);
+      // This request named no friendship, so `handle` cannot see the invitations that it revives.
+      await signalWithDependants(tx, { subject: 'friendship', id: last.id }, viewer.id, now);
+    }
     if (last?.status === 'pending' || last?.status === 'accepted') {
       return readFriendship(tx, viewer, last.id);
     }

@@ -11,7 +11,7 @@ import { notifications } from '../../../db/schema/inbox';
 import type { CopiedItem } from '../../../db/schema/safety';
 import { walks } from '../../../db/schema/walks';
 import { recalculateRatings } from '../../businesses/ratings';
-import { signalChange, signalRemoval } from '../../changes';
+import { signalChange, signalWithDependants } from '../../changes';
 import { notify } from '../../inbox/notify';
 import { setPhotos } from '../../photos/attachments';
 import { cancelWalksUnsigned } from '../../walks/organising';
@@ -131,7 +131,7 @@ export function removeReportedContent({ db, clock }: Context, report: OpenReport
   return db.transaction(async (tx) => {
     const subject = SUBJECTS[targetType];
     if (authorId) {
-      if (subject) await signalRemoval(tx, { subject, id }, authorId, now);
+      if (subject) await signalWithDependants(tx, { subject, id }, authorId, now);
       await REMOVERS[targetType](tx, { id, authorId, copy: copy ?? [], now });
     }
     await resolveReports(tx, report, now);
