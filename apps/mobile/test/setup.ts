@@ -1,7 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
-import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+// Before React's scheduler loads, since it keeps the timers that it finds.
 import './act';
+import { configure } from '@testing-library/react-native';
 import '@/lib/i18n/all-strings';
 import { lendSessionToClient } from '@/stores/account/session-lifecycle';
 import { throwFaults } from './faults';
