@@ -144,8 +144,13 @@ const TABLES_AND_TRIGGERS = [
   ...[onUsers('insert'), onUsers('update')],
 ].join('\n');
 
-/** The schema's comment says which definition it has, and whether every dog is in it yet. */
-export const STATE = `obj_description(to_regnamespace('nearby'), 'pg_namespace')`;
+/**
+ * The schema's comment says which definition it has, and whether every dog is in it yet. Every
+ * request reads it, and `obj_description` would be planned afresh each time.
+ */
+export const STATE = `(
+  select description from pg_description
+  where objoid = to_regnamespace('nearby') and classoid = 'pg_namespace'::regclass)`;
 export const READY = hash('sha256', TABLES_AND_TRIGGERS);
 export const FILLING = `${READY}, filling`;
 
