@@ -8,6 +8,7 @@ const MOST_KEYS_PER_QUERY = 100;
  */
 export function inBatches<Key, Value>(
   readAll: (keys: readonly Key[]) => Promise<Value[]>,
+  maxBatchSize = MOST_KEYS_PER_QUERY,
 ): (key: Key) => Promise<Value> {
   async function readEachOnce(keys: readonly Key[]): Promise<Value[]> {
     const distinct = [...new Set(keys)];
@@ -17,7 +18,7 @@ export function inBatches<Key, Value>(
 
   const loader = new DataLoader(readEachOnce, {
     cache: false,
-    maxBatchSize: MOST_KEYS_PER_QUERY,
+    maxBatchSize,
     batchScheduleFn: (send) => setImmediate(send),
   });
   return (key) => loader.load(key);

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { inBatches } from '../../../db/batched-reads';
 import { opaqueParameter } from '../../../db/database';
 import { AT } from './record';
 import { NO_REVISION } from './rows';
@@ -9,6 +10,8 @@ import type { Source } from './source';
 const MAX_BYTES = 90_000_000;
 /** What keeping a card costs beyond its own bytes. */
 const OVERHEAD_BYTES = 80;
+/** A map can miss 400 cards, so more would make a very large reply. */
+const MOST_PAGES_PER_QUERY = 10;
 
 /** UTF-8 with one character for each byte, which is sent on without being encoded again. */
 export type ByteString = string;
@@ -60,10 +63,15 @@ const emptyCache = (): LRUCache<number, ByteString> =>
  */
 export class CardCache {
   private kept = emptyCache();
-  private readonly readLines: (parameters: Record<string, string>) => Promise<string>;
+  private readonly readLines: (found: FoundDog[]) => Promise<ByteString[]>;
 
   constructor(source: Source) {
-    this.readLines = source.prepare('nearby_cards', cardLines);
+    const readText = source.prepare('nearby_cards', cardLines);
+    this.readLines = inBatches(async (pages) => {
+      const text = await readText(toParameters(pages.flat()));
+      const lines = text.split('\n').map((line) => Buffer.from(line).toString('latin1'));
+      return pages.map(({ length }) => lines.splice(0, length));
+    }, MOST_PAGES_PER_QUERY);
   }
 
   /** A read that is under way fills the cache that it began with, not the new one. */
@@ -77,9 +85,9 @@ export class CardCache {
     const entries = found.map((dog) => ({ dog, line: kept.peek(revisionOf(dog)) }));
     const missing = entries.filter(({ line }) => !line);
     if (missing.length > 0) {
-      const lines = (await this.readLines(toParameters(missing.map(({ dog }) => dog)))).split('\n');
+      const lines = await this.readLines(missing.map(({ dog }) => dog));
       for (const [place, entry] of missing.entries()) {
-        entry.line = Buffer.from(lines[place] ?? '').toString('latin1');
+        entry.line = lines[place];
         const revision = revisionOf(entry.dog);
         if (entry.line && revision !== NO_REVISION) kept.set(revision, entry.line);
       }
