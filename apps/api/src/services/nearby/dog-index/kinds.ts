@@ -3,7 +3,7 @@ import { REASONS, SAFETY_CAUTIONS, TASTE_CAUTIONS } from '@dos/core/dogs/fit-rul
 import { traitMask } from './codes';
 import type { Day } from './days';
 import { AT } from './record';
-import type { Strip } from './strip';
+import type { Run, Strip } from './strip';
 
 // Which of the kinds in core's rules each dog is, as a bit for each kind. It is the half of fit that
 // does not depend on the viewer, so it is worked out once for a strip and a day.
@@ -83,13 +83,27 @@ function classify(strip: Strip, day: Day): Int32Array {
 }
 
 /** Two days are kept, since neighbours can be on either side of midnight. */
-const known = new WeakMap<Strip, { day: number; kinds: Int32Array }[]>();
+const known = new WeakMap<Strip, { day: Day; kinds: Int32Array }[]>();
 
 export function kindsIn(strip: Strip, day: Day): Int32Array {
   const entries = known.get(strip) ?? [];
-  const entry = entries.find((other) => other.day === day.number);
+  const entry = entries.find((other) => other.day.number === day.number);
   if (entry) return entry.kinds;
   const kinds = classify(strip, day);
-  known.set(strip, [{ day: day.number, kinds }, ...entries.slice(0, 1)]);
+  known.set(strip, [{ day, kinds }, ...entries.slice(0, 1)]);
   return kinds;
+}
+
+/** Hands what is known of `former` on to the strip that was joined from these runs of it. */
+export function inheritKinds(strip: Strip, former: Strip, runs: Run[]): void {
+  const entries = known.get(former)?.map(({ day }) => {
+    const kinds = new Int32Array(2 * strip.count);
+    let at = 0;
+    for (const [source, from, to] of runs) {
+      kinds.set(kindsIn(source, day).subarray(2 * from, 2 * to), at);
+      at += 2 * (to - from);
+    }
+    return { day, kinds };
+  });
+  if (entries) known.set(strip, entries);
 }

@@ -2,7 +2,7 @@ import type { Cell } from '@dos/core/places/grid';
 import { LRUCache } from 'lru-cache';
 import type { Change } from './changes';
 import { IdList } from './id-list';
-import { KIND_BYTES } from './kinds';
+import { KIND_BYTES, inheritKinds } from './kinds';
 import type { Matcher } from './matcher';
 import { AT } from './record';
 import { STRIP_CELLS } from './rows';
@@ -15,6 +15,13 @@ const MAX_BYTES = 135_000_000;
 const OVERHEAD_BYTES = 400;
 /** About as many as fit in `MAX_BYTES`. */
 export const MOST_DOGS = 1_000_000;
+
+function patched(former: Strip, changed: IdList, current: Strip): Strip {
+  const runs = former.runsAfter(changed, current);
+  const strip = Strip.join(runs);
+  inheritKinds(strip, former, runs);
+  return strip;
+}
 
 /** The strips that are in use, by number. */
 export class StripCache {
@@ -47,7 +54,7 @@ export class StripCache {
         const changed = new IdList(AT.id, ids);
         const patch = ([number, strip]: [number, Strip]): [number, Strip] => [
           number,
-          strip.patched(changed, current.get(number) ?? Strip.EMPTY),
+          patched(strip, changed, current.get(number) ?? Strip.EMPTY),
         ];
         return new Map([...former].map(patch));
       },

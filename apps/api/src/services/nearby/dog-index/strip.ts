@@ -26,7 +26,19 @@ export interface DogInStrip {
   index: number;
 }
 
-type Run = [strip: Strip, from: number, to: number];
+/** Dogs that follow each other in a strip. */
+export type Run = [strip: Strip, from: number, to: number];
+
+/** The first index that passes a test which all later ones pass too, or else `end`. */
+function firstWhere(start: number, end: number, passes: (index: number) => boolean): number {
+  let [low, high] = [start, end];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (passes(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
 
 /**
  * The listed dogs in a strip of cells, packed so that a city takes a few megabytes. It never
@@ -50,21 +62,18 @@ export class Strip {
     readonly count: number,
     /** Folded for search, each followed by `END_OF_NAME`. */
     private readonly names: string,
-    writeRecords: (words: Int32Array) => void,
+    /** Writes the records, the names' starts and the breeds. */
+    fill: (strip: Strip) => void,
   ) {
     this.cellStarts = count * RECORD_WORDS;
     this.nameStarts = this.cellStarts + STRIP_CELLS + 1;
     this.breeds = this.nameStarts + count + 1;
-    const words = (this.words = new Int32Array(this.breeds + count));
-    writeRecords(words);
-    for (let place = 0, index = 0; place <= STRIP_CELLS; place++) {
-      while (index < count && this.cellAt(index) % STRIP_CELLS < place) index++;
-      words[this.cellStarts + place] = index;
-    }
-    for (let index = 0, start = 0; index < count; index++) {
-      words[this.nameStarts + index + 1] = start = names.indexOf(END_OF_NAME, start) + 1;
-      words[this.breeds + index] = this.breedSlotsAt(index);
-      this.occupiedCells |= 1 << (this.cellAt(index) % STRIP_CELLS);
+    this.words = new Int32Array(this.breeds + count);
+    fill(this);
+    for (let place = 0, start = 0; place < STRIP_CELLS; place++) {
+      const end = firstWhere(start, count, (index) => this.cellAt(index) % STRIP_CELLS > place);
+      if (end > start) this.occupiedCells |= 1 << place;
+      this.words[this.cellStarts + place + 1] = start = end;
     }
     this.cellsWithBreed = count < CROWD ? null : this.mapBreeds();
   }
@@ -74,27 +83,37 @@ export class Strip {
   /** From the two halves of `packedStrip`. */
   static unpack(count: number, records: string, names: string): Strip {
     const folded = foldName(Buffer.from(names, 'base64').toString() + END_OF_NAME);
-    return new Strip(count, folded, (words) => {
+    return new Strip(count, folded, (strip) => {
+      const { words, nameStarts, breeds } = strip;
       const bytes = Buffer.from(words.buffer, 0, 4 * count * RECORD_WORDS);
       bytes.write(records, 'base64');
       bytes.swap32();
-    });
-  }
-
-  private static join(runs: Run[]): Strip {
-    const count = runs.reduce((sum, [, from, to]) => sum + to - from, 0);
-    const names = runs.map(([strip, from, to]) => strip.namesOf(from, to)).join('');
-    return new Strip(count, names, (words) => {
-      let at = 0;
-      for (const [strip, from, to] of runs) {
-        words.set(strip.words.subarray(from * RECORD_WORDS, to * RECORD_WORDS), at);
-        at += (to - from) * RECORD_WORDS;
+      for (let index = 0, start = 0; index < count; index++) {
+        words[nameStarts + index + 1] = start = folded.indexOf(END_OF_NAME, start) + 1;
+        words[breeds + index] = strip.breedSlotsAt(index);
       }
     });
   }
 
-  /** A copy without the changed dogs, and with `current`: those of them that are here now. */
-  patched(changed: IdList, current: Strip): Strip {
+  /** An edit to one dog joins thousands, so this copies what was worked out for them. */
+  static join(runs: Run[]): Strip {
+    const count = runs.reduce((sum, [, from, to]) => sum + to - from, 0);
+    const names = runs.map(([strip, from, to]) => strip.namesOf(from, to)).join('');
+    return new Strip(count, names, ({ words, nameStarts, breeds }) => {
+      let at = 0;
+      for (const [strip, from, to] of runs) {
+        words.set(strip.words.subarray(from * RECORD_WORDS, to * RECORD_WORDS), at * RECORD_WORDS);
+        words.set(strip.words.subarray(strip.breeds + from, strip.breeds + to), breeds + at);
+        const shift = (words[nameStarts + at] as number) - strip.nameStart(from);
+        for (let index = from; index < to; index++) {
+          words[nameStarts + ++at] = strip.nameStart(index + 1) + shift;
+        }
+      }
+    });
+  }
+
+  /** Its dogs without the changed ones, and with `current`: those of them that are here now. */
+  runsAfter(changed: IdList, current: Strip): Run[] {
     const places = Array.from({ length: current.count }, (_, index) =>
       this.indexAfter(current.cellAt(index), current.idAt(AT.id, index)),
     );
@@ -106,7 +125,7 @@ export class Strip {
       for (; places[next] === index; next++) runs.push([current, next, next + 1]);
       from = isLeftOut ? index + 1 : index;
     }
-    return Strip.join(runs);
+    return runs;
   }
 
   private breedSlotsAt(index: number): number {
@@ -121,10 +140,12 @@ export class Strip {
 
   private mapBreeds(): Int32Array {
     const cells = new Int32Array(BREED_SLOTS);
-    for (let index = 0; index < this.count; index++) {
-      const bit = 1 << (this.cellAt(index) % STRIP_CELLS);
-      for (let slots = this.words[this.breeds + index] as number; slots > 0; slots >>= SLOT_BITS) {
-        cells[slots & SLOT_MASK] = (cells[slots & SLOT_MASK] as number) | bit;
+    const { words, breeds } = this;
+    for (let place = 0; place < STRIP_CELLS; place++) {
+      for (let index = this.startOf(place), end = this.endOf(place); index < end; index++) {
+        for (let slots = words[breeds + index] as number; slots > 0; slots >>= SLOT_BITS) {
+          cells[slots & SLOT_MASK] = (cells[slots & SLOT_MASK] as number) | (1 << place);
+        }
       }
     }
     return cells;
@@ -190,13 +211,8 @@ export class Strip {
 
   /** The index of the cell's first dog whose id sorts after this one. */
   indexAfter(cell: Cell, id: string): number {
-    let [low, high] = [this.startOf(cell), this.endOf(cell)];
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.idAt(AT.id, middle) <= id) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    const isAfter = (index: number): boolean => this.idAt(AT.id, index) > id;
+    return firstWhere(this.startOf(cell), this.endOf(cell), isAfter);
   }
 
   private nameStart(index: number): number {
