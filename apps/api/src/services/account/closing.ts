@@ -6,6 +6,7 @@ import { friendships } from '../../db/schema/friends';
 import { walks } from '../../db/schema/walks';
 import { sendSignal, type Signal } from '../../realtime/signals';
 import { recalculateRatings } from '../businesses/ratings';
+import { signalSharedRecords } from '../changes';
 import { cancelWalksUnsigned } from '../walks/organising';
 import { endAllSessions } from './sessions';
 
@@ -30,16 +31,21 @@ async function signalFriends(tx: Database, userId: string): Promise<void> {
   await sendSignal(tx, ...signals);
 }
 
-/** Brings ratings and friends up to date after an account has closed or come back. */
-export async function spreadAccountStatus(tx: Database, userId: string): Promise<void> {
-  await recalculateRatings(
-    tx,
-    tx.select({ id: reviews.businessId }).from(reviews).where(eq(reviews.authorId, userId)),
-  );
+/** Tells the open screens of everyone who knows an account that it has closed or come back. */
+export async function signalAccountStatus(tx: Database, userId: string, now: Date): Promise<void> {
   await signalFriends(tx, userId);
+  await signalSharedRecords(tx, userId, now);
 }
 
-/** Takes an account out of everyone's sight. `signalSharedRecords` then tells their open screens. */
+/** A closed account's reviews count for nothing. */
+export function recalculateRatingsBy(tx: Database, authorId: string): Promise<void> {
+  return recalculateRatings(
+    tx,
+    tx.select({ id: reviews.businessId }).from(reviews).where(eq(reviews.authorId, authorId)),
+  );
+}
+
+/** Takes an account out of everyone's sight. `signalAccountStatus` then tells their open screens. */
 export async function closeAccount(
   tx: Database,
   userId: string,
@@ -53,6 +59,6 @@ export async function closeAccount(
     now,
   );
   await tx.update(users).set(closure).where(eq(users.id, userId));
-  await spreadAccountStatus(tx, userId);
+  await recalculateRatingsBy(tx, userId);
   await endAllSessions(tx, userId);
 }

@@ -136,9 +136,10 @@ it("closes the user's sockets and their friends' threads", async () => {
   await ok(user.delete('/me', CONFIRMED));
 
   await own.closed;
-  expect(await friends.next('friendship:changed')).toMatchObject({ userId: user.id, link: null });
   friends.say(conversationId, 'Still there?');
   expect(await friends.next('error')).toMatchObject({ code: 'not_found' });
+  await server.runJobs();
+  expect(await friends.next('friendship:changed')).toMatchObject({ userId: user.id, link: null });
 });
 
 it('tells its phones that it was deleted, after the purge too, and tells no other session so', async () => {

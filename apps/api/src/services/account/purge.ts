@@ -6,9 +6,9 @@ import type { Database } from '../../db/database';
 import { users } from '../../db/schema/account/users';
 import { conversations, messages } from '../../db/schema/chat';
 import { notifications } from '../../db/schema/inbox';
-import { signalSharedRecords } from '../changes';
 import { sweepMedia } from '../photos/sweep';
 import { startReportsExpiry } from '../safety/report-copies';
+import { signalAccountStatus } from './closing';
 import { sweepExports } from './exports';
 
 const BATCH_SIZE = 500;
@@ -54,7 +54,7 @@ export async function purgeAccounts(context: Context): Promise<void> {
   const { db } = context;
   const deleted = await db.select().from(users).where(isNotNull(users.deletedAt));
   // Not in the request, since an old account shares hundreds of walks and chats.
-  for (const { id } of deleted) await signalSharedRecords(db, id, context.clock.now());
+  for (const { id } of deleted) await signalAccountStatus(db, id, context.clock.now());
   for (const { id, deletedAt } of deleted) {
     // An earlier release may have deleted the account, and left its reports with no expiry.
     if (deletedAt) await startReportsExpiry(db, id, deletedAt);

@@ -4,8 +4,7 @@ import type { Database } from '../../../db/database';
 import { users } from '../../../db/schema/account/users';
 import { formerAccounts } from '../../../db/schema/safety';
 import { OperatorError } from '../../../operator-error';
-import { closeAccount, spreadAccountStatus } from '../../account/closing';
-import { signalSharedRecords } from '../../changes';
+import { closeAccount, recalculateRatingsBy, signalAccountStatus } from '../../account/closing';
 
 /**
  * The account that answers for this id: its own, or its number's next one. If the number has none
@@ -39,7 +38,7 @@ export function suspendAccount({ db, clock }: Context, id: string): Promise<void
     const userId = await holdAccount(tx, id, now);
     if (!userId) return;
     await closeAccount(tx, userId, { suspendedAt: now }, now);
-    await signalSharedRecords(tx, userId, now);
+    await signalAccountStatus(tx, userId, now);
   });
 }
 
@@ -48,7 +47,7 @@ export function reinstateAccount({ db, clock }: Context, id: string): Promise<vo
     const userId = await holdAccount(tx, id, null);
     if (!userId) return;
     await tx.update(users).set({ suspendedAt: null }).where(eq(users.id, userId));
-    await spreadAccountStatus(tx, userId);
-    await signalSharedRecords(tx, userId, clock.now());
+    await recalculateRatingsBy(tx, userId);
+    await signalAccountStatus(tx, userId, clock.now());
   });
 }
