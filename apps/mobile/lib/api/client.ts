@@ -7,7 +7,7 @@ import {
 import { Refusal, errorBody } from '@dos/core/api/errors';
 import { onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { noteReachability } from './connection';
+import { overConnection } from './connection';
 import { credentials } from './credentials';
 import { OfflineError } from './failures';
 import { serverUrl } from './server-url';
@@ -51,13 +51,9 @@ function refusalFrom({ text }: Reply): Refusal {
 }
 
 /** A body that was cut off, or came from a captive portal, says no more than no reply at all. */
-function bodyOf({ status, text }: Reply): unknown {
-  try {
-    return status === 204 ? undefined : JSON.parse(text);
-  } catch {
-    noteReachability(false);
-    throw new OfflineError();
-  }
+function withBody(reply: Reply): Reply & { body: unknown } {
+  const hasBody = reply.status < 400 && reply.status !== 204;
+  return { ...reply, body: hasBody ? JSON.parse(reply.text) : undefined };
 }
 
 export function sessionHeaders(): Record<string, string> {
@@ -73,11 +69,7 @@ export async function exchange<Result>(
   send: (headers: Record<string, string>) => Promise<Reply>,
 ): Promise<Result> {
   const token = credentials.token();
-  const reply = await send(sessionHeaders()).catch(() => {
-    noteReachability(false);
-    throw new OfflineError();
-  });
-  noteReachability(true);
+  const reply = await overConnection(() => send(sessionHeaders()).then(withBody));
 
   // A late reply must not reach the cache of whoever signed in since. An empty one that finds nobody
   // is let through: deleting an account ends its session, and that news can arrive first.
@@ -87,7 +79,7 @@ export async function exchange<Result>(
   }
   if (reply.status === 401) await credentials.onRefused(refusalFrom(reply));
   if (reply.status >= 400) throw refusalFrom(reply);
-  return bodyOf(reply) as Result;
+  return reply.body as Result;
 }
 
 async function send(
@@ -137,7 +129,7 @@ export async function statusWithToken(
   endpoint: Endpoint,
   token: string,
 ): Promise<number | undefined> {
-  const reply = await send(endpoint, {}, { authorization: `Bearer ${token}` }).catch(() => null);
-  noteReachability(reply !== null);
+  const headers = { authorization: `Bearer ${token}` };
+  const reply = await overConnection(() => send(endpoint, {}, headers)).catch(() => null);
   return reply?.status;
 }

@@ -1,6 +1,7 @@
 import { systemApi } from '@dos/core/api/system';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
+import { OfflineError } from './failures';
 import { serverUrl } from './server-url';
 
 const PROBE_INTERVAL_MS = 2000;
@@ -8,12 +9,28 @@ const PROBE_INTERVAL_MS = 2000;
 const PROBE_TIMEOUT_MS = 5500;
 
 let nextProbe: ReturnType<typeof setTimeout> | undefined;
+let failures = 0;
 
 /** "Online" means that our server answers. While it does not, it is asked again and again. */
 export function noteReachability(isReachable: boolean): void {
   onlineManager.setOnline(isReachable);
   clearTimeout(nextProbe);
   if (!isReachable) nextProbe = setTimeout(probe, PROBE_INTERVAL_MS);
+}
+
+/**
+ * Learns from an exchange whether the server answers. A reply counts only if nothing has failed since
+ * its request left: every return refetches the screen, so one failing route would do that without end.
+ */
+export async function overConnection<Reply>(exchange: () => Promise<Reply>): Promise<Reply> {
+  const failuresBefore = failures;
+  const reply = await exchange().catch(() => {
+    failures += 1;
+    noteReachability(false);
+    throw new OfflineError();
+  });
+  if (failures === failuresBefore) noteReachability(true);
+  return reply;
 }
 
 async function askServer(): Promise<boolean> {
