@@ -48,7 +48,7 @@ test('two messages while offline and one during the reconnect show once, in orde
   await expect(page.getByRole('status').getByText("You're offline. This is")).toBeVisible();
   await sendAs(backend, chat.b, chat.id, ['One', 'Two']);
 
-  // Every reply to the catching-up is read before the third message and delivered after it.
+  // Whatever is asked before the third message is answered after it, and without it.
   let third;
   const beforeThird = await chat.a.call('GET', `/conversations/${chat.id}/messages`);
   let noteThird;
@@ -60,6 +60,7 @@ test('two messages while offline and one during the reconnect show once, in orde
     }),
   );
   await page.route('**/messages?*', async (route) => {
+    if (third) return route.continue();
     await announced;
     await route.fulfill({ json: beforeThird });
   });
