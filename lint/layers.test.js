@@ -70,15 +70,15 @@ const FEATURES =
 
 /** What each folder holds beside the features. */
 const SHARED_PARTS = {
-  'apps/api/src/routes': 'index socket system web-app',
-  'apps/api/src/services': 'changes conflicts system',
+  'apps/api/src/routes': 'index saving socket system web-app',
+  'apps/api/src/services': 'changes conflicts saving system',
   'apps/e2e/journeys': '',
   'apps/mobile/components': 'forms layout saving shell ui',
   'apps/mobile/hooks': 'api forms saving shell ui',
   'apps/mobile/locales/en': 'common index navigation saving',
   'apps/mobile/screens': '',
   'apps/mobile/stores': 'saving',
-  'packages/core/src/api': 'changes common endpoint errors expected-state socket system',
+  'packages/core/src/api': 'changes common endpoint errors expected-state saving socket system',
 };
 
 for (const [folder, sharedParts] of Object.entries(SHARED_PARTS)) {

@@ -1,7 +1,7 @@
 import { TICKET_HEADER } from '@dos/core/api/endpoint';
 import { ERROR_STATUS } from '@dos/core/api/errors';
 import { inboxApi } from '@dos/core/api/inbox';
-import { savesApi } from '@dos/core/api/saves';
+import { savesApi } from '@dos/core/api/saving';
 import { mergeEdit } from '@dos/core/edits';
 import { failTest } from './faults';
 

@@ -5,14 +5,14 @@ import {
   type ResponseOf,
 } from '@dos/core/api/endpoint';
 import { errorBody } from '@dos/core/api/errors';
-import { saveTicket } from '@dos/core/api/saves';
+import { saveTicket } from '@dos/core/api/saving';
 import type { FastifyContextConfig, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Authenticator, Viewer } from '../access/viewer';
 import type { Context } from '../context';
 import { ReadyJson } from '../ready-json';
 import { withChangeSignals } from '../services/changes';
-import { withTicket } from '../services/saves';
+import { withTicket } from '../services/saving';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -10,7 +10,7 @@ import { trimChanges } from '../services/nearby/dog-index';
 import { tellOfNewDogs } from '../services/nearby/new-dogs';
 import { sweepMedia } from '../services/photos/sweep';
 import { tendSafetyRecords } from '../services/safety/upkeep';
-import { forgetOldTickets } from '../services/saves';
+import { forgetOldTickets } from '../services/saving';
 import type { JobData, JobName } from './catalogue';
 
 interface JobHandler<Data> {

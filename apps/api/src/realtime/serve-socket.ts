@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { toRefusal } from '../http/errors';
 import { noteUse } from '../services/account/last-use';
 import { loadMessage, markMessagesRead, sendMessage } from '../services/chat/messages';
-import { withTicket } from '../services/saves';
+import { withTicket } from '../services/saving';
 import type { Connection } from './connection';
 import type { FrameLimit } from './frame-limit';
 import { readFrame } from './frames';

@@ -11,7 +11,7 @@ import { nearbyRoutes } from './nearby';
 import { photoRoutes } from './photos';
 import { placeRoutes } from './places';
 import { safetyRoutes } from './safety';
-import { saveRoutes } from './saves';
+import { saveRoutes } from './saving';
 import { socketRoutes } from './socket';
 import { systemRoutes } from './system';
 import { walkRoutes } from './walks';

@@ -1,5 +1,5 @@
 import { Refusal } from '@dos/core/api/errors';
-import { savesApi } from '@dos/core/api/saves';
+import { savesApi } from '@dos/core/api/saving';
 import { t } from 'i18next';
 import { create } from 'zustand';
 import { PhotoProblem } from '@/hooks/photos/problem';

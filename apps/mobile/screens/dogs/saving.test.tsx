@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Mock factories run before imports. */
 import { dogsApi } from '@dos/core/api/dogs';
 import { TICKET_HEADER } from '@dos/core/api/endpoint';
-import { savesApi } from '@dos/core/api/saves';
+import { savesApi } from '@dos/core/api/saving';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Alert, Switch } from 'react-native';
 import { MyDogs } from '@/components/dogs/MyDogs';

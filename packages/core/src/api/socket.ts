@@ -7,7 +7,7 @@ import { id, uploadedPhotoUrl } from './common';
 import type { ErrorBody } from './errors';
 import type { FriendshipLink } from './friends/friendships';
 import type { InboxItem } from './inbox';
-import { saveTicket } from './saves';
+import { saveTicket } from './saving';
 
 export const SOCKET_PATH = '/ws';
 

@@ -1,6 +1,6 @@
-import { savesApi } from '@dos/core/api/saves';
+import { savesApi } from '@dos/core/api/saving';
 import { handle, type Routes } from '../http/handle';
-import { closeTicket } from '../services/saves';
+import { closeTicket } from '../services/saving';
 
 export const saveRoutes: Routes = (app, context) => {
   handle(app, savesApi.close, ({ viewer, params }) =>

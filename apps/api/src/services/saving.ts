@@ -1,9 +1,9 @@
 import { Refusal } from '@dos/core/api/errors';
-import type { SaveResult } from '@dos/core/api/saves';
+import type { SaveResult } from '@dos/core/api/saving';
 import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { onlyRow } from '../db/database';
-import { saveTickets } from '../db/schema/saves';
+import { saveTickets } from '../db/schema/saving';
 
 // A write and its sender's question about it race for one row. Whichever comes first decides, so
 // the answer stays true however late the write arrives.

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it } from 'vitest';
 import { addDog, ok, startTestServer } from '../../test/harness';
 import { connect } from '../../test/socket';
-import { saveTickets } from '../db/schema/saves';
-import { forgetOldTickets, withTicket } from './saves';
+import { saveTickets } from '../db/schema/saving';
+import { forgetOldTickets, withTicket } from './saving';
 
 const server = await startTestServer();
 afterAll(server.close);
