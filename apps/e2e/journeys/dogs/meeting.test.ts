@@ -88,7 +88,10 @@ test('Home offers to add a dog, and saving it offers two questions', async ({
 
   await button(page, 'How lively is Rex?').click();
   await radio(page, 'Easygoing').click();
-  await page.route('**/dogs/*', (route) => route.abort(), { times: 1 });
+  let edits = 0;
+  await page.route('**/dogs/*', (route) =>
+    route.request().method() === 'PATCH' && ++edits === 1 ? route.abort() : route.continue(),
+  );
   await button(page, 'Save').click();
   await expect(page.getByRole('alert').filter({ hasText: "You're offline" })).toBeVisible();
   await button(page, 'Save').dblclick();

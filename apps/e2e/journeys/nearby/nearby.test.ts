@@ -137,9 +137,15 @@ test('failed and offline are told apart, and both recover', async ({ newUser, op
   const page = await openApp(await newUser('Owner A'));
   await expectDogs(page, 'Rex');
 
-  await page.route(isList, (route) => route.fulfill({ status: 502 }), { times: 1 });
+  // Until Retry is pressed, since the app may also fetch by itself as its socket connects.
+  await page.route(isList, async (route) =>
+    (await page.evaluate(() => window.isMended))
+      ? route.fallback()
+      : route.fulfill({ status: 502 }),
+  );
   await radius(page, 5).click();
   await expect(page.getByRole('heading', { name: "That didn't load" })).toBeVisible();
+  await page.evaluate(() => addEventListener('pointerup', () => (window.isMended = true), true));
   await button(page, 'Retry').click();
   await expectDogs(page, 'Rex');
 
