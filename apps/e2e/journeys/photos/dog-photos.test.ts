@@ -207,11 +207,12 @@ test('photos are reordered by dragging and by buttons, and a removal can be undo
 }) => {
   const owner = await newUser('Owner A');
   const page = await openApp(owner, 'dog-editor');
-  const dragCode = page.waitForResponse(/gestures-/);
   await fillBasics(page);
   await pickPhotos(page, threePhotos());
   await uploadsSettled(page, 3);
-  await (await dragCode).finished();
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.includes('gestures-')),
+  );
   const expectOrder = (colours) =>
     expect
       .poll(async () => {
