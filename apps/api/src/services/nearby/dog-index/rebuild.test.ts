@@ -96,6 +96,16 @@ it.runIf(postgresUrl)('comes back for a dog that was locked when its turn came',
 });
 
 it.runIf(postgresUrl)('keeps answering while another server migrates', async () => {
+  // Only memory can answer while the table is being replaced. A server keeps nothing there until the
+  // restarted log is older than every open transaction, and other tests share this cluster.
+  const logStart = sql`(select xid from nearby.changes order by xid limit 1)`;
+  await expect
+    .poll(() => valueOf(sql`${logStart} < pg_snapshot_xmin(pg_current_snapshot())`), {
+      timeout: 100_000,
+    })
+    .toBe(true);
+  await answers();
+
   const before = await answers();
   await db.transaction(async (tx) => {
     await nearbyTables.detach(tx);
